@@ -1,0 +1,14 @@
+const KINDS = { estimate: 'Estimate', invoice: 'Invoice' };
+
+/** Stands in for a number until the server gives one. It comes from the id, so two phones differ. */
+export const temporaryLabel = (id) => `D-${id.slice(0, 6).toUpperCase()}`;
+
+export const labelOf = ({ id, number }) => (number ? String(number) : temporaryLabel(id));
+
+/** "Estimate 12, revision 2" */
+export function documentTitle({ kind, label, revision }) {
+  return `${KINDS[kind]} ${label}${revision > 1 ? `, revision ${revision}` : ''}`;
+}
+
+/** "Estimate-12-revision-2.pdf". It holds nothing that a user typed. */
+export const documentFileName = (document) => `${documentTitle(document).replace(/\W+/g, '-')}.pdf`;

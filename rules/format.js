@@ -1,0 +1,31 @@
+import { Big } from 'big.js';
+
+// By hand rather than Intl: it runs on each keystroke, and is slow to call from Hermes.
+function grouped(digits) {
+  const [whole, fraction] = digits.split('.');
+  return whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
+}
+
+/** 1275 → "1,275" */
+export const formatNumber = (value) => grouped(Big(value).toFixed());
+
+/** 0.2 → "$0.20". A price finer than a cent keeps its decimals. */
+export function formatMoney(value) {
+  const amount = Big(value);
+  return `$${grouped(amount.round(2).eq(amount) ? amount.toFixed(2) : amount.toFixed())}`;
+}
+
+export const formatArea = (areaSqft) => `${formatNumber(areaSqft)} sq ft`;
+
+export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
+
+/** Joins the parts that are there. */
+export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+
+/** 5,400,000 ms → "1 h 30 min" */
+export function formatDuration(ms) {
+  const minutes = Math.floor(Math.max(ms, 0) / 60_000);
+  return minutes < 60 ? `${minutes} min` : `${Math.floor(minutes / 60)} h ${minutes % 60} min`;
+}
+
+export const formatHours = (hours) => formatDuration(hours * 3_600_000);

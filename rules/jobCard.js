@@ -1,0 +1,36 @@
+import { labelOf, temporaryLabel } from './documentName.js';
+import { pick } from './fields.js';
+import { searchText } from './search.js';
+import { stageOf } from './states.js';
+
+const LISTED = [
+  'id',
+  'jobType',
+  'areaSqft',
+  'siteAddress',
+  'scheduledDate',
+  'completedDate',
+  'crewIds',
+  'outdoor',
+  'lat',
+  'lon',
+];
+
+/** The little that a list shows of a job. */
+export const cardOf = (job, invoice) => ({
+  ...pick(job, LISTED),
+  stage: stageOf(job, invoice),
+  label: labelOf(job),
+  total: (invoice ?? job).total,
+  invoice: invoice && { label: labelOf(invoice), ...pick(invoice, ['status', 'dueDate']) },
+});
+
+/** The "D-" label stays, since a shared PDF may carry it. */
+export const jobSearchText = (job, invoice) =>
+  searchText(
+    job.siteAddress,
+    job.sentAs?.customer.name,
+    job.number,
+    invoice?.number,
+    temporaryLabel(job.id),
+  );

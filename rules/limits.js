@@ -1,0 +1,43 @@
+import { Big } from 'big.js';
+
+// Declared once for the forms, the pricing and the server.
+export const LIMITS = {
+  areaSqft: { min: 1, max: 1_000_000, decimals: 2, range: '1 to 1,000,000 sq ft' },
+  pricePerLb: { min: 0, max: 100, decimals: 4, range: '$0 to $100 a lb' },
+  consumptionRate: { min: 0, max: 100, decimals: 2, range: '0 to 100 lb per sq ft' },
+  productionRate: { min: 0.01, max: 10_000, decimals: 2, range: '0.01 to 10,000 sq ft an hour' },
+  laborRate: { min: 0, max: 10_000, decimals: 2, range: '$0 to $10,000 an hour' },
+  travelFee: { min: 0, max: 100_000, decimals: 2, range: '$0 to $100,000' },
+  markupPct: { min: 0, max: 200, decimals: 2, range: '0 to 200%' },
+  taxPct: { min: 0, max: 25, decimals: 4, range: '0 to 25%' },
+  feet: { min: 0.001, max: 100_000, decimals: 3, range: '0.001 to 100,000 ft' },
+  inches: { min: 0.001, max: 1_000, decimals: 3, range: '0.001 to 1,000 in' },
+  quantity: { min: 1, max: 10_000, decimals: 0, range: '1 to 10,000' },
+};
+
+// Which limit holds each kind of rate table.
+export const RATE_LIMIT = { consumption: 'consumptionRate', production: 'productionRate' };
+
+// In characters.
+export const TEXT_LIMITS = {
+  name: 120,
+  number: 40,
+  phone: 40,
+  address: 300,
+  paragraph: 2_000,
+  page: 10_000,
+};
+
+export const MAX_SHAPES = 50;
+export const MAX_CREW_ON_JOB = 50;
+export const MAX_CHANGES_PER_SYNC = 500;
+export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
+export const MAX_PAYLOAD_CHARS = 100_000;
+
+/** Why `value` is not allowed for `key`, in the owner's words, or null when it is. */
+export function limitProblem(key, value) {
+  const { min, max, decimals, range } = LIMITS[key];
+  if (!Number.isFinite(value) || value < min || value > max) return `Enter ${range}.`;
+  if (Big(value).round(decimals).eq(value)) return null;
+  return decimals === 0 ? 'Enter a whole number.' : `Use ${decimals} decimals at most.`;
+}

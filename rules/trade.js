@@ -1,0 +1,64 @@
+// The trade's fixed lists. The keys are stored in records, so they never change.
+
+export const JOB_TYPES = {
+  auto: 'Auto',
+  residential: 'Residential',
+  marine: 'Marine',
+  commercial: 'Commercial',
+  industrial: 'Industrial',
+};
+
+export const MEDIA = {
+  'crushed-glass': 'Crushed glass',
+  'coal-slag': 'Coal slag',
+  garnet: 'Garnet',
+  'aluminum-oxide': 'Aluminum oxide',
+  'steel-grit': 'Steel grit',
+  'steel-shot': 'Steel shot',
+  'glass-bead': 'Glass bead',
+  'walnut-shell': 'Walnut shell',
+  'baking-soda': 'Baking soda',
+  plastic: 'Plastic',
+};
+
+export const CONDITIONS = {
+  light: 'Light',
+  medium: 'Medium',
+  heavy: 'Heavy',
+  lead_paint: 'Lead paint',
+};
+
+export const COMPLEXITIES = {
+  flat: 'Flat',
+  moderate: 'Moderate',
+  complex: 'Complex',
+  intricate: 'Intricate',
+};
+
+export const LOOKS_LIKE = {
+  light: 'Surface rust, one thin coat',
+  medium: 'Sound paint, patchy rust',
+  heavy: 'Thick coats, scale, pitting',
+  lead_paint: 'Old paint that must be contained',
+  flat: 'Walls, floors, open plate',
+  moderate: 'Hulls, tanks, some edges',
+  complex: 'Beams, trailers, many angles',
+  intricate: 'Railings, wheels, small parts',
+};
+
+export const PHOTO_PHASES = { before: 'Before', during: 'During', after: 'After' };
+
+export const PAYMENT_METHODS = {
+  cash: 'Cash',
+  check: 'Check',
+  venmo: 'Venmo',
+  zelle: 'Zelle',
+  card: 'Card',
+  other: 'Other',
+};
+
+export const LOCATION_MODES = { address: 'Type the address', gps: 'Use my location' };
+
+export const BAG_LB = 50;
+
+export const mediaName = (mediaTypeId) => MEDIA[mediaTypeId] ?? 'Media';
