@@ -1,0 +1,3 @@
+import Constants from 'expo-constants';
+
+export const BACKEND_URL = Constants.expoConfig?.extra?.backendUrl;

@@ -1,0 +1,32 @@
+import { refuseUnless } from '../rules/refusal';
+import { searchWords } from '../rules/search';
+import { editRecord } from './records';
+import { findRecord } from './rows';
+
+export const UNKNOWN_CUSTOMER = { name: 'Unknown customer', email: null, phone: null };
+
+/** A customer with jobs stays, even if another phone deleted it before hearing of them. */
+export function searchCustomers(sql, text, limit) {
+  const words = searchWords(text);
+  return sql.all(
+    `SELECT id, name, contact FROM customerList
+     WHERE ${words.map(() => 'instr(search, ?) AND').join(' ')}
+       (NOT deleted OR EXISTS (SELECT 1 FROM jobList WHERE customerId = customerList.id))
+     ORDER BY search LIMIT ?`,
+    ...words,
+    limit,
+  );
+}
+
+export async function lastJobOf(sql, customerId) {
+  const row = await sql.first(
+    'SELECT id FROM jobList WHERE customerId = ? ORDER BY createdAt DESC LIMIT 1',
+    customerId,
+  );
+  return row && findRecord(sql, 'job', row.id);
+}
+
+export async function removeCustomer(sql, id) {
+  refuseUnless(!(await lastJobOf(sql, id)), 'This customer has jobs, so cannot be deleted.');
+  await editRecord(sql, 'customer', id, { deleted: true });
+}

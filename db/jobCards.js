@@ -1,0 +1,59 @@
+import { mapValues } from '../rules/fields';
+import { searchWords } from '../rules/search';
+import { JOB_FILTERS } from '../rules/states';
+import { OPEN_STAGES } from '../rules/today';
+import { UNKNOWN_CUSTOMER } from './customers';
+
+export const CARD_TOPICS = ['job', 'invoice', 'customer'];
+
+const placeholders = (values) => values.map(() => '?').join();
+
+// One row of JSON comes back, since it is each row, not each byte, that is slow to cross from SQLite.
+async function selectCards(sql, clause, params) {
+  const { cards } = await sql.first(
+    `SELECT '[' || coalesce(group_concat(pair), '') || ']' AS cards FROM (
+       SELECT '[' || card || ',' || json_quote((SELECT name FROM customerList WHERE id = customerId)) || ']' AS pair
+       FROM jobList ${clause})`,
+    ...params,
+  );
+  return JSON.parse(cards).map(([card, name]) => ({
+    ...card,
+    customerName: name ?? UNKNOWN_CUSTOMER.name,
+  }));
+}
+
+export const openJobCards = (sql) =>
+  selectCards(sql, `WHERE stage IN (${placeholders(OPEN_STAGES)})`, OPEN_STAGES);
+
+/** Newest first, after the job whose number is exactly what was typed. */
+export async function searchJobCards(sql, text, filter, limit) {
+  const words = searchWords(text);
+  const stages = JOB_FILTERS[filter].stages ?? [];
+  const inStage = stages.length > 0 ? `stage IN (${placeholders(stages)})` : 'true';
+  const hasWord =
+    'AND (instr(search, ?) OR +customerId IN (SELECT id FROM customerList WHERE instr(search, ?)))';
+  const byAge = words.length > 0 ? 'INDEXED BY jobListByAge' : '';
+  const matches = await selectCards(
+    sql,
+    `${byAge} WHERE ${inStage} ${words.map(() => hasWord).join(' ')} ORDER BY createdAt DESC LIMIT ?`,
+    [...stages, ...words.flatMap((word) => [word, word]), limit],
+  );
+  if (!/^\d{1,9}$/.test(words.join(' '))) return matches;
+  const exact = await selectCards(sql, `WHERE ${inStage} AND number = ?`, [
+    ...stages,
+    Number(words[0]),
+  ]);
+  return [...exact, ...matches.filter(({ id }) => id !== exact[0]?.id)];
+}
+
+/** How many jobs each of the Jobs tab's filters holds. */
+export async function countJobs(sql) {
+  const rows = await sql.all('SELECT stage, count(*) AS count FROM jobList GROUP BY stage');
+  return mapValues(JOB_FILTERS, ({ stages }) =>
+    rows
+      .filter(({ stage }) => !stages || stages.includes(stage))
+      .reduce((sum, { count }) => sum + count, 0),
+  );
+}
+
+export const hasJobs = async (sql) => Boolean(await sql.first('SELECT 1 FROM jobList LIMIT 1'));

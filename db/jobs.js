@@ -1,0 +1,70 @@
+import { dayOf } from '../rules/days';
+import { editedFields } from '../rules/quote';
+import { refuseUnless } from '../rules/refusal';
+import { BUSINESS_ID } from '../rules/settings';
+import { freezeParties, isShown, STEPS } from '../rules/states';
+import { UNKNOWN_CUSTOMER } from './customers';
+import { readMemo } from './memos';
+import { editRecord } from './records';
+import { findRecord, recordsOfJob } from './rows';
+
+/** A job with all that its steps depend on, or null if it is gone. */
+export async function findJob(sql, jobId) {
+  const job = await findRecord(sql, 'job', jobId);
+  const [invoice = null] = await recordsOfJob(sql, 'invoice', jobId);
+  if (!job || !isShown(job, invoice)) return null;
+  const customer = (await findRecord(sql, 'customer', job.customerId)) ?? UNKNOWN_CUSTOMER;
+  const business = await findRecord(sql, 'business', BUSINESS_ID);
+  const email = (await readMemo(sql, 'account'))?.email ?? null;
+  return {
+    job,
+    invoice,
+    customer,
+    parties: freezeParties({ business, email, customer }),
+    today: dayOf(sql.now()),
+  };
+}
+
+export async function needJob(sql, jobId) {
+  const found = await findJob(sql, jobId);
+  refuseUnless(found, 'This job was deleted.');
+  return found;
+}
+
+export async function editJob(sql, jobId, fields) {
+  await needJob(sql, jobId);
+  await editRecord(sql, 'job', jobId, fields);
+}
+
+/** Takes one of the STEPS in rules/states.js. */
+export async function stepJob(sql, jobId, step, details) {
+  const found = await needJob(sql, jobId);
+  await editRecord(sql, 'job', jobId, STEPS[step](found.job, { ...found, ...details }));
+}
+
+export async function assignCrew(sql, jobId, crewId, assigned) {
+  const others = (await needJob(sql, jobId)).job.crewIds.filter((id) => id !== crewId);
+  await editRecord(sql, 'job', jobId, { crewIds: assigned ? [...others, crewId] : others });
+}
+
+/** The id comes from the form, so a second Save finds the first one's Draft. */
+export async function saveEstimate(sql, { jobId, before, fields, newCustomer }) {
+  const job = await findRecord(sql, 'job', jobId);
+  refuseUnless(
+    !job || job.estimateStatus === 'draft',
+    `This estimate was marked ${job?.estimateStatus} on another phone. Put it back to Draft to save these changes.`,
+  );
+  if (newCustomer) await editRecord(sql, 'customer', fields.customerId, newCustomer);
+  const opening = {
+    estimateStatus: 'draft',
+    jobStatus: 'none',
+    revision: 1,
+    createdAt: sql.timestamp(),
+  };
+  await editRecord(
+    sql,
+    'job',
+    jobId,
+    job ? editedFields(before ?? job, fields) : { ...fields, ...opening },
+  );
+}

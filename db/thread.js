@@ -1,0 +1,27 @@
+import { stageOf } from '../rules/states';
+import { readCrew } from './crew';
+import { findJob } from './jobs';
+import { recordsOfJob } from './rows';
+import { sendsOfJob } from './sends';
+
+export const THREAD_TOPICS = ['job', 'invoice', 'customer', 'crew', 'timeEntry', 'photo', 'send'];
+
+const oldestFirst = (records, field) =>
+  records.sort((a, b) => Date.parse(a[field]) - Date.parse(b[field]));
+
+/** All that a job's screen shows, or null if the job is gone. */
+export async function readThread(sql, jobId) {
+  const found = await findJob(sql, jobId);
+  if (!found) return null;
+  const { job, invoice, customer } = found;
+  return {
+    job,
+    invoice,
+    customer,
+    stage: stageOf(job, invoice),
+    crew: await readCrew(sql),
+    timeEntries: oldestFirst(await recordsOfJob(sql, 'timeEntry', jobId), 'start'),
+    photos: oldestFirst(await recordsOfJob(sql, 'photo', jobId), 'takenAt'),
+    sends: await sendsOfJob(sql, jobId),
+  };
+}

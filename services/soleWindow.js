@@ -1,0 +1,2 @@
+/** A phone runs one copy of the app, so there is never a wait. */
+export const becomeSoleWindow = async () => {};
