@@ -1,0 +1,100 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import { useState } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { create } from 'zustand';
+import { color, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+// One button often takes another's place, so all rest briefly or a double tap would press two.
+const REST_MS = 350;
+const useResting = create(() => false);
+
+const LOOKS = {
+  main: { ink: color.paper, ground: color.navy, edge: color.navy },
+  outline: { ink: color.action, ground: color.paper, edge: color.action },
+  tinted: { ink: color.action, ground: color.actionTint, edge: color.action },
+  onNavy: { ink: color.navy, ground: color.paper, edge: color.paper },
+  danger: { ink: tone.bad.ink, ground: color.paper, edge: tone.bad.edge },
+  link: { ink: color.action, ground: 'transparent', edge: 'transparent' },
+  off: { ink: tone.plain.ink, ground: tone.plain.tint, edge: tone.plain.tint },
+};
+
+/** `grow` shares a wrapping row with its neighbours. `label` replaces the title for a screen reader. */
+export function Button({ title, label = title, icon, look = 'outline', grow, disabled, onPress }) {
+  const resting = useResting();
+  const [busy, setBusy] = useState(false);
+  const { ink, ground, edge } = LOOKS[disabled ? 'off' : look];
+  const isMain = look === 'main' && !disabled;
+
+  function press() {
+    useResting.setState(true);
+    setTimeout(() => useResting.setState(false), REST_MS);
+    const result = onPress();
+    if (!result?.then) return result;
+    const slow = setTimeout(() => setBusy(true), REST_MS);
+    return result.finally(() => {
+      clearTimeout(slow);
+      setBusy(false);
+    });
+  }
+
+  return (
+    <Tap
+      label={label}
+      aria-busy={busy}
+      disabled={disabled || resting}
+      onPress={press}
+      style={[
+        styles.face,
+        { backgroundColor: ground, borderColor: edge },
+        look === 'link' && styles.link,
+        isMain && styles.main,
+        grow && styles.grow,
+      ]}
+    >
+      {isMain && (
+        <LinearGradient
+          colors={gradient.action}
+          start={[0, 0]}
+          end={[1, 0]}
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+      {busy ? (
+        <ActivityIndicator color={ink} aria-label="Working" />
+      ) : (
+        icon && <Icon name={icon} ink={ink} />
+      )}
+      <Words as={isMain || look === 'onNavy' ? 'heading' : 'strong'} ink={ink} centered>
+        {title}
+      </Words>
+    </Tap>
+  );
+}
+
+export function IconButton({ icon, label, boxed, onPress }) {
+  return (
+    <Tap label={label} onPress={onPress} style={[styles.square, boxed && styles.boxed]}>
+      <Icon name={icon} ink={boxed ? color.action : color.navy} size={28} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  face: {
+    ...controlBox,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.gap,
+    maxWidth: '100%',
+    paddingHorizontal: space.step,
+    paddingVertical: space.tight,
+  },
+  main: { minHeight: TARGET + 4, borderWidth: 0, borderRadius: radius.panel, overflow: 'hidden' },
+  link: { paddingHorizontal: space.tight },
+  grow: { flexGrow: 1 },
+  square: { alignItems: 'center' },
+  boxed: { ...controlBox, borderColor: color.action, backgroundColor: color.actionTint },
+});

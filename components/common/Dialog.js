@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, space, surface } from '../../styles/theme';
+import { Button } from './Button';
+import { Words } from './Words';
+
+/** Our own, since a system alert's buttons are too small. Any answer closes it, then acts. */
+export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', onClose, children }) {
+  const { top, bottom } = useSafeAreaInsets();
+  return (
+    <Modal transparent aria-label={title} onRequestClose={onClose}>
+      <View
+        style={[styles.shade, { paddingTop: top + space.step, paddingBottom: bottom + space.step }]}
+      >
+        <ScrollView style={styles.sheet} contentContainerStyle={styles.inside}>
+          <Words as="title" role="heading" ink={color.navy}>
+            {title}
+          </Words>
+          {Boolean(message) && <Words>{message}</Words>}
+          {children}
+          {answers.map(({ onPress, ...button }) => (
+            <Button
+              key={button.title}
+              {...button}
+              onPress={() => {
+                onClose();
+                return onPress();
+              }}
+            />
+          ))}
+          <Button title={closeTitle} onPress={onClose} />
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+/** A button that asks before it acts. */
+export function AskingButton({ question, message, answer, onPress, ...button }) {
+  const [asking, setAsking] = useState(false);
+  const look = button.look === 'danger' ? 'danger' : 'main';
+  return (
+    <>
+      <Button {...button} onPress={() => setAsking(true)} />
+      {asking && (
+        <Dialog
+          title={question}
+          message={message}
+          answers={[{ title: answer, look, onPress }]}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  shade: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingHorizontal: space.step,
+    backgroundColor: color.shade,
+  },
+  sheet: { ...surface, flexGrow: 0, width: '100%', maxWidth: 480 },
+  inside: { padding: space.pad, gap: space.step },
+});

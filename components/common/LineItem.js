@@ -1,0 +1,24 @@
+import { StyleSheet, View } from 'react-native';
+import { Row } from './layout';
+import { Words } from './Words';
+
+/** A label and its figure, with the working beneath. */
+export function LineItem({ label, amount, working, large }) {
+  const size = large && amount.length <= 13 ? 'title' : 'strong';
+  return (
+    <View role="group" aria-label={label}>
+      <Row wrap spread style={styles.ends}>
+        <Words as={size}>{label}</Words>
+        <Words as={size} style={styles.amount}>
+          {amount}
+        </Words>
+      </Row>
+      {Boolean(working) && <Words quiet>{working}</Words>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  ends: { rowGap: 0 },
+  amount: { marginLeft: 'auto' },
+});

@@ -1,0 +1,52 @@
+import { StyleSheet } from 'react-native';
+import { color, space, surface, tone as tones } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Fill, Row } from './layout';
+import { IconTile } from './Panel';
+import { Tap } from './Tap';
+import { Words } from './Words';
+
+/** A row that opens something. It has a coloured edge for a `tone`, or else a chevron. */
+export function ListCard({ title, lines = [], amount, badge, tone, icon, onPress }) {
+  const shown = lines.filter(Boolean);
+  return (
+    <Tap
+      onPress={onPress}
+      style={[styles.slip, tone && [styles.edged, { borderLeftColor: tones[tone].edge }]]}
+    >
+      {icon && <IconTile name={icon} />}
+      <Fill style={styles.words}>
+        <Row wrap spread style={styles.ends}>
+          <Words as="strong">{title}</Words>
+          {Boolean(amount) && <Words as="strong">{amount}</Words>}
+        </Row>
+        {shown.slice(0, -1).map((line, index) => (
+          <Words key={index} quiet>
+            {line}
+          </Words>
+        ))}
+        {Boolean(shown.length > 0 || badge) && (
+          <Row wrap spread style={styles.ends}>
+            <Words quiet>{shown.at(-1)}</Words>
+            {badge}
+          </Row>
+        )}
+      </Fill>
+      {!tone && <Icon name="chevron-forward" ink={color.quietInk} />}
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  slip: {
+    ...surface,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.step,
+    minHeight: 64,
+    padding: space.step,
+  },
+  edged: { borderLeftWidth: 5 },
+  words: { gap: 2 },
+  ends: { rowGap: 2 },
+});

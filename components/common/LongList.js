@@ -1,0 +1,30 @@
+import { FlashList } from '@shopify/flash-list';
+import { StyleSheet, View } from 'react-native';
+import { space } from '../../styles/theme';
+
+// New rows belong at the top, in sight, rather than above the row that was there.
+const LET_ROWS_MOVE = { disabled: true };
+
+/** `rows` is undefined while it is read, and `empty` shows only after that. */
+export function LongList({ rows, renderRow, header, empty, loadMore }) {
+  return (
+    <FlashList
+      data={rows ?? []}
+      keyExtractor={({ id }) => id}
+      getItemType={({ rowType }) => rowType}
+      renderItem={({ item }) => <View style={styles.spaced}>{renderRow(item)}</View>}
+      ListHeaderComponent={header && <View style={styles.lead}>{header}</View>}
+      ListEmptyComponent={rows && empty}
+      onEndReached={loadMore}
+      maintainVisibleContentPosition={LET_ROWS_MOVE}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.inset}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  inset: { padding: space.step },
+  lead: { gap: space.gap, paddingBottom: space.gap },
+  spaced: { paddingBottom: space.gap },
+});

@@ -1,0 +1,46 @@
+import { StyleSheet, View } from 'react-native';
+import { color, space, surface } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Row } from './layout';
+import { Words } from './Words';
+
+export function IconTile({ name }) {
+  return (
+    <View style={styles.tile}>
+      <Icon name={name} ink={color.action} size={20} />
+    </View>
+  );
+}
+
+/** A section of a screen. `aside` sits at the right of its title. */
+export function Panel({ icon, title, aside, children }) {
+  return (
+    <View role={title && 'group'} aria-label={title} style={styles.sheet}>
+      {Boolean(title) && (
+        <Row wrap spread>
+          <Row style={styles.named}>
+            <IconTile name={icon} />
+            <Words as="heading" role="heading">
+              {title}
+            </Words>
+          </Row>
+          {aside}
+        </Row>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: { ...surface, padding: space.step, gap: space.step },
+  named: { flexShrink: 1 },
+  tile: {
+    width: 34,
+    height: 34,
+    borderRadius: 10,
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: color.actionTint,
+  },
+});

@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+import { Refusal } from '../../rules/refusal';
+import { space } from '../../styles/theme';
+import { Tip } from './Tip';
+
+export const showRefusal = (message) =>
+  Toast.show({ type: 'refusal', text1: message, visibilityTime: 5000 });
+
+export function showFailure(error) {
+  if (error instanceof Refusal) return showRefusal(error.message);
+  console.error(error);
+  return showRefusal(`That did not work, and nothing was changed. Try again. (${error.message})`);
+}
+
+const LOOKS = {
+  refusal: ({ text1, isVisible }) =>
+    isVisible && (
+      <View role="alert" style={styles.inset}>
+        <Tip tone="bad" icon="alert-circle">
+          {text1}
+        </Tip>
+      </View>
+    ),
+};
+
+/** Below the top bar, so that Back stays in reach. */
+export function Toasts() {
+  const { top } = useSafeAreaInsets();
+  return <Toast config={LOOKS} topOffset={top + 68} swipeable={false} />;
+}
+
+const styles = StyleSheet.create({
+  inset: { width: '100%', paddingHorizontal: space.step, pointerEvents: 'none' },
+});

@@ -1,0 +1,33 @@
+import { StyleSheet, Text } from 'react-native';
+import { color, type } from '../../styles/theme';
+
+/** All text goes through here, so none is too small to read in the sun. */
+export function Words({ as = 'body', ink = color.ink, quiet, centered, style, ...props }) {
+  return (
+    <Text
+      style={[
+        styles.wrapping,
+        type[as],
+        { color: quiet ? color.quietInk : ink },
+        centered && styles.centered,
+        style,
+      ]}
+      {...props}
+    />
+  );
+}
+
+/** A price in large type, stepped down when it is long so that it stays on one line. */
+export function Figure({ children, ...props }) {
+  const size = children.length <= 10 ? 'figure' : children.length <= 13 ? 'title' : 'heading';
+  return (
+    <Words as={size} numberOfLines={1} adjustsFontSizeToFit {...props}>
+      {children}
+    </Words>
+  );
+}
+
+const styles = StyleSheet.create({
+  wrapping: { flexShrink: 1, maxWidth: '100%' },
+  centered: { textAlign: 'center' },
+});

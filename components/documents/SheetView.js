@@ -1,0 +1,14 @@
+import { WebView } from 'react-native-webview';
+
+/** The document's own HTML, with nothing in it that can run or be followed. */
+export function SheetView({ html, label }) {
+  return (
+    <WebView
+      aria-label={label}
+      source={{ html }}
+      originWhitelist={['about:*']}
+      javaScriptEnabled={false}
+      dataDetectorTypes={['none']}
+    />
+  );
+}

@@ -1,0 +1,57 @@
+import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { RATES } from '../../rules/estimate';
+import { adjustRate, resetRate, stepMarkup } from '../../rules/estimateForm';
+import { asTyped } from '../../rules/fields';
+import { formatRate, RATE_WORDS } from '../../rules/rates';
+import { ratesFor } from '../../rules/settings';
+import { changeForm } from '../../store/estimate';
+import { useSettings } from '../../store/settings';
+import { Button, IconButton } from '../common/Button';
+import { RateField } from '../common/Field';
+
+/** Markup has its own stepper, always in sight. */
+export const ADJUSTABLE = RATES.filter((rate) => rate !== 'markupPct');
+
+function useAdjustment(rate) {
+  const form = useFormFields('adjusted', 'mediaTypeId', 'condition', 'complexity');
+  const usual = ratesFor(useSettings(), form)[rate];
+  const isAdjusted = rate in form.adjusted;
+  return {
+    usual,
+    isAdjusted,
+    field: {
+      rate,
+      value: form.adjusted[rate] ?? asTyped(usual),
+      error: useFormErrors(rate)[rate],
+      hint: isAdjusted && usual !== undefined && `Usually ${formatRate(rate, usual)}.`,
+      onChange: (text) => changeForm(adjustRate, rate, text),
+    },
+  };
+}
+
+export function RateAdjustment({ rate }) {
+  const { field, isAdjusted } = useAdjustment(rate);
+  const label = `Reset ${RATE_WORDS[rate].label.toLowerCase()}`;
+  return (
+    <RateField
+      {...field}
+      after={
+        isAdjusted && (
+          <Button title="Reset" label={label} onPress={() => changeForm(resetRate, rate)} />
+        )
+      }
+    />
+  );
+}
+
+export function MarkupStepper() {
+  const { field, usual } = useAdjustment('markupPct');
+  const step = (direction) => () => changeForm(stepMarkup, usual, direction);
+  return (
+    <RateField
+      {...field}
+      before={<IconButton boxed icon="remove" label="Less markup" onPress={step(-1)} />}
+      after={<IconButton boxed icon="add" label="More markup" onPress={step(1)} />}
+    />
+  );
+}

@@ -1,0 +1,58 @@
+import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { choose, typeMediaPrice, waiveMedia, waivesMedia } from '../../rules/estimateForm';
+import { mapValues } from '../../rules/fields';
+import { dotted } from '../../rules/format';
+import { asksMediaPrice } from '../../rules/quote';
+import { formatRate } from '../../rules/rates';
+import { mediaName } from '../../rules/trade';
+import { changeForm, keepMediaPrice } from '../../store/estimate';
+import { useSettings } from '../../store/settings';
+import { Choice } from '../common/Choice';
+import { RateField } from '../common/Field';
+import { Panel } from '../common/Panel';
+import { showFailure } from '../common/Toasts';
+import { Toggle } from '../common/Toggle';
+
+const withPrice = ({ name, pricePerLb }) =>
+  dotted(name, pricePerLb > 0 && formatRate('pricePerLb', pricePerLb));
+
+export function MediaPanel({ priceRef }) {
+  const settings = useSettings();
+  const form = useFormFields('mediaTypeId', 'mediaPrices', 'adjusted');
+  const errors = useFormErrors('mediaPrice');
+  const asks = asksMediaPrice(form, settings);
+  const waived = waivesMedia(form);
+
+  return (
+    <Panel icon="cube" title="Media">
+      <Choice
+        bare
+        label="Blast media"
+        placeholder="Choose a media"
+        options={mapValues(settings.mediaType, withPrice)}
+        value={form.mediaTypeId}
+        onChange={(mediaTypeId) => changeForm(choose, { mediaTypeId })}
+      />
+      {asks && !('pricePerLb' in form.adjusted) && (
+        <RateField
+          ref={priceRef}
+          rate="pricePerLb"
+          label={`Price of ${mediaName(form.mediaTypeId).toLowerCase()}`}
+          hint="Asked once, and kept in Media prices."
+          value={form.mediaPrices[form.mediaTypeId] ?? ''}
+          error={errors.mediaPrice}
+          onChange={(text) => changeForm(typeMediaPrice, text)}
+          onLeave={() => keepMediaPrice().catch(showFailure)}
+        />
+      )}
+      {(asks || waived) && (
+        <Toggle
+          label="No charge for media"
+          hint="On this estimate only"
+          value={waived}
+          onChange={(on) => changeForm(waiveMedia, on)}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,34 @@
+import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { applyPreset } from '../../rules/estimateForm';
+import { JOB_TYPES } from '../../rules/trade';
+import { changeForm } from '../../store/estimate';
+import { useSettings } from '../../store/settings';
+import { JOB_TYPE_ICONS } from '../../styles/stages';
+import { Labelled } from '../common/Labelled';
+import { OptionCards } from '../common/OptionCards';
+import { Panel } from '../common/Panel';
+
+const OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({
+  key,
+  title,
+  icon: JOB_TYPE_ICONS[key],
+}));
+
+export function PresetPanel({ onPicked }) {
+  const presets = useSettings(({ preset }) => preset);
+  const { jobType } = useFormFields('jobType');
+  const errors = useFormErrors('jobType');
+
+  function pickPreset(key) {
+    changeForm(applyPreset, presets[key]);
+    onPicked();
+  }
+
+  return (
+    <Panel icon="hammer" title="Job type">
+      <Labelled error={errors.jobType}>
+        <OptionCards label="Presets" options={OPTIONS} value={jobType} onChange={pickPreset} />
+      </Labelled>
+    </Panel>
+  );
+}

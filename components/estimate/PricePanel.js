@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useFormErrors, useFormFields, useQuote } from '../../hooks/useEstimateForm';
+import { Button } from '../common/Button';
+import { Rule } from '../common/layout';
+import { Panel } from '../common/Panel';
+import { Words } from '../common/Words';
+import { ADJUSTABLE, MarkupStepper, RateAdjustment } from './Adjustments';
+import { Breakdown } from './Breakdown';
+
+function LiveBreakdown() {
+  const { job, price } = useQuote();
+  return price ? (
+    <Breakdown job={job} price={price} />
+  ) : (
+    <Words quiet>Each line and its working will show here.</Words>
+  );
+}
+
+export function PricePanel() {
+  const { adjusted } = useFormFields('adjusted');
+  const [open, setOpen] = useState(() => ADJUSTABLE.some((rate) => rate in adjusted));
+  // A rate that is wrong must not be out of sight.
+  const hasError = Object.values(useFormErrors(...ADJUSTABLE)).some(Boolean);
+
+  // The fields come first, so that lines which come and go never move the one being typed in.
+  return (
+    <Panel
+      icon="pricetag"
+      title="Price"
+      aside={
+        <Button
+          look="link"
+          title={open ? 'Hide rates' : 'Adjust rates'}
+          onPress={() => setOpen(!open || hasError)}
+        />
+      }
+    >
+      {open && <Words quiet>Changes here are for this estimate only.</Words>}
+      {open && ADJUSTABLE.map((rate) => <RateAdjustment key={rate} rate={rate} />)}
+      <MarkupStepper />
+      <Rule />
+      <LiveBreakdown />
+    </Panel>
+  );
+}

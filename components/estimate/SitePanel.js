@@ -1,0 +1,67 @@
+import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { choose, clearLocation, typeSiteAddress } from '../../rules/estimateForm';
+import { JOB_TYPES } from '../../rules/trade';
+import { placeOf } from '../../rules/weather';
+import { changeForm, setFields, takeLocation } from '../../store/estimate';
+import { Button } from '../common/Button';
+import { Choice } from '../common/Choice';
+import { Field } from '../common/Field';
+import { Row } from '../common/layout';
+import { Panel } from '../common/Panel';
+import { Toggle } from '../common/Toggle';
+import { Words } from '../common/Words';
+
+export function SitePanel() {
+  const form = useFormFields('siteAddress', 'lat', 'lon', 'outdoor', 'description', 'jobType');
+  const errors = useFormErrors('siteAddress', 'description');
+  const place = placeOf(form);
+  return (
+    <Panel icon="location" title="Site and work">
+      <Field
+        label="Site address"
+        kind="name"
+        value={form.siteAddress}
+        error={errors.siteAddress}
+        onChange={(text) => changeForm(typeSiteAddress, text)}
+      />
+      {place && (
+        <Row wrap spread>
+          <Words quiet>GPS {place}</Words>
+          <Button
+            look="link"
+            title="Remove"
+            label="Remove GPS location"
+            onPress={() => changeForm(clearLocation)}
+          />
+        </Row>
+      )}
+      <Button
+        look="tinted"
+        icon="locate"
+        title="I'm at the site: use GPS"
+        onPress={() => takeLocation()}
+      />
+      <Toggle
+        label="Outdoor"
+        hint="Watch for flash rust weather"
+        value={form.outdoor}
+        onChange={(outdoor) => setFields({ outdoor })}
+      />
+      <Choice
+        label="Kind of job"
+        hint="Changes the name only, not the price."
+        options={JOB_TYPES}
+        value={form.jobType}
+        onChange={(jobType) => changeForm(choose, { jobType })}
+      />
+      <Field
+        multiline
+        label="Work description"
+        hint="The customer sees this."
+        value={form.description}
+        error={errors.description}
+        onChange={(description) => setFields({ description })}
+      />
+    </Panel>
+  );
+}

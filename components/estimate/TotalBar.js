@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { color, space } from '../../styles/theme';
+import { Button } from '../common/Button';
+import { Row } from '../common/layout';
+import { NavyBand } from '../common/NavyBand';
+import { Figure, Words } from '../common/Words';
+
+/** Keeps a figure in sight above the keyboard, or while there is none, says what it is `waitingFor`. */
+export function TotalBar({ label, caption, figure, waitingFor, actionTitle, onAction }) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <NavyBand style={[styles.docked, { paddingBottom: space.gap + bottom }]}>
+      <Row wrap spread>
+        <View
+          role="status"
+          aria-label={label}
+          aria-live="polite"
+          style={[styles.reading, !figure && styles.waiting]}
+        >
+          {figure ? (
+            <>
+              <Words ink={color.paper}>{caption}</Words>
+              <Figure ink={color.paper}>{figure}</Figure>
+            </>
+          ) : (
+            <Words as="heading" ink={color.paper}>
+              {waitingFor}
+            </Words>
+          )}
+        </View>
+        <View style={styles.action}>
+          <Button look="onNavy" title={actionTitle} onPress={onAction} />
+        </View>
+      </Row>
+    </NavyBand>
+  );
+}
+
+const styles = StyleSheet.create({
+  docked: { paddingTop: space.gap, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
+  reading: { flexGrow: 100, maxWidth: '100%', minHeight: 62, justifyContent: 'center' },
+  waiting: { flexBasis: 120 },
+  action: { flexGrow: 1, minWidth: 104 },
+});

@@ -1,0 +1,33 @@
+import { useForecasts } from '../../hooks/queries';
+import { dotted } from '../../rules/format';
+import { alertLines } from '../../rules/today';
+import { outlookOf } from '../../rules/weather';
+import { Badge } from '../common/Pills';
+import { Tip } from '../common/Tip';
+
+const BADGES = {
+  noLocation: () => ({ tone: 'plain', label: 'Add location for forecast' }),
+  unknown: () => ({ tone: 'plain', label: 'Forecast unavailable' }),
+  clear: ({ highF }) => ({ tone: 'info', icon: 'thermometer', label: `${highF} °F` }),
+  risk: () => ({ tone: 'caution', icon: 'water', label: 'Flash rust' }),
+};
+
+export function WeatherBadge({ outlook }) {
+  return <Badge {...BADGES[outlook.status](outlook)} />;
+}
+
+export function Forecast({ job, stage, today, now }) {
+  const forecasts = useForecasts();
+  const outlook = forecasts && outlookOf({ ...job, stage }, forecasts, { today, now });
+  if (!outlook) return null;
+  const { label, ...look } = BADGES[outlook.status](outlook);
+  const lines = {
+    risk: () => alertLines(outlook),
+    clear: () => [
+      dotted(label, outlook.summary),
+      'No flash rust risk in working hours.',
+      `${outlook.age}.`,
+    ],
+  };
+  return <Tip {...look} lines={lines[outlook.status]?.() ?? [label]} />;
+}

@@ -1,0 +1,91 @@
+import { placeOf } from '../../rules/weather';
+import { completeJob, locateJob, stepJob } from '../../store/jobs';
+import { Button } from '../common/Button';
+import { DayField } from '../common/DayField';
+import { Row, Rule } from '../common/layout';
+import { Panel } from '../common/Panel';
+import { StageBadge } from '../common/Pills';
+import { Words } from '../common/Words';
+import { CrewPicker } from './CrewPicker';
+import { Forecast } from './Forecast';
+import { Notes } from './Notes';
+import { Photos } from './Photos';
+import { Timers } from './Timers';
+
+function Schedule({ job, stage, today, now }) {
+  const schedule = (day) => stepJob(job.id, 'schedule', { day });
+  const isOpen = job.jobStatus !== 'completed';
+  return (
+    <>
+      <DayField label="Job date" value={job.scheduledDate} today={today} onChange={schedule} />
+      {isOpen && (
+        <Row wrap>
+          {job.scheduledDate !== today && (
+            <Button grow title="Set to today" onPress={() => schedule(today)} />
+          )}
+          {job.scheduledDate && <Button grow title="Clear date" onPress={() => schedule(null)} />}
+        </Row>
+      )}
+      <Forecast job={job} stage={stage} today={today} now={now} />
+      {isOpen && job.outdoor && (
+        <>
+          <Button icon="locate" title="Use my location" onPress={() => locateJob(job.id)} />
+          <Words quiet>
+            {placeOf(job)
+              ? `The forecast is for GPS ${placeOf(job)}.`
+              : 'Tap it while you are at the site.'}
+          </Words>
+        </>
+      )}
+    </>
+  );
+}
+
+/** The thread's Job panel. Notes and Before photos are there from Draft on. */
+export function WorkPanel({ job, stage, crew, timeEntries, photos, today, now }) {
+  const accepted = job.estimateStatus === 'accepted';
+  const status =
+    job.jobStatus === 'none' ? (
+      <Words quiet>Needs a date</Words>
+    ) : (
+      <StageBadge stage={job.jobStatus} />
+    );
+  return (
+    <Panel
+      icon="hammer"
+      title="Job"
+      aside={accepted ? status : <Words quiet>Dates after acceptance</Words>}
+    >
+      {accepted && (
+        <>
+          <Schedule job={job} stage={stage} today={today} now={now} />
+          <CrewPicker job={job} crew={crew} />
+          <Rule />
+        </>
+      )}
+      {(accepted || timeEntries.length > 0) && (
+        <>
+          <Timers job={job} crew={crew} entries={timeEntries} now={now} />
+          <Rule />
+        </>
+      )}
+      <Notes job={job} />
+      <Photos job={job} photos={photos} />
+      {accepted && job.jobStatus !== 'completed' && (
+        <Button
+          look="main"
+          icon="checkmark-done"
+          title="Complete"
+          onPress={() => completeJob(job.id)}
+        />
+      )}
+      {stage === 'completed' && (
+        <Button
+          icon="arrow-undo-outline"
+          title="Back to In progress"
+          onPress={() => stepJob(job.id, 'reopen')}
+        />
+      )}
+    </Panel>
+  );
+}

@@ -1,0 +1,100 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { countOf, dotted } from '../../rules/format';
+import { eraseThisPhone, keepEarlierRecords, syncNow, useSession } from '../../store/session';
+import { useBacklog, useSyncStatus } from '../../store/sync';
+import { Dialog } from '../common/Dialog';
+import { Tap } from '../common/Tap';
+import { Tip } from '../common/Tip';
+
+const ERASE = { title: "Erase this phone's copy", look: 'danger', onPress: eraseThisPhone };
+
+const QUESTIONS = {
+  gone: {
+    title: 'This account was deleted',
+    message:
+      'It was deleted from another phone, so nothing syncs. This phone still has its own copy of the records.',
+    answers: [ERASE],
+  },
+  earlier: {
+    title: 'Records from an earlier account',
+    message:
+      'This phone holds records made with this email before the server deleted or lost that account. Nothing syncs until you choose.',
+    answers: [{ title: 'Keep them and sync', look: 'main', onPress: keepEarlierRecords }, ERASE],
+  },
+};
+
+const TROUBLES = { offline: 'Offline', server: 'Server trouble' };
+
+function waitingWords({ changes, uploads, sends }) {
+  const counts = Object.entries({ change: changes, upload: uploads, email: sends }).filter(
+    ([, count]) => count > 0,
+  );
+  return (
+    counts.length > 0 && `${counts.map(([noun, count]) => countOf(count, noun)).join(', ')} waiting`
+  );
+}
+
+function Notice({ onPress, ...tip }) {
+  return (
+    <Tap onPress={onPress}>
+      <Tip {...tip} />
+    </Tap>
+  );
+}
+
+/** What has not reached the server, and why. When all has, it shows `whenClear` or nothing. */
+export function SyncBanner({ whenClear }) {
+  const navigation = useNavigation();
+  const standing = useSession((session) => session.standing);
+  const { trouble } = useSyncStatus();
+  const backlog = useBacklog();
+  const [asking, setAsking] = useState(false);
+  const waiting = waitingWords(backlog);
+  const question = QUESTIONS[standing];
+  const logged = [
+    backlog.unreadConflicts > 0 &&
+      `${countOf(backlog.unreadConflicts, 'edit')} replaced by another phone`,
+    backlog.refused > 0 && `${countOf(backlog.refused, 'change')} refused by the server`,
+  ].filter(Boolean);
+
+  return (
+    <>
+      {question && (
+        <Notice
+          tone="bad"
+          icon="warning"
+          lines={[question.title, 'Tap to choose what to do.']}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      {standing === 'expired' && (
+        <Notice
+          icon="log-in"
+          lines={['Sign in to sync', waiting]}
+          onPress={() => navigation.navigate('SignInAgain')}
+        />
+      )}
+      {standing === 'good' && (trouble || waiting) && (
+        <Notice
+          icon={trouble ? 'cloud-offline' : 'cloud-upload'}
+          lines={[dotted(TROUBLES[trouble], waiting)]}
+          onPress={syncNow}
+        />
+      )}
+      {whenClear && standing === 'good' && !trouble && !waiting && logged.length === 0 && (
+        <Tip tone="good" icon="cloud-done" lines={[whenClear]} />
+      )}
+      {logged.length > 0 && (
+        <Notice
+          icon="git-compare"
+          lines={[...logged, 'Tap to read the log.']}
+          onPress={() => navigation.navigate('ConflictLog')}
+        />
+      )}
+      {asking && question && (
+        <Dialog {...question} closeTitle="Not now" onClose={() => setAsking(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,80 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
+import { FirstPullScreen } from '../screens/account/FirstPullScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
+import { WaitingScreen } from '../screens/account/WaitingScreen';
+import { CustomerScreen } from '../screens/customers/CustomerScreen';
+import { EstimateScreen } from '../screens/estimate/EstimateScreen';
+import { MeasureScreen } from '../screens/estimate/MeasureScreen';
+import { PickCustomerScreen } from '../screens/estimate/PickCustomerScreen';
+import { CameraScreen } from '../screens/jobs/CameraScreen';
+import { JobScreen } from '../screens/jobs/JobScreen';
+import { PhotoScreen } from '../screens/jobs/PhotoScreen';
+import { PreviewScreen } from '../screens/jobs/PreviewScreen';
+import { BusinessScreen } from '../screens/settings/BusinessScreen';
+import { ConflictLogScreen } from '../screens/settings/ConflictLogScreen';
+import { CrewMemberScreen } from '../screens/settings/CrewMemberScreen';
+import { CrewScreen } from '../screens/settings/CrewScreen';
+import { MediaPricesScreen } from '../screens/settings/MediaPricesScreen';
+import { PresetsScreen } from '../screens/settings/PresetsScreen';
+import { RateTablesScreen } from '../screens/settings/RateTablesScreen';
+import { useSession } from '../store/session';
+import { useReadiness } from '../store/settings';
+import { color } from '../styles/theme';
+import { Tabs } from './Tabs';
+
+const { Navigator, Screen } = createNativeStackNavigator();
+
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
+const WINDOW_TITLE = { formatter: () => 'Sandblasting Job Estimating' };
+
+const BEHIND_THE_BANNER = { SignInAgain: SignInScreen, ConflictLog: ConflictLogScreen };
+
+// The screens that exist at each point. The first of each is where it opens.
+const SCREENS = {
+  waiting: { Waiting: WaitingScreen },
+  signedOut: { SignIn: SignInScreen },
+  fetching: { FirstPull: FirstPullScreen, ...BEHIND_THE_BANNER },
+  setup: { Setup: BusinessScreen },
+  ready: {
+    Tabs,
+    Estimate: EstimateScreen,
+    Measure: MeasureScreen,
+    PickCustomer: PickCustomerScreen,
+    Job: JobScreen,
+    Preview: PreviewScreen,
+    Camera: CameraScreen,
+    Photo: PhotoScreen,
+    Customer: CustomerScreen,
+    Business: BusinessScreen,
+    MediaPrices: MediaPricesScreen,
+    RateTables: RateTablesScreen,
+    Presets: PresetsScreen,
+    Crew: CrewScreen,
+    CrewMember: CrewMemberScreen,
+    ...BEHIND_THE_BANNER,
+  },
+};
+
+export function Routes() {
+  const phase = useSession((session) => session.phase);
+  const { readiness } = useReadiness();
+  const point = phase === 'open' ? readiness : phase;
+  if (!SCREENS[point]) return null;
+
+  return (
+    <NavigationContainer
+      key={point}
+      theme={THEME}
+      documentTitle={WINDOW_TITLE}
+      onReady={SplashScreen.hide}
+    >
+      <Navigator screenOptions={{ headerShown: false }}>
+        {Object.entries(SCREENS[point]).map(([name, component]) => (
+          <Screen key={name} name={name} component={component} />
+        ))}
+      </Navigator>
+    </NavigationContainer>
+  );
+}

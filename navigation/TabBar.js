@@ -1,0 +1,40 @@
+import { StyleSheet } from 'react-native';
+import { Icon } from '../components/common/Icon';
+import { Row } from '../components/common/layout';
+import { Tap } from '../components/common/Tap';
+import { Words } from '../components/common/Words';
+import { color, space } from '../styles/theme';
+
+const ICONS = { Today: 'today', Jobs: 'document-text', Customers: 'people', Settings: 'settings' };
+
+/** Our own, since four equal tabs cannot hold 17 pt labels on a small phone. */
+export function TabBar({ state, navigation, insets }) {
+  return (
+    <Row wrap role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {state.routes.map(({ key, name }, index) => {
+        const focused = index === state.index;
+        const ink = focused ? color.action : color.quietInk;
+        return (
+          <Tap
+            key={key}
+            role="tab"
+            label={name}
+            aria-selected={focused}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} ink={ink} />
+            <Words as="strong" ink={ink}>
+              {name}
+            </Words>
+          </Tap>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { gap: 0, borderTopWidth: 1, borderTopColor: color.hairline, backgroundColor: color.paper },
+  tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.tight, paddingVertical: 6 },
+});

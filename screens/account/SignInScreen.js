@@ -1,0 +1,79 @@
+import { useState } from 'react';
+import { Button } from '../../components/common/Button';
+import { Field } from '../../components/common/Field';
+import { Row } from '../../components/common/layout';
+import { NavyBand } from '../../components/common/NavyBand';
+import { Page } from '../../components/common/Page';
+import { Panel } from '../../components/common/Panel';
+import { Words } from '../../components/common/Words';
+import { useSignIn } from '../../hooks/useSignIn';
+import { useSession } from '../../store/session';
+import { color } from '../../styles/theme';
+
+/** Also renews an expired sign-in, for which the email is already known. */
+export function SignInScreen({ navigation }) {
+  const signedInAs = useSession(({ account }) => account?.email);
+  const [knownEmail] = useState(signedInAs);
+  const { email, code, sent, attempts, sendCode, verify, changeEmail } = useSignIn(knownEmail);
+  const signIn = async () => (await verify()) && knownEmail && navigation.goBack();
+
+  return (
+    <Page
+      title="Sign in"
+      attempts={attempts}
+      actions={
+        sent ? (
+          <Button look="main" title="Sign in" onPress={signIn} />
+        ) : (
+          <Button look="main" icon="mail" title="Email me a code" onPress={sendCode} />
+        )
+      }
+    >
+      <NavyBand>
+        <Words as="title" ink={color.paper}>
+          Sandblasting Job Estimating
+        </Words>
+        <Words ink={color.paper}>
+          {knownEmail
+            ? 'Your work is safe on this phone. Sign in again to sync it.'
+            : 'Quote, schedule and invoice, with or without a signal.'}
+        </Words>
+      </NavyBand>
+      {sent ? (
+        <Panel>
+          <Words>
+            {sent.printed
+              ? `The code for ${sent.email} is printed where the server is running.`
+              : `We sent a code to ${sent.email}.`}
+          </Words>
+          <Field
+            key="code"
+            large
+            autoFocus
+            kind="code"
+            label="8-digit code"
+            onSubmitEditing={signIn}
+            {...code}
+          />
+          <Row wrap>
+            <Button grow title="Send a new code" onPress={sendCode} />
+            {!knownEmail && <Button grow title="Change email" onPress={changeEmail} />}
+          </Row>
+        </Panel>
+      ) : (
+        <Panel>
+          <Field
+            key="email"
+            kind="email"
+            label="Email"
+            autoComplete="email"
+            readOnly={Boolean(knownEmail)}
+            hint={!knownEmail && 'No password. Your first sign-in makes the account.'}
+            onSubmitEditing={sendCode}
+            {...email}
+          />
+        </Panel>
+      )}
+    </Page>
+  );
+}

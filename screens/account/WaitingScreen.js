@@ -1,0 +1,12 @@
+import { NothingYet } from '../../components/common/NothingYet';
+import { Page } from '../../components/common/Page';
+import { useSession } from '../../store/session';
+
+export function WaitingScreen() {
+  const notice = useSession((session) => session.notice);
+  return (
+    <Page title="Welcome">
+      <NothingYet icon="hourglass-outline" title="One moment" message={notice} />
+    </Page>
+  );
+}

@@ -1,0 +1,71 @@
+import { Field, RateField } from '../../components/common/Field';
+import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
+import { Labelled } from '../../components/common/Labelled';
+import { OptionCards } from '../../components/common/OptionCards';
+import { Panel } from '../../components/common/Panel';
+import { LogoField } from '../../components/settings/LogoField';
+import { SignOutButton } from '../../components/settings/SignOutButton';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { BUSINESS_FORM } from '../../rules/forms';
+import { BUSINESS_ID } from '../../rules/settings';
+import { LOCATION_MODES } from '../../rules/trade';
+
+const BLANK = { locationMode: 'address' };
+const MODES = Object.entries(LOCATION_MODES).map(([key, title]) => ({ key, title }));
+
+// Setup gives way to Today by itself, once there is a business.
+const SETUP = { title: 'Business setup', saveTitle: 'Save and start', afterSave: () => {} };
+const EDIT = { title: 'Business', afterSave: BACK_TO_TODAY };
+
+export function BusinessScreen({ route }) {
+  const isSetup = route.name === 'Setup';
+  const form = useRecordForm('business', BUSINESS_ID, BUSINESS_FORM, BLANK);
+  return (
+    <FormPage form={form} {...(isSetup ? SETUP : EDIT)}>
+      {(field) => (
+        <>
+          <Panel icon="briefcase" title="Your business">
+            <Field label="Business name" kind="name" {...field('name')} />
+            <LogoField {...field('logoId')} />
+          </Panel>
+          <Panel icon="pricetag" title="Your rates">
+            <RateField
+              rate="laborRate"
+              hint="What you charge for an hour of blasting."
+              {...field('laborRate')}
+            />
+            <RateField
+              rate="travelFee"
+              placeholder="0"
+              hint="Added once to each job."
+              {...field('travelFee')}
+            />
+            <RateField
+              rate="markupPct"
+              placeholder="0"
+              hint="On media, labor and travel. Customers never see it."
+              {...field('markupPct')}
+            />
+            <RateField rate="taxPct" placeholder="0" {...field('taxPct')} />
+          </Panel>
+          <Panel icon="document-text" title="On your PDFs">
+            <Field label="Phone" kind="phone" {...field('phone')} />
+            <Field multiline label="Address" kind="name" {...field('address')} />
+            <Field
+              multiline
+              label="Terms"
+              hint="Printed under the total of each estimate and invoice."
+              {...field('terms')}
+            />
+          </Panel>
+          <Panel icon="location" title="Job site location">
+            <Labelled hint="Use my location takes GPS as each new estimate opens.">
+              <OptionCards label="Job site location" options={MODES} {...field('locationMode')} />
+            </Labelled>
+          </Panel>
+          {isSetup && <SignOutButton />}
+        </>
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,68 @@
+import { useEffect } from 'react';
+import { View } from 'react-native';
+import { LongList } from '../../components/common/LongList';
+import { NothingYet } from '../../components/common/NothingYet';
+import { Page } from '../../components/common/Page';
+import { Panel } from '../../components/common/Panel';
+import { Tip } from '../../components/common/Tip';
+import { showFailure } from '../../components/common/Toasts';
+import { Words } from '../../components/common/Words';
+import { useConflictLog } from '../../hooks/queries';
+import { formatMoment } from '../../rules/days';
+import { markConflictsRead } from '../../store/sync';
+
+function renderEntry({ title, refusal, keptAt, lostAt, differences }) {
+  if (refusal) {
+    return (
+      <Panel icon="alert-circle" title={title}>
+        <Tip
+          tone="bad"
+          lines={[
+            'The server refused this, so it is only on this phone.',
+            refusal,
+            'Edit and save it to try again.',
+          ]}
+        />
+      </Panel>
+    );
+  }
+  return (
+    <Panel icon="git-compare" title={title}>
+      <Words quiet>
+        The edit of {formatMoment(keptAt)} replaced the one of {formatMoment(lostAt)}.
+      </Words>
+      {differences.map(({ label, kept, lost }) => (
+        <View key={label}>
+          <Words as="strong">{label}</Words>
+          <Words>Kept: {kept}</Words>
+          <Words selectable>Replaced: {lost}</Words>
+        </View>
+      ))}
+    </Panel>
+  );
+}
+
+export function ConflictLogScreen() {
+  const { rows, loadMore } = useConflictLog();
+
+  useEffect(() => {
+    if (rows) markConflictsRead().catch(showFailure);
+  }, [rows]);
+
+  return (
+    <Page fixed title="Conflict log">
+      <LongList
+        rows={rows}
+        loadMore={loadMore}
+        renderRow={renderEntry}
+        empty={
+          <NothingYet
+            icon="git-compare-outline"
+            title="No conflicts"
+            message="If two phones change the same thing, the later edit stands and the other is kept here."
+          />
+        }
+      />
+    </Page>
+  );
+}

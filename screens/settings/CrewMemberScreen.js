@@ -1,0 +1,28 @@
+import { Field } from '../../components/common/Field';
+import { FormPage } from '../../components/common/FormPage';
+import { Panel } from '../../components/common/Panel';
+import { Toggle } from '../../components/common/Toggle';
+import { useRecordForm } from '../../hooks/useRecordForm';
+import { CREW_FORM } from '../../rules/forms';
+
+const BLANK = { active: true };
+
+export function CrewMemberScreen({ route }) {
+  const { crewId } = route.params;
+  const form = useRecordForm('crew', crewId, CREW_FORM, BLANK);
+  return (
+    <FormPage title={crewId ? 'Edit crew member' : 'New crew member'} form={form}>
+      {(field) => (
+        <Panel>
+          <Field label="Name" kind="name" {...field('name')} />
+          <Field label="Phone" kind="phone" {...field('phone')} />
+          <Toggle
+            label="Active"
+            hint="Their past jobs and hours stay either way."
+            {...field('active')}
+          />
+        </Panel>
+      )}
+    </FormPage>
+  );
+}

@@ -1,0 +1,40 @@
+import { Button } from '../../components/common/Button';
+import { ListCard } from '../../components/common/ListCard';
+import { LongList } from '../../components/common/LongList';
+import { NothingYet } from '../../components/common/NothingYet';
+import { Page } from '../../components/common/Page';
+import { Badge } from '../../components/common/Pills';
+import { useCrew } from '../../hooks/queries';
+
+export function CrewScreen({ navigation }) {
+  const crew = useCrew();
+  const open = (crewId) => navigation.navigate('CrewMember', { crewId });
+  return (
+    <Page
+      fixed
+      title="Crew"
+      actions={
+        <Button look="main" icon="person-add" title="Add crew member" onPress={() => open()} />
+      }
+    >
+      <LongList
+        rows={crew}
+        renderRow={({ id, name, phone, active }) => (
+          <ListCard
+            title={name}
+            lines={[phone]}
+            badge={!active && <Badge tone="plain" label="Inactive" />}
+            onPress={() => open(id)}
+          />
+        )}
+        empty={
+          <NothingYet
+            icon="people-outline"
+            title="No crew yet"
+            message="Add the people you send to jobs. They do not sign in."
+          />
+        }
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,50 @@
+import { RateField } from '../../components/common/Field';
+import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
+import { Panel } from '../../components/common/Panel';
+import { Words } from '../../components/common/Words';
+import { useTableForm } from '../../hooks/useTableForm';
+import { RATE_TABLES_FORM } from '../../rules/forms';
+import { RATE_LIMIT } from '../../rules/limits';
+import { rateId } from '../../rules/settings';
+import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';
+
+const TABLES = [
+  {
+    kind: 'consumption',
+    icon: 'layers',
+    title: 'Consumption',
+    names: CONDITIONS,
+    about: 'Media used, by coating condition.',
+  },
+  {
+    kind: 'production',
+    icon: 'construct',
+    title: 'Production',
+    names: COMPLEXITIES,
+    about: 'Area blasted in an hour, by complexity.',
+  },
+];
+
+export function RateTablesScreen() {
+  const form = useTableForm(RATE_TABLES_FORM);
+  return (
+    <FormPage title="Rate tables" form={form} afterSave={BACK_TO_TODAY}>
+      {(field) =>
+        TABLES.map(({ kind, icon, title, names, about }) => (
+          <Panel key={kind} icon={icon} title={title}>
+            <Words quiet>{about}</Words>
+            {Object.entries(names).map(([key, name]) => (
+              <RateField
+                key={key}
+                rate={RATE_LIMIT[kind]}
+                label={name}
+                hint={LOOKS_LIKE[key]}
+                {...field(`${rateId(kind, key)}.value`)}
+              />
+            ))}
+          </Panel>
+        ))
+      }
+    </FormPage>
+  );
+}

@@ -1,0 +1,61 @@
+import { Button } from '../../components/common/Button';
+import { AskingButton } from '../../components/common/Dialog';
+import { ListCard } from '../../components/common/ListCard';
+import { Page } from '../../components/common/Page';
+import { Panel } from '../../components/common/Panel';
+import { Toggle } from '../../components/common/Toggle';
+import { Words } from '../../components/common/Words';
+import { SignOutButton } from '../../components/settings/SignOutButton';
+import { SyncBanner } from '../../components/today/SyncBanner';
+import { deleteAccount, syncNow, useSession } from '../../store/session';
+import { switchReminders, useReminderSwitch } from '../../store/settings';
+
+const PAGES = [
+  ['Business', 'briefcase', 'Business', 'Logo, labor rate, markup, tax'],
+  ['MediaPrices', 'cube', 'Media prices', 'What a pound of each costs'],
+  ['RateTables', 'speedometer', 'Rate tables', 'Consumption and production'],
+  ['Presets', 'hammer', 'Presets', 'What each job type starts with'],
+  ['Crew', 'people', 'Crew', 'Who you assign to jobs'],
+  ['ConflictLog', 'git-compare', 'Conflict log', 'Edits that another phone replaced'],
+];
+
+export function SettingsScreen({ navigation }) {
+  const email = useSession(({ account }) => account?.email);
+  const { on } = useReminderSwitch();
+  return (
+    <Page title="Settings">
+      {PAGES.map(([screen, icon, title, line]) => (
+        <ListCard
+          key={screen}
+          icon={icon}
+          title={title}
+          lines={[line]}
+          onPress={() => navigation.navigate(screen)}
+        />
+      ))}
+      <Panel>
+        <Toggle
+          label="Reminders"
+          hint="The morning of a job, and when an invoice falls overdue"
+          value={on}
+          onChange={switchReminders}
+        />
+      </Panel>
+      <Panel icon="person-circle" title="Account">
+        <Words>{email}</Words>
+        <SyncBanner whenClear="Everything is synced." />
+        <Button icon="sync" title="Sync now" onPress={syncNow} />
+        <SignOutButton />
+        <AskingButton
+          look="danger"
+          icon="trash-outline"
+          title="Delete account"
+          question="Delete your account?"
+          message="Every customer, job, invoice and photo is erased from the server and from this phone. It takes a signal, and cannot be undone."
+          answer="Delete everything"
+          onPress={deleteAccount}
+        />
+      </Panel>
+    </Page>
+  );
+}

@@ -1,0 +1,5 @@
+import { ensureInstalled, ensureWebApp } from './setup.js';
+
+ensureInstalled();
+ensureWebApp();
+await import('./serve.js');

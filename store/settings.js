@@ -1,0 +1,59 @@
+import { create } from 'zustand';
+import { readMemo, writeMemo } from '../db/memos';
+import { readPosition } from '../db/outbox';
+import { queuePictures } from '../db/pictures';
+import { editRecords } from '../db/records';
+import { readSettings } from '../db/settings';
+import { refuseUnless } from '../rules/refusal';
+import { SETTINGS_ENTITIES } from '../rules/settings';
+import { allowReminders } from '../services/notifications';
+import { keepPicture, pickPicture } from '../services/pictures';
+import { action, currentAccount, mirror } from './session';
+
+/** The business, its prices, rates and presets. */
+export const useSettings = mirror(
+  create(() => ({ business: null })),
+  SETTINGS_ENTITIES,
+  readSettings,
+);
+
+/**
+ * Where the open account stands: 'fetching' until its first pull has ended, since a price quoted
+ * on half the settings would be wrong; then 'setup' until it has a business; then 'ready'.
+ */
+export const useReadiness = mirror(
+  create(() => ({ readiness: null })),
+  ['position', 'business'],
+  async (sql) => {
+    if (!(await readPosition(sql)).caughtUp) return { readiness: 'fetching' };
+    return { readiness: (await readSettings(sql)).business ? 'ready' : 'setup' };
+  },
+);
+
+export const useReminderSwitch = mirror(
+  create(() => ({ on: false })),
+  ['remindersOn'],
+  async (sql) => ({
+    on: Boolean(await readMemo(sql, 'remindersOn')),
+  }),
+);
+
+export const saveMediaPrice = (id, pricePerLb) =>
+  action(editRecords)('mediaType', { [id]: { pricePerLb } });
+
+export async function switchReminders(on) {
+  refuseUnless(
+    !on || (await allowReminders()),
+    "Notifications are off for this app. Allow them in the phone's settings.",
+  );
+  await action(writeMemo)('remindersOn', on);
+}
+
+/** Each logo gets a new id, so that a sent document keeps the one it had. Null if none is picked. */
+export async function pickLogo() {
+  const uri = await pickPicture();
+  if (!uri) return null;
+  const id = await keepPicture(currentAccount().files, 'logo', uri);
+  await action(queuePictures)('upload', 'logo', [id]);
+  return id;
+}
