@@ -42,6 +42,7 @@ export default {
       {
         locationWhenInUsePermission:
           'Your location marks a job site, so that its forecast can be checked for flash rust.',
+        motionUsagePermission: false,
         locationAlwaysPermission: false,
         locationAlwaysAndWhenInUsePermission: false,
       },

@@ -19,6 +19,7 @@ export function buildServer(config, { now = Date.now, print = console.log } = {}
   const app = Fastify({
     logger: {
       level: config.local ? 'warn' : 'info',
+      stream: { write: (line) => print(line.trimEnd()) },
       // No header, body or query: they hold codes, tokens and job sites.
       serializers: { req: ({ method, url, ip }) => ({ method, path: url.split('?')[0], ip }) },
     },

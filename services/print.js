@@ -11,6 +11,8 @@ export async function renderPdf(document, logoUri) {
     width,
     height,
     margins: { top: margin, right: margin, bottom: margin, left: margin },
+    // Android would otherwise print at the phone's own text size.
+    textZoom: 100,
     base64: true,
   });
   new File(uri).delete();

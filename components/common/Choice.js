@@ -25,6 +25,7 @@ const styles = StyleSheet.create({
   box: { ...controlBox, paddingHorizontal: 6, overflow: 'hidden' },
   picker: {
     ...type.body,
+    fontFamily: 'System',
     minHeight: TARGET,
     borderWidth: 0,
     color: color.ink,

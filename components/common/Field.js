@@ -1,4 +1,4 @@
-import { useContext, useEffect, useRef, useState } from 'react';
+import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { RATE_WORDS } from '../../rules/rates';
 import { color, controlBox, space, TARGET, tone, type } from '../../styles/theme';
@@ -6,6 +6,7 @@ import { FormContext } from './FormScroll';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import { Row } from './layout';
+import { selectAll } from './selectAll';
 import { Words } from './Words';
 
 // "1," on the way to "1,200" is no error, but a number left wrong should say why without a tap elsewhere.
@@ -17,8 +18,8 @@ const KEYBOARDS = {
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   code: { inputMode: 'numeric', autoComplete: 'one-time-code' },
-  number: { inputMode: 'decimal', selectTextOnFocus: true },
-  search: { inputMode: 'search', autoCapitalize: 'none', autoCorrect: false },
+  number: { inputMode: 'decimal' },
+  search: { enterKeyHint: 'search', autoCapitalize: 'none', autoCorrect: false },
 };
 
 /**
@@ -46,11 +47,14 @@ export function Field({
 }) {
   const { submitted, reveal, blur } = useContext(FormContext);
   const frame = useRef(null);
+  const input = useRef(null);
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState(false);
   const [settled, setSettled] = useState(null);
   const eager = settled === value;
   const showsError = Boolean(error) && (eager || submitted);
+
+  useImperativeHandle(ref, () => input.current);
 
   useEffect(() => {
     if (kind !== 'number' || !typed || !error) return undefined;
@@ -81,7 +85,7 @@ export function Field({
             </Words>
           )}
           <TextInput
-            ref={ref}
+            ref={input}
             aria-label={label}
             aria-invalid={showsError}
             value={value}
@@ -94,7 +98,11 @@ export function Field({
               setTyped(true);
               onChange(text);
             }}
-            onFocus={() => setFocused(true)}
+            onFocus={() => {
+              setFocused(true);
+              // A glove cannot place a caret, so typing replaces the number.
+              if (kind === 'number' && value) selectAll(input.current, value);
+            }}
             onBlur={() => {
               setFocused(false);
               blur(frame);

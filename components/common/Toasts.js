@@ -28,7 +28,7 @@ const LOOKS = {
 /** Below the top bar, so that Back stays in reach. */
 export function Toasts() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={LOOKS} topOffset={top + 68} swipeable={false} />;
+  return <Toast type="refusal" config={LOOKS} topOffset={top + 68} swipeable={false} />;
 }
 
 const styles = StyleSheet.create({

@@ -8,7 +8,6 @@ export function SheetView({ html, label }) {
       source={{ html }}
       originWhitelist={['about:*']}
       javaScriptEnabled={false}
-      dataDetectorTypes={['none']}
     />
   );
 }

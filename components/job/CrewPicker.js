@@ -30,6 +30,7 @@ export function CrewPicker({ job, crew }) {
       ))}
       {free.length > 0 && (
         <Choice
+          key={free.length}
           bare
           label="Assign crew"
           placeholder="Assign someone"

@@ -125,7 +125,7 @@ export function EstimatePanel({ job, invoice, sends }) {
         <Tip icon="lock-closed">Rates fixed when sent on {formatDay(job.sentDate)}</Tip>
       )}
       <SendStatus sends={sends} kind="estimate" revision={job.revision} />
-      <Steps job={job} invoice={invoice} />
+      <Steps key={job.estimateStatus} job={job} invoice={invoice} />
     </Panel>
   );
 }

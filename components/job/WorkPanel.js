@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { placeOf } from '../../rules/weather';
 import { completeJob, locateJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
@@ -41,21 +42,10 @@ function Schedule({ job, stage, today, now }) {
   );
 }
 
-/** The thread's Job panel. Notes and Before photos are there from Draft on. */
-export function WorkPanel({ job, stage, crew, timeEntries, photos, today, now }) {
+function Work({ job, stage, crew, timeEntries, photos, today, now }) {
   const accepted = job.estimateStatus === 'accepted';
-  const status =
-    job.jobStatus === 'none' ? (
-      <Words quiet>Needs a date</Words>
-    ) : (
-      <StageBadge stage={job.jobStatus} />
-    );
   return (
-    <Panel
-      icon="hammer"
-      title="Job"
-      aside={accepted ? status : <Words quiet>Dates after acceptance</Words>}
-    >
+    <>
       {accepted && (
         <>
           <Schedule job={job} stage={stage} today={today} now={now} />
@@ -85,6 +75,30 @@ export function WorkPanel({ job, stage, crew, timeEntries, photos, today, now })
           title="Back to In progress"
           onPress={() => stepJob(job.id, 'reopen')}
         />
+      )}
+    </>
+  );
+}
+
+function Status({ job }) {
+  if (job.estimateStatus !== 'accepted') return <Words quiet>Dates after acceptance</Words>;
+  return job.jobStatus === 'none' ? (
+    <Words quiet>Needs a date</Words>
+  ) : (
+    <StageBadge stage={job.jobStatus} />
+  );
+}
+
+/** The thread's Job panel. Notes and Before photos are there from Draft on. */
+export function WorkPanel(thread) {
+  // A finished job is opened for its invoice, which should not be a long scroll away.
+  const [folded, setFolded] = useState(thread.job.jobStatus === 'completed');
+  return (
+    <Panel icon="hammer" title="Job" aside={<Status job={thread.job} />}>
+      {folded ? (
+        <Button title="Show time, notes and photos" onPress={() => setFolded(false)} />
+      ) : (
+        <Work {...thread} />
       )}
     </Panel>
   );
