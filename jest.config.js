@@ -6,18 +6,45 @@ const plainNode = {
       { configFile: false, plugins: ['@babel/plugin-transform-modules-commonjs'] },
     ],
   },
-  modulePathIgnorePatterns: ['<rootDir>/build/'],
 };
 
-const inFolder = (folder) => ({
-  displayName: folder,
+const STAND_INS = '<rootDir>/tests/support/standIns';
+
+// Native modules, replaced by stand-ins on a real SQLite and real files.
+const nativeModules = {
+  '^(expo-(?:sqlite|crypto|constants|file-system|print|sharing|notifications|location|image-picker|image-manipulator))$': `${STAND_INS}/$1.js`,
+  '^@react-native-[\\w-]+/(async-storage|netinfo)$': `${STAND_INS}/$1.js`,
+  '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
+};
+
+const testsIn = (folder, displayName = folder) => ({
+  displayName,
   testMatch: [`<rootDir>/tests/${folder}/*.test.js`],
+  modulePathIgnorePatterns: ['<rootDir>/build/'],
+});
+
+const onPhone = (platform) => ({
+  ...testsIn('phone', platform),
+  preset: `jest-expo/${platform}`,
+  moduleNameMapper: nativeModules,
+  setupFiles: ['<rootDir>/tests/support/phoneSetup.js'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
+  ],
 });
 
 export default {
-  testTimeout: 60_000,
+  testTimeout: 120_000,
   projects: [
-    { ...plainNode, ...inFolder('rules') },
-    { ...plainNode, ...inFolder('server') },
+    { ...plainNode, ...testsIn('rules') },
+    { ...plainNode, ...testsIn('server') },
+    {
+      ...plainNode,
+      ...testsIn('client'),
+      moduleNameMapper: { ...nativeModules, '^react-native$': `${STAND_INS}/react-native.js` },
+    },
+    onPhone('ios'),
+    onPhone('android'),
+    { ...plainNode, ...testsIn('browser') },
   ],
 };

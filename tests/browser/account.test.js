@@ -1,0 +1,98 @@
+import { customer, editOf, job } from '../support/records.js';
+import { newEmail } from '../support/server.js';
+import { until } from '../support/waiting.js';
+import { sharedWorld } from '../support/world.js';
+
+const world = sharedWorld();
+const harbor = customer('Harbor Boatyard');
+
+test('a bad email or code gets a message at its field', async () => {
+  const phone = await world.openPhone();
+  const email = newEmail();
+  await phone.type('Email', 'pat at example');
+  await phone.tap('Email me a code');
+  await phone.sees('Enter one email address');
+  await phone.type('Email', email.toUpperCase());
+  const code = await world.server.codeAfter(email, () => phone.tap('Email me a code'));
+  await phone.type('8-digit code', code === '00000000' ? '11111111' : '00000000');
+  await phone.tap('Sign in');
+  expect(await phone.page.getByRole('alert').innerText()).toContain('That code is not right.');
+  await phone.type('8-digit code', code);
+  await phone.tap('Sign in');
+  await phone.sees('Business setup');
+});
+
+test('an edit that lost to another phone is announced, and can be read in the log', async () => {
+  const draft = job(harbor);
+  const phone = await world.ownerWith([harbor, draft]);
+  await phone.setOffline(true);
+  await phone.openJob('Harbor Boatyard');
+  await phone.type('Notes', 'Gate code 4411');
+  await phone.tap('Back');
+  await phone.tab('Today');
+  await phone.account.push([
+    editOf(
+      draft,
+      { notes: 'Call first' },
+      { updatedAt: new Date(Date.now() + 60_000).toISOString() },
+    ),
+  ]);
+  await phone.setOffline(false);
+  await phone.open('1 edit replaced by another phone');
+  expect(await phone.role('group', 'Job for Harbor Boatyard').innerText()).toMatch(
+    /Kept: Call first\s+Replaced: Gate code 4411/,
+  );
+  await phone.tap('Back');
+  await phone.seesNo('replaced by another phone');
+});
+
+test('a revoked sign-in keeps working, and syncs after "Sign in to sync"', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)]);
+  const { refreshToken } = JSON.parse(
+    await phone.page.evaluate(() => localStorage.getItem('session')),
+  );
+  await world.server.call('POST', '/auth/logout', { body: { refreshToken } });
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Mark as sent');
+  await phone.tap('Back');
+  await phone.tab('Today');
+  await phone.open(/Sign in to sync.*1 change waiting/);
+  await phone.type(
+    '8-digit code',
+    await world.server.codeAfter(phone.account.email, () => phone.tap('Email me a code')),
+  );
+  await phone.tap('Sign in');
+  await phone.sees('Nothing due');
+  await phone.seesNo('waiting');
+  expect(await phone.account.records('job')).toMatchObject([
+    { payload: { estimateStatus: 'sent' } },
+  ]);
+});
+
+test('signing out erases nothing, and deleting the account erases everything', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)]);
+  await phone.tab('Settings');
+  await phone.tap('Sign out');
+  await phone.answer('Yes, sign out');
+  await phone.page.route('**/sync', (route) => route.abort());
+  await world.signInByHand(phone, phone.account.email);
+  await phone.openJob('Harbor Boatyard');
+  await phone.page.unroute('**/sync');
+  await phone.tap('Back');
+
+  await phone.tab('Settings');
+  await phone.tap('Delete account');
+  await phone.answer('Delete everything');
+  await world.signInByHand(phone, phone.account.email);
+  await phone.sees('Business setup');
+  expect((await phone.account.send('GET', '/photos/any')).status).toBe(410);
+});
+
+test('a second tab says so, and carries on when the first is closed', async () => {
+  const first = await world.ownerWith([harbor, job(harbor)]);
+  const second = await world.openPhone(null, { context: first.page.context() });
+  await second.sees('The app is open in another tab.');
+  await first.page.close();
+  await second.openJob('Harbor Boatyard');
+  expect(await until(() => second.role('group', 'Total').innerText())).toContain('$681.98');
+});

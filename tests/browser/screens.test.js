@@ -1,0 +1,212 @@
+// Walks every screen, offline, with the longest names and figures, at ordinary and 150% text.
+// SHOTS=folder saves a picture of each.
+import { readFileSync } from 'node:fs';
+import { findFaults, scaleText } from '../support/audit.js';
+import { PHONE, SMALL_PHONE } from '../support/browser.js';
+import { hourlyPeriods } from '../support/forecastSource.js';
+import { drawPicture } from '../support/pictures.js';
+import {
+  acceptedJob,
+  change,
+  crew,
+  customer,
+  editOf,
+  invoice,
+  job,
+  pricedBusiness,
+} from '../support/records.js';
+import { newEmail } from '../support/server.js';
+import { sharedWorld } from '../support/world.js';
+
+const world = sharedWorld();
+const time = Date.parse('2027-03-02T09:00:00-06:00');
+const LONG_NAME = 'Wolfeschlegelsteinhausenbergerdorff'.padEnd(60, 'marineworks');
+const LARGEST = {
+  areaSqft: 1e6,
+  consumptionRate: 8,
+  pricePerLb: 3.5,
+  productionRate: 30,
+  markupPct: 200,
+  taxPct: 25,
+};
+
+const long = customer(LONG_NAME, { email: `${LONG_NAME}@example.com` });
+const [sam, lee] = [crew(LONG_NAME), crew('Lee')];
+const huge = (jobStatus, fields) => acceptedJob(long, jobStatus, { ...LARGEST, ...fields });
+const late = huge('completed');
+const working = huge('in_progress', {
+  scheduledDate: '2027-03-01',
+  lat: 33,
+  lon: -87,
+  crewIds: [sam.id],
+});
+const timer = change('timeEntry', {
+  jobId: working.id,
+  crewId: sam.id,
+  start: '2027-03-01T15:00:00Z',
+});
+const RECORDS = [
+  long,
+  sam,
+  lee,
+  late,
+  invoice(late),
+  working,
+  timer,
+  huge('scheduled', { scheduledDate: '2027-03-05' }),
+  huge('completed'),
+  job(long, LARGEST),
+];
+
+test('the audit finds each kind of fault', async () => {
+  const page = await world.browser.newPage({ viewport: SMALL_PHONE });
+  await page.setContent(`<body style="font-size: 17px"><button style="font: 17px Arial; width: 55px; height: 56px">a</button>
+    <input style="font-size: 17px; height: 56px"><p style="font-size: 16px">b</p><p style="color: #666">c</p>
+    <p style="width: 400px">d</p><p style="width: 20px; overflow: hidden">eeeeeeee</p>`);
+  expect(await page.evaluate(findFaults)).toEqual([
+    'Target of 55 × 56: a',
+    'No label: ',
+    'Text of 16px: b',
+    'Contrast of 5.7: c',
+    'Off the side: d',
+    'Cut off: eeeeeeee',
+  ]);
+});
+
+test.each([PHONE, SMALL_PHONE])(
+  'every screen is large, clear, labelled and within $width × $height',
+  async (viewport) => {
+    const faults = [];
+    const visited = new Set();
+    let count = 0;
+    let phone;
+
+    async function check(route, waitFor) {
+      await phone.sees(waitFor);
+      visited.add(route);
+      count += 1;
+      for (const factor of [1.5, 1]) {
+        await phone.page.evaluate(scaleText, factor);
+        faults.push(
+          ...(await phone.page.evaluate(findFaults)).map(
+            (fault) => `${route} at ${factor}×, ${fault}`,
+          ),
+        );
+        if (process.env.SHOTS)
+          await phone.page.screenshot({
+            path: `${process.env.SHOTS}/${viewport.width}-${factor}/${count + 100}-${route}.png`,
+          });
+      }
+    }
+
+    async function visit(row, route, waitFor) {
+      await phone.open(row);
+      await check(route, waitFor);
+      await phone.tap('Back');
+    }
+
+    phone = await world.openPhone(null, { viewport });
+    await phone.tap('Email me a code');
+    await check('SignIn', 'Enter one email');
+    await phone.page.route('**/sync', (route) => route.abort());
+    await world.signInByHand(phone, newEmail());
+    await check('FirstPull', 'This carries on by itself');
+    await phone.page.unroute('**/sync');
+    await phone.tap('Save and start');
+    await check('Setup', 'Enter the business name.');
+    phone = await world.openPhone(null, { context: phone.page.context() });
+    await check('Waiting', 'another tab');
+
+    world.forecasts.periods = hourlyPeriods(time, () => ({ rh: 95 }));
+    const rivals = [1, 2].map((n) => editOf(lee, { phone: `555-010${n}` }));
+    phone = await world.ownerWith([...RECORDS, ...rivals], {
+      viewport,
+      time,
+      permissions: ['camera'],
+      settings: pricedBusiness({ name: LONG_NAME }),
+    });
+    await phone.page.setViewportSize({ ...viewport, height: 2400 });
+    await check('Tabs', 'Weather alerts');
+    await phone.page.setViewportSize(viewport);
+    await phone.setOffline(true);
+    await check('Tabs', 'Offline');
+
+    await phone.tap('New estimate');
+    await phone.tap('Save');
+    await check('Estimate', 'Pick a job type.');
+    await phone.open(/^Customer:/);
+    await check('PickCustomer', LONG_NAME);
+    await phone.tap('New customer');
+    await phone.pick('Industrial');
+    await phone.tap('Measure');
+    await phone.tap('Tank');
+    await phone.tap('Done');
+    await check('Measure', 'Enter 0.001');
+    await phone.tap('Back');
+    await phone.type('Area in sq ft', '1,000,000');
+    await phone.choose('Blast media', 'garnet');
+    await check('Estimate', 'Price of garnet');
+    await phone.tap('Adjust rates');
+    for (const [label, text] of Object.entries({
+      'Media price': '3.5',
+      Consumption: '8',
+      Production: '30',
+      Markup: '200',
+      Tax: '25',
+    }))
+      await phone.type(label, text);
+    await check('Estimate', '$115,000,237.50');
+    await phone.tap('Back');
+
+    await phone.tab('Jobs');
+    await check('Tabs', 'Unpaid 1');
+    await phone.pick('Draft');
+    await phone.open('Estimate 5');
+    await check('Job', 'Mark as sent');
+    await phone.tap('Send PDF');
+    await check('Preview', 'Share');
+    expect(await phone.page.frames()[1].evaluate(findFaults)).toEqual([]);
+    await phone.tap('Send');
+    await check('Job', 'Will send when online');
+    await phone.tap('Delete job');
+    await check('Job', 'Delete this job?');
+    await phone.answer('Cancel');
+    await phone.tap('Back');
+    await phone.pick('Unpaid');
+    await visit('Estimate 1', 'Job', 'Mark paid');
+    await phone.pick('Booked');
+    await phone.open('Estimate 2');
+    await phone.tap('Take photo');
+    await check('Camera', 'Choose from library');
+    await phone.upload(
+      'Choose from library',
+      await drawPicture(phone.page, { width: 800, height: 600 }),
+    );
+    await visit('Before photo 1', 'Photo', 'Remove photo');
+    await phone.tap('Start timer');
+    await check('Job', 'already has a timer');
+    await phone.tap('Back');
+
+    await phone.tab('Customers');
+    await check('Tabs', 'Add customer');
+    await visit(LONG_NAME, 'Customer', 'Delete customer');
+    await phone.tab('Settings');
+    await check('Tabs', 'Delete account');
+    await visit(/^Business/, 'Business', 'Your rates');
+    await visit('Media prices', 'MediaPrices', 'Walnut shell');
+    await visit('Rate tables', 'RateTables', 'Intricate');
+    await visit('Presets', 'Presets', 'Industrial');
+    await visit('Conflict log', 'ConflictLog', 'Replaced: 555');
+    await phone.open(/^Crew/);
+    await check('Crew', 'Add crew member');
+    await visit('Lee', 'CrewMember', 'Active');
+
+    expect(faults).toEqual([]);
+    // A new screen fails this until the walk reaches it.
+    const screens = [
+      ...readFileSync('navigation/Routes.js', 'utf8').matchAll(/import \{ (\w+)Screen \}/g),
+    ].map(([, name]) => name);
+    expect(screens.length).toBeGreaterThan(10);
+    expect(screens.filter((name) => !visited.has(name))).toEqual([]);
+  },
+);

@@ -1,0 +1,138 @@
+import { hourlyPeriods } from '../support/forecastSource.js';
+import { drawPicture } from '../support/pictures.js';
+import { acceptedJob, crew, customer, invoice, job } from '../support/records.js';
+import { until } from '../support/waiting.js';
+import { sharedWorld } from '../support/world.js';
+
+const world = sharedWorld();
+const harbor = customer('Harbor Boatyard');
+const time = Date.parse('2027-03-02T09:00:00-06:00');
+const outdoorToday = () =>
+  acceptedJob(harbor, 'scheduled', { scheduledDate: '2027-03-02', lat: 33.211, lon: -87.566 });
+const storedJob = async (phone) => (await phone.account.records('job'))[0].payload;
+
+test.each(['America/Los_Angeles', 'Australia/Sydney'])(
+  'March 1 survives three saves in %s',
+  async (timezoneId) => {
+    const phone = await world.ownerWith([harbor, acceptedJob(harbor, 'none')], {
+      timezoneId,
+      time: Date.parse('2027-02-25T05:00:00Z'),
+    });
+    await phone.openJob('Harbor Boatyard');
+    await phone.setDay('Job date', '2027-03-01');
+    for (const notes of ['One', 'Two', 'Three']) {
+      await phone.type('Notes', notes);
+      await until(async () => (await storedJob(phone)).notes === notes);
+    }
+    await phone.page.reload();
+    await phone.sees('Mon, Mar 1');
+    expect((await storedJob(phone)).scheduledDate).toBe('2027-03-01');
+  },
+);
+
+test('an invoice due today is not overdue at 23:30 in Chicago, and is at midnight', async () => {
+  const done = acceptedJob(harbor, 'completed');
+  const phone = await world.ownerWith([harbor, done, invoice(done, { dueDate: '2027-03-02' })], {
+    time: Date.parse('2027-03-02T23:30:00-06:00'),
+  });
+  await phone.sees('Nothing due');
+  await phone.page.clock.fastForward('31:00');
+  expect(await phone.role('button', /^Harbor/).innerText()).toContain('1 day late');
+});
+
+test('a timer runs through midnight, a clock change and a restart, and warns after 12 hours', async () => {
+  const phone = await world.ownerWith([harbor, acceptedJob(harbor, 'none')], {
+    time: Date.parse('2027-03-13T20:00:00-06:00'),
+  });
+  await phone.cutServer(true);
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Start timer');
+  await phone.sees('still running');
+  await phone.page.clock.fastForward('12:30:00');
+  await phone.page.reload();
+  await phone.open('Harbor Boatyard');
+  await phone.sees('has run for over 12 hours');
+  await phone.tap('Stop timer for Me');
+  await phone.seesNo('still running');
+  expect(await phone.role('group', 'Me').innerText()).toMatch(
+    /12 h 30 min\s+Mar 13, 8:00 PM to 9:30 AM/,
+  );
+});
+
+test('notes typed fast and offline are all there after a restart', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)]);
+  const notes = 'Gate code 4411.\nDog is friendly, bring  water';
+  await phone.cutServer(true);
+  await phone.openJob('Harbor Boatyard');
+  await phone.role('textbox', 'Notes').pressSequentially(notes);
+  expect(await phone.typed('Notes')).toBe(notes);
+  await phone.tap('Back');
+  await phone.openJob('Harbor Boatyard');
+  await phone.page.reload();
+  await phone.openJob('Harbor Boatyard');
+  expect(await phone.typed('Notes')).toBe(notes);
+});
+
+test('with the camera denied the picker still works, and its photo can be viewed and removed', async () => {
+  const phone = await world.ownerWith([harbor, acceptedJob(harbor, 'in_progress')]);
+  await phone.open('Harbor Boatyard');
+  await phone.pick('After');
+  await phone.tap('Take photo');
+  await phone.sees('The camera is turned off for this app.');
+  await phone.upload(
+    'Choose from library',
+    await drawPicture(phone.page, { width: 3000, height: 2000, type: 'jpeg' }),
+  );
+  await phone.tap('After photo 1');
+  expect(
+    await until(() => phone.role('img', 'Job photo').evaluate((image) => image.naturalWidth)),
+  ).toBe(1600);
+  await phone.tap('Remove photo');
+  await phone.answer('Remove');
+  await phone.role('radio', 'After 0').waitFor();
+});
+
+test('a deactivated worker leaves the filter and the pickers, and stays on their jobs', async () => {
+  const sam = crew('Sam');
+  const phone = await world.ownerWith([
+    harbor,
+    sam,
+    acceptedJob(harbor, 'in_progress', { crewIds: [sam.id] }),
+  ]);
+  await phone.pick('Sam');
+  await phone.tab('Settings');
+  await phone.open(/^Crew/);
+  await phone.open('Sam');
+  await phone.flip('Active');
+  await phone.tap('Save');
+  await phone.sees('Inactive');
+  await phone.tap('Back');
+  await phone.tab('Today');
+  await until(async () => (await phone.page.getByRole('radio').count()) === 0);
+  expect(await phone.role('button', /^Harbor/).innerText()).toContain('Marine · Sam');
+});
+
+test.each([
+  ['slow', ['hang']],
+  ['failing', Array(99).fill(500)],
+  ['empty', []],
+])(
+  'a forecast that is %s leaves Today working, and is never an all-clear',
+  async (_name, failures) => {
+    Object.assign(world.forecasts, { failures, periods: [], requests: [] });
+    const phone = await world.ownerWith([harbor, outdoorToday()], { time });
+    await until(() => world.forecasts.requests.length > 0);
+    expect(await phone.role('button', /^Harbor/).innerText()).toContain('Forecast unavailable');
+  },
+);
+
+test('offline, the cached forecast shows with its age', async () => {
+  Object.assign(world.forecasts, { failures: [], periods: hourlyPeriods(time) });
+  const phone = await world.ownerWith([harbor, outdoorToday()], { time });
+  await phone.sees('62 °F');
+  await phone.cutServer(true);
+  await phone.page.clock.fastForward('04:00:30');
+  await phone.page.reload();
+  await phone.sees(/^Forecast 4 h \d min old$/);
+  expect(await phone.role('button', /^Harbor/).innerText()).toContain('62 °F');
+});

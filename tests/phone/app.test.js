@@ -1,0 +1,209 @@
+// The real screens under the iOS and Android presets, on a real SQLite and the real server.
+import { readFileSync } from 'node:fs';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { Picker } from '@react-native-picker/picker';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { impactAsync } from 'expo-haptics';
+import { BackHandler, KeyboardAvoidingView, Linking, Platform } from 'react-native';
+import App from '../../App';
+import { http } from '../../api/http';
+import { requestCode, resumeSession, signInWithCode, signOut } from '../../services/session';
+import { startMailServer } from '../support/mailServer';
+import { acceptedJob, customer, job, pricedBusiness, TINY_PNG } from '../support/records';
+import { newEmail, startServer } from '../support/server';
+import { newDevice } from '../support/standIns/device';
+
+configure({ asyncUtilTimeout: 20_000 });
+
+const harbor = customer('Harbor Boatyard', { email: 'yard@example.com' });
+
+let mail, server, device, account;
+beforeAll(async () => {
+  // The app runs on real time and real I/O here, so its updates come outside act().
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+  mail = await startMailServer();
+  server = await startServer({ SMTP_URL: mail.url });
+  http.defaults.baseURL = server.url;
+});
+afterAll(() => Promise.all([server.stop(), mail.stop()]));
+beforeEach(async () => {
+  device = newDevice(server.url);
+  await resumeSession();
+});
+afterEach(() => act(signOut));
+
+const sees = async (words) => (await screen.findAllByText(words))[0];
+const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
+const tap = async (name, role = 'button') =>
+  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+const onServer = (entity, expected) =>
+  waitFor(async () => expect(await account.records(entity)).toMatchObject(expected));
+
+async function choose(label, value) {
+  if (Platform.OS === 'ios') await tap(new RegExp(`^${label}:`));
+  const picker = screen.UNSAFE_getAllByType(Picker).find(({ props }) => props.prompt === label);
+  fireEvent(picker, 'valueChange', value);
+  if (Platform.OS === 'ios') await tap('Done');
+}
+
+async function pickDay(label, date) {
+  await tap(new RegExp(`^${label}:`));
+  if (Platform.OS === 'android')
+    return act(() => DateTimePickerAndroid.open.mock.lastCall[0].onValueChange({}, date));
+  fireEvent(screen.UNSAFE_getByType('DateTimePicker'), 'valueChange', {}, date);
+  return tap('Done');
+}
+
+async function openWith(...records) {
+  account = await server.signIn();
+  await account.push([...pricedBusiness(), harbor, ...records]);
+  await signInWithCode(
+    account.email,
+    await server.codeAfter(account.email, () => requestCode(account.email)),
+  );
+  render(<App />);
+  await sees('New estimate');
+}
+
+async function openJob(record) {
+  await openWith(record);
+  await tap('Jobs', 'tab');
+  await tap(/Harbor Boatyard/);
+  await sees('Delete job');
+}
+
+test('from signing in to a saved, numbered estimate', async () => {
+  const email = newEmail();
+  render(<App />);
+  await type('Email', email);
+  await type(
+    '8-digit code',
+    await server.codeAfter(email, () => tap('Email me a code').then(() => sees('Send a new code'))),
+  );
+  await tap('Sign in');
+  await type('Business name', 'Gulf Coast Blasting');
+  await tap('Choose logo');
+  await sees('Change logo');
+  expect(device.lastScaled).toEqual({ width: 384, height: 288, format: 'png' });
+  for (const [label, text] of Object.entries({
+    'Labor rate': '80',
+    'Travel fee': '50',
+    Markup: '20',
+  }))
+    await type(label, text);
+  await tap('Save and start');
+  await sees('No work yet');
+
+  await tap('New estimate');
+  await tap(/^Commercial/, 'radio');
+  await tap(/^Light/, 'radio');
+  await choose('Blast media', 'glass-bead');
+  await type('Area in sq ft', '100');
+  await type('Price of glass bead', '.50');
+  await sees('300 lb · 0.75 h');
+  await sees('$312.00');
+  await tap("I'm at the site: use GPS");
+  await sees('GPS 33.2110,-87.5660');
+  await tap(/^Customer:/);
+  await type('Search customers', 'Main Street Lofts');
+  await tap('New customer');
+  await tap('Save');
+  await sees('Estimate 1');
+
+  account = await server.signIn(email);
+  await onServer('job', [
+    { number: 1, payload: { total: 312, subtotal: 260, mediaTypeId: 'glass-bead', lat: 33.211 } },
+  ]);
+  const [{ payload }] = await account.records('business');
+  await waitFor(async () =>
+    expect((await account.send('GET', `/photos/${payload.logoId}`)).body).toEqual(TINY_PNG),
+  );
+  expect(impactAsync).toHaveBeenCalled();
+});
+
+test('the number pad can be closed, and the total sits above it', async () => {
+  await openWith();
+  await tap('New estimate');
+  expect((await screen.findByLabelText('Area in sq ft')).props).toMatchObject({
+    inputMode: 'decimal',
+    enterKeyHint: 'done',
+  });
+  const avoider = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1);
+  expect(avoider.props.behavior).toBe('padding');
+  expect(avoider.findAllByProps({ 'aria-label': 'Live total' })).not.toEqual([]);
+});
+
+test('the PDF is printed on US Letter, then shared or mailed', async () => {
+  await openJob(job(harbor));
+  await tap('Send PDF');
+  await tap('Share');
+  await sees('Mark as sent?');
+  expect(device.printed).toMatchObject([
+    { width: 612, height: 792, margins: { left: 48 }, textZoom: 100 },
+  ]);
+  expect(device.shared).toMatchObject([
+    { uri: expect.stringMatching(/Estimate-1\.pdf$/), mimeType: 'application/pdf' },
+  ]);
+  expect(readFileSync(device.shared[0].uri, 'utf8')).toMatch(/^%PDF-[^]*\$681\.98/);
+  expect(screen.UNSAFE_getByType('WebView').props).toMatchObject({
+    javaScriptEnabled: false,
+    source: { html: expect.stringContaining('$681.98') },
+  });
+  await tap('Not yet');
+  await tap('Send');
+  await sees(/^Emailed/);
+  expect(mail.to('yard@example.com')[0].attachments[0].content.toString()).toContain('$681.98');
+});
+
+test('a date is picked as a day, and a payment method from the picker', async () => {
+  await openJob(acceptedJob(harbor, 'none'));
+  await pickDay('Job date', new Date(2027, 2, 1, 23, 30));
+  await sees('Mar 1, 2027');
+  await tap('Complete');
+  await tap('Create invoice');
+  await sees('Mark paid');
+  await choose('Paid by', 'zelle');
+  await pickDay('Paid on', new Date(2027, 2, 2, 0, 10));
+  await tap('Mark paid');
+  await sees('Paid by Zelle on Mar 2, 2027');
+  await onServer('job', [{ payload: { scheduledDate: '2027-03-01' } }]);
+});
+
+test('a camera shot is scaled down, stored and uploaded', async () => {
+  await openJob(job(harbor));
+  await tap('Take photo');
+  await sees('Choose from library');
+  await tap('Take photo');
+  await sees('1 saved');
+  expect(device.lastScaled).toEqual({ width: 1600, height: 1200, format: 'jpeg' });
+  await onServer('photo', [{ payload: { phase: 'before' } }]);
+});
+
+test('each denied permission says what to do instead', async () => {
+  device.deniesAll = true;
+  await openJob(acceptedJob(harbor, 'none'));
+  await tap('Use my location');
+  await sees(/Type the address instead/);
+  await tap('Take photo');
+  await sees('The camera is turned off for this app.');
+  await tap('Open settings');
+  expect(Linking.openSettings).toHaveBeenCalled();
+  await tap('Choose from library');
+  await screen.findByRole('button', { name: 'Before photo 1' });
+  await tap('Back');
+  await tap('Settings', 'tab');
+  await tap('Reminders', 'switch');
+  await sees(/Notifications are off for this app/);
+});
+
+test("the system's back button asks before it drops a change", async () => {
+  const listen = jest.spyOn(BackHandler, 'addEventListener');
+  await openWith();
+  await tap('Settings', 'tab');
+  await tap(/Media prices/);
+  await type('Garnet', '0.45');
+  act(() => void listen.mock.lastCall[1]());
+  await tap('Save changes');
+  await sees('Reminders');
+  await onServer('mediaType', [{}, {}, { id: 'garnet', payload: { pricePerLb: 0.45 } }]);
+});

@@ -1,0 +1,105 @@
+import fc from 'fast-check';
+import { Refusal } from '../../rules/refusal.js';
+import { STEPS } from '../../rules/states.js';
+import { runsLong, trackedTime } from '../../rules/timers.js';
+
+const draft = {
+  estimateStatus: 'draft',
+  jobStatus: 'none',
+  revision: 1,
+  scheduledDate: null,
+  sentAs: null,
+  total: 312,
+};
+const context = {
+  today: '2027-03-01',
+  day: '2027-03-02',
+  parties: { customer: { name: 'Harbor' } },
+};
+const after = (...steps) =>
+  steps.reduce((job, step) => ({ ...job, ...STEPS[step](job, context) }), draft);
+
+test('each forward step can be undone until the next is taken', () => {
+  expect(after('send', 'backToDraft')).toMatchObject({
+    estimateStatus: 'draft',
+    revision: 2,
+    sentAs: null,
+  });
+  expect(after('send', 'decline', 'backToSent').estimateStatus).toBe('sent');
+  expect(after('send', 'accept', 'backToSent').estimateStatus).toBe('sent');
+  expect(() => after('send', 'accept', 'schedule', 'backToSent')).toThrow(Refusal);
+  expect(after('send', 'accept', 'complete', 'reopen').jobStatus).toBe('in_progress');
+  expect(() =>
+    STEPS.reopen(after('send', 'accept', 'complete'), { invoice: { status: 'unpaid' } }),
+  ).toThrow(Refusal);
+});
+
+test('clearing the date unschedules a job, unless it has started', () => {
+  expect(STEPS.schedule(after('send', 'accept', 'schedule'), { day: null })).toEqual({
+    scheduledDate: null,
+    jobStatus: 'none',
+  });
+  expect(STEPS.schedule(after('send', 'accept', 'start'), { day: null })).toEqual({
+    scheduledDate: null,
+  });
+});
+
+test('no run of steps reprices a job, or works on one that is not accepted', () => {
+  const holds = (steps) => {
+    let job = draft;
+    for (const step of steps) {
+      try {
+        job = { ...job, ...STEPS[step](job, context) };
+      } catch (error) {
+        expect(error).toBeInstanceOf(Refusal);
+      }
+      expect(job.total).toBe(312);
+      expect(job.jobStatus === 'none' || job.estimateStatus === 'accepted').toBe(true);
+      expect(job.sentAs === null).toBe(job.estimateStatus === 'draft');
+    }
+  };
+  fc.assert(
+    fc.property(
+      fc.array(fc.constantFrom(...Object.keys(STEPS)), { minLength: 20, maxLength: 40 }),
+      holds,
+    ),
+    { seed: 3, numRuns: 200 },
+  );
+});
+
+describe('timers', () => {
+  const HOUR = 3_600_000;
+
+  test('have the right length across midnight and a clock change', () => {
+    expect(
+      trackedTime(
+        [{ crewId: null, start: '2027-03-13T23:00:00-06:00', end: '2027-03-14T04:00:00-05:00' }],
+        0,
+      ),
+    ).toBe(4 * HOUR);
+  });
+
+  test('warn only after 12 hours', () => {
+    const entry = { start: new Date(0).toISOString(), end: null };
+    expect([runsLong(entry, 12 * HOUR), runsLong(entry, 12 * HOUR + 1)]).toEqual([false, true]);
+  });
+
+  test("count each worker's hour once, however the entries overlap", () => {
+    const spans = fc.array(fc.tuple(fc.constantFrom(null, 'sam'), fc.nat(20), fc.nat(8)));
+    const holds = (list) => {
+      const iso = (hour) => new Date(hour * HOUR).toISOString();
+      const entries = list.map(([crewId, from, hours]) => ({
+        crewId,
+        start: iso(from),
+        end: iso(from + hours),
+      }));
+      const worked = new Set(
+        list.flatMap(([crewId, from, hours]) =>
+          Array.from({ length: hours }, (_, n) => `${crewId} ${from + n}`),
+        ),
+      );
+      expect(trackedTime(entries, 0)).toBe(worked.size * HOUR);
+    };
+    fc.assert(fc.property(spans, holds), { seed: 4, numRuns: 300 });
+  });
+});

@@ -1,0 +1,78 @@
+import { flashRustPeriods, outlookOf } from '../../rules/weather.js';
+
+const DAY = '2027-03-02';
+const dry = { tempF: 70, dewpointF: 50, rh: 50, summary: 'Sunny' };
+const at = (hour, readings) => ({
+  start: `${DAY}T${String(hour).padStart(2, '0')}:00:00-06:00`,
+  ...dry,
+  ...readings,
+});
+const wholeDay = (wet = {}) => Array.from({ length: 24 }, (_, hour) => at(hour, wet[hour]));
+
+test.each([
+  ['RH 85', at(10, { rh: 85 }), true],
+  ['RH 84', at(10, { rh: 84 }), false],
+  ['a spread of 5', at(10, { tempF: 60, dewpointF: 55 }), false],
+  ['a spread of 5 that floats make 4.999…', at(10, { tempF: 64.1, dewpointF: 59.1 }), false],
+  ['a spread of 4.9', at(10, { tempF: 60, dewpointF: 55.1 }), true],
+  ['06:00', at(6, { rh: 99 }), false],
+  ['07:00', at(7, { rh: 99 }), true],
+  ['17:00', at(17, { rh: 99 }), true],
+  ['18:00', at(18, { rh: 99 }), false],
+  ['another day', { ...at(10, { rh: 99 }), start: '2027-03-03T10:00:00-06:00' }, false],
+  [
+    '07:00 in Guam, the day before in UTC',
+    { ...dry, rh: 99, start: `${DAY}T07:00:00+10:00` },
+    true,
+  ],
+  ['no temperature', at(10, { tempF: null }), false],
+  ['no readings at all', { start: null, tempF: null, dewpointF: null, rh: null }, false],
+])('%s', (_name, period, trips) => {
+  expect(flashRustPeriods([period], DAY)).toEqual(trips ? [period] : []);
+});
+
+describe("a job's outlook", () => {
+  const card = { stage: 'scheduled', outdoor: true, scheduledDate: DAY, lat: 33.211, lon: -87.566 };
+  function outlook(periods, fields, time = `${DAY}T06:00:00-06:00`) {
+    const forecasts = { '33.2110,-87.5660': { fetchedAt: `${DAY}T04:30:00-06:00`, periods } };
+    return outlookOf({ ...card, ...fields }, forecasts, { today: DAY, now: Date.parse(time) });
+  }
+
+  test('gives the hours, the readings and the age', () => {
+    expect(
+      outlook(wholeDay({ 7: { rh: 91, dewpointF: 67.2 }, 8: { rh: 86 }, 17: { rh: 85 } })),
+    ).toMatchObject({
+      status: 'risk',
+      hours: '7 AM to 9 AM, 5 PM to 6 PM',
+      readings: 'Humidity up to 91%. Air 70 °F, dew point 67.2 °F.',
+      age: 'Forecast 1 h 30 min old',
+    });
+  });
+
+  test('still alerts on the third day of a job', () => {
+    expect(
+      outlook(wholeDay({ 9: { rh: 90 } }), { stage: 'in_progress', scheduledDate: '2027-02-28' })
+        .status,
+    ).toBe('risk');
+  });
+
+  test.each([{ outdoor: false }, { stage: 'completed' }, { scheduledDate: '2027-03-10' }])(
+    'is none for %j',
+    (fields) => {
+      expect(outlook(wholeDay({ 9: { rh: 90 } }), fields)).toBeNull();
+    },
+  );
+
+  test('is clear only when every coming working hour is known', () => {
+    expect(outlook(wholeDay()).status).toBe('clear');
+    expect(outlook(wholeDay({ 12: { rh: null } })).status).toBe('unknown');
+    expect(outlook(wholeDay().slice(0, 17)).status).toBe('unknown');
+    expect(outlook([]).status).toBe('unknown');
+    expect(outlook(wholeDay().slice(13), {}, `${DAY}T13:20:00-06:00`).status).toBe('clear');
+  });
+
+  test('needs a location, and never uses the forecast of another', () => {
+    expect(outlook(wholeDay(), { lat: null, lon: null }).status).toBe('noLocation');
+    expect(outlook(wholeDay(), { lat: 40 }).status).toBe('unknown');
+  });
+});

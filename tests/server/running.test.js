@@ -1,0 +1,72 @@
+import { scratchFolder } from '../support/folders.js';
+import { startMailServer } from '../support/mailServer.js';
+import { customer } from '../support/records.js';
+import { spawnServer, startServer } from '../support/server.js';
+import { until } from '../support/waiting.js';
+
+test.each([
+  [{}, [], 'SMTP_URL'],
+  [{ SMTP_URL: 'mail.example.com' }, [], 'SMTP_URL'],
+  [{ PORT: 'eighty' }, ['--local'], 'PORT'],
+  [{ NWS_URL: 'weather' }, ['--local'], 'NWS_URL'],
+  [{ MAIL_FROM: 'Blasting' }, ['--local'], 'MAIL_FROM'],
+])('will not start with %j %j', async (env, args, setting) => {
+  const started = spawnServer(env, args);
+  expect(await started.exited).toBe(1);
+  expect(started.output).toContain(setting);
+});
+
+test('--local listens on loopback', async () => {
+  const server = await startServer({ HOST: '' });
+  await server.stop();
+  expect(server.url).toMatch('http://127.0.0.1:');
+});
+
+test('without --local a code is only ever mailed, and the log holds no secret', async () => {
+  const mail = await startMailServer();
+  const server = await startServer({ SMTP_URL: mail.url }, []);
+  const email = 'pat@example.com';
+  try {
+    mail.down = true;
+    expect((await server.call('POST', '/auth/code', { body: { email } })).status).toBe(503);
+    mail.down = false;
+    const asked = await server.call('POST', '/auth/code', { body: { email } });
+    const [code] = /\d{8}/.exec(mail.to(email)[0].text);
+    const { token, refreshToken } = (
+      await server.call('POST', '/auth/verify', { body: { email, code } })
+    ).body;
+    expect(
+      (await server.call('POST', '/sync', { token, body: { cursor: 0, changes: [] } })).status,
+    ).toBe(200);
+    await until(() => server.output().includes('/sync'));
+    for (const secret of [code, token, refreshToken])
+      expect(server.output() + JSON.stringify(asked)).not.toContain(secret);
+  } finally {
+    expect(await server.stop()).toBe(0);
+    await mail.stop();
+  }
+});
+
+test('no acknowledged write is lost when the server is killed', async () => {
+  let server = await startServer({ DATA_DIR: scratchFolder() });
+  const device = await server.signIn();
+  const { epoch } = await device.sync();
+  const acknowledged = [];
+  async function writeUntilKilled() {
+    for (let n = 0; n < 500; n += 1) {
+      const record = customer();
+      await device.push([record]);
+      acknowledged.push(record.id);
+    }
+  }
+  const writers = Promise.allSettled([writeUntilKilled(), writeUntilKilled(), writeUntilKilled()]);
+  await until(() => acknowledged.length > 50);
+  await server.stop('SIGKILL');
+  await writers;
+
+  server = await server.startAgain();
+  const [stored, answer] = [await device.records(), await device.sync()];
+  await server.stop();
+  expect(stored.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
+  expect(answer.epoch).toBe(epoch);
+});

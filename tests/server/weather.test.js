@@ -1,0 +1,72 @@
+import { startClockedServer } from '../support/clockedServer.js';
+import { hourlyPeriods, startForecastSource } from '../support/forecastSource.js';
+import { call } from '../support/server.js';
+
+let source, server;
+beforeEach(async () => {
+  source = await startForecastSource();
+  source.periods = hourlyPeriods(Date.parse('2027-03-14T07:00:00Z'));
+  server = await startClockedServer({ NWS_URL: source.url });
+});
+afterEach(() => Promise.all([server.stop(), source.stop()]));
+
+async function forecast() {
+  const { token } = await server.signIn('pat@example.com');
+  return call(server.url, 'GET', '/weather?lat=33.2110049&lon=-87.566', { token });
+}
+
+test("each hour is in °F on the site's own clock, across a clock change", async () => {
+  const { body } = await forecast();
+  expect(body).toHaveLength(156);
+  expect(body[0]).toEqual({
+    start: '2027-03-14T01:00:00-06:00',
+    tempF: 62,
+    dewpointF: 41,
+    rh: 40,
+    summary: 'Sunny',
+  });
+  expect(body[1].start).toBe('2027-03-14T03:00:00-05:00');
+});
+
+test('units are read from their codes, and a null stays null', async () => {
+  const [period] = source.periods;
+  const nothing = { unitCode: null, value: null };
+  source.periods = [
+    {
+      ...period,
+      temperature: 20,
+      temperatureUnit: 'C',
+      dewpoint: { unitCode: 'wmoUnit:degF', value: 50.04 },
+    },
+    {
+      ...period,
+      temperature: { unitCode: 'wmoUnit:degC', value: 6.666666666666667 },
+      dewpoint: nothing,
+      relativeHumidity: nothing,
+    },
+    { ...period, startTime: null },
+  ];
+  expect((await forecast()).body).toMatchObject([
+    { tempF: 68, dewpointF: 50 },
+    { tempF: 44, dewpointF: null, rh: null },
+  ]);
+});
+
+test('a point is asked for with four decimals and a User-Agent, once a day', async () => {
+  await forecast();
+  await forecast();
+  server.clock.now += 86_400_000;
+  await forecast();
+  const [point, hourly] = ['/points/33.211,-87.566', '/gridpoints/BMX/32,69/forecast/hourly'];
+  expect(source.requests.map(({ url }) => url)).toEqual([point, hourly, hourly, point, hourly]);
+  expect(source.requests[0].userAgent).toBe('sandblasting-job-estimating');
+});
+
+test.each([
+  [[200, 500, 503], 200],
+  [[500, 500, 500], 502],
+  [[404], 404],
+])('a source that answers %j gives %i', async (failures, status) => {
+  source.failures = [...failures];
+  expect((await forecast()).status).toBe(status);
+});

@@ -1,0 +1,46 @@
+// A stand-in for the National Weather Service on loopback, with made-up forecasts in its shape.
+import { createServer } from 'node:http';
+
+const HOUR_MS = 3_600_000;
+
+export const ZONE = 'America/Chicago';
+
+/** 156 dry hours from `from`, stamped in UTC. `change(startTime)` can alter any of them. */
+export function hourlyPeriods(from, change = () => ({})) {
+  return Array.from({ length: 156 }, (_, index) => {
+    const start = new Date((Math.floor(from / HOUR_MS) + index) * HOUR_MS);
+    const { rh = 40, ...rest } = change(start) ?? {};
+    return {
+      startTime: start.toISOString().replace('.000Z', '+00:00'),
+      temperature: 62,
+      temperatureUnit: 'F',
+      dewpoint: { unitCode: 'wmoUnit:degC', value: 5 },
+      relativeHumidity: { unitCode: 'wmoUnit:percent', value: rh },
+      shortForecast: 'Sunny',
+      ...rest,
+    };
+  });
+}
+
+/** `failures` holds the statuses to answer first, one a call, where 'hang' never answers. */
+export async function startForecastSource() {
+  const source = { periods: [], failures: [], requests: [] };
+  const http = createServer((request, response) => {
+    source.requests.push({ url: request.url, userAgent: request.headers['user-agent'] });
+    const status = source.failures.shift() ?? 200;
+    if (status === 'hang') return;
+    const point = { gridId: 'BMX', gridX: 32, gridY: 69, timeZone: ZONE };
+    const properties = request.url.startsWith('/points/') ? point : { periods: source.periods };
+    response
+      .writeHead(status, { 'Content-Type': 'application/geo+json' })
+      .end(JSON.stringify({ properties }));
+  });
+  await new Promise((resolve) => http.listen(0, '127.0.0.1', resolve));
+  return Object.assign(source, {
+    url: `http://127.0.0.1:${http.address().port}`,
+    stop() {
+      http.closeAllConnections();
+      http.close();
+    },
+  });
+}

@@ -1,0 +1,5 @@
+export default {
+  get expoConfig() {
+    return { extra: { backendUrl: globalThis.device?.backendUrl } };
+  },
+};

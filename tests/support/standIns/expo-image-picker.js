@@ -1,0 +1,4 @@
+export const launchImageLibraryAsync = async () => ({
+  canceled: false,
+  assets: [{ uri: 'library.heic' }],
+});

@@ -1,0 +1,2 @@
+export const shareAsync = async (uri, options) =>
+  void globalThis.device.shared.push({ uri, ...options });
