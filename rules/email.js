@@ -1,12 +1,10 @@
-import * as z from 'zod/mini';
+import * as v from 'valibot';
 
-const address = z
-  .email({ pattern: z.regexes.html5Email })
-  .check(z.maxLength(254), z.regex(/@.+\./));
+const address = v.pipe(v.string(), v.maxLength(254), v.rfcEmail(), v.regex(/@.+\./));
 
 /** One address in lower case without spaces, or null. */
 export function readEmail(text) {
   if (typeof text !== 'string' || /[\r\n]/.test(text.trim())) return null;
   const email = text.replace(/\s/g, '').toLowerCase();
-  return address.safeParse(email).success ? email : null;
+  return v.is(address, email) ? email : null;
 }

@@ -1,6 +1,7 @@
 // What each synced record may hold. The phone checks before it stores, the server before it accepts.
 // Unknown fields pass, so that an older phone or server never strips what a newer one wrote.
-import * as z from 'zod/mini';
+import * as v from 'valibot';
+import { RATES } from './estimate.js';
 import {
   limitProblem,
   MAX_CREW_ON_JOB,
@@ -21,32 +22,43 @@ import {
 export const ID_PATTERN = /^[\w-]{1,80}$/;
 
 // "Lead paint" and "Venmo" name the same choices as lead_paint and venmo.
-const toKey = (choice) =>
-  typeof choice === 'string'
-    ? choice.replace(/([a-z])[ -]?([A-Z])|[ -]/g, '$1_$2').toLowerCase()
-    : choice;
+const toKey = (choice) => choice.replace(/([a-z])[ -]?([A-Z])|[ -]/g, '$1_$2').toLowerCase();
 
-const id = z.string().check(z.regex(ID_PATTERN));
-const day = z.iso.date();
-const instant = z.iso.datetime({ offset: true });
-const amount = z.number().check(z.gte(0));
-const exactly = (labels) => z.enum(Object.keys(labels));
-const oneOf = (labels) => z.pipe(z.transform(toKey), exactly(labels));
-const orElse = (schema, fallback) => z._default(schema, fallback);
-const orNull = (schema) => orElse(z.nullable(schema), null);
-const text = (limit) => z.string().check(z.maxLength(TEXT_LIMITS[limit]));
-const name = text('name').check(z.regex(/\S/, 'must not be blank'));
+// The pattern alone would let February 31 through.
+const isRealDay = (iso) => new Date(iso.slice(0, 10)).toJSON()?.startsWith(iso.slice(0, 10));
+
+const between = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+const counting = v.pipe(between(1, 1e9), v.integer());
+const id = v.pipe(v.string(), v.regex(ID_PATTERN));
+const day = v.pipe(v.string(), v.isoDate(), v.check(isRealDay));
+const instant = v.pipe(
+  v.string(),
+  v.isoTimestamp(),
+  v.check((iso) => isRealDay(iso) && !Number.isNaN(Date.parse(iso))),
+);
+const amount = between(0, Number.MAX_SAFE_INTEGER);
+const exactly = (labels) => v.picklist(Object.keys(labels));
+const oneOf = (labels) => v.pipe(v.string(), v.transform(toKey), exactly(labels));
+const orElse = (schema, fallback) => v.optional(schema, fallback);
+const orNull = (schema) => v.nullish(schema, null);
+const listOf = (schema, most) => orElse(v.pipe(v.array(schema), v.maxLength(most)), () => []);
+const text = (limit) => v.pipe(v.string(), v.maxLength(TEXT_LIMITS[limit]));
+const name = v.pipe(text('name'), v.regex(/\S/, 'must not be blank'));
 const note = (limit) => orNull(text(limit));
-const degrees = (max) => orNull(z.number().check(z.gte(-max), z.lte(max)));
+const degrees = (max) => orNull(between(-max, max));
+const allowedBy = (problemWith) =>
+  v.check(
+    (input) => !problemWith(input),
+    ({ input }) => problemWith(input),
+  );
 const limited = (key) =>
-  z.number().check(
-    z.refine((value) => !limitProblem(key, value), {
-      error: ({ input }) => limitProblem(key, input),
-    }),
+  v.pipe(
+    v.number(),
+    allowedBy((value) => limitProblem(key, value)),
   );
 
 const parties = {
-  business: z.looseObject({
+  business: v.looseObject({
     name,
     email: note('address'),
     phone: note('phone'),
@@ -54,7 +66,7 @@ const parties = {
     terms: note('page'),
     logoId: orNull(id),
   }),
-  customer: z.looseObject({ name, email: note('address'), phone: note('phone') }),
+  customer: v.looseObject({ name, email: note('address'), phone: note('phone') }),
 };
 
 const work = {
@@ -68,21 +80,21 @@ const work = {
 };
 
 // Sizes stay as typed, so that a half-measured shape is kept too.
-const shape = z.looseObject({
-  kind: z.enum(['wall', 'tank', 'pipe', 'boat']),
-  sizes: z.record(z.string(), text('number')),
-  ends: z.literal([0, 1, 2]),
-  takeAway: z.boolean(),
+const shape = v.looseObject({
+  kind: v.picklist(['wall', 'tank', 'pipe', 'boat']),
+  sizes: v.record(v.string(), text('number')),
+  ends: v.picklist([0, 1, 2]),
+  takeAway: v.boolean(),
 });
 
-const version = z.looseObject({
+const version = v.looseObject({
   updatedAt: instant,
-  deleted: z.boolean(),
-  payload: z.looseObject({}),
+  deleted: v.boolean(),
+  payload: v.looseObject({}),
 });
 
-export const SCHEMAS = {
-  business: z.looseObject({
+const SCHEMAS = {
+  business: v.looseObject({
     name,
     logoId: orNull(id),
     phone: note('phone'),
@@ -92,78 +104,79 @@ export const SCHEMAS = {
     travelFee: limited('travelFee'),
     markupPct: limited('markupPct'),
     taxPct: limited('taxPct'),
-    currency: orElse(z.literal('USD'), 'USD'),
+    currency: orElse(v.literal('USD'), 'USD'),
     locationMode: orElse(oneOf(LOCATION_MODES), 'address'),
   }),
-  mediaType: z.looseObject({
+  mediaType: v.looseObject({
     name,
     pricePerLb: limited('pricePerLb'),
-    sortOrder: orElse(z.int(), 0),
+    sortOrder: orElse(v.number(), 0),
   }),
-  rateTable: z.looseObject({ kind: exactly(RATE_LIMIT), key: name, value: z.number() }).check(
-    z.refine(({ kind, value }) => !limitProblem(RATE_LIMIT[kind], value), {
-      path: ['value'],
-      error: ({ input }) => limitProblem(RATE_LIMIT[input.kind], input.value),
-    }),
+  rateTable: v.pipe(
+    v.looseObject({ kind: exactly(RATE_LIMIT), key: name, value: v.number() }),
+    v.forward(
+      allowedBy(({ kind, value }) => limitProblem(RATE_LIMIT[kind], value)),
+      ['value'],
+    ),
   ),
-  preset: z.looseObject({
+  preset: v.looseObject({
     jobType: oneOf(JOB_TYPES),
     mediaTypeId: id,
     condition: oneOf(CONDITIONS),
     complexity: oneOf(COMPLEXITIES),
   }),
-  customer: z.looseObject({
+  customer: v.looseObject({
     name,
     email: note('address'),
     phone: note('phone'),
     notes: note('page'),
   }),
-  crew: z.looseObject({ name, phone: note('phone'), active: orElse(z.boolean(), true) }),
-  job: z.looseObject({
+  crew: v.looseObject({ name, phone: note('phone'), active: orElse(v.boolean(), true) }),
+  job: v.looseObject({
     ...work,
     customerId: id,
     lat: degrees(90),
     lon: degrees(180),
-    outdoor: orElse(z.boolean(), true),
+    outdoor: orElse(v.boolean(), true),
     condition: oneOf(CONDITIONS),
     complexity: oneOf(COMPLEXITIES),
-    shapes: orElse(z.array(shape).check(z.maxLength(MAX_SHAPES)), []),
+    shapes: listOf(shape, MAX_SHAPES),
     pricePerLb: limited('pricePerLb'),
     consumptionRate: limited('consumptionRate'),
     productionRate: limited('productionRate'),
     laborRate: limited('laborRate'),
     travelFee: limited('travelFee'),
     markupPct: limited('markupPct'),
-    adjustedRates: orElse(z.array(id), []),
+    adjustedRates: listOf(id, RATES.length),
     mediaLb: amount,
     laborHours: amount,
     subtotal: amount,
     markupAmt: amount,
     total: amount,
-    estimateStatus: z.enum(['draft', 'sent', 'accepted', 'declined']),
-    jobStatus: orElse(z.enum(['none', 'scheduled', 'in_progress', 'completed']), 'none'),
-    revision: orElse(z.int().check(z.gte(1)), 1),
+    estimateStatus: v.picklist(['draft', 'sent', 'accepted', 'declined']),
+    jobStatus: orElse(v.picklist(['none', 'scheduled', 'in_progress', 'completed']), 'none'),
+    revision: orElse(counting, 1),
     createdAt: orNull(instant),
     sentDate: orNull(day),
-    sentAs: orNull(z.looseObject(parties)),
+    sentAs: orNull(v.looseObject(parties)),
     scheduledDate: orNull(day),
     completedDate: orNull(day),
-    crewIds: orElse(z.array(id).check(z.maxLength(MAX_CREW_ON_JOB)), []),
+    crewIds: listOf(id, MAX_CREW_ON_JOB),
     notes: note('page'),
   }),
-  timeEntry: z.looseObject({ jobId: id, crewId: orNull(id), start: instant, end: orNull(instant) }),
-  photo: z.looseObject({ jobId: id, phase: oneOf(PHOTO_PHASES), takenAt: instant }),
-  invoice: z.looseObject({
+  timeEntry: v.looseObject({ jobId: id, crewId: orNull(id), start: instant, end: orNull(instant) }),
+  photo: v.looseObject({ jobId: id, phase: oneOf(PHOTO_PHASES), takenAt: instant }),
+  invoice: v.looseObject({
     jobId: id,
     issueDate: day,
     dueDate: day,
     total: amount,
-    status: z.enum(['unpaid', 'paid']),
+    status: v.picklist(['unpaid', 'paid']),
     paidDate: orNull(day),
     method: orNull(oneOf(PAYMENT_METHODS)),
-    issuedAs: orNull(z.looseObject({ ...parties, work: z.looseObject(work) })),
+    issuedAs: orNull(v.looseObject({ ...parties, work: v.looseObject(work) })),
   }),
-  conflict: z.looseObject({
+  conflict: v.looseObject({
     entity: id,
     recordId: id,
     loggedAt: instant,
@@ -174,28 +187,30 @@ export const SCHEMAS = {
 
 export const NUMBERED_ENTITIES = ['job', 'invoice'];
 
-const change = z.object({
+const change = v.object({
   entity: exactly(SCHEMAS),
   id,
   changeId: id,
-  baseChangeId: z.nullish(id),
+  baseChangeId: v.nullish(id),
   updatedAt: instant,
-  deleted: z.optional(z.boolean()),
-  number: z.nullish(z.int().check(z.gte(1), z.lte(1e9))),
+  deleted: v.optional(v.boolean()),
+  number: v.nullish(counting),
 });
 
-function firstProblem(schema, value) {
-  const issue = schema.safeParse(value, { error: describeIssue }).error?.issues[0];
-  return issue ? `${issue.path.join('.') || 'record'}: ${issue.message}` : null;
+function describeIssue({ input, kind, type, expected, requirement }) {
+  if (input === undefined) return 'is missing';
+  if (kind === 'schema') return `must be ${expected}`;
+  if (type.startsWith('max_')) return `is over the limit of ${requirement}`;
+  if (type.startsWith('min_')) return `is under the limit of ${requirement}`;
+  return 'is not in the right form';
 }
 
-function describeIssue(issue) {
-  if (issue.input === undefined) return 'is missing';
-  if (issue.code === 'invalid_type') return `must be of type ${issue.expected}`;
-  if (issue.code === 'invalid_value') return `must be one of ${issue.values.join(', ')}`;
-  if (issue.code === 'too_big') return `is over the limit of ${issue.maximum}`;
-  if (issue.code === 'too_small') return `is under the limit of ${issue.minimum}`;
-  return 'is not in the right form';
+const check = (schema, value) =>
+  v.safeParse(schema, value, { abortEarly: true, message: describeIssue });
+
+function firstProblem(schema, value) {
+  const issue = check(schema, value).issues?.[0];
+  return issue ? `${v.getDotPath(issue) ?? 'record'}: ${issue.message}` : null;
 }
 
 /** Why this payload cannot be stored, or null. */
@@ -211,4 +226,7 @@ export const changeProblem = (entry) =>
   firstProblem(change, entry) ?? payloadProblem(entry.entity, entry.payload);
 
 /** The payload with missing fields at their defaults, or undefined if this release cannot read it. */
-export const readPayload = (entity, payload) => SCHEMAS[entity]?.safeParse(payload).data;
+export function readPayload(entity, payload) {
+  const read = SCHEMAS[entity] && check(SCHEMAS[entity], payload);
+  return read?.success ? read.output : undefined;
+}
