@@ -6,7 +6,9 @@ import { migrate } from './migrations';
 
 export async function openDatabase(name, { now = () => Date.now(), newId = randomUUID } = {}) {
   const sqlite = await openDatabaseAsync(name);
-  await sqlite.execAsync('PRAGMA journal_mode = WAL');
+  // Large pages and a 32 MB cache, since each trip to the disk costs more than the bytes it moves.
+  await sqlite.execAsync(`PRAGMA page_size = 16384; PRAGMA journal_mode = WAL;
+    PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY`);
   await migrate(sqlite);
 
   const listeners = new Set();

@@ -5,7 +5,7 @@ import { color, controlBox, space, TARGET, tone, type } from '../../styles/theme
 import { FormContext } from './FormScroll';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
-import { Row } from './layout';
+import { Fill, Row } from './layout';
 import { selectAll } from './selectAll';
 import { Words } from './Words';
 
@@ -54,7 +54,7 @@ export function Field({
   const eager = settled === value;
   const showsError = Boolean(error) && (eager || submitted);
 
-  useImperativeHandle(ref, () => input.current);
+  useImperativeHandle(ref, () => input.current, []);
 
   useEffect(() => {
     if (kind !== 'number' || !typed || !error) return undefined;
@@ -84,34 +84,36 @@ export function Field({
               {prefix}
             </Words>
           )}
-          <TextInput
-            ref={input}
-            aria-label={label}
-            aria-invalid={showsError}
-            value={value}
-            multiline={multiline}
-            // On iOS this also puts a Done key above the number pad, which has none.
-            enterKeyHint={multiline ? undefined : 'done'}
-            placeholderTextColor={color.quietInk}
-            style={[styles.typing, large && styles.large, multiline && styles.paragraph]}
-            onChangeText={(text) => {
-              setTyped(true);
-              onChange(text);
-            }}
-            onFocus={() => {
-              setFocused(true);
-              // A glove cannot place a caret, so typing replaces the number.
-              if (kind === 'number' && value) selectAll(input.current, value);
-            }}
-            onBlur={() => {
-              setFocused(false);
-              blur(frame);
-              if (typed) setSettled(value);
-              onLeave?.();
-            }}
-            {...KEYBOARDS[kind]}
-            {...props}
-          />
+          <Fill style={styles.slot}>
+            <TextInput
+              ref={input}
+              aria-label={label}
+              aria-invalid={showsError}
+              value={value}
+              multiline={multiline}
+              // On iOS this also puts a Done key above the number pad, which has none.
+              enterKeyHint={multiline ? undefined : 'done'}
+              placeholderTextColor={color.quietInk}
+              style={[styles.typing, large && styles.large, multiline && styles.paragraph]}
+              onChangeText={(text) => {
+                setTyped(true);
+                onChange(text);
+              }}
+              onFocus={() => {
+                setFocused(true);
+                // A glove cannot place a caret, so typing replaces the number.
+                if (kind === 'number' && value) selectAll(input.current, value);
+              }}
+              onBlur={() => {
+                setFocused(false);
+                blur(frame);
+                if (typed) setSettled(value);
+                onLeave?.();
+              }}
+              {...KEYBOARDS[kind]}
+              {...props}
+            />
+          </Fill>
           {unit && (
             <Words quiet={!showsError} style={styles.affix}>
               {unit}
@@ -139,11 +141,9 @@ const styles = StyleSheet.create({
   focused: { borderColor: color.action, boxShadow: `0 0 0 1.5px ${color.action}` },
   wrong: { borderColor: tone.bad.edge, backgroundColor: tone.bad.tint },
   affix: { flexShrink: 0 },
+  slot: { minWidth: TARGET, minHeight: TARGET },
   typing: {
     ...type.body,
-    flex: 1,
-    width: 0,
-    minWidth: TARGET,
     minHeight: TARGET,
     padding: 0,
     color: color.ink,

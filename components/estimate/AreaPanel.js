@@ -6,23 +6,32 @@ import { Button } from '../common/Button';
 import { Field } from '../common/Field';
 import { Panel } from '../common/Panel';
 
-export function AreaPanel({ inputRef, onDone }) {
-  const navigation = useNavigation();
+// Apart from its panel, so that a keystroke redraws neither that nor the Measure button.
+function AreaField(props) {
   const { area, shapes } = useFormFields('area', 'shapes');
   const errors = useFormErrors('area');
   return (
+    <Field
+      bare
+      large
+      kind="number"
+      label="Area in sq ft"
+      unit="sq ft"
+      value={area}
+      error={errors.area}
+      hint={measuredNote(shapes, area)}
+      onChange={(text) => setFields({ area: text })}
+      {...props}
+    />
+  );
+}
+
+export function AreaPanel({ inputRef, onDone }) {
+  const navigation = useNavigation();
+  return (
     <Panel icon="resize" title="Surface area">
-      <Field
+      <AreaField
         ref={inputRef}
-        bare
-        large
-        kind="number"
-        label="Area in sq ft"
-        unit="sq ft"
-        value={area}
-        error={errors.area}
-        hint={measuredNote(shapes, area)}
-        onChange={(text) => setFields({ area: text })}
         onSubmitEditing={onDone}
         after={
           <Button

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { useFormErrors, useFormFields, useQuote } from '../../hooks/useEstimateForm';
 import { Button } from '../common/Button';
 import { Rule } from '../common/layout';
@@ -7,10 +7,14 @@ import { Words } from '../common/Words';
 import { ADJUSTABLE, MarkupStepper, RateAdjustment } from './Adjustments';
 import { Breakdown } from './Breakdown';
 
+const Lines = memo(Breakdown);
+
 function LiveBreakdown() {
-  const { job, price } = useQuote();
-  return price ? (
-    <Breakdown job={job} price={price} />
+  const quote = useQuote();
+  // The total bar paints first, and the lines follow in the next frame.
+  const { job, price } = useDeferredValue(quote);
+  return quote.price && price ? (
+    <Lines job={job} price={price} />
   ) : (
     <Words quiet>Each line and its working will show here.</Words>
   );

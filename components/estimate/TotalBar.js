@@ -6,29 +6,36 @@ import { Row } from '../common/layout';
 import { NavyBand } from '../common/NavyBand';
 import { Figure, Words } from '../common/Words';
 
-/** Keeps a figure in sight above the keyboard, or while there is none, says what it is `waitingFor`. */
-export function TotalBar({ label, caption, figure, waitingFor, actionTitle, onAction }) {
+/** A figure, or while there is none, what it is `waitingFor`. */
+export function Reading({ label, caption, figure, waitingFor }) {
+  return (
+    <View
+      role="status"
+      aria-label={label}
+      aria-live="polite"
+      style={[styles.reading, !figure && styles.waiting]}
+    >
+      {figure ? (
+        <>
+          <Words ink={color.paper}>{caption}</Words>
+          <Figure ink={color.paper}>{figure}</Figure>
+        </>
+      ) : (
+        <Words as="heading" ink={color.paper}>
+          {waitingFor}
+        </Words>
+      )}
+    </View>
+  );
+}
+
+/** Keeps a Reading in sight above the keyboard, beside the screen's main action. */
+export function TotalBar({ actionTitle, onAction, children }) {
   const { bottom } = useSafeAreaInsets();
   return (
     <NavyBand style={[styles.docked, { paddingBottom: space.gap + bottom }]}>
       <Row wrap spread>
-        <View
-          role="status"
-          aria-label={label}
-          aria-live="polite"
-          style={[styles.reading, !figure && styles.waiting]}
-        >
-          {figure ? (
-            <>
-              <Words ink={color.paper}>{caption}</Words>
-              <Figure ink={color.paper}>{figure}</Figure>
-            </>
-          ) : (
-            <Words as="heading" ink={color.paper}>
-              {waitingFor}
-            </Words>
-          )}
-        </View>
+        {children}
         <View style={styles.action}>
           <Button look="onNavy" title={actionTitle} onPress={onAction} />
         </View>

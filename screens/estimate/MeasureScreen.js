@@ -4,7 +4,7 @@ import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { ShapePanel } from '../../components/estimate/ShapePanel';
-import { TotalBar } from '../../components/estimate/TotalBar';
+import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useFormFields } from '../../hooks/useEstimateForm';
 import { setShapes } from '../../rules/estimateForm';
 import { countOf, formatArea } from '../../rules/format';
@@ -42,14 +42,14 @@ export function MeasureScreen({ navigation }) {
   }
 
   const footer = (
-    <TotalBar
-      label="Measured area"
-      caption={countOf(shapes.length, 'shape')}
-      figure={areaSqft > 0 && formatArea(areaSqft)}
-      waitingFor={waitingFor(shapes, areaSqft)}
-      actionTitle="Done"
-      onAction={finish}
-    />
+    <TotalBar actionTitle="Done" onAction={finish}>
+      <Reading
+        label="Measured area"
+        caption={countOf(shapes.length, 'shape')}
+        figure={areaSqft > 0 && formatArea(areaSqft)}
+        waitingFor={waitingFor(shapes, areaSqft)}
+      />
+    </TotalBar>
   );
 
   return (
