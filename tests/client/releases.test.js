@@ -1,0 +1,122 @@
+// What each release stored must open whole in every later one. The files in tests/releases never change.
+import { cpSync, readFileSync } from 'node:fs';
+import { readConflictLog } from '../../db/conflicts';
+import { readDocument } from '../../db/documents';
+import { readForecasts } from '../../db/forecasts';
+import { searchJobCards } from '../../db/jobCards';
+import { readBacklog } from '../../db/outbox';
+import { selectRows, toRecord } from '../../db/rows';
+import { readThread } from '../../db/thread';
+import { resumeSession, signOut } from '../../services/session';
+import { readDraft } from '../../store/drafts';
+import { openEstimate, useEstimate } from '../../store/estimate';
+import { currentAccount } from '../../store/session';
+import { useReminderSwitch, useSettings } from '../../store/settings';
+import { startClockedServer } from '../support/clockedServer';
+import { scratchFolder } from '../support/folders';
+import { customer, job, TINY_PNG } from '../support/records';
+import { call, NO_FORECASTS } from '../support/server';
+import { newDevice } from '../support/standIns/device';
+
+const RELEASE = 'tests/releases/1';
+const session = readFileSync(`${RELEASE}/session.json`, 'utf8');
+
+function countByEntity(records) {
+  const counts = {};
+  for (const { entity } of records) counts[entity] = (counts[entity] ?? 0) + 1;
+  return counts;
+}
+
+const SYNCED = {
+  business: 1,
+  mediaType: 2,
+  rateTable: 1,
+  preset: 1,
+  crew: 1,
+  customer: 2,
+  job: 1,
+  timeEntry: 1,
+  photo: 1,
+  invoice: 1,
+  conflict: 1,
+};
+
+test("format 1 of the phone's records opens whole, with all that was waiting", async () => {
+  const device = newDevice(NO_FORECASTS);
+  cpSync(`${RELEASE}/phone`, device.folder, { recursive: true });
+  device.storage.set('session', session);
+  await resumeSession();
+  const { db, files } = currentAccount();
+  try {
+    const rows = await db.read(selectRows, 'record');
+    expect(countByEntity(rows.filter(toRecord))).toEqual({
+      ...SYNCED,
+      customer: 3,
+      job: 2,
+      photo: 2,
+    });
+    expect(await db.read(readBacklog)).toEqual({
+      changes: 3,
+      uploads: 1,
+      sends: 1,
+      refused: 0,
+      unreadConflicts: 1,
+    });
+    expect(useSettings.getState()).toMatchObject({
+      business: { laborRate: 80, terms: 'Good for 30 days.' },
+      rateTable: { 'consumption-heavy': { value: 7.5 } },
+      preset: { auto: { mediaTypeId: 'coal-slag' } },
+    });
+
+    const [card] = await db.read(searchJobCards, 'pena', 'paid', 10);
+    const thread = await db.read(readThread, card.id);
+    expect(thread).toMatchObject({
+      job: { number: 1, total: 681.98, shapes: [{ kind: 'boat' }] },
+      invoice: { number: 1, method: 'check' },
+      timeEntries: [{ crewId: thread.crew[0].id }],
+      sends: [{ state: 'saved' }],
+    });
+    const { document } = await db.read(readDocument, card.id, 'invoice');
+    for (const name of [`${thread.photos[0].id}.jpg`, `${document.business.logoId}.png`]) {
+      expect(Buffer.from(await files.bytes(name))).toEqual(TINY_PNG);
+    }
+    expect(await db.read(readConflictLog, 10)).toMatchObject([
+      { differences: [{ kept: '555-0100', lost: '555-0199' }] },
+    ]);
+    expect(Object.keys(await db.read(readForecasts))).toEqual(['33.2110,-87.5660']);
+
+    await openEstimate({});
+    expect(useEstimate.getState().form).toMatchObject({ jobType: 'industrial', area: '1,20' });
+    expect(await readDraft('customer:new')).toEqual({ name: 'Classic A' });
+    expect(useReminderSwitch.getState().on).toBe(true);
+  } finally {
+    await signOut();
+  }
+});
+
+test("format 1 of the server's records opens whole, and carries on", async () => {
+  const DATA_DIR = scratchFolder();
+  cpSync(`${RELEASE}/server`, DATA_DIR, { recursive: true });
+  const server = await startClockedServer({ DATA_DIR });
+  try {
+    server.clock.now = Date.parse('2027-02-01');
+    const { token } = (
+      await server.post('/auth/refresh', { refreshToken: JSON.parse(session).refreshToken })
+    ).body;
+    const sync = async (changes) =>
+      (await server.post('/sync', { cursor: 0, changes }, { token })).body;
+    const { changes } = await sync([]);
+    const stored = (wanted) => changes.find(({ entity }) => entity === wanted);
+    expect(countByEntity(changes)).toEqual(SYNCED);
+    expect(stored('invoice')).toMatchObject({
+      number: 1,
+      payload: { total: 681.98, status: 'paid' },
+    });
+    expect(
+      (await call(server.url, 'GET', `/photos/${stored('photo').id}`, { token })).body,
+    ).toEqual(TINY_PNG);
+    expect((await sync([job(customer())])).results[0].record.number).toBe(2);
+  } finally {
+    await server.stop();
+  }
+});
