@@ -1,4 +1,4 @@
-import { create } from 'axios';
+import { AxiosError, create } from 'axios';
 import { BACKEND_URL } from './address';
 
 export const http = create({ baseURL: BACKEND_URL, timeout: 20_000 });
@@ -15,6 +15,8 @@ export function setTokenKeeper(tokenKeeper) {
 
 export const statusOf = (error) => error.response?.status;
 
+export const isOffline = (error) => Boolean(error.isAxiosError) && !error.response;
+
 export const reasonOf = (error) => error.response?.data?.error;
 
 export const bodyOf = ({ data }) => data;
@@ -24,6 +26,16 @@ const needsToken = (config) => !config.url.startsWith('/auth/');
 http.interceptors.request.use((config) => {
   if (needsToken(config)) config.headers.Authorization = `Bearer ${keeper.token()}`;
   return config;
+});
+
+// A Wi-Fi sign-in page answers 200 to anything, and must not pass for the server's word.
+http.interceptors.response.use((response) => {
+  if (/^(?:application\/json|image\/)/.test(response.headers['content-type'])) return response;
+  throw new AxiosError(
+    'Something other than the server answered.',
+    AxiosError.ERR_NETWORK,
+    response.config,
+  );
 });
 
 http.interceptors.response.use(null, async (error) => {

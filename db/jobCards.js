@@ -1,3 +1,4 @@
+import { idBehindLabel } from '../rules/documentName';
 import { mapValues } from '../rules/fields';
 import { searchWords } from '../rules/search';
 import { JOB_FILTERS } from '../rules/states';
@@ -25,7 +26,7 @@ async function selectCards(sql, clause, params) {
 export const openJobCards = (sql) =>
   selectCards(sql, `WHERE stage IN (${placeholders(OPEN_STAGES)})`, OPEN_STAGES);
 
-/** Newest first, after the job whose number is exactly what was typed. */
+/** Newest first, after the job whose number or label is what was typed. */
 export async function searchJobCards(sql, text, filter, limit) {
   const words = searchWords(text);
   const stages = JOB_FILTERS[filter].stages ?? [];
@@ -38,12 +39,14 @@ export async function searchJobCards(sql, text, filter, limit) {
     `${byAge} WHERE ${inStage} ${words.map(() => hasWord).join(' ')} ORDER BY createdAt DESC LIMIT ?`,
     [...stages, ...words.flatMap((word) => [word, word]), limit],
   );
-  if (!/^\d{1,9}$/.test(words.join(' '))) return matches;
-  const exact = await selectCards(sql, `WHERE ${inStage} AND number = ?`, [
-    ...stages,
-    Number(words[0]),
-  ]);
-  return [...exact, ...matches.filter(({ id }) => id !== exact[0]?.id)];
+  const idStart = idBehindLabel(text);
+  const number = /^\d{1,9}$/.test(words.join(' ')) && Number(words[0]);
+  if (!idStart && !number) return matches;
+  const [isNamed, ...names] = idStart
+    ? ['id BETWEEN ? AND ?', idStart, `${idStart}~`]
+    : ['number = ?', number];
+  const exact = await selectCards(sql, `WHERE ${inStage} AND ${isNamed}`, [...stages, ...names]);
+  return [...exact, ...matches.filter((match) => !exact.some(({ id }) => id === match.id))];
 }
 
 /** How many jobs each of the Jobs tab's filters holds. */

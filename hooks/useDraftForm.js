@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { editRecords } from '../db/records';
-import { asTyped, isEmpty, mapValues, pick, readFields } from '../rules/fields';
+import { asTyped, isEmpty, mapValues, omit, pick, readFields } from '../rules/fields';
 import { keepDraft, readDraft, saveOverDraft } from '../store/drafts';
 
 /**
@@ -21,7 +21,7 @@ export function useDraftForm({ name, readers, stored, isNew, entity, toChanges }
   }, [name]);
 
   useEffect(() => {
-    if (edits && !isEmpty(edits)) keepDraft(name, edits);
+    if (edits) keepDraft(name, isEmpty(edits) ? null : edits);
   }, [name, edits]);
 
   if (!edits || stored === undefined) return null;
@@ -32,14 +32,17 @@ export function useDraftForm({ name, readers, stored, isNew, entity, toChanges }
   return {
     attempts,
     resumed,
-    isDirty: Object.keys(edits).some((key) => edits[key] !== unedited[key]),
+    isDirty: !isEmpty(edits),
     field: (key) => ({
       value: typed[key],
       error: errors[key],
-      onChange: (value) => setEdits((earlier) => ({ ...earlier, [key]: value })),
+      // A field typed back to what it was is no edit, and must not undo another phone's later.
+      onChange: (value) =>
+        setEdits((earlier) =>
+          value === unedited[key] ? omit(earlier, [key]) : { ...earlier, [key]: value },
+        ),
     }),
     discard() {
-      keepDraft(name, null);
       setEdits({});
       setResumed(false);
     },

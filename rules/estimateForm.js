@@ -53,6 +53,14 @@ export const formEditing = (job) => ({
   adjusted: mapValues(pick(job, job.adjustedRates), asTyped),
 });
 
+/** A form as it was left, less any typed media price that Settings has since come to hold. */
+export function formResuming(form, settings) {
+  const priced = Object.keys(form.mediaPrices).filter(
+    (id) => settings.mediaType[id]?.pricePerLb > 0,
+  );
+  return { ...blankForm(), ...form, mediaPrices: omit(form.mediaPrices, priced) };
+}
+
 /** Another media, condition or complexity drops the adjustment of its rate. */
 export function choose(form, choices) {
   const dropped = Object.keys(choices)

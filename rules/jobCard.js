@@ -1,4 +1,4 @@
-import { labelOf, temporaryLabel } from './documentName.js';
+import { labelOf } from './documentName.js';
 import { pick } from './fields.js';
 import { searchText } from './search.js';
 import { stageOf } from './states.js';
@@ -25,12 +25,5 @@ export const cardOf = (job, invoice) => ({
   invoice: invoice && { label: labelOf(invoice), ...pick(invoice, ['status', 'dueDate']) },
 });
 
-/** The "D-" label stays, since a shared PDF may carry it. */
 export const jobSearchText = (job, invoice) =>
-  searchText(
-    job.siteAddress,
-    job.sentAs?.customer.name,
-    job.number,
-    invoice?.number,
-    temporaryLabel(job.id),
-  );
+  searchText(job.siteAddress, job.sentAs?.customer.name, job.number, invoice?.number);

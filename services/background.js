@@ -1,7 +1,7 @@
 // All that goes on behind the screens for the open account. Each errand backs off by itself,
 // so that a mail server that is down never delays a record.
 import { createStore } from 'zustand/vanilla';
-import { statusOf } from '../api/http';
+import { isOffline } from '../api/http';
 import { postSync } from '../api/sync';
 import { CARD_TOPICS } from '../db/jobCards';
 import { onChanceToSync } from './connectivity';
@@ -27,7 +27,8 @@ export function startBackground(account, mayCall) {
   const online = (errand) => keepTrying(async () => mayCall() && errand(account, signal), signal);
 
   const pictures = online(transferPictures);
-  const sends = online(deliverSends);
+  // Drawing a PDF is costly, and the next sync that gets through nudges this again.
+  const sends = online((...args) => !syncStatus.getState().trouble && deliverSends(...args));
   const forecasts = online(refreshForecasts);
   const reminders = keepTrying(() => refreshReminders(account), signal);
   const records = online(async () => {
@@ -39,7 +40,7 @@ export function startBackground(account, mayCall) {
       );
     } catch (error) {
       syncStatus.setState({
-        trouble: error.isAxiosError && !statusOf(error) ? 'offline' : 'server',
+        trouble: isOffline(error) ? 'offline' : 'server',
       });
       throw error;
     }

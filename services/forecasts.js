@@ -22,7 +22,7 @@ export async function refreshForecasts({ db }, signal) {
       if (statusOf(error) === 404) return [];
       throw error;
     });
-    if (!Array.isArray(periods)) throw new Error('The answer is not a forecast.');
+
     await db.write(saveForecast, place, periods);
   });
 }

@@ -1,4 +1,4 @@
-import { statusOf } from '../api/http';
+import { isOffline } from '../api/http';
 
 const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
@@ -38,7 +38,7 @@ export async function workThrough(items, work) {
     try {
       await work(item);
     } catch (error) {
-      if (error.isAxiosError && !statusOf(error)) throw error;
+      if (isOffline(error)) throw error;
       failure = error;
     }
   }

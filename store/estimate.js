@@ -9,9 +9,11 @@ import {
   blankForm,
   formCopying,
   formEditing,
+  formResuming,
   setCustomer,
   standAtSite,
 } from '../rules/estimateForm';
+import { sameValue } from '../rules/fields';
 import { asksMediaPrice, readEstimate, readMediaPrice } from '../rules/quote';
 import { locate } from '../services/location';
 import { keepDraft, readDraft, saveOverDraft } from './drafts';
@@ -45,17 +47,25 @@ async function freshStart({ editId, copyId }) {
 export async function openEstimate(purpose) {
   const draft = await readDraft(draftNameOf(purpose));
   const start = draft
-    ? { ...draft, form: { ...blankForm(), ...draft.form } }
+    ? { ...draft, form: formResuming(draft.form, useSettings.getState()) }
     : await freshStart(purpose);
   useEstimate.setState({ ...CLOSED, ...start, purpose, resumed: Boolean(draft), closed: false });
   return !draft && !purpose.editId && !purpose.copyId;
 }
 
-export function startOver() {
-  const { purpose } = useEstimate.getState();
-  keepDraft(draftNameOf(purpose), null);
-  return openEstimate(purpose);
+export function discardEstimate() {
+  keepDraft(draftNameOf(useEstimate.getState().purpose), null);
+  useEstimate.setState({ closed: true });
 }
+
+export function startOver() {
+  discardEstimate();
+  return openEstimate(useEstimate.getState().purpose);
+}
+
+/** True while a saved Draft has changes that are not on it. */
+export const hasUnsavedEdit = ({ before, form, closed }) =>
+  !closed && Boolean(before) && !sameValue(form, formEditing(before));
 
 /** Applies one of the changes in rules/estimateForm.js. */
 export function changeForm(change, ...args) {

@@ -11,26 +11,19 @@ const readNotes = optionalText('page');
 /** Saved on each keystroke. Text that is too long to save is kept as a draft until it is cut down. */
 export function Notes({ job }) {
   const draftName = `notes:${job.id}`;
-  const stored = job.notes ?? '';
-  const [typed, setTyped] = useState(null);
-  const [editing, setEditing] = useState(false);
-  const [lastStored, setLastStored] = useState(stored);
-  const error = typed !== null && readNotes(typed).error;
-
-  // Another phone's notes show as they arrive, but never under the owner's fingers.
-  if (stored !== lastStored) {
-    setLastStored(stored);
-    if (!editing && !error) setTyped(null);
-  }
+  const [typed, setTyped] = useState({ text: '', written: [] });
+  const { error } = readNotes(typed.text);
+  // The job trails the typing. Notes that were not written here came from another phone, and must be seen.
+  const isOwn = typed.written.includes(job.notes);
 
   useEffect(() => {
-    readDraft(draftName).then((draft) => draft && setTyped(draft));
+    readDraft(draftName).then((text) => text && setTyped({ text, written: [] }));
   }, [draftName]);
 
   function type(text) {
     const { value, error: tooLong } = readNotes(text);
-    setTyped(text);
-    setEditing(true);
+    const earlier = isOwn ? typed.written.slice(typed.written.indexOf(job.notes)) : [job.notes];
+    setTyped({ text, written: [...earlier, value] });
     if (tooLong || error) keepDraft(draftName, tooLong ? text : null);
     if (!tooLong) editJob(job.id, { notes: value }).catch(showFailure);
   }
@@ -41,9 +34,8 @@ export function Notes({ job }) {
         multiline
         label="Notes"
         hint={!error && 'Saved as you type. Only you see these.'}
-        value={typed ?? stored}
+        value={isOwn || error ? typed.text : (job.notes ?? '')}
         onChange={type}
-        onLeave={() => setEditing(false)}
       />
       {error && (
         <Tip

@@ -4,6 +4,7 @@ import { Page } from '../../components/common/Page';
 import { Resumed } from '../../components/common/Resumed';
 import { Tip } from '../../components/common/Tip';
 import { showFailure } from '../../components/common/Toasts';
+import { useLeaveGuard } from '../../components/common/useLeaveGuard';
 import { AreaPanel } from '../../components/estimate/AreaPanel';
 import { CustomerPanel } from '../../components/estimate/CustomerPanel';
 import { MediaPanel } from '../../components/estimate/MediaPanel';
@@ -11,12 +12,14 @@ import { PresetPanel } from '../../components/estimate/PresetPanel';
 import { PricePanel } from '../../components/estimate/PricePanel';
 import { SitePanel } from '../../components/estimate/SitePanel';
 import { SurfacePanels } from '../../components/estimate/SurfacePanels';
-import { TotalBar } from '../../components/estimate/TotalBar';
+import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useFormFields, useQuote } from '../../hooks/useEstimateForm';
 import { formatLoad } from '../../rules/breakdown';
 import { formatMoney } from '../../rules/format';
 import { nextStep, rateChanges } from '../../rules/quote';
 import {
+  discardEstimate,
+  hasUnsavedEdit,
   openEstimate,
   saveEstimate,
   startOver,
@@ -25,17 +28,17 @@ import {
 } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 
-function LiveTotal({ onSave }) {
+const OPEN_JOB = (navigation, jobId) => navigation.replace('Job', { jobId });
+
+function LiveTotal() {
   const { price, errors } = useQuote();
   const form = useFormFields('area');
   return (
-    <TotalBar
+    <Reading
       label="Live total"
       caption={price && formatLoad(price)}
       figure={price && formatMoney(price.total)}
       waitingFor={!price && nextStep(form, errors)}
-      actionTitle="Save"
-      onAction={onSave}
     />
   );
 }
@@ -64,7 +67,7 @@ function locateIfUsual(isBlank) {
 }
 
 /** Params: none for a new estimate, `editId` to edit a Draft, or `copyId` to duplicate a job. */
-export function EstimateScreen({ navigation, route }) {
+export function EstimateScreen({ route }) {
   const { editId, copyId } = route.params ?? {};
   const [opened, setOpened] = useState(false);
   const attempts = useEstimate((estimate) => estimate.attempts);
@@ -79,16 +82,25 @@ export function EstimateScreen({ navigation, route }) {
     }, showFailure);
   }, [editId, copyId]);
 
-  async function save() {
-    const jobId = await saveEstimate();
-    Keyboard.dismiss();
-    if (jobId && editId) navigation.goBack();
-    else if (jobId) navigation.replace('Job', { jobId });
-  }
+  // A new estimate needs no question: it waits as it was left.
+  const { saveThen, question } = useLeaveGuard({
+    isDirty: useEstimate(hasUnsavedEdit),
+    discard: discardEstimate,
+    save() {
+      Keyboard.dismiss();
+      return saveEstimate();
+    },
+  });
+  const save = () => saveThen(editId ? undefined : OPEN_JOB);
 
   if (!opened) return <Page title={title} />;
+  const footer = (
+    <TotalBar actionTitle="Save" onAction={save}>
+      <LiveTotal />
+    </TotalBar>
+  );
   return (
-    <Page title={title} attempts={attempts} footer={<LiveTotal onSave={save} />}>
+    <Page title={title} attempts={attempts} footer={footer}>
       <Notices />
       <CustomerPanel />
       <PresetPanel onPicked={() => useEstimate.getState().form.area || areaInput.current.focus()} />
@@ -97,6 +109,7 @@ export function EstimateScreen({ navigation, route }) {
       <SurfacePanels />
       <PricePanel />
       <SitePanel />
+      {question}
     </Page>
   );
 }

@@ -1,3 +1,4 @@
+import { drawPicture } from '../support/pictures.js';
 import { customer, editOf, job } from '../support/records.js';
 import { newEmail } from '../support/server.js';
 import { until } from '../support/waiting.js';
@@ -86,6 +87,28 @@ test('signing out erases nothing, and deleting the account erases everything', a
   await world.signInByHand(phone, phone.account.email);
   await phone.sees('Business setup');
   expect((await phone.account.send('GET', '/photos/any')).status).toBe(410);
+});
+
+test('a Wi-Fi sign-in page that answers every call is taken for no signal', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)]);
+  await phone.page.route(/\/sync|\/photos\//, (route) =>
+    route.fulfill({ contentType: 'text/html', body: '<h1>Welcome</h1>' }),
+  );
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Take photo');
+  const picture = await drawPicture(phone.page, { width: 80, height: 60 });
+  await Promise.all([
+    phone.page.waitForResponse('**/photos/*'),
+    phone.upload('Choose from library', picture),
+  ]);
+  await phone.tap('Back');
+  await phone.tab('Today');
+  await phone.sees('Offline · 1 change, 1 upload waiting');
+  await phone.page.unrouteAll();
+  await phone.open('Offline');
+  await phone.seesNo('waiting');
+  const [photo] = await phone.account.records('photo');
+  expect((await phone.account.send('GET', `/photos/${photo.id}`)).status).toBe(200);
 });
 
 test('a second tab says so, and carries on when the first is closed', async () => {

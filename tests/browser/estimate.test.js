@@ -158,6 +158,11 @@ test('a revision re-reads Settings, says which rates changed, and keeps its own 
   await phone.tap('Edit');
   await phone.sees('Labor rate: $70.00/h is now $80.00/h.');
   await phone.sees('The total moves from $678.73 to $714.45.');
+  await phone.type('Area in sq ft', '999');
+  await phone.tap('Back');
+  await phone.answer('Discard changes');
+  await phone.tap('Edit');
+  await phone.totalIs('$714.45');
   await phone.tap('Save');
   await phone.sees('Estimate, revision 2');
   await until(async () => (await phone.account.records('job'))[0].payload.total === 714.45);
@@ -233,7 +238,7 @@ test('a customer is made in place, found, edited, and deleted only once their jo
   expect(await phone.text('José Nguyễn').count()).toBe(0);
 });
 
-test('Jobs filters by state, searches, and reaches the oldest job by scrolling', async () => {
+test('Jobs filters by state, searches, reaches the oldest job, and keeps its place', async () => {
   const jobs = Array.from({ length: 90 }, (_, n) =>
     job(harbor, {
       siteAddress: `Slip ${n + 100}`,
@@ -255,4 +260,8 @@ test('Jobs filters by state, searches, and reaches the oldest job by scrolling',
     await phone.page.mouse.wheel(0, 2500);
     return phone.text('Slip 100').count();
   });
+  await phone.open('Slip 100');
+  await phone.tap('Back');
+  await phone.sees('Slip 100');
+  expect(await phone.text('Slip 189').count()).toBe(0);
 });

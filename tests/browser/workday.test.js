@@ -1,6 +1,6 @@
 import { hourlyPeriods } from '../support/forecastSource.js';
 import { drawPicture } from '../support/pictures.js';
-import { acceptedJob, crew, customer, invoice, job } from '../support/records.js';
+import { acceptedJob, crew, customer, editOf, invoice, job } from '../support/records.js';
 import { until } from '../support/waiting.js';
 import { sharedWorld } from '../support/world.js';
 
@@ -71,6 +71,21 @@ test('notes typed fast and offline are all there after a restart', async () => {
   await phone.page.reload();
   await phone.openJob('Harbor Boatyard');
   expect(await phone.typed('Notes')).toBe(notes);
+});
+
+test("another phone's notes show at once, even in a field that is being typed in", async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)]);
+  await phone.openJob('Harbor Boatyard');
+  await phone.type('Notes', 'Gate code');
+  await until(async () => (await storedJob(phone)).notes);
+  await phone.account.push([
+    editOf((await phone.account.records('job'))[0], { notes: 'Gate code 4411' }),
+  ]);
+  await phone.setOffline(true);
+  await phone.setOffline(false);
+  await until(async () => (await phone.typed('Notes')) === 'Gate code 4411');
+  await phone.page.keyboard.type('!');
+  expect(await phone.typed('Notes')).toContain('4411');
 });
 
 test('with the camera denied the picker still works, and its photo can be viewed and removed', async () => {

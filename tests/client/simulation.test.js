@@ -1,7 +1,7 @@
 // Three phones on the real client code and the real server, with everything going wrong.
 // SEEDS=1000 npx jest simulation runs more.
 import { isDeepStrictEqual } from 'node:util';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { nextRequest, takeAnswer } from '../../db/outbox';
 import { findRows } from '../../db/rows';
 import { pick } from '../../rules/fields';

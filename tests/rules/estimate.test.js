@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bagsToLoad, priceEstimate, pricePerSqft } from '../../rules/estimate.js';
 import cases from '../cases/estimates.json';
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { readEmail } from '../../rules/email.js';
 import { formatMoney, formatNumber } from '../../rules/format.js';
 import { readLimited, readNumber } from '../../rules/numbers.js';

@@ -149,3 +149,9 @@ describe('the site', () => {
     });
   });
 });
+
+test('a price typed in place last week gives way to the one now in Settings', () => {
+  const left = forms.typeMediaPrice(boat, '0.10');
+  expect(quote(forms.formResuming(left, settings), settings).job.pricePerLb).toBe(0.2);
+  expect(quote(forms.formResuming(left, unpriced), unpriced).job.pricePerLb).toBe(0.1);
+});

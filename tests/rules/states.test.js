@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { Refusal } from '../../rules/refusal.js';
 import { STEPS } from '../../rules/states.js';
 import { runsLong, trackedTime } from '../../rules/timers.js';
