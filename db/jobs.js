@@ -2,7 +2,7 @@ import { dayOf } from '../rules/days';
 import { editedFields } from '../rules/quote';
 import { refuseUnless } from '../rules/refusal';
 import { BUSINESS_ID } from '../rules/settings';
-import { freezeParties, isShown, STEPS } from '../rules/states';
+import { freezeParties, isShown, JOB_STEPS } from '../rules/states';
 import { UNKNOWN_CUSTOMER } from './customers';
 import { readMemo } from './memos';
 import { editRecord } from './records';
@@ -36,10 +36,10 @@ export async function editJob(sql, jobId, fields) {
   await editRecord(sql, 'job', jobId, fields);
 }
 
-/** Takes one of the STEPS in rules/states.js. */
+/** Takes one of the JOB_STEPS in rules/states.js. */
 export async function stepJob(sql, jobId, step, details) {
   const found = await needJob(sql, jobId);
-  await editRecord(sql, 'job', jobId, STEPS[step](found.job, { ...found, ...details }));
+  await editRecord(sql, 'job', jobId, JOB_STEPS[step](found.job, { ...found, ...details }));
 }
 
 export async function assignCrew(sql, jobId, crewId, assigned) {

@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import { hideRefusal } from '../components/common/Toasts';
 import { FirstPullScreen } from '../screens/account/FirstPullScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WaitingScreen } from '../screens/account/WaitingScreen';
@@ -69,6 +70,7 @@ export function Routes() {
       theme={THEME}
       documentTitle={WINDOW_TITLE}
       onReady={SplashScreen.hide}
+      onStateChange={hideRefusal}
     >
       <Navigator screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS[point]).map(([name, component]) => (

@@ -1,6 +1,6 @@
 import { bagsToLoad, pricePerSqft } from './estimate.js';
 import { countOf, dotted, formatMoney, formatNumber } from './format.js';
-import { formatRate } from './rates.js';
+import { rateInWords } from './rates.js';
 import { BAG_LB, mediaName } from './trade.js';
 
 export const formatLoad = (price) =>
@@ -31,11 +31,11 @@ export function breakdownOf(job, price) {
     travel: line('Travel', price.travelFee, adjusted('travelFee')),
     subtotal: line('Subtotal', price.subtotal),
     markup: line(
-      `Markup ${formatRate('markupPct', job.markupPct)}`,
+      `Markup ${rateInWords('markupPct', job.markupPct)}`,
       price.markupAmt,
       adjusted('markupPct'),
     ),
-    tax: line(`Tax ${formatRate('taxPct', job.taxPct)}`, price.taxAmt, adjusted('taxPct')),
+    tax: line(`Tax ${rateInWords('taxPct', job.taxPct)}`, price.taxAmt, adjusted('taxPct')),
     total: line(
       'Total',
       price.total,

@@ -3,7 +3,7 @@ import { formatDay, formatMoment } from './days.js';
 import { sameValue } from './fields.js';
 import { formatArea, formatMoney } from './format.js';
 import { measure } from './measure.js';
-import { formatRate, RATE_WORDS } from './rates.js';
+import { rateInWords, RATE_WORDS } from './rates.js';
 import {
   COMPLEXITIES,
   CONDITIONS,
@@ -52,7 +52,7 @@ const FIELDS = {
   ...Object.fromEntries(
     Object.entries(RATE_WORDS).map(([key, { label }]) => [
       key,
-      [label, (rate) => formatRate(key, rate)],
+      [label, (rate) => rateInWords(key, rate)],
     ]),
   ),
   total: ['Total', formatMoney],

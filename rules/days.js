@@ -15,6 +15,6 @@ export const formatDay = (day) => dayjs(day).format('MMM D, YYYY');
 
 export const formatWeekday = (day) => dayjs(day).format('ddd, MMM D');
 
-export const formatTime = (instant) => dayjs(instant).format('h:mm A');
+export const formatClock = (instant) => dayjs(instant).format('h:mm A');
 
 export const formatMoment = (instant) => dayjs(instant).format('MMM D, h:mm A');

@@ -5,7 +5,7 @@ import { documentTitle } from './documentName.js';
 import { DOCUMENT_CSS } from './documentStyle.js';
 import { priceBeforeTax } from './estimate.js';
 import { formatArea, formatMoney } from './format.js';
-import { formatRate } from './rates.js';
+import { rateInWords } from './rates.js';
 import { JOB_TYPES, mediaName, PAYMENT_METHODS } from './trade.js';
 
 // A block a line, so that a page can break between any two and never through one.
@@ -55,7 +55,7 @@ ${section(
 )}
 <div class="totals">
   ${row('Price', formatMoney(priceBeforeTax({ total, taxAmt: work.taxAmt })))}
-  ${row(`Tax ${formatRate('taxPct', work.taxPct)}`, formatMoney(work.taxAmt))}
+  ${row(`Tax ${rateInWords('taxPct', work.taxPct)}`, formatMoney(work.taxAmt))}
   ${row('Total', formatMoney(total), 'total')}${paidStamp(document)}
 </div>
 ${section('Terms', business.terms && `<div class="terms">${lines(business.terms)}</div>`)}

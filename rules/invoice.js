@@ -19,8 +19,8 @@ export function newInvoice(job, { today, parties }) {
   };
 }
 
-export const isOverdue = ({ status, dueDate }, today) => status === 'unpaid' && today > dueDate;
+export const isPastDue = ({ status, dueDate }, today) => status === 'unpaid' && today > dueDate;
 
 /** A job's stage as its badge names it, where an unpaid invoice past its date stands out. */
 export const shownStage = ({ stage, invoice }, today) =>
-  invoice && isOverdue(invoice, today) ? 'overdue' : stage;
+  invoice && isPastDue(invoice, today) ? 'overdue' : stage;

@@ -1,5 +1,5 @@
 // A logo keeps its transparency; a photo only needs to be small. Sizes are in pixels.
-export const PICTURES = {
+const PICTURES = {
   logo: { extension: 'png', maxWidth: 720, maxHeight: 288 },
   photo: { extension: 'jpg', maxWidth: 1600, maxHeight: 1600 },
 };

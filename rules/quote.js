@@ -5,7 +5,7 @@ import { isEmpty, optionalText, pick, readFields, sameValue } from './fields.js'
 import { formatMoney } from './format.js';
 import { CUSTOMER_FORM } from './forms.js';
 import { readLimited } from './numbers.js';
-import { formatRate, RATE_WORDS } from './rates.js';
+import { rateInWords, RATE_WORDS } from './rates.js';
 import { ratesFor } from './settings.js';
 import { mediaName } from './trade.js';
 
@@ -64,7 +64,7 @@ export function quote(form, settings) {
 }
 
 /** What stands between the form and a total, in a few words. */
-export function nextStep(form, errors) {
+export function stillNeeded(form, errors) {
   const [field] = Object.keys(errors);
   if (field === 'jobType') return 'Pick a job type';
   if (field === 'area') return form.area.trim() ? 'Check the area' : 'Enter the area';
@@ -110,7 +110,7 @@ export function rateChanges(job, settings) {
   return [
     ...moved.map(
       (key) =>
-        `${RATE_WORDS[key].label}: ${formatRate(key, job[key])} is now ${formatRate(key, today[key])}.`,
+        `${RATE_WORDS[key].label}: ${rateInWords(key, job[key])} is now ${rateInWords(key, today[key])}.`,
     ),
     `The total moves from ${formatMoney(job.total)} to ${formatMoney(total)}.`,
   ];

@@ -11,7 +11,7 @@ export const RATE_WORDS = {
   taxPct: { label: 'Tax', unit: '%' },
 };
 
-export function formatRate(key, value) {
+export function rateInWords(key, value) {
   const { prefix, unit = '' } = RATE_WORDS[key];
   const figure = prefix ? formatMoney(value) : formatNumber(value);
   return `${figure}${/^\w/.test(unit) ? ' ' : ''}${unit}`;

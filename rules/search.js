@@ -1,7 +1,7 @@
 const MAX_WORDS = 8;
 
 /** Text as search compares it: "Peña's" and "PENAS" are the same. */
-export const fold = (text) =>
+const fold = (text) =>
   text
     .normalize('NFD')
     .replace(/[\u0300-\u036f'’.,#()+-]/g, '')

@@ -28,7 +28,7 @@ const needs = (job, estimateStatus) =>
     `This estimate is now ${job.estimateStatus}.`,
   );
 
-export const STEPS = {
+export const JOB_STEPS = {
   send(job, { today, parties }) {
     needs(job, 'draft');
     return { estimateStatus: 'sent', sentDate: today, sentAs: parties };

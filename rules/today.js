@@ -1,6 +1,6 @@
 import { addDays, daysBetween, formatWeekday } from './days.js';
 import { countOf, dotted } from './format.js';
-import { isOverdue } from './invoice.js';
+import { isPastDue } from './invoice.js';
 import { JOB_TYPES } from './trade.js';
 import { outlookOf } from './weather.js';
 
@@ -39,7 +39,7 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
       key: 'overdue',
       title: 'Overdue invoices',
       cards: mine
-        .filter(({ invoice }) => invoice && isOverdue(invoice, today))
+        .filter(({ invoice }) => invoice && isPastDue(invoice, today))
         .sort(ascending((card) => card.invoice.dueDate)),
       describe: ({ invoice, total }) => ({
         lines: [

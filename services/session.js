@@ -104,7 +104,7 @@ export async function signOut() {
   postLogout(refreshToken).catch(() => {});
 }
 
-export async function deleteAccount() {
+export async function destroyAccount() {
   await deleteAccountOnServer().catch((error) => statusOf(error) === 410 || explain(error));
   await leave(eraseAccount);
 }

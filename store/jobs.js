@@ -36,7 +36,7 @@ export async function addPhoto(jobId, phase, uri) {
 }
 
 /** Says whether a photo was picked. */
-export async function pickPhoto(jobId, phase) {
+export async function addPhotoFromLibrary(jobId, phase) {
   const uri = await pickPicture();
   if (uri) await addPhoto(jobId, phase, uri);
   return Boolean(uri);

@@ -2,7 +2,7 @@ import { useStore } from 'zustand';
 import { session } from '../services/session';
 
 export {
-  deleteAccount,
+  destroyAccount,
   eraseThisPhone,
   keepEarlierRecords,
   signOut,

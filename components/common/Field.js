@@ -6,7 +6,7 @@ import { FormContext } from './FormScroll';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
 import { Fill, Row } from './layout';
-import { selectAll } from './selectAll';
+import { selectTyping } from './selectTyping';
 import { Words } from './Words';
 
 // "1," on the way to "1,200" is no error, but a number left wrong should say why without a tap elsewhere.
@@ -102,7 +102,7 @@ export function Field({
               onFocus={() => {
                 setFocused(true);
                 // A glove cannot place a caret, so typing replaces the number.
-                if (kind === 'number' && value) selectAll(input.current, value);
+                if (kind === 'number' && value) selectTyping(input.current, value);
               }}
               onBlur={() => {
                 setFocused(false);

@@ -5,8 +5,10 @@ import { Refusal } from '../../rules/refusal';
 import { space } from '../../styles/theme';
 import { Tip } from './Tip';
 
-export const showRefusal = (message) =>
+const showRefusal = (message) =>
   Toast.show({ type: 'refusal', text1: message, visibilityTime: 5000 });
+
+export const hideRefusal = () => Toast.hide();
 
 export function showFailure(error) {
   if (error instanceof Refusal) return showRefusal(error.message);

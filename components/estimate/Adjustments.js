@@ -2,7 +2,7 @@ import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { RATES } from '../../rules/estimate';
 import { adjustRate, resetRate, stepMarkup } from '../../rules/estimateForm';
 import { asTyped } from '../../rules/fields';
-import { formatRate, RATE_WORDS } from '../../rules/rates';
+import { rateInWords, RATE_WORDS } from '../../rules/rates';
 import { ratesFor } from '../../rules/settings';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
@@ -23,7 +23,7 @@ function useAdjustment(rate) {
       rate,
       value: form.adjusted[rate] ?? asTyped(usual),
       error: useFormErrors(rate)[rate],
-      hint: isAdjusted && usual !== undefined && `Usually ${formatRate(rate, usual)}.`,
+      hint: isAdjusted && usual !== undefined && `Usually ${rateInWords(rate, usual)}.`,
       onChange: (text) => changeForm(adjustRate, rate, text),
     },
   };

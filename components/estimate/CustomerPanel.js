@@ -29,7 +29,7 @@ export function CustomerPanel() {
           label="Customer"
           icon={newCustomer ? 'person-add-outline' : 'person-outline'}
           value={newCustomer ? 'New customer' : customer?.name}
-          placeholder="Choose a customer"
+          placeholder={customerId ? '' : 'Choose a customer'}
           detail={customerId && siteAddress}
           onPress={() => navigation.navigate('PickCustomer')}
         />

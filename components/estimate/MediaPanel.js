@@ -3,7 +3,7 @@ import { choose, typeMediaPrice, waiveMedia, waivesMedia } from '../../rules/est
 import { mapValues } from '../../rules/fields';
 import { dotted } from '../../rules/format';
 import { asksMediaPrice } from '../../rules/quote';
-import { formatRate } from '../../rules/rates';
+import { rateInWords } from '../../rules/rates';
 import { mediaName } from '../../rules/trade';
 import { changeForm, keepMediaPrice } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
@@ -14,7 +14,7 @@ import { showFailure } from '../common/Toasts';
 import { Toggle } from '../common/Toggle';
 
 const withPrice = ({ name, pricePerLb }) =>
-  dotted(name, pricePerLb > 0 && formatRate('pricePerLb', pricePerLb));
+  dotted(name, pricePerLb > 0 && rateInWords('pricePerLb', pricePerLb));
 
 export function MediaPanel({ priceRef }) {
   const settings = useSettings();

@@ -7,7 +7,7 @@ import { Labelled } from '../common/Labelled';
 import { Row } from '../common/layout';
 import { FilterPills } from '../common/Pills';
 import { Tap } from '../common/Tap';
-import { Picture } from './Picture';
+import { Picture } from '../documents/Picture';
 
 export function Photos({ job, photos }) {
   const navigation = useNavigation();

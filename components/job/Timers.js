@@ -1,5 +1,5 @@
 import { Fragment, useState } from 'react';
-import { formatMoment, formatTime } from '../../rules/days';
+import { formatMoment, formatClock } from '../../rules/days';
 import { formatDuration } from '../../rules/format';
 import { lengthOf, runsLong, trackedTime } from '../../rules/timers';
 import { startTimer, stopTimer } from '../../store/jobs';
@@ -34,7 +34,7 @@ export function Timers({ job, crew, entries, now }) {
       )}
       {entries.map((entry) => {
         const name = names[entry.crewId ?? OWNER] ?? 'Crew member';
-        const until = entry.end ? `to ${formatTime(entry.end)}` : 'and still running';
+        const until = entry.end ? `to ${formatClock(entry.end)}` : 'and still running';
         return (
           <Fragment key={entry.id}>
             <LineItem

@@ -3,6 +3,7 @@ import { placeOf } from '../../rules/weather';
 import { completeJob, locateJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { DayField } from '../common/DayField';
+import { AskingButton } from '../common/Dialog';
 import { Row, Rule } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
@@ -12,6 +13,26 @@ import { Forecast } from './Forecast';
 import { Notes } from './Notes';
 import { Photos } from './Photos';
 import { Timers } from './Timers';
+
+function Locate({ job }) {
+  const place = placeOf(job);
+  const button = { icon: 'locate', title: 'Use my location', onPress: () => locateJob(job.id) };
+  if (!place)
+    return (
+      <>
+        <Button {...button} />
+        <Words quiet>Tap it while you are at the site.</Words>
+      </>
+    );
+  return (
+    <AskingButton
+      {...button}
+      question="Are you at the site?"
+      message={`The forecast is now for GPS ${place}. This moves it to where you stand.`}
+      answer="I'm at the site"
+    />
+  );
+}
 
 function Schedule({ job, stage, today, now }) {
   const schedule = (day) => stepJob(job.id, 'schedule', { day });
@@ -28,16 +49,7 @@ function Schedule({ job, stage, today, now }) {
         </Row>
       )}
       <Forecast job={job} stage={stage} today={today} now={now} />
-      {isOpen && job.outdoor && (
-        <>
-          <Button icon="locate" title="Use my location" onPress={() => locateJob(job.id)} />
-          <Words quiet>
-            {placeOf(job)
-              ? `The forecast is for GPS ${placeOf(job)}.`
-              : 'Tap it while you are at the site.'}
-          </Words>
-        </>
-      )}
+      {isOpen && job.outdoor && <Locate job={job} />}
     </>
   );
 }

@@ -3,7 +3,7 @@ import { pickLogo } from '../../store/settings';
 import { Button } from '../common/Button';
 import { Labelled } from '../common/Labelled';
 import { Row } from '../common/layout';
-import { Picture } from '../job/Picture';
+import { Picture } from '../documents/Picture';
 
 export function LogoField({ value, onChange }) {
   async function choose() {

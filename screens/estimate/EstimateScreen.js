@@ -16,7 +16,7 @@ import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useFormFields, useQuote } from '../../hooks/useEstimateForm';
 import { formatLoad } from '../../rules/breakdown';
 import { formatMoney } from '../../rules/format';
-import { nextStep, rateChanges } from '../../rules/quote';
+import { stillNeeded, rateChanges } from '../../rules/quote';
 import {
   discardEstimate,
   hasUnsavedEdit,
@@ -38,7 +38,7 @@ function LiveTotal() {
       label="Live total"
       caption={price && formatLoad(price)}
       figure={price && formatMoney(price.total)}
-      waitingFor={!price && nextStep(form, errors)}
+      waitingFor={!price && stillNeeded(form, errors)}
     />
   );
 }

@@ -9,7 +9,7 @@ import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { PHOTO_PHASES } from '../../rules/trade';
 import { takeShot } from '../../services/camera';
 import { openPhoneSettings } from '../../services/phoneSettings';
-import { addPhoto, pickPhoto } from '../../store/jobs';
+import { addPhoto, addPhotoFromLibrary } from '../../store/jobs';
 
 /** Stays open between shots, since a job takes several. */
 export function CameraScreen({ navigation, route }) {
@@ -42,7 +42,7 @@ export function CameraScreen({ navigation, route }) {
       <Button
         icon="images-outline"
         title="Choose from library"
-        onPress={async () => (await pickPhoto(jobId, phase)) && navigation.goBack()}
+        onPress={async () => (await addPhotoFromLibrary(jobId, phase)) && navigation.goBack()}
       />
     </>
   );

@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { AskingButton } from '../../components/common/Dialog';
 import { Page } from '../../components/common/Page';
-import { Picture } from '../../components/job/Picture';
+import { Picture } from '../../components/documents/Picture';
 import { useRecord } from '../../hooks/queries';
 import { formatMoment } from '../../rules/days';
 import { removePhoto } from '../../store/jobs';

@@ -7,7 +7,7 @@ import { Toggle } from '../../components/common/Toggle';
 import { Words } from '../../components/common/Words';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';
-import { deleteAccount, syncNow, useSession } from '../../store/session';
+import { destroyAccount, syncNow, useSession } from '../../store/session';
 import { switchReminders, useReminderSwitch } from '../../store/settings';
 
 const PAGES = [
@@ -53,7 +53,7 @@ export function SettingsScreen({ navigation }) {
           question="Delete your account?"
           message="Every customer, job, invoice and photo is erased from the server and from this phone. It takes a signal, and cannot be undone."
           answer="Delete everything"
-          onPress={deleteAccount}
+          onPress={destroyAccount}
         />
       </Panel>
     </Page>

@@ -123,10 +123,10 @@ test("the app's folder moved, and a photo that was waiting still uploads", async
 test('deleting the account needs the server, then empties this phone too', async () => {
   await app.addPhoto(draft.id, 'before', 'camera.jpg');
   await server.stop();
-  await expect(app.deleteAccount()).rejects.toThrow('cannot be reached');
+  await expect(app.destroyAccount()).rejects.toThrow('cannot be reached');
   expect(await localJob()).not.toBeNull();
   server = await server.startAgain();
-  await app.deleteAccount();
+  await app.destroyAccount();
   expect([readdirSync(device.folder), device.storage.size]).toEqual([[], 0]);
   expect((await account.send('GET', '/photos/a')).status).toBe(410);
 });

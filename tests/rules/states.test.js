@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { Refusal } from '../../rules/refusal.js';
-import { STEPS } from '../../rules/states.js';
+import { JOB_STEPS } from '../../rules/states.js';
 import { runsLong, trackedTime } from '../../rules/timers.js';
 
 const draft = {
@@ -17,7 +17,7 @@ const context = {
   parties: { customer: { name: 'Harbor' } },
 };
 const after = (...steps) =>
-  steps.reduce((job, step) => ({ ...job, ...STEPS[step](job, context) }), draft);
+  steps.reduce((job, step) => ({ ...job, ...JOB_STEPS[step](job, context) }), draft);
 
 test('each forward step can be undone until the next is taken', () => {
   expect(after('send', 'backToDraft')).toMatchObject({
@@ -30,16 +30,16 @@ test('each forward step can be undone until the next is taken', () => {
   expect(() => after('send', 'accept', 'schedule', 'backToSent')).toThrow(Refusal);
   expect(after('send', 'accept', 'complete', 'reopen').jobStatus).toBe('in_progress');
   expect(() =>
-    STEPS.reopen(after('send', 'accept', 'complete'), { invoice: { status: 'unpaid' } }),
+    JOB_STEPS.reopen(after('send', 'accept', 'complete'), { invoice: { status: 'unpaid' } }),
   ).toThrow(Refusal);
 });
 
 test('clearing the date unschedules a job, unless it has started', () => {
-  expect(STEPS.schedule(after('send', 'accept', 'schedule'), { day: null })).toEqual({
+  expect(JOB_STEPS.schedule(after('send', 'accept', 'schedule'), { day: null })).toEqual({
     scheduledDate: null,
     jobStatus: 'none',
   });
-  expect(STEPS.schedule(after('send', 'accept', 'start'), { day: null })).toEqual({
+  expect(JOB_STEPS.schedule(after('send', 'accept', 'start'), { day: null })).toEqual({
     scheduledDate: null,
   });
 });
@@ -49,7 +49,7 @@ test('no run of steps reprices a job, or works on one that is not accepted', () 
     let job = draft;
     for (const step of steps) {
       try {
-        job = { ...job, ...STEPS[step](job, context) };
+        job = { ...job, ...JOB_STEPS[step](job, context) };
       } catch (error) {
         expect(error).toBeInstanceOf(Refusal);
       }
@@ -60,7 +60,7 @@ test('no run of steps reprices a job, or works on one that is not accepted', () 
   };
   fc.assert(
     fc.property(
-      fc.array(fc.constantFrom(...Object.keys(STEPS)), { minLength: 20, maxLength: 40 }),
+      fc.array(fc.constantFrom(...Object.keys(JOB_STEPS)), { minLength: 20, maxLength: 40 }),
       holds,
     ),
     { seed: 3, numRuns: 200 },

@@ -18,7 +18,7 @@ export const launchOptions = () => ({
 });
 
 /** The owner's hands and eyes. Controls are found as a screen reader finds them. */
-export function handsOn(page) {
+function handsOn(page) {
   const role = (kind, name, within = page) => within.getByRole(kind, { name, exact: true });
   const text = (words) => page.getByText(words).filter({ visible: true });
   const phone = {

@@ -14,9 +14,11 @@ export async function drawPicture(
       if (wanted.transparent)
         pen.fillRect(0, wanted.height * 0.7, wanted.width, wanted.height * 0.3);
       else pen.fillRect(0, 0, wanted.width, wanted.height);
-      for (let n = 0; wanted.noisy && n < 60_000; n += 1) {
-        pen.fillStyle = `hsl(${(n * 47) % 360} 60% 50%)`;
-        pen.fillRect((n * 7919) % wanted.width, (n * 104_729) % (wanted.height * 0.7 + 1), 14, 14);
+      // Cells of every colour, which compress worse than any real photo.
+      for (let n = 0, seed = 1; wanted.noisy && n < (wanted.width * wanted.height) / 400; n += 1) {
+        seed = (seed * 48_271) % 2_147_483_647;
+        pen.fillStyle = `#${(seed % 0x1000000).toString(16).padStart(6, '0')}`;
+        pen.fillRect((n * 20) % wanted.width, Math.floor((n * 20) / wanted.width) * 20, 20, 20);
       }
       pen.fillStyle = '#0040C0';
       pen.font = `bold ${Math.min(wanted.width / 3.2, wanted.height * 0.6)}px sans-serif`;

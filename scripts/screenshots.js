@@ -1,0 +1,104 @@
+// Redraws the pictures in docs/images from the real app, on made-up records.
+import { execFileSync } from 'node:child_process';
+import { BUSINESS_DETAILS } from '../bench/history.js';
+import { startWorld } from '../tests/support/browser.js';
+import { hourlyPeriods } from '../tests/support/forecastSource.js';
+import { acceptedJob, crew, customer, invoice, pricedBusiness } from '../tests/support/records.js';
+import { ensureWebApp } from './setup.js';
+
+const FOLDER = 'docs/images';
+const time = Date.parse('2027-03-02T06:30:00-06:00');
+
+const [sam, lee] = ['Sam', 'Lee'].map(crew);
+const harbor = customer('Harbor Boatyard', { email: 'yard@example.com', phone: '251-555-0117' });
+const [ridge, lofts, classic, delta] = [
+  'Ridge Farms',
+  'Main Street Lofts',
+  'Classic Auto',
+  'Delta Hauling',
+].map((name) => customer(name));
+const trailer = acceptedJob(ridge, 'completed', {
+  areaSqft: 520,
+  consumptionRate: 7,
+  pricePerLb: 0.15,
+  productionRate: 60,
+});
+const site = { lat: 30.69, lon: -88.04 };
+const records = [
+  ...[
+    sam,
+    lee,
+    harbor,
+    ridge,
+    lofts,
+    classic,
+    delta,
+    trailer,
+    invoice(trailer, { dueDate: '2027-02-27' }),
+  ],
+  acceptedJob(lofts, 'scheduled', {
+    ...site,
+    jobType: 'commercial',
+    siteAddress: '88 Main Street',
+    scheduledDate: '2027-03-02',
+    crewIds: [sam.id],
+  }),
+  acceptedJob(delta, 'scheduled', { ...site, scheduledDate: '2027-03-05', crewIds: [lee.id] }),
+  acceptedJob(classic, 'completed', {
+    areaSqft: 60,
+    consumptionRate: 7,
+    productionRate: 30,
+    completedDate: '2027-03-01',
+  }),
+];
+
+ensureWebApp();
+const world = await startWorld();
+try {
+  world.forecasts.periods = hourlyPeriods(
+    time,
+    (start) => start - time < 2 * 3_600_000 && { rh: 91, temperature: 44 },
+  );
+  const phone = await world.ownerWith(records, {
+    time,
+    settings: pricedBusiness(BUSINESS_DETAILS),
+    deviceScaleFactor: 1.5,
+  });
+  const shoot = (name) => phone.page.screenshot({ path: `${FOLDER}/${name}.png` });
+
+  await phone.sees(/^Flash rust$/);
+  await shoot('today');
+  await phone.tab('Settings');
+  await phone.open(/^Business/);
+  await phone.upload('Choose logo', 'assets/icon.png');
+  await phone.sees('Change logo');
+  await phone.tap('Save');
+
+  await phone.startEstimate('Marine', '255');
+  await phone.chooseCustomer('Harbor Boatyard');
+  await phone.role('button', 'Customer: Harbor Boatyard').waitFor();
+  await shoot('estimate');
+  await phone.type('Site address', '12 Dock Road');
+  await phone.type(
+    'Work description',
+    'Strip the bottom paint from a 30 ft hull, ready for barrier coat.',
+  );
+  await phone.role('textbox', 'Work description').blur();
+  await phone.role('group', 'Price').evaluate((panel) => panel.scrollIntoView({ block: 'end' }));
+  await shoot('price');
+  await phone.tap('Save');
+  await phone.sees('Estimate 5');
+  await shoot('job');
+
+  await phone.tap('Send PDF');
+  const printer = await world.browser.newPage();
+  await printer.setContent(
+    (await phone.page.locator('iframe').getAttribute('srcdoc')).replace('sheet on-phone', 'sheet'),
+  );
+  const pdf = await printer.pdf({ preferCSSPageSize: true });
+  execFileSync('pdftoppm', ['-png', '-r', '90', '-singlefile', '-', `${FOLDER}/pdf`], {
+    input: pdf,
+  });
+} finally {
+  await world.stop();
+}
