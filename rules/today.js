@@ -96,8 +96,9 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
 }
 
 export const alertLines = ({ day, hours, readings, age }) => [
-  `Flash rust risk ${formatWeekday(day)}, ${hours}.`,
-  readings,
+  `Flash rust risk ${formatWeekday(day)}`,
+  `${hours}.`,
+  ...readings,
   'Check that the steel is at least 5 °F above the dew point.',
   `${age}.`,
 ];

@@ -74,9 +74,7 @@ function describeRisk(risky) {
     readings: [
       humidities.length > 0 && `Humidity up to ${Math.max(...humidities)}%.`,
       closest && `Air ${closest.tempF} °F, dew point ${closest.dewpointF} °F.`,
-    ]
-      .filter(Boolean)
-      .join(' '),
+    ].filter(Boolean),
   };
 }
 

@@ -106,6 +106,13 @@ export function EstimatePanel({ job, invoice, sends }) {
   const [unfolded, setUnfolded] = useState(false);
   // Once the work is won, the day's buttons matter more than the working.
   const folds = job.estimateStatus === 'accepted';
+  const open = !folds || unfolded;
+  const hasLooseEnd =
+    canUnaccept(job, invoice) ||
+    sends.some(
+      ({ document, state }) =>
+        document.kind === 'estimate' && ['queued', 'refused'].includes(state),
+    );
   return (
     <Panel
       icon="document-text"
@@ -114,18 +121,22 @@ export function EstimatePanel({ job, invoice, sends }) {
         folds && (
           <Button
             look="link"
-            title={unfolded ? 'Hide lines' : 'Show lines'}
+            title={unfolded ? 'Hide details' : 'Show details'}
             onPress={() => setUnfolded(!unfolded)}
           />
         )
       }
     >
-      {(!folds || unfolded) && <Working job={job} />}
-      {job.sentDate && (!folds || unfolded) && (
+      {open && <Working job={job} />}
+      {open && job.sentDate && (
         <Tip icon="lock-closed">Rates fixed when sent on {formatDay(job.sentDate)}</Tip>
       )}
-      <SendStatus sends={sends} kind="estimate" revision={job.revision} />
-      <Steps key={job.estimateStatus} job={job} invoice={invoice} />
+      {(open || hasLooseEnd) && (
+        <>
+          <SendStatus sends={sends} kind="estimate" revision={job.revision} />
+          <Steps key={job.estimateStatus} job={job} invoice={invoice} />
+        </>
+      )}
     </Panel>
   );
 }

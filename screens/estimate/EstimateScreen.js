@@ -93,6 +93,12 @@ export function EstimateScreen({ route }) {
   });
   const save = () => saveThen(editId ? undefined : OPEN_JOB);
 
+  // An area kept from last time is likely another job's, so typing replaces it too.
+  function offerArea() {
+    const { form, resumed } = useEstimate.getState();
+    if (resumed || !form.area) areaInput.current.focus();
+  }
+
   if (!opened) return <Page title={title} />;
   const footer = (
     <TotalBar actionTitle="Save" onAction={save}>
@@ -103,7 +109,7 @@ export function EstimateScreen({ route }) {
     <Page title={title} attempts={attempts} footer={footer}>
       <Notices />
       <CustomerPanel />
-      <PresetPanel onPicked={() => useEstimate.getState().form.area || areaInput.current.focus()} />
+      <PresetPanel onPicked={offerArea} />
       <AreaPanel inputRef={areaInput} onDone={() => priceInput.current?.focus()} />
       <MediaPanel priceRef={priceInput} />
       <SurfacePanels />

@@ -153,7 +153,7 @@ test('acceptance check 7: RH 90% at 10:00 tomorrow raises a flash rust alert, ou
   });
   await phone.sees('Weather alerts');
   expect(await phone.role('button', /Flash rust risk/).innerText()).toMatch(
-    /Harbor Boatyard[^]*Wed, Mar 3, 10 AM to 11 AM[^]*Humidity up to 90%[^]*steel/,
+    /Harbor Boatyard[^]*Wed, Mar 3\s+10 AM to 11 AM[^]*Humidity up to 90%[^]*steel/,
   );
 });
 

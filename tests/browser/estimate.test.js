@@ -96,6 +96,9 @@ test('a half-typed estimate survives the app being closed, and opens again with 
     await after.tap('New estimate');
     await after.totalIs('$710.39');
     expect(await after.typed('Work description')).toBe('Hull to ba');
+    await after.pick('Auto');
+    await after.page.keyboard.type('60');
+    expect(await after.typed('Area in sq ft')).toBe('60');
     await after.tap('Start over');
     await after.answer('Clear it');
     await after.totalIs('Pick a job type');

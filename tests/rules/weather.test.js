@@ -44,7 +44,7 @@ describe("a job's outlook", () => {
     ).toMatchObject({
       status: 'risk',
       hours: '7 AM to 9 AM, 5 PM to 6 PM',
-      readings: 'Humidity up to 91%. Air 70 °F, dew point 67.2 °F.',
+      readings: ['Humidity up to 91%.', 'Air 70 °F, dew point 67.2 °F.'],
       age: 'Forecast 1 h 30 min old',
     });
   });
