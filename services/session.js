@@ -59,10 +59,14 @@ async function leave(closeAccount) {
   await background.stop();
   await cancelReminders(account);
   session.setState({ phase: 'starting', account: null });
-  await closeAccount(account);
-  await AsyncStorage.removeItem(STORAGE_KEY);
-  signIn = null;
-  session.setState({ phase: 'signedOut', standing: null });
+  try {
+    await closeAccount(account);
+    await AsyncStorage.removeItem(STORAGE_KEY);
+  } finally {
+    // A disk that fails here must not leave the app on a blank screen.
+    signIn = null;
+    session.setState({ phase: 'signedOut', standing: null });
+  }
 }
 
 const explain = (error) => {

@@ -105,8 +105,9 @@ test('a Wi-Fi sign-in page that answers every call is taken for no signal', asyn
   await phone.tab('Today');
   await phone.sees('Offline · 1 change, 1 upload waiting');
   await phone.page.unrouteAll();
-  await phone.open('Offline');
-  await phone.seesNo('waiting');
+  await phone.tab('Settings');
+  await phone.tap('Sync now');
+  await phone.sees('Everything is synced.');
   const [photo] = await phone.account.records('photo');
   expect((await phone.account.send('GET', `/photos/${photo.id}`)).status).toBe(200);
 });

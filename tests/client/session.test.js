@@ -1,5 +1,5 @@
 // The services whole, from signing in to the background errands, on stand-ins for the phone.
-import { readdirSync, renameSync } from 'node:fs';
+import { readdirSync, renameSync, rmSync } from 'node:fs';
 import { addDays, atHour, dayOf } from '../../rules/days';
 import { scratchFolder } from '../support/folders';
 import { hourlyPeriods, startForecastSource } from '../support/forecastSource';
@@ -156,6 +156,12 @@ test.each([
     expect(Boolean(await localJob())).toBe(jobs > 0);
   },
 );
+
+test('a disk that fails while erasing is reported, and the app still reaches Sign in', async () => {
+  rmSync(device.folder, { recursive: true });
+  await expect(app.destroyAccount()).rejects.toThrow('ENOENT');
+  expect(app.session.getState().phase).toBe('signedOut');
+});
 
 test('reminders are off until asked for, then follow the job and its invoice', async () => {
   const reminders = () =>
