@@ -1,5 +1,5 @@
 import { idBehindLabel } from '../rules/documentName';
-import { mapValues } from '../rules/fields';
+import { mapValues } from '../rules/objects';
 import { searchWords } from '../rules/search';
 import { JOB_FILTERS } from '../rules/states';
 import { OPEN_STAGES } from '../rules/today';

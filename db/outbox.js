@@ -1,5 +1,5 @@
 // The phone's half of a sync call. docs/sync.md gives the rules.
-import { pick, sameValue } from '../rules/fields';
+import { pick, sameValue } from '../rules/objects';
 import { MAX_CHANGES_PER_SYNC } from '../rules/limits';
 import { readMemo, writeMemo } from './memos';
 import { uploadAllAgain } from './pictures';

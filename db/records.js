@@ -1,5 +1,5 @@
 // The one way in for a record, whether this phone changed it or another did.
-import { sameValue } from '../rules/fields';
+import { sameValue } from '../rules/objects';
 import { payloadProblem } from '../rules/records';
 import { refuseUnless } from '../rules/refusal';
 import { SEEDS } from '../rules/settings';

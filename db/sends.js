@@ -1,6 +1,6 @@
 // The queue of emails. A send is 'queued', then 'emailed', 'saved' (no mail server) or 'refused'.
 import { isStillWanted } from '../rules/document';
-import { sameValue } from '../rules/fields';
+import { sameValue } from '../rules/objects';
 import { findRecord } from './rows';
 
 const selectSends = async (sql, where, ...params) =>

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { askForCamera, mayUseCamera } from '../services/camera';
+import { onForeground } from '../services/foreground';
 
 /** Asks once, and looks again on coming back from the phone's settings. Undefined until answered. */
 export function useCameraAccess() {
@@ -8,11 +8,7 @@ export function useCameraAccess() {
   useEffect(() => {
     const take = (answer) => answer.then(setAllowed, () => setAllowed(false));
     take(askForCamera());
-    const foreground = AppState.addEventListener(
-      'change',
-      (state) => state === 'active' && take(mayUseCamera()),
-    );
-    return () => foreground.remove();
+    return onForeground(() => take(mayUseCamera()));
   }, []);
   return allowed;
 }

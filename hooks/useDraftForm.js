@@ -1,6 +1,7 @@
 import { useEffect, useState } from 'react';
 import { editRecords } from '../db/records';
-import { asTyped, isEmpty, mapValues, omit, pick, readFields } from '../rules/fields';
+import { asTyped, readFields } from '../rules/fields';
+import { isEmpty, mapValues, omit, pick } from '../rules/objects';
 import { keepDraft, readDraft, saveOverDraft } from '../store/drafts';
 
 /**

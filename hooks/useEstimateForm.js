@@ -1,5 +1,5 @@
 import { useShallow } from 'zustand/react/shallow';
-import { pick } from '../rules/fields';
+import { pick } from '../rules/objects';
 import { readEstimate } from '../rules/quote';
 import { useEstimate } from '../store/estimate';
 import { useSettings } from '../store/settings';

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { onForeground } from '../services/foreground';
 
 const MINUTE_MS = 60_000;
 
@@ -10,10 +10,10 @@ export function useNow() {
     const tick = () => setNow(Date.now());
     const timer = setTimeout(tick, MINUTE_MS - (now % MINUTE_MS));
     // Timers stand still while the app is in the background.
-    const foreground = AppState.addEventListener('change', tick);
+    const stopForeground = onForeground(tick);
     return () => {
       clearTimeout(timer);
-      foreground.remove();
+      stopForeground();
     };
   }, [now]);
   return now;

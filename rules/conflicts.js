@@ -1,6 +1,6 @@
 // The conflict log in the owner's words.
 import { formatDay, formatMoment } from './days.js';
-import { sameValue } from './fields.js';
+import { mapValues, sameValue } from './objects.js';
 import { formatArea, formatMoney } from './format.js';
 import { measure } from './measure.js';
 import { rateInWords, RATE_WORDS } from './rates.js';
@@ -49,12 +49,7 @@ const FIELDS = {
         .parts.map((part) => part.working ?? 'unfinished')
         .join('; '),
   ],
-  ...Object.fromEntries(
-    Object.entries(RATE_WORDS).map(([key, { label }]) => [
-      key,
-      [label, (rate) => rateInWords(key, rate)],
-    ]),
-  ),
+  ...mapValues(RATE_WORDS, ({ label }, key) => [label, (rate) => rateInWords(key, rate)]),
   total: ['Total', formatMoney],
   estimateStatus: ['Estimate', plain],
   revision: ['Revision'],

@@ -1,6 +1,6 @@
 // What the customer's document says. Markup, unit costs, hours and notes never enter it.
 import { labelOf } from './documentName.js';
-import { pick } from './fields.js';
+import { pick } from './objects.js';
 
 export const workOf = (job) =>
   pick(job, [

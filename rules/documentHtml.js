@@ -4,7 +4,7 @@ import { formatDay } from './days.js';
 import { documentTitle } from './documentName.js';
 import { DOCUMENT_CSS } from './documentStyle.js';
 import { priceBeforeTax } from './estimate.js';
-import { formatArea, formatMoney } from './format.js';
+import { dotted, formatArea, formatMoney } from './format.js';
 import { rateInWords } from './rates.js';
 import { JOB_TYPES, mediaName, PAYMENT_METHODS } from './trade.js';
 
@@ -28,8 +28,8 @@ function dates({ kind, date, dueDate, revision }) {
 
 function paidStamp({ status, paidDate, method }) {
   if (status !== 'paid') return '';
-  const parts = ['Paid', paidDate && formatDay(paidDate), PAYMENT_METHODS[method]];
-  return `<p class="paid">${parts.filter(Boolean).join(' · ')}</p>`;
+  const words = dotted('Paid', paidDate && formatDay(paidDate), PAYMENT_METHODS[method]);
+  return `<p class="paid">${words}</p>`;
 }
 
 /** The sheet alone. Its style is inside it, since a browser's PDF maker drops any that is not. */

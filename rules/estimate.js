@@ -1,5 +1,6 @@
 import { Big } from 'big.js';
 import { limitProblem } from './limits.js';
+import { mapValues } from './objects.js';
 import { BAG_LB } from './trade.js';
 
 /** The seven rates that a saved estimate copies. */
@@ -21,9 +22,7 @@ const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount));
 
 /** Rounds each line, and gives one of them the odd cents that make them add up to the total. */
 function settleLines(exact, total) {
-  const lines = Object.fromEntries(
-    Object.entries(exact).map(([key, amount]) => [key, toCents(amount)]),
-  );
+  const lines = mapValues(exact, toCents);
   const odd = total.minus(sum(Object.values(lines)));
   const largerCost = exact.mediaCost.gte(exact.laborCost) ? 'mediaCost' : 'laborCost';
   const carriers = exact.markupAmt.gte(SMALLEST_MARKUP_TO_CARRY)
@@ -56,9 +55,7 @@ export function priceEstimate(input) {
   const subtotal = sum([lines.mediaCost, lines.laborCost, lines.travelFee]);
 
   const figures = { mediaLb, laborHours, ...lines, subtotal, total };
-  return Object.fromEntries(
-    Object.entries(figures).map(([key, figure]) => [key, figure.toNumber()]),
-  );
+  return mapValues(figures, (figure) => figure.toNumber());
 }
 
 export const bagsToLoad = (mediaLb) => Big(mediaLb).div(BAG_LB).round(0, Big.roundUp).toNumber();

@@ -1,6 +1,7 @@
 // The estimate as it is being typed, and each way that it can change. Numbers stay text here.
 import { Big } from 'big.js';
-import { asTyped, mapValues, omit, pick } from './fields.js';
+import { asTyped } from './fields.js';
+import { mapValues, omit, pick } from './objects.js';
 import { LIMITS } from './limits.js';
 import { measure } from './measure.js';
 import { readLimited } from './numbers.js';

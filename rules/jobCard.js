@@ -1,5 +1,5 @@
 import { labelOf } from './documentName.js';
-import { pick } from './fields.js';
+import { pick } from './objects.js';
 import { searchText } from './search.js';
 import { stageOf } from './states.js';
 

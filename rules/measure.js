@@ -1,6 +1,7 @@
 import { Big } from 'big.js';
+import { readFields, requiredNumber } from './fields.js';
 import { countOf, dotted, formatArea, formatNumber } from './format.js';
-import { readLimited } from './numbers.js';
+import { isEmpty, mapValues } from './objects.js';
 
 const PI = Big('3.14159265358979323846');
 // A hull's wetted surface is about this share of the rectangle around it.
@@ -45,14 +46,13 @@ export const newShape = (kind) => ({ kind, sizes: { quantity: '1' }, ends: 0, ta
 const rounded = (area) => area.round(2, Big.roundHalfUp).toNumber();
 
 function measureShape({ kind, sizes, ends, takeAway }) {
-  const values = {};
-  const errors = {};
-  for (const [key, { limit }] of Object.entries(sizesOf(kind))) {
-    const { value, error } = readLimited(limit, sizes[key] ?? '');
-    if (error) errors[key] = error;
-    else values[key] = Big(value);
-  }
-  if (Object.keys(errors).length > 0) return { errors, areaSqft: null };
+  const fields = sizesOf(kind);
+  const { values: numbers, errors } = readFields(
+    mapValues(fields, ({ limit }) => requiredNumber(limit)),
+    mapValues(fields, (_, key) => sizes[key] ?? ''),
+  );
+  if (!isEmpty(errors)) return { errors, areaSqft: null };
+  const values = mapValues(numbers, (number) => Big(number));
   const area = SHAPES[kind].area(values, ends).times(values.quantity);
   const sides = Object.entries(SHAPES[kind].sizes).map(
     ([key, { unit }]) => `${formatNumber(values[key])} ${unit}`,

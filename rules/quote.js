@@ -1,7 +1,8 @@
 // From a typed estimate form to a price, and to the fields that a job stores.
 import { priceEstimate, RATES } from './estimate.js';
 import { CHOICES } from './estimateForm.js';
-import { isEmpty, optionalText, pick, readFields, sameValue } from './fields.js';
+import { numberOrZero, optionalText, readFields } from './fields.js';
+import { isEmpty, pick, sameValue } from './objects.js';
 import { formatMoney } from './format.js';
 import { CUSTOMER_FORM } from './forms.js';
 import { readLimited } from './numbers.js';
@@ -28,7 +29,7 @@ export const asksMediaPrice = (form, settings) =>
 /** The price typed for an unpriced media. Zero is not one: that takes "No charge for media". */
 export function readMediaPrice(form) {
   const text = form.mediaPrices[form.mediaTypeId] ?? '';
-  const read = readLimited('pricePerLb', text.trim() || '0');
+  const read = numberOrZero('pricePerLb')(text);
   if (read.value !== 0) return read;
   return {
     error: `Enter what ${mediaName(form.mediaTypeId).toLowerCase()} costs, or choose No charge for media.`,

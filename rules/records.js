@@ -10,6 +10,7 @@ import {
   RATE_LIMIT,
   TEXT_LIMITS,
 } from './limits.js';
+import { SHAPES } from './measure.js';
 import {
   COMPLEXITIES,
   CONDITIONS,
@@ -81,7 +82,7 @@ const work = {
 
 // Sizes stay as typed, so that a half-measured shape is kept too.
 const shape = v.looseObject({
-  kind: v.picklist(['wall', 'tank', 'pipe', 'boat']),
+  kind: exactly(SHAPES),
   sizes: v.record(v.string(), text('number')),
   ends: v.picklist([0, 1, 2]),
   takeAway: v.boolean(),

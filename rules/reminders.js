@@ -1,6 +1,6 @@
 import { addDays, atHour } from './days.js';
 import { formatMoney } from './format.js';
-import { isBooked } from './today.js';
+import { isBooked } from './states.js';
 
 const JOB_HOUR = 6;
 const OVERDUE_HOUR = 9;

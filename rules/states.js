@@ -1,5 +1,5 @@
 // Each step takes the job as it now stands, and gives the fields to change or refuses.
-import { pick } from './fields.js';
+import { pick } from './objects.js';
 import { refuseUnless } from './refusal.js';
 
 /** Where a thread stands, in one word. */
@@ -9,6 +9,10 @@ export function stageOf(job, invoice) {
     ? job.jobStatus
     : job.estimateStatus;
 }
+
+export const BOOKED_STAGES = ['scheduled', 'in_progress'];
+
+export const isBooked = ({ stage }) => BOOKED_STAGES.includes(stage);
 
 /** A paid job stays, even if another phone deleted it before hearing of the payment. */
 export const isShown = (job, invoice) => !job.deleted || invoice?.status === 'paid';
@@ -86,7 +90,7 @@ export const JOB_FILTERS = {
   draft: { label: 'Draft', stages: ['draft'] },
   sent: { label: 'Sent', stages: ['sent'] },
   accepted: { label: 'Needs a date', stages: ['accepted'] },
-  booked: { label: 'Booked', stages: ['scheduled', 'in_progress'] },
+  booked: { label: 'Booked', stages: BOOKED_STAGES },
   completed: { label: 'To invoice', stages: ['completed'] },
   invoiced: { label: 'Unpaid', stages: ['invoiced'] },
   paid: { label: 'Paid', stages: ['paid'] },

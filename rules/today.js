@@ -1,15 +1,14 @@
 import { addDays, daysBetween, formatWeekday } from './days.js';
 import { countOf, dotted } from './format.js';
 import { isPastDue } from './invoice.js';
+import { BOOKED_STAGES, isBooked } from './states.js';
 import { JOB_TYPES } from './trade.js';
 import { outlookOf } from './weather.js';
 
 const UPCOMING_DAYS = 14;
 
 /** The stages that Today and the reminders look at. The rest are history, however many. */
-export const OPEN_STAGES = ['scheduled', 'in_progress', 'completed', 'invoiced'];
-
-export const isBooked = ({ stage }) => stage === 'scheduled' || stage === 'in_progress';
+export const OPEN_STAGES = [...BOOKED_STAGES, 'completed', 'invoiced'];
 
 const ascending = (dayOfCard) => (a, b) => {
   const [first, second] = [dayOfCard(a) ?? '', dayOfCard(b) ?? ''];

@@ -2,6 +2,7 @@
 import { Big } from 'big.js';
 import { daysBetween } from './days.js';
 import { formatDuration } from './format.js';
+import { isBooked } from './states.js';
 
 const FIRST_WORKING_HOUR = 7;
 const QUITTING_HOUR = 18;
@@ -36,7 +37,7 @@ export const flashRustPeriods = (periods, day) =>
 
 /** The day whose weather matters to a job, or null where none does. */
 export function weatherDayOf({ stage, outdoor, scheduledDate }, today) {
-  if (!outdoor || !['scheduled', 'in_progress'].includes(stage)) return null;
+  if (!outdoor || !isBooked({ stage })) return null;
   const day = scheduledDate && scheduledDate > today ? scheduledDate : today;
   return daysBetween(today, day) <= FORECAST_DAYS ? day : null;
 }

@@ -1,6 +1,6 @@
 // One sync call: take a phone's changes, and answer with what it has not seen.
 import { randomUUID } from 'node:crypto';
-import { pick } from '../rules/fields.js';
+import { pick } from '../rules/objects.js';
 import { changeProblem, NUMBERED_ENTITIES } from '../rules/records.js';
 import { accountGone } from './errors.js';
 import { merge } from './merge.js';

@@ -1,6 +1,6 @@
 import NetInfo from '@react-native-community/netinfo';
-import { AppState } from 'react-native';
 import { BACKEND_URL } from '../api/address';
+import { onForeground } from './foreground';
 
 // Before any listener, or iOS polls a Google host to see whether it is online.
 NetInfo.configure({
@@ -12,12 +12,9 @@ NetInfo.configure({
 /** Calls `listener` whenever the signal comes or goes, or the app comes to the front. */
 export function onChanceToSync(listener) {
   const stopNetwork = NetInfo.addEventListener(() => listener());
-  const foreground = AppState.addEventListener(
-    'change',
-    (state) => state === 'active' && listener(),
-  );
+  const stopForeground = onForeground(listener);
   return () => {
     stopNetwork();
-    foreground.remove();
+    stopForeground();
   };
 }

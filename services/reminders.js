@@ -1,6 +1,6 @@
 import { openJobCards } from '../db/jobCards';
 import { readMemo, writeMemo } from '../db/memos';
-import { sameValue } from '../rules/fields';
+import { sameValue } from '../rules/objects';
 import { plannedReminders } from '../rules/reminders';
 import { cancel, schedule } from './notifications';
 

@@ -13,7 +13,7 @@ import {
   setCustomer,
   standAtSite,
 } from '../rules/estimateForm';
-import { sameValue } from '../rules/fields';
+import { sameValue } from '../rules/objects';
 import { asksMediaPrice, readEstimate, readMediaPrice } from '../rules/quote';
 import { locate } from '../services/location';
 import { keepDraft, readDraft, saveOverDraft } from './drafts';

@@ -1,6 +1,6 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { choose, typeMediaPrice, waiveMedia, waivesMedia } from '../../rules/estimateForm';
-import { mapValues } from '../../rules/fields';
+import { mapValues } from '../../rules/objects';
 import { dotted } from '../../rules/format';
 import { asksMediaPrice } from '../../rules/quote';
 import { rateInWords } from '../../rules/rates';

@@ -1,4 +1,4 @@
-import { readEmail } from '../../rules/email.js';
+import { requiredEmail } from '../../rules/fields.js';
 import { demand } from '../errors.js';
 import { CODE_MINUTES, createSignInCodes } from '../signInCodes.js';
 
@@ -20,8 +20,8 @@ export async function authRoutes(app, { config, store, sessions, mailer, now, pr
   const codes = createSignInCodes(store, now);
 
   function callerOf({ body, ip }) {
-    const email = readEmail(body.email);
-    demand(email, 400, 'Enter one email address, such as name@example.com.');
+    const { value: email, error } = requiredEmail(body.email);
+    demand(email, 400, error);
     return { email, ip: config.local && LOOPBACK.test(ip) ? null : ip };
   }
 

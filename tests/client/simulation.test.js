@@ -4,7 +4,7 @@ import { isDeepStrictEqual } from 'node:util';
 import * as fc from 'fast-check';
 import { nextRequest, takeAnswer } from '../../db/outbox';
 import { findRows } from '../../db/rows';
-import { pick } from '../../rules/fields';
+import { pick } from '../../rules/objects';
 import { barePhone } from '../support/barePhone';
 import { BUSINESS, customer, invoice, job } from '../support/records';
 import { startServer } from '../support/server';

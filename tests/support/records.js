@@ -1,7 +1,7 @@
 // Made-up records, as a phone would send them.
 import { randomUUID } from 'node:crypto';
 import { priceEstimate } from '../../rules/estimate.js';
-import { pick } from '../../rules/fields.js';
+import { pick } from '../../rules/objects.js';
 import { SEEDS, settingsFrom } from '../../rules/settings.js';
 
 export const change = (entity, payload, more) => ({

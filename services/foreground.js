@@ -1,0 +1,10 @@
+import { AppState } from 'react-native';
+
+/** Calls `listener` each time the app comes to the front. Returns the way to stop. */
+export function onForeground(listener) {
+  const subscription = AppState.addEventListener(
+    'change',
+    (state) => state === 'active' && listener(),
+  );
+  return () => subscription.remove();
+}
