@@ -4,7 +4,7 @@ import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import { migrate } from './migrations';
 
-export async function openDatabase(name, { now = () => Date.now(), newId = randomUUID } = {}) {
+export async function openDatabase(name, { now = () => Date.now() } = {}) {
   const sqlite = await openDatabaseAsync(name);
   // Large pages and a 32 MB cache, since each trip to the disk costs more than the bytes it moves.
   await sqlite.execAsync(`PRAGMA page_size = 16384; PRAGMA journal_mode = WAL;
@@ -23,7 +23,7 @@ export async function openDatabase(name, { now = () => Date.now(), newId = rando
     announce: (topic) => changed.add(topic),
     now,
     timestamp: () => new Date(now()).toISOString(),
-    newId,
+    newId: randomUUID,
   };
 
   // expo-sqlite's transactions must not overlap, and a read must not see half of one.

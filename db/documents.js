@@ -1,5 +1,5 @@
 import { documentOf } from '../rules/document';
-import { findJob, needJob, stepJob } from './jobs';
+import { customerOf, findJob, needJob, stepJob, withParties } from './jobs';
 import { editRecord } from './records';
 import { queueSend, sendsOfJob } from './sends';
 
@@ -7,20 +7,22 @@ import { queueSend, sendsOfJob } from './sends';
 export async function readDocument(sql, jobId, kind) {
   const found = await findJob(sql, jobId);
   if (!found) return null;
+  const facts = await withParties(sql, found);
   return {
-    document: documentOf(kind, found),
-    email: found.customer.email,
+    document: documentOf(kind, facts),
+    email: facts.parties.customer.email,
     isDraft: kind === 'estimate' && found.job.estimateStatus === 'draft',
   };
 }
 
 export async function sendDocument(sql, jobId, kind, recipient) {
-  const { job, customer } = await needJob(sql, jobId);
+  const { job } = await needJob(sql, jobId);
+  const customer = await customerOf(sql, job);
   const bounced = (await sendsOfJob(sql, jobId)).some(
     (send) => send.state === 'refused' && send.recipient === customer.email,
   );
   if (customer.id && (!customer.email || bounced))
     await editRecord(sql, 'customer', customer.id, { email: recipient });
   if (kind === 'estimate' && job.estimateStatus === 'draft') await stepJob(sql, jobId, 'send');
-  await queueSend(sql, jobId, recipient, documentOf(kind, await needJob(sql, jobId)));
+  await queueSend(sql, jobId, recipient, (await readDocument(sql, jobId, kind)).document);
 }

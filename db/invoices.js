@@ -1,9 +1,9 @@
 import { invoiceIdOf, newInvoice } from '../rules/invoice';
-import { needJob } from './jobs';
+import { needJob, withParties } from './jobs';
 import { editRecord } from './records';
 
 export async function createInvoice(sql, jobId) {
-  const found = await needJob(sql, jobId);
+  const found = await withParties(sql, await needJob(sql, jobId));
   if (!found.invoice)
     await editRecord(sql, 'invoice', invoiceIdOf(jobId), newInvoice(found.job, found));
 }

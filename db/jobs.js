@@ -8,27 +8,32 @@ import { readMemo } from './memos';
 import { editRecord } from './records';
 import { findRecord, recordsOfJob } from './rows';
 
-/** A job with all that its steps depend on, or null if it is gone. */
+/** A job and its invoice, or null if it is gone. */
 export async function findJob(sql, jobId) {
   const job = await findRecord(sql, 'job', jobId);
   const [invoice = null] = await recordsOfJob(sql, 'invoice', jobId);
-  if (!job || !isShown(job, invoice)) return null;
-  const customer = (await findRecord(sql, 'customer', job.customerId)) ?? UNKNOWN_CUSTOMER;
-  const business = await findRecord(sql, 'business', BUSINESS_ID);
-  const email = (await readMemo(sql, 'account'))?.email ?? null;
-  return {
-    job,
-    invoice,
-    customer,
-    parties: freezeParties({ business, email, customer }),
-    today: dayOf(sql.now()),
-  };
+  return job && isShown(job, invoice) ? { job, invoice } : null;
 }
 
 export async function needJob(sql, jobId) {
   const found = await findJob(sql, jobId);
   refuseUnless(found, 'This job was deleted.');
   return found;
+}
+
+export const customerOf = async (sql, job) =>
+  (await findRecord(sql, 'customer', job.customerId)) ?? UNKNOWN_CUSTOMER;
+
+/** Adds to a found job what its steps and its documents depend on. */
+export async function withParties(sql, found) {
+  const customer = await customerOf(sql, found.job);
+  const business = await findRecord(sql, 'business', BUSINESS_ID);
+  const email = (await readMemo(sql, 'account'))?.email ?? null;
+  return {
+    ...found,
+    parties: freezeParties({ business, email, customer }),
+    today: dayOf(sql.now()),
+  };
 }
 
 export async function editJob(sql, jobId, fields) {
@@ -38,7 +43,7 @@ export async function editJob(sql, jobId, fields) {
 
 /** Takes one of the JOB_STEPS in rules/states.js. */
 export async function stepJob(sql, jobId, step, details) {
-  const found = await needJob(sql, jobId);
+  const found = await withParties(sql, await needJob(sql, jobId));
   await editRecord(sql, 'job', jobId, JOB_STEPS[step](found.job, { ...found, ...details }));
 }
 

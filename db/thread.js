@@ -1,6 +1,6 @@
 import { stageOf } from '../rules/states';
 import { readCrew } from './crew';
-import { findJob } from './jobs';
+import { customerOf, findJob } from './jobs';
 import { recordsOfJob } from './rows';
 import { sendsOfJob } from './sends';
 
@@ -13,11 +13,11 @@ const oldestFirst = (records, field) =>
 export async function readThread(sql, jobId) {
   const found = await findJob(sql, jobId);
   if (!found) return null;
-  const { job, invoice, customer } = found;
+  const { job, invoice } = found;
   return {
     job,
     invoice,
-    customer,
+    customer: await customerOf(sql, job),
     stage: stageOf(job, invoice),
     crew: await readCrew(sql),
     timeEntries: oldestFirst(await recordsOfJob(sql, 'timeEntry', jobId), 'start'),

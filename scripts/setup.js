@@ -15,7 +15,7 @@ const APP_SOURCES =
   );
 
 /** Runs a program in the project's folder, and stops this one if it fails. */
-export function run(program, args, env) {
+function run(program, args, env) {
   const { status } = spawnSync(program, args, {
     cwd: ROOT,
     stdio: 'inherit',

@@ -3,9 +3,10 @@ import { readMemo, writeMemo } from '../db/memos';
 import { readPosition } from '../db/outbox';
 import { queuePictures } from '../db/pictures';
 import { editRecords } from '../db/records';
+import { findRecord } from '../db/rows';
 import { readSettings } from '../db/settings';
 import { refuseUnless } from '../rules/refusal';
-import { SETTINGS_ENTITIES } from '../rules/settings';
+import { BUSINESS_ID, SETTINGS_ENTITIES } from '../rules/settings';
 import { allowReminders } from '../services/notifications';
 import { keepPicture, pickPicture } from '../services/pictures';
 import { action, currentAccount, mirror } from './session';
@@ -26,7 +27,8 @@ export const useReadiness = mirror(
   ['position', 'business'],
   async (sql) => {
     if (!(await readPosition(sql)).caughtUp) return { readiness: 'fetching' };
-    return { readiness: (await readSettings(sql)).business ? 'ready' : 'setup' };
+    const business = await findRecord(sql, 'business', BUSINESS_ID);
+    return { readiness: business && !business.deleted ? 'ready' : 'setup' };
   },
 );
 
