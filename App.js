@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Toasts } from './components/common/Toasts';
 import { Routes } from './navigation/Routes';
-import { color } from './styles/theme';
+import { paint } from './styles/theme';
 
 export default function App() {
   return (
@@ -18,6 +18,6 @@ export default function App() {
 }
 
 const styles = StyleSheet.create({
-  ground: { backgroundColor: color.page },
+  ground: { backgroundColor: paint.page },
   column: { flex: 1, alignSelf: 'center', width: '100%', maxWidth: 600, overflow: 'hidden' },
 });

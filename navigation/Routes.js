@@ -22,12 +22,12 @@ import { PresetsScreen } from '../screens/settings/PresetsScreen';
 import { RateTablesScreen } from '../screens/settings/RateTablesScreen';
 import { useSession } from '../store/session';
 import { useReadiness } from '../store/settings';
-import { color } from '../styles/theme';
+import { paint } from '../styles/theme';
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
 
-const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: color.page } };
+const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paint.page } };
 const WINDOW_TITLE = { formatter: () => 'Sandblasting Job Estimating' };
 
 const BEHIND_THE_BANNER = { SignInAgain: SignInScreen, ConflictLog: ConflictLogScreen };

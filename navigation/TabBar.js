@@ -3,7 +3,7 @@ import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/layout';
 import { Tap } from '../components/common/Tap';
 import { Words } from '../components/common/Words';
-import { color, space } from '../styles/theme';
+import { paint, space } from '../styles/theme';
 
 const ICONS = { Today: 'today', Jobs: 'document-text', Customers: 'people', Settings: 'settings' };
 
@@ -13,7 +13,7 @@ export function TabBar({ state, navigation, insets }) {
     <Row wrap role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
       {state.routes.map(({ key, name }, index) => {
         const focused = index === state.index;
-        const ink = focused ? color.action : color.quietInk;
+        const ink = focused ? paint.action : paint.quietInk;
         return (
           <Tap
             key={key}
@@ -35,6 +35,6 @@ export function TabBar({ state, navigation, insets }) {
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: 0, borderTopWidth: 1, borderTopColor: color.hairline, backgroundColor: color.paper },
+  bar: { gap: 0, borderTopWidth: 1, borderTopColor: paint.hairline, backgroundColor: paint.paper },
   tab: { flexGrow: 1, alignItems: 'center', paddingHorizontal: space.tight, paddingVertical: 6 },
 });

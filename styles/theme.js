@@ -1,5 +1,5 @@
 // LOOK.md gives the reasons for these values. Every text colour has 7:1 on its ground.
-export const color = {
+export const paint = {
   page: '#F8FAFF',
   paper: '#FFFFFF',
   hairline: '#E4E8EE',
@@ -15,14 +15,14 @@ export const color = {
 };
 
 export const tone = {
-  plain: { ink: '#334155', tint: '#EEF2F7', edge: color.outline },
-  info: { ink: color.action, tint: color.actionTint, edge: color.action },
-  caution: { ink: '#5F4310', tint: '#FCF3E1', edge: color.gold },
+  plain: { ink: '#334155', tint: '#EEF2F7', edge: paint.outline },
+  info: { ink: paint.action, tint: paint.actionTint, edge: paint.action },
+  caution: { ink: '#5F4310', tint: '#FCF3E1', edge: paint.gold },
   good: { ink: '#065F46', tint: '#E3FCEC', edge: '#065F46' },
   bad: { ink: '#991B1B', tint: '#FEF2F2', edge: '#991B1B' },
 };
 
-export const gradient = { action: [color.action, color.navy], navy: [color.navy, color.deepNavy] };
+export const gradient = { action: [paint.action, paint.navy], navy: [paint.navy, paint.deepNavy] };
 
 /** The smallest thing that a gloved thumb can hit. */
 export const TARGET = 56;
@@ -40,8 +40,8 @@ export const type = {
 };
 
 export const surface = {
-  backgroundColor: color.paper,
-  borderColor: color.hairline,
+  backgroundColor: paint.paper,
+  borderColor: paint.hairline,
   borderWidth: 1,
   borderRadius: radius.panel,
   boxShadow: '0 2px 8px rgba(15, 23, 42, 0.05)',
@@ -49,8 +49,8 @@ export const surface = {
 
 export const controlBox = {
   minHeight: TARGET,
-  backgroundColor: color.paper,
-  borderColor: color.outline,
+  backgroundColor: paint.paper,
+  borderColor: paint.outline,
   borderWidth: 1.5,
   borderRadius: radius.control,
 };

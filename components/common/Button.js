@@ -2,7 +2,7 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
-import { color, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
+import { paint, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Words } from './Words';
@@ -12,12 +12,12 @@ const REST_MS = 350;
 const useResting = create(() => false);
 
 const LOOKS = {
-  main: { ink: color.paper, ground: color.navy, edge: color.navy },
-  outline: { ink: color.action, ground: color.paper, edge: color.action },
-  tinted: { ink: color.action, ground: color.actionTint, edge: color.action },
-  onNavy: { ink: color.navy, ground: color.paper, edge: color.paper },
-  danger: { ink: tone.bad.ink, ground: color.paper, edge: tone.bad.edge },
-  link: { ink: color.action, ground: 'transparent', edge: 'transparent' },
+  main: { ink: paint.paper, ground: paint.navy, edge: paint.navy },
+  outline: { ink: paint.action, ground: paint.paper, edge: paint.action },
+  tinted: { ink: paint.action, ground: paint.actionTint, edge: paint.action },
+  onNavy: { ink: paint.navy, ground: paint.paper, edge: paint.paper },
+  danger: { ink: tone.bad.ink, ground: paint.paper, edge: tone.bad.edge },
+  link: { ink: paint.action, ground: 'transparent', edge: 'transparent' },
   off: { ink: tone.plain.ink, ground: tone.plain.tint, edge: tone.plain.tint },
 };
 
@@ -77,7 +77,7 @@ export function Button({ title, label = title, icon, look = 'outline', grow, dis
 export function IconButton({ icon, label, boxed, onPress }) {
   return (
     <Tap label={label} onPress={onPress} style={[styles.square, boxed && styles.boxed]}>
-      <Icon name={icon} ink={boxed ? color.action : color.navy} size={28} />
+      <Icon name={icon} ink={boxed ? paint.action : paint.navy} size={28} />
     </Tap>
   );
 }
@@ -96,5 +96,5 @@ const styles = StyleSheet.create({
   link: { paddingHorizontal: space.tight },
   grow: { flexGrow: 1 },
   square: { alignItems: 'center' },
-  boxed: { ...controlBox, borderColor: color.action, backgroundColor: color.actionTint },
+  boxed: { ...controlBox, borderColor: paint.action, backgroundColor: paint.actionTint },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { color, controlBox, TARGET, type } from '../../styles/theme';
+import { paint, controlBox, TARGET, type } from '../../styles/theme';
 import { Labelled } from './Labelled';
 import { OptionPicker } from './OptionPicker';
 import { showFailure } from './Toasts';
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
     fontFamily: 'System',
     minHeight: TARGET,
     borderWidth: 0,
-    color: color.ink,
-    backgroundColor: color.paper,
+    color: paint.ink,
+    backgroundColor: paint.paper,
   },
 });

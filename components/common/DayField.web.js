@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { color, controlBox, space, type } from '../../styles/theme';
+import { paint, controlBox, space, type } from '../../styles/theme';
 import { Labelled } from './Labelled';
 import { showFailure } from './Toasts';
 
@@ -41,5 +41,5 @@ const STYLE = {
   borderStyle: 'solid',
   paddingInline: space.step,
   fontFamily: 'Roboto, system-ui, sans-serif',
-  color: color.ink,
+  color: paint.ink,
 };

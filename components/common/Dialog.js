@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, space, surface } from '../../styles/theme';
+import { paint, space, surface } from '../../styles/theme';
 import { Button } from './Button';
 import { Words } from './Words';
 
@@ -14,7 +14,7 @@ export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', on
         style={[styles.shade, { paddingTop: top + space.step, paddingBottom: bottom + space.step }]}
       >
         <ScrollView style={styles.sheet} contentContainerStyle={styles.inside}>
-          <Words as="title" role="heading" ink={color.navy}>
+          <Words as="title" role="heading" ink={paint.navy}>
             {title}
           </Words>
           {Boolean(message) && <Words>{message}</Words>}
@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.step,
-    backgroundColor: color.shade,
+    backgroundColor: paint.shade,
   },
   sheet: { ...surface, flexGrow: 0, width: '100%', maxWidth: 480 },
   inside: { padding: space.pad, gap: space.step },

@@ -1,5 +1,5 @@
 import { StyleSheet } from 'react-native';
-import { color, space, surface, tone as tones } from '../../styles/theme';
+import { paint, space, surface, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Fill, Row } from './layout';
 import { IconTile } from './Panel';
@@ -32,7 +32,7 @@ export function ListCard({ title, lines = [], amount, badge, tone, icon, onPress
           </Row>
         )}
       </Fill>
-      {!tone && <Icon name="chevron-forward" ink={color.quietInk} />}
+      {!tone && <Icon name="chevron-forward" ink={paint.quietInk} />}
     </Tap>
   );
 }

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet } from 'react-native';
-import { color, gradient, radius, space } from '../../styles/theme';
+import { paint, gradient, radius, space } from '../../styles/theme';
 
 export function NavyBand({ style, children }) {
   return (
@@ -15,6 +15,6 @@ const styles = StyleSheet.create({
     padding: space.pad,
     gap: space.tight,
     borderRadius: radius.panel,
-    backgroundColor: color.navy,
+    backgroundColor: paint.navy,
   },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { color, radius, space } from '../../styles/theme';
+import { paint, radius, space } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Words } from './Words';
 
@@ -8,7 +8,7 @@ export function NothingYet({ icon, title, message }) {
   return (
     <View style={styles.middle}>
       <View style={styles.disc}>
-        <Icon name={icon} ink={color.action} size={48} />
+        <Icon name={icon} ink={paint.action} size={48} />
       </View>
       <Words as="title" centered>
         {title}
@@ -34,6 +34,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     marginBottom: space.gap,
     borderRadius: radius.round,
-    backgroundColor: color.actionTint,
+    backgroundColor: paint.actionTint,
   },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { color, controlBox, radius, space } from '../../styles/theme';
+import { paint, controlBox, radius, space } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Tap } from './Tap';
@@ -11,7 +11,7 @@ export function OptionCards({ label, options, value, onChange, pairs }) {
     <Row wrap role="radiogroup" aria-label={label} style={styles.grid}>
       {options.map(({ key, title, icon, lines = [] }) => {
         const chosen = key === value;
-        const ink = chosen ? color.action : color.ink;
+        const ink = chosen ? paint.action : paint.ink;
         return (
           <Tap
             key={key}
@@ -32,7 +32,7 @@ export function OptionCards({ label, options, value, onChange, pairs }) {
             ))}
             {chosen && (
               <View style={styles.check}>
-                <Icon name="checkmark" ink={color.paper} size={18} />
+                <Icon name="checkmark" ink={paint.paper} size={18} />
               </View>
             )}
           </Tap>
@@ -54,9 +54,9 @@ const styles = StyleSheet.create({
   },
   half: { flexBasis: '45%', justifyContent: 'flex-start' },
   chosen: {
-    borderColor: color.action,
-    backgroundColor: color.actionTint,
-    boxShadow: `0 0 0 1px ${color.action}`,
+    borderColor: paint.action,
+    backgroundColor: paint.actionTint,
+    boxShadow: `0 0 0 1px ${paint.action}`,
   },
   check: {
     position: 'absolute',
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: color.action,
+    backgroundColor: paint.action,
   },
 });

@@ -1,5 +1,5 @@
 import { Picker } from '@react-native-picker/picker';
-import { color, type } from '../../styles/theme';
+import { paint, type } from '../../styles/theme';
 
 /** `options` are labels by value. While nothing is chosen, the placeholder leads the list. */
 export function OptionPicker({ label, options, value, placeholder, onChange, style }) {
@@ -10,7 +10,7 @@ export function OptionPicker({ label, options, value, placeholder, onChange, sty
       prompt={label}
       selectedValue={value in options ? value : ''}
       onValueChange={(picked) => picked in options && onChange(picked)}
-      dropdownIconColor={color.ink}
+      dropdownIconColor={paint.ink}
       itemStyle={ITEM}
       style={style}
     >
@@ -21,4 +21,4 @@ export function OptionPicker({ label, options, value, placeholder, onChange, sty
   );
 }
 
-const ITEM = { fontSize: type.heading.fontSize, color: color.ink };
+const ITEM = { fontSize: type.heading.fontSize, color: paint.ink };

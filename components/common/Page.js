@@ -3,7 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, space } from '../../styles/theme';
+import { paint, space } from '../../styles/theme';
 import { FormScroll } from './FormScroll';
 import { Fill } from './layout';
 import { TopBar } from './TopBar';
@@ -39,6 +39,6 @@ export function Page({ title, aside, fixed, attempts, actions, footer, children 
 }
 
 const styles = StyleSheet.create({
-  ground: { flex: 1, backgroundColor: color.page },
+  ground: { flex: 1, backgroundColor: paint.page },
   dock: { paddingHorizontal: space.step, paddingTop: space.gap, gap: space.gap },
 });

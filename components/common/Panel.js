@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { color, space, surface } from '../../styles/theme';
+import { paint, space, surface } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Words } from './Words';
@@ -7,7 +7,7 @@ import { Words } from './Words';
 export function IconTile({ name }) {
   return (
     <View style={styles.tile}>
-      <Icon name={name} ink={color.action} size={20} />
+      <Icon name={name} ink={paint.action} size={20} />
     </View>
   );
 }
@@ -41,6 +41,6 @@ const styles = StyleSheet.create({
     borderRadius: 10,
     alignItems: 'center',
     justifyContent: 'center',
-    backgroundColor: color.actionTint,
+    backgroundColor: paint.actionTint,
   },
 });

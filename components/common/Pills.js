@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { formatNumber } from '../../rules/format';
 import { STAGES } from '../../styles/stages';
-import { color, controlBox, radius, space, tone as tones } from '../../styles/theme';
+import { paint, controlBox, radius, space, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
 import { Tap } from './Tap';
@@ -29,7 +29,7 @@ export function FilterPills({ label, options, value, onChange }) {
     <Row wrap role="radiogroup" aria-label={label}>
       {options.map(({ key, label: name, count }) => {
         const chosen = key === value;
-        const ink = chosen ? color.paper : color.ink;
+        const ink = chosen ? paint.paper : paint.ink;
         return (
           <Tap
             key={key}
@@ -67,6 +67,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: 14,
     borderRadius: 28,
   },
-  chosen: { borderColor: color.navy, backgroundColor: color.navy },
+  chosen: { borderColor: paint.navy, backgroundColor: paint.navy },
   count: { fontWeight: '400' },
 });

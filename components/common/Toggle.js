@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { color, radius, space } from '../../styles/theme';
+import { paint, radius, space } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Fill } from './layout';
 import { Tap } from './Tap';
@@ -21,7 +21,7 @@ export function Toggle({ label, hint, value, onChange }) {
       </Fill>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.knob}>
-          {value && <Icon name="checkmark" ink={color.action} size={20} />}
+          {value && <Icon name="checkmark" ink={paint.action} size={20} />}
         </View>
       </View>
     </Tap>
@@ -30,14 +30,14 @@ export function Toggle({ label, hint, value, onChange }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.step },
-  track: { width: 62, padding: 4, borderRadius: radius.round, backgroundColor: color.outline },
-  on: { alignItems: 'flex-end', backgroundColor: color.action },
+  track: { width: 62, padding: 4, borderRadius: radius.round, backgroundColor: paint.outline },
+  on: { alignItems: 'flex-end', backgroundColor: paint.action },
   knob: {
     width: 28,
     height: 28,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.round,
-    backgroundColor: color.paper,
+    backgroundColor: paint.paper,
   },
 });

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, radius, space, TARGET } from '../../styles/theme';
+import { paint, radius, space, TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Row } from './layout';
 import { Words } from './Words';
@@ -13,7 +13,7 @@ export function TopBar({ title, back, aside }) {
     <Row style={[styles.bar, { paddingTop: top }, !back && styles.withoutBack]}>
       {back && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
       <Row wrap spread style={styles.rest}>
-        <Words as="title" role="heading" ink={color.navy}>
+        <Words as="title" role="heading" ink={paint.navy}>
           {title}
         </Words>
         {aside}
@@ -27,7 +27,7 @@ const styles = StyleSheet.create({
     zIndex: 1,
     gap: 0,
     paddingRight: space.step,
-    backgroundColor: color.paper,
+    backgroundColor: paint.paper,
     borderBottomLeftRadius: radius.panel,
     borderBottomRightRadius: radius.panel,
     boxShadow: '0 2px 8px rgba(15, 23, 42, 0.08)',

@@ -1,14 +1,14 @@
 import { StyleSheet, Text } from 'react-native';
-import { color, type } from '../../styles/theme';
+import { paint, type } from '../../styles/theme';
 
 /** All text goes through here, so none is too small to read in the sun. */
-export function Words({ as = 'body', ink = color.ink, quiet, centered, style, ...props }) {
+export function Words({ as = 'body', ink = paint.ink, quiet, centered, style, ...props }) {
   return (
     <Text
       style={[
         styles.wrapping,
         type[as],
-        { color: quiet ? color.quietInk : ink },
+        { color: quiet ? paint.quietInk : ink },
         centered && styles.centered,
         style,
       ]}

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { color, space } from '../../styles/theme';
+import { paint, space } from '../../styles/theme';
 
 /** Side by side. With `wrap`, what does not fit takes the next line. */
 export function Row({ wrap, spread, style, ...props }) {
@@ -22,5 +22,5 @@ const styles = StyleSheet.create({
   wrap: { flexWrap: 'wrap' },
   spread: { justifyContent: 'space-between' },
   fill: { flex: 1 },
-  rule: { height: 1, backgroundColor: color.hairline },
+  rule: { height: 1, backgroundColor: paint.hairline },
 });

@@ -1,11 +1,11 @@
-import { Field } from '../common/Field';
+import { TextBox } from '../common/TextBox';
 
 export function ContactFields({ field }) {
   return (
     <>
-      <Field label="Name" kind="name" {...field('name')} />
-      <Field label="Email" kind="email" {...field('email')} />
-      <Field label="Phone" kind="phone" {...field('phone')} />
+      <TextBox label="Name" kind="name" {...field('name')} />
+      <TextBox label="Email" kind="email" {...field('email')} />
+      <TextBox label="Phone" kind="phone" {...field('phone')} />
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { useCustomerSearch } from '../../hooks/queries';
-import { SearchField } from '../common/Field';
+import { SearchField } from '../common/TextBox';
 import { ListCard } from '../common/ListCard';
 import { LongList } from '../common/LongList';
 import { NothingYet } from '../common/NothingYet';

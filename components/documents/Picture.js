@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { usePictureUri } from '../../hooks/usePicture';
-import { color, radius } from '../../styles/theme';
+import { paint, radius } from '../../styles/theme';
 import { Icon } from '../common/Icon';
 
 /** A stored photo or logo. A cloud stands in until it has come down from the server. */
@@ -17,7 +17,7 @@ export function Picture({ kind, id, label, fit = 'contain', style }) {
           style={StyleSheet.absoluteFill}
         />
       )}
-      {uri === null && <Icon name="cloud-download-outline" ink={color.action} size={32} />}
+      {uri === null && <Icon name="cloud-download-outline" ink={paint.action} size={32} />}
     </View>
   );
 }
@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radius.control,
-    backgroundColor: color.actionTint,
+    backgroundColor: paint.actionTint,
   },
 });

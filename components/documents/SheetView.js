@@ -1,6 +1,6 @@
 import { WebView } from 'react-native-webview';
 
-/** The document's own HTML, with nothing in it that can run or be followed. */
+/** The document's own HTML, with nothing in it that can run. */
 export function SheetView({ html, label }) {
   return (
     <WebView

@@ -7,7 +7,7 @@ import { ratesFor } from '../../rules/settings';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { Button, IconButton } from '../common/Button';
-import { RateField } from '../common/Field';
+import { RateField } from '../common/TextBox';
 
 /** Markup has its own stepper, always in sight. */
 export const ADJUSTABLE = RATES.filter((rate) => rate !== 'markupPct');

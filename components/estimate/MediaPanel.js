@@ -8,7 +8,7 @@ import { mediaName } from '../../rules/trade';
 import { changeForm, keepMediaPrice } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { Choice } from '../common/Choice';
-import { RateField } from '../common/Field';
+import { RateField } from '../common/TextBox';
 import { Panel } from '../common/Panel';
 import { showFailure } from '../common/Toasts';
 import { Toggle } from '../common/Toggle';

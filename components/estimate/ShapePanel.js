@@ -2,7 +2,7 @@ import { formatArea } from '../../rules/format';
 import { TEXT_LIMITS } from '../../rules/limits';
 import { SHAPES, sizesOf } from '../../rules/measure';
 import { IconButton } from '../common/Button';
-import { Field } from '../common/Field';
+import { TextBox } from '../common/TextBox';
 import { LineItem } from '../common/LineItem';
 import { OptionCards } from '../common/OptionCards';
 import { Panel } from '../common/Panel';
@@ -22,7 +22,7 @@ export function ShapePanel({ shape, part, position, isNew, onChange, onRemove })
       }
     >
       {Object.entries(sizesOf(shape.kind)).map(([key, { label, unit }], index) => (
-        <Field
+        <TextBox
           key={key}
           kind="number"
           label={label}

@@ -5,7 +5,7 @@ import { placeOf } from '../../rules/weather';
 import { changeForm, setFields, takeLocation } from '../../store/estimate';
 import { Button } from '../common/Button';
 import { Choice } from '../common/Choice';
-import { Field } from '../common/Field';
+import { TextBox } from '../common/TextBox';
 import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { Toggle } from '../common/Toggle';
@@ -17,7 +17,7 @@ export function SitePanel() {
   const place = placeOf(form);
   return (
     <Panel icon="location" title="Site and work">
-      <Field
+      <TextBox
         label="Site address"
         kind="name"
         value={form.siteAddress}
@@ -54,7 +54,7 @@ export function SitePanel() {
         value={form.jobType}
         onChange={(jobType) => changeForm(choose, { jobType })}
       />
-      <Field
+      <TextBox
         multiline
         label="Work description"
         hint="The customer sees this."

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { color, space } from '../../styles/theme';
+import { paint, space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
 import { NavyBand } from '../common/NavyBand';
@@ -17,11 +17,11 @@ export function Reading({ label, caption, figure, waitingFor }) {
     >
       {figure ? (
         <>
-          <Words ink={color.paper}>{caption}</Words>
-          <Figure ink={color.paper}>{figure}</Figure>
+          <Words ink={paint.paper}>{caption}</Words>
+          <Figure ink={paint.paper}>{figure}</Figure>
         </>
       ) : (
-        <Words as="heading" ink={color.paper}>
+        <Words as="heading" ink={paint.paper}>
           {waitingFor}
         </Words>
       )}

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { optionalText } from '../../rules/fields';
 import { keepDraft, readDraft } from '../../store/drafts';
 import { editJob } from '../../store/jobs';
-import { Field } from '../common/Field';
+import { TextBox } from '../common/TextBox';
 import { Tip } from '../common/Tip';
 import { showFailure } from '../common/Toasts';
 
@@ -30,7 +30,7 @@ export function Notes({ job }) {
 
   return (
     <>
-      <Field
+      <TextBox
         multiline
         label="Notes"
         hint={!error && 'Saved as you type. Only you see these.'}

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
-import { Field } from '../../components/common/Field';
+import { TextBox } from '../../components/common/TextBox';
 import { Row } from '../../components/common/layout';
 import { NavyBand } from '../../components/common/NavyBand';
 import { Page } from '../../components/common/Page';
@@ -8,7 +8,7 @@ import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useSession } from '../../store/session';
-import { color } from '../../styles/theme';
+import { paint } from '../../styles/theme';
 
 /** Also renews an expired sign-in, for which the email is already known. */
 export function SignInScreen({ navigation }) {
@@ -30,10 +30,10 @@ export function SignInScreen({ navigation }) {
       }
     >
       <NavyBand>
-        <Words as="title" ink={color.paper}>
+        <Words as="title" ink={paint.paper}>
           Sandblasting Job Estimating
         </Words>
-        <Words ink={color.paper}>
+        <Words ink={paint.paper}>
           {knownEmail
             ? 'Your work is safe on this phone. Sign in again to sync it.'
             : 'Quote, schedule and invoice, with or without a signal.'}
@@ -46,7 +46,7 @@ export function SignInScreen({ navigation }) {
               ? `The code for ${sent.email} is printed where the server is running.`
               : `We sent a code to ${sent.email}.`}
           </Words>
-          <Field
+          <TextBox
             key="code"
             large
             autoFocus
@@ -62,7 +62,7 @@ export function SignInScreen({ navigation }) {
         </Panel>
       ) : (
         <Panel>
-          <Field
+          <TextBox
             key="email"
             kind="email"
             label="Email"

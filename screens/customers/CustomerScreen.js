@@ -1,5 +1,5 @@
 import { AskingButton } from '../../components/common/Dialog';
-import { Field } from '../../components/common/Field';
+import { TextBox } from '../../components/common/TextBox';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { ContactFields } from '../../components/customers/ContactFields';
@@ -16,7 +16,7 @@ export function CustomerScreen({ route }) {
         <>
           <Panel>
             <ContactFields field={field} />
-            <Field multiline label="Notes" hint="Only you see these." {...field('notes')} />
+            <TextBox multiline label="Notes" hint="Only you see these." {...field('notes')} />
           </Panel>
           {customerId && (
             <AskingButton

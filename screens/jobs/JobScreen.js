@@ -16,7 +16,7 @@ import { dotted, formatArea, formatMoney } from '../../rules/format';
 import { shownStage } from '../../rules/invoice';
 import { JOB_TYPES } from '../../rules/trade';
 import { stepJob } from '../../store/jobs';
-import { color } from '../../styles/theme';
+import { paint } from '../../styles/theme';
 
 /** One job's whole thread: estimate, job and invoice. */
 export function JobScreen({ navigation, route }) {
@@ -47,11 +47,11 @@ export function JobScreen({ navigation, route }) {
       aside={<StageBadge stage={shownStage(thread, today)} />}
     >
       <NavyBand>
-        <Words as="strong" ink={color.paper}>
+        <Words as="strong" ink={paint.paper}>
           {customer.name}
         </Words>
-        <Figure ink={color.paper}>{formatMoney(job.total)}</Figure>
-        <Words ink={color.paper}>
+        <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
+        <Words ink={paint.paper}>
           {dotted(JOB_TYPES[job.jobType], formatArea(job.areaSqft), job.siteAddress)}
         </Words>
       </NavyBand>

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { SearchField } from '../../components/common/Field';
+import { SearchField } from '../../components/common/TextBox';
 import { ListCard } from '../../components/common/ListCard';
 import { LongList } from '../../components/common/LongList';
 import { NothingYet } from '../../components/common/NothingYet';

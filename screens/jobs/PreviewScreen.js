@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
-import { Field } from '../../components/common/Field';
+import { TextBox } from '../../components/common/TextBox';
 import { Labelled } from '../../components/common/Labelled';
 import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
@@ -44,7 +44,7 @@ export function PreviewScreen({ navigation, route }) {
   const actions = (
     <>
       <Labelled eager={tried} error={error}>
-        <Field
+        <TextBox
           bare
           kind="email"
           icon="mail-outline"

@@ -1,4 +1,4 @@
-import { Field, RateField } from '../../components/common/Field';
+import { TextBox, RateField } from '../../components/common/TextBox';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Labelled } from '../../components/common/Labelled';
 import { OptionCards } from '../../components/common/OptionCards';
@@ -25,7 +25,7 @@ export function BusinessScreen({ route }) {
       {(field) => (
         <>
           <Panel icon="briefcase" title="Your business">
-            <Field label="Business name" kind="name" {...field('name')} />
+            <TextBox label="Business name" kind="name" {...field('name')} />
             <LogoField {...field('logoId')} />
           </Panel>
           <Panel icon="pricetag" title="Your rates">
@@ -49,9 +49,9 @@ export function BusinessScreen({ route }) {
             <RateField rate="taxPct" placeholder="0" {...field('taxPct')} />
           </Panel>
           <Panel icon="document-text" title="On your PDFs">
-            <Field label="Phone" kind="phone" {...field('phone')} />
-            <Field multiline label="Address" kind="name" {...field('address')} />
-            <Field
+            <TextBox label="Phone" kind="phone" {...field('phone')} />
+            <TextBox multiline label="Address" kind="name" {...field('address')} />
+            <TextBox
               multiline
               label="Terms"
               hint="Printed under the total of each estimate and invoice."

@@ -1,4 +1,4 @@
-import { Field } from '../../components/common/Field';
+import { TextBox } from '../../components/common/TextBox';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { Toggle } from '../../components/common/Toggle';
@@ -14,8 +14,8 @@ export function CrewMemberScreen({ route }) {
     <FormPage title={crewId ? 'Edit crew member' : 'New crew member'} form={form}>
       {(field) => (
         <Panel>
-          <Field label="Name" kind="name" {...field('name')} />
-          <Field label="Phone" kind="phone" {...field('phone')} />
+          <TextBox label="Name" kind="name" {...field('name')} />
+          <TextBox label="Phone" kind="phone" {...field('phone')} />
           <Toggle
             label="Active"
             hint="Their past jobs and hours stay either way."

@@ -1,4 +1,4 @@
-import { RateField } from '../../components/common/Field';
+import { RateField } from '../../components/common/TextBox';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { Words } from '../../components/common/Words';

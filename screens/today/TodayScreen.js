@@ -11,7 +11,7 @@ import { WeatherBadge } from '../../components/job/Forecast';
 import { SyncBanner } from '../../components/today/SyncBanner';
 import { useToday } from '../../hooks/useToday';
 import { formatMoney } from '../../rules/format';
-import { color, space } from '../../styles/theme';
+import { paint, space } from '../../styles/theme';
 
 const SECTION_TONES = {
   overdue: 'bad',
@@ -51,7 +51,7 @@ export function TodayScreen({ navigation }) {
   function renderRow({ section, card }) {
     if (!card) {
       return (
-        <Words as="heading" role="heading" ink={color.navy} style={styles.sectionName}>
+        <Words as="heading" role="heading" ink={paint.navy} style={styles.sectionName}>
           {section.title}
         </Words>
       );

@@ -1,7 +1,7 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { RATE_WORDS } from '../../rules/rates';
-import { color, controlBox, space, TARGET, tone, type } from '../../styles/theme';
+import { paint, controlBox, space, TARGET, tone, type } from '../../styles/theme';
 import { FormContext } from './FormScroll';
 import { Icon } from './Icon';
 import { Labelled } from './Labelled';
@@ -26,7 +26,7 @@ const KEYBOARDS = {
  * A text box. `bare` hides the label where a panel's title already says it. `before` and `after`
  * sit beside the box. The text is never reformatted.
  */
-export function Field({
+export function TextBox({
   ref,
   label,
   bare,
@@ -93,7 +93,7 @@ export function Field({
               multiline={multiline}
               // On iOS this also puts a Done key above the number pad, which has none.
               enterKeyHint={multiline ? undefined : 'done'}
-              placeholderTextColor={color.quietInk}
+              placeholderTextColor={paint.quietInk}
               style={[styles.typing, large && styles.large, multiline && styles.paragraph]}
               onChangeText={(text) => {
                 setTyped(true);
@@ -128,17 +128,17 @@ export function Field({
 
 /** One of the seven rates, with its own name and units. */
 export function RateField({ rate, ...props }) {
-  return <Field kind="number" {...RATE_WORDS[rate]} {...props} />;
+  return <TextBox kind="number" {...RATE_WORDS[rate]} {...props} />;
 }
 
 export function SearchField(props) {
-  return <Field bare kind="search" icon="search" placeholder={props.label} {...props} />;
+  return <TextBox bare kind="search" icon="search" placeholder={props.label} {...props} />;
 }
 
 const styles = StyleSheet.create({
   box: { ...controlBox, flexGrow: 100, flexBasis: 112, gap: 6, paddingHorizontal: space.step },
   wide: { flexBasis: 168 },
-  focused: { borderColor: color.action, boxShadow: `0 0 0 1.5px ${color.action}` },
+  focused: { borderColor: paint.action, boxShadow: `0 0 0 1.5px ${paint.action}` },
   wrong: { borderColor: tone.bad.edge, backgroundColor: tone.bad.tint },
   affix: { flexShrink: 0 },
   slot: { minWidth: TARGET, minHeight: TARGET },
@@ -146,7 +146,7 @@ const styles = StyleSheet.create({
     ...type.body,
     minHeight: TARGET,
     padding: 0,
-    color: color.ink,
+    color: paint.ink,
     outlineWidth: 0,
     outlineStyle: 'solid',
   },
