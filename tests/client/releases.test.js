@@ -7,6 +7,8 @@ import { searchJobCards } from '../../db/jobCards';
 import { readBacklog } from '../../db/outbox';
 import { selectRows, toRecord } from '../../db/rows';
 import { readThread } from '../../db/thread';
+import { breakdownOf } from '../../rules/breakdown';
+import { priceEstimate } from '../../rules/estimate';
 import { resumeSession, signOut } from '../../services/session';
 import { readDraft } from '../../store/drafts';
 import { openEstimate, useEstimate } from '../../store/estimate';
@@ -40,6 +42,24 @@ const SYNCED = {
   invoice: 1,
   conflict: 1,
 };
+
+// Both stored jobs are this boat bottom, and 1.0.0 showed these lines for it.
+const BOAT_LINES = [
+  ['Crushed glass', '$255.00', '1,275 lb × $0.20 · 26 bags of 50 lb'],
+  ['Labor', '$220.00', '2.75 h × $80.00'],
+  ['Travel', '$50.00', ''],
+  ['Subtotal', '$525.00', ''],
+  ['Markup 20%', '$105.00', ''],
+  ['Tax 8.25%', '$51.98', ''],
+  ['Total', '$681.98', '$2.47 per sq ft before tax'],
+];
+
+const shownLines = (stored) =>
+  Object.values(breakdownOf(stored, priceEstimate(stored))).map(({ label, amount, working }) => [
+    label,
+    amount,
+    working,
+  ]);
 
 test("format 1 of the phone's records opens whole, with all that was waiting", async () => {
   const device = newDevice(NO_FORECASTS);
@@ -76,6 +96,9 @@ test("format 1 of the phone's records opens whole, with all that was waiting", a
       timeEntries: [{ crewId: thread.crew[0].id }],
       sends: [{ state: 'saved' }],
     });
+    expect(shownLines(thread.job)).toEqual(BOAT_LINES);
+    const [unsynced] = await db.read(searchJobCards, 'harbor', 'sent', 10);
+    expect(shownLines((await db.read(readThread, unsynced.id)).job)).toEqual(BOAT_LINES);
     const { document } = await db.read(readDocument, card.id, 'invoice');
     for (const name of [`${thread.photos[0].id}.jpg`, `${document.business.logoId}.png`]) {
       expect(Buffer.from(await files.bytes(name))).toEqual(TINY_PNG);
