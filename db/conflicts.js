@@ -1,5 +1,5 @@
-import { differences, recordTitle } from '../rules/conflicts';
-import { readPayload } from '../rules/records';
+import { differences, recordTitle } from '../rules/records/logLabels';
+import { readPayload } from '../rules/records/schemas';
 import { writeMemo } from './memos';
 import { findRows, selectRecords, selectRows } from './rows';
 

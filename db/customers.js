@@ -1,5 +1,5 @@
 import { refuseUnless } from '../rules/refusal';
-import { searchWords } from '../rules/search';
+import { searchWords } from '../rules/text/search';
 import { editRecord } from './records';
 import { findRecord } from './rows';
 

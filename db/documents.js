@@ -1,4 +1,4 @@
-import { documentOf } from '../rules/document';
+import { documentOf } from '../rules/document/content';
 import { customerOf, findJob, needJob, stepJob, withParties } from './jobs';
 import { editRecord } from './records';
 import { queueSend, sendsOfJob } from './sends';

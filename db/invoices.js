@@ -1,4 +1,4 @@
-import { invoiceIdOf, newInvoice } from '../rules/invoice';
+import { invoiceIdOf, newInvoice } from '../rules/job/invoice';
 import { needJob, withParties } from './jobs';
 import { editRecord } from './records';
 

@@ -1,8 +1,8 @@
-import { idBehindLabel } from '../rules/documentName';
+import { idBehindLabel } from '../rules/document/name';
 import { mapValues } from '../rules/objects';
-import { searchWords } from '../rules/search';
-import { JOB_FILTERS } from '../rules/states';
-import { OPEN_STAGES } from '../rules/today';
+import { searchWords } from '../rules/text/search';
+import { JOB_FILTERS } from '../rules/job/steps';
+import { OPEN_STAGES } from '../rules/job/today';
 import { UNKNOWN_CUSTOMER } from './customers';
 
 export const CARD_TOPICS = ['job', 'invoice', 'customer'];

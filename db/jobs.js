@@ -1,8 +1,8 @@
-import { dayOf } from '../rules/days';
-import { editedFields } from '../rules/quote';
+import { dayOf } from '../rules/text/days';
+import { editedFields } from '../rules/form/readEstimate';
 import { refuseUnless } from '../rules/refusal';
-import { BUSINESS_ID } from '../rules/settings';
-import { freezeParties, isShown, JOB_STEPS } from '../rules/states';
+import { BUSINESS_ID } from '../rules/pricing/settings';
+import { freezeParties, isShown, JOB_STEPS } from '../rules/job/steps';
 import { UNKNOWN_CUSTOMER } from './customers';
 import { readMemo } from './memos';
 import { editRecord } from './records';
@@ -41,7 +41,7 @@ export async function editJob(sql, jobId, fields) {
   await editRecord(sql, 'job', jobId, fields);
 }
 
-/** Takes one of the JOB_STEPS in rules/states.js. */
+/** Takes one of the JOB_STEPS in rules/job/steps.js. */
 export async function stepJob(sql, jobId, step, details) {
   const found = await withParties(sql, await needJob(sql, jobId));
   await editRecord(sql, 'job', jobId, JOB_STEPS[step](found.job, { ...found, ...details }));

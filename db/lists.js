@@ -1,7 +1,7 @@
 // Keeps the two derived list tables in step with the records just written.
-import { cardOf, jobSearchText } from '../rules/jobCard';
-import { searchText } from '../rules/search';
-import { isShown } from '../rules/states';
+import { cardOf, jobSearchText } from '../rules/job/card';
+import { searchText } from '../rules/text/search';
+import { isShown } from '../rules/job/steps';
 import { IN_LIST, selectRecords, upsertRows } from './rows';
 
 export const listCustomers = (sql, { customer = [] }) =>

@@ -1,8 +1,8 @@
 // The one way in for a record, whether this phone changed it or another did.
 import { sameValue } from '../rules/objects';
-import { payloadProblem } from '../rules/records';
+import { payloadProblem } from '../rules/records/schemas';
 import { refuseUnless } from '../rules/refusal';
-import { SEEDS } from '../rules/settings';
+import { SEEDS } from '../rules/pricing/settings';
 import { listCustomers, listJobs } from './lists';
 import { followPictures } from './pictures';
 import { findRows, toRecord, upsertRows } from './rows';

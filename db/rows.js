@@ -1,5 +1,5 @@
 // Rows of the record table, as stored and as the app reads them.
-import { readPayload } from '../rules/records';
+import { readPayload } from '../rules/records/schemas';
 
 /** One statement for any number of rows: thirty times faster than one each. */
 export function upsertRows(sql, table, key, rows) {

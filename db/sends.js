@@ -1,5 +1,5 @@
 // The queue of emails. A send is 'queued', then 'emailed', 'saved' (no mail server) or 'refused'.
-import { isStillWanted } from '../rules/document';
+import { isStillWanted } from '../rules/document/content';
 import { sameValue } from '../rules/objects';
 import { findRecord } from './rows';
 

@@ -1,4 +1,4 @@
-import { SETTINGS_ENTITIES, settingsFrom } from '../rules/settings';
+import { SETTINGS_ENTITIES, settingsFrom } from '../rules/pricing/settings';
 import { allRecords } from './rows';
 
 export async function readSettings(sql) {

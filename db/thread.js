@@ -1,4 +1,4 @@
-import { stageOf } from '../rules/states';
+import { stageOf } from '../rules/job/steps';
 import { readCrew } from './crew';
 import { customerOf, findJob } from './jobs';
 import { recordsOfJob } from './rows';

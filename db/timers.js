@@ -1,5 +1,5 @@
 import { refuseUnless } from '../rules/refusal';
-import { openTimersOf, stopTime } from '../rules/timers';
+import { openTimersOf, stopTime } from '../rules/job/timers';
 import { stepJob } from './jobs';
 import { editRecord } from './records';
 import { findRecord, recordsOfJob } from './rows';

@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
-import { askForCamera, mayUseCamera } from '../services/camera';
-import { onForeground } from '../services/foreground';
+import { askForCamera, mayUseCamera } from '../services/device/camera';
+import { onForeground } from '../services/device/foreground';
 
 /** Asks once, and looks again on coming back from the phone's settings. Undefined until answered. */
 export function useCameraAccess() {

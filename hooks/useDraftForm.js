@@ -1,6 +1,6 @@
 import { useEffect, useState } from 'react';
 import { editRecords } from '../db/records';
-import { asTyped, readFields } from '../rules/fields';
+import { asTyped, readFields } from '../rules/form/fieldReaders';
 import { isEmpty, mapValues, omit, pick } from '../rules/objects';
 import { keepDraft, readDraft, saveOverDraft } from '../store/drafts';
 

@@ -1,6 +1,6 @@
 import { useShallow } from 'zustand/react/shallow';
 import { pick } from '../rules/objects';
-import { readEstimate } from '../rules/quote';
+import { readEstimate } from '../rules/form/readEstimate';
 import { useEstimate } from '../store/estimate';
 import { useSettings } from '../store/settings';
 

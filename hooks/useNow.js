@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { onForeground } from '../services/foreground';
+import { onForeground } from '../services/device/foreground';
 
 const MINUTE_MS = 60_000;
 

@@ -1,5 +1,5 @@
 import { useRef, useState } from 'react';
-import { requiredEmail } from '../rules/fields';
+import { requiredEmail } from '../rules/form/fieldReaders';
 import { Refusal, refuseUnless } from '../rules/refusal';
 import { requestCode, signInWithCode } from '../services/session';
 

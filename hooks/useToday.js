@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 import { readCrew } from '../db/crew';
 import { CARD_TOPICS, hasJobs, openJobCards } from '../db/jobCards';
-import { dayOf } from '../rules/days';
-import { todaySections } from '../rules/today';
+import { dayOf } from '../rules/text/days';
+import { todaySections } from '../rules/job/today';
 import { useForecasts } from './queries';
 import { useLive } from './useLive';
 import { useNow } from './useNow';

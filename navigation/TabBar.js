@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/layout';
-import { Tap } from '../components/common/Tap';
-import { Words } from '../components/common/Words';
+import { Tap } from '../components/common/PressTarget';
+import { Words } from '../components/common/AppText';
 import { paint, space } from '../styles/theme';
 
 const ICONS = { Today: 'today', Jobs: 'document-text', Customers: 'people', Settings: 'settings' };

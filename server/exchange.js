@@ -1,7 +1,7 @@
 // One sync call: take a phone's changes, and answer with what it has not seen.
 import { randomUUID } from 'node:crypto';
 import { pick } from '../rules/objects.js';
-import { changeProblem, NUMBERED_ENTITIES } from '../rules/records.js';
+import { changeProblem, NUMBERED_ENTITIES } from '../rules/records/schemas.js';
 import { accountGone } from './errors.js';
 import { merge } from './merge.js';
 

@@ -2,7 +2,7 @@
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { openDatabase } from '../db/database';
 import { readMemo, writeMemo } from '../db/memos';
-import { openFolder } from './files';
+import { openFolder } from './device/files';
 
 /** Named by email, not owner id: a server that has lost the account gives the same owner a new id. */
 export async function openAccount(email) {

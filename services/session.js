@@ -6,9 +6,9 @@ import { postCode, postLogout, postRefresh, postVerify } from '../api/auth';
 import { reasonOf, setTokenKeeper, statusOf } from '../api/http';
 import { Refusal } from '../rules/refusal';
 import { belongsTo, claimAccount, eraseAccount, openAccount } from './account';
-import { startBackground } from './background';
-import { cancelReminders } from './reminders';
-import { becomeSoleWindow } from './soleWindow';
+import { startBackground } from './errands/background';
+import { cancelReminders } from './errands/refreshReminders';
+import { becomeSoleWindow } from './device/soleWindow';
 
 const STORAGE_KEY = 'session';
 

@@ -12,10 +12,10 @@ import {
   formResuming,
   setCustomer,
   standAtSite,
-} from '../rules/estimateForm';
+} from '../rules/form/estimateChanges';
 import { sameValue } from '../rules/objects';
-import { asksMediaPrice, readEstimate, readMediaPrice } from '../rules/quote';
-import { locate } from '../services/location';
+import { asksMediaPrice, readEstimate, readMediaPrice } from '../rules/form/readEstimate';
+import { locate } from '../services/device/location';
 import { keepDraft, readDraft, saveOverDraft } from './drafts';
 import { currentAccount } from './session';
 import { saveMediaPrice, useSettings } from './settings';
@@ -67,7 +67,7 @@ export function startOver() {
 export const hasUnsavedEdit = ({ before, form, closed }) =>
   !closed && Boolean(before) && !sameValue(form, formEditing(before));
 
-/** Applies one of the changes in rules/estimateForm.js. */
+/** Applies one of the changes in rules/form/estimateChanges.js. */
 export function changeForm(change, ...args) {
   const { purpose, jobId, before, form: current, closed } = useEstimate.getState();
   if (closed) return;

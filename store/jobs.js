@@ -6,9 +6,9 @@ import * as jobs from '../db/jobs';
 import * as photos from '../db/photos';
 import * as sends from '../db/sends';
 import * as timers from '../db/timers';
-import * as outgoing from '../services/documents';
-import { locate } from '../services/location';
-import { keepPicture, pickPicture } from '../services/pictures';
+import * as outgoing from '../services/errands/deliverSends';
+import { locate } from '../services/device/location';
+import { keepPicture, pickPicture } from '../services/device/pictures';
 import { action, currentAccount } from './session';
 
 export const editJob = action(jobs.editJob);

@@ -6,9 +6,9 @@ import { editRecords } from '../db/records';
 import { findRecord } from '../db/rows';
 import { readSettings } from '../db/settings';
 import { refuseUnless } from '../rules/refusal';
-import { BUSINESS_ID, SETTINGS_ENTITIES } from '../rules/settings';
-import { allowReminders } from '../services/notifications';
-import { keepPicture, pickPicture } from '../services/pictures';
+import { BUSINESS_ID, SETTINGS_ENTITIES } from '../rules/pricing/settings';
+import { allowReminders } from '../services/device/notifications';
+import { keepPicture, pickPicture } from '../services/device/pictures';
 import { action, currentAccount, mirror } from './session';
 
 /** The business, its prices, rates and presets. */

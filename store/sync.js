@@ -1,7 +1,7 @@
 import { create, useStore } from 'zustand';
 import { markConflictsRead as markRead } from '../db/conflicts';
 import { BACKLOG_TOPICS, readBacklog } from '../db/outbox';
-import { syncStatus } from '../services/background';
+import { syncStatus } from '../services/errands/background';
 import { action, mirror } from './session';
 
 export const useBacklog = mirror(

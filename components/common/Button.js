@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { paint, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './PressTarget';
+import { Words } from './AppText';
 
 // One button often takes another's place, so all rest briefly or a double tap would press two.
 const REST_MS = 350;

@@ -3,7 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paint, space, surface } from '../../styles/theme';
 import { Button } from './Button';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 /** Our own, since a system alert's buttons are too small. Any answer closes it, then acts. */
 export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', onClose, children }) {

@@ -1,6 +1,6 @@
 import { Button } from './Button';
 import { Page } from './Page';
-import { Resumed } from './Resumed';
+import { Resumed } from './DraftNotice';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export const BACK_TO_TODAY = (navigation) => navigation.popTo('Tabs', { screen: 'Today' });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 /** A label and its figure, with the working beneath. */
 export function LineItem({ label, amount, working, large }) {

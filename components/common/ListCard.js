@@ -3,8 +3,8 @@ import { paint, space, surface, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Fill, Row } from './layout';
 import { IconTile } from './Panel';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './PressTarget';
+import { Words } from './AppText';
 
 /** A row that opens something. It has a coloured edge for a `tone`, or else a chevron. */
 export function ListCard({ title, lines = [], amount, badge, tone, icon, onPress }) {

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { paint, space, surface } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 export function IconTile({ name }) {
   return (

@@ -1,11 +1,11 @@
 import { StyleSheet } from 'react-native';
-import { formatNumber } from '../../rules/format';
+import { formatNumber } from '../../rules/text/format';
 import { STAGES } from '../../styles/stages';
 import { paint, controlBox, radius, space, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
-import { Tap } from './Tap';
-import { Words } from './Words';
+import { Tap } from './PressTarget';
+import { Words } from './AppText';
 
 export function Badge({ label, tone, icon }) {
   const { ink, tint } = tones[tone];

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Fill, Row } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 /** A tinted note, from its children or from `lines`, of which the first is bold. */
 export function Tip({

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paint, radius, space, TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Row } from './layout';
-import { Words } from './Words';
+import { Words } from './AppText';
 
 export function TopBar({ title, back, aside }) {
   const navigation = useNavigation();

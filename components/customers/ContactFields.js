@@ -1,4 +1,4 @@
-import { TextBox } from '../common/TextBox';
+import { TextBox } from '../common/fields/TextField';
 
 export function ContactFields({ field }) {
   return (

@@ -1,8 +1,8 @@
 import { useCustomerSearch } from '../../hooks/queries';
-import { SearchField } from '../common/TextBox';
+import { SearchField } from '../common/fields/TextField';
 import { ListCard } from '../common/ListCard';
-import { LongList } from '../common/LongList';
-import { NothingYet } from '../common/NothingYet';
+import { LongList } from '../common/PagedList';
+import { NothingYet } from '../common/EmptyList';
 
 export function CustomerList({ search, onSearch, onPick }) {
   const { rows, loadMore } = useCustomerSearch(search);

@@ -1,13 +1,13 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { RATES } from '../../rules/estimate';
-import { adjustRate, resetRate, stepMarkup } from '../../rules/estimateForm';
-import { asTyped } from '../../rules/fields';
-import { rateInWords, RATE_WORDS } from '../../rules/rates';
-import { ratesFor } from '../../rules/settings';
+import { RATES } from '../../rules/pricing/priceJob';
+import { adjustRate, resetRate, stepMarkup } from '../../rules/form/estimateChanges';
+import { asTyped } from '../../rules/form/fieldReaders';
+import { rateInWords, RATE_WORDS } from '../../rules/pricing/rateLabels';
+import { ratesFor } from '../../rules/pricing/settings';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { Button, IconButton } from '../common/Button';
-import { RateField } from '../common/TextBox';
+import { RateField } from '../common/fields/TextField';
 
 /** Markup has its own stepper, always in sight. */
 export const ADJUSTABLE = RATES.filter((rate) => rate !== 'markupPct');

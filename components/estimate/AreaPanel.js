@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { measuredNote } from '../../rules/measure';
+import { measuredNote } from '../../rules/pricing/measure';
 import { setFields } from '../../store/estimate';
 import { Button } from '../common/Button';
-import { TextBox } from '../common/TextBox';
+import { TextBox } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
 
 // Apart from its panel, so that a keystroke redraws neither that nor the Measure button.

@@ -1,4 +1,4 @@
-import { breakdownOf } from '../../rules/breakdown';
+import { breakdownOf } from '../../rules/pricing/breakdown';
 import { Rule } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRecord } from '../../hooks/queries';
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { setFields } from '../../store/estimate';
-import { Labelled } from '../common/Labelled';
-import { Opener } from '../common/Opener';
+import { Labelled } from '../common/fields/FieldFrame';
+import { Opener } from '../common/fields/PickerButton';
 import { Panel } from '../common/Panel';
 import { ContactFields } from '../customers/ContactFields';
 

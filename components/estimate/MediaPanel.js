@@ -1,17 +1,17 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { choose, typeMediaPrice, waiveMedia, waivesMedia } from '../../rules/estimateForm';
+import { choose, typeMediaPrice, waiveMedia, waivesMedia } from '../../rules/form/estimateChanges';
 import { mapValues } from '../../rules/objects';
-import { dotted } from '../../rules/format';
-import { asksMediaPrice } from '../../rules/quote';
-import { rateInWords } from '../../rules/rates';
+import { dotted } from '../../rules/text/format';
+import { asksMediaPrice } from '../../rules/form/readEstimate';
+import { rateInWords } from '../../rules/pricing/rateLabels';
 import { mediaName } from '../../rules/trade';
 import { changeForm, keepMediaPrice } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
-import { Choice } from '../common/Choice';
-import { RateField } from '../common/TextBox';
+import { Choice } from '../common/fields/SelectField';
+import { RateField } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
 import { showFailure } from '../common/Toasts';
-import { Toggle } from '../common/Toggle';
+import { Toggle } from '../common/fields/Toggle';
 
 const withPrice = ({ name, pricePerLb }) =>
   dotted(name, pricePerLb > 0 && rateInWords('pricePerLb', pricePerLb));

@@ -1,11 +1,11 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { applyPreset } from '../../rules/estimateForm';
+import { applyPreset } from '../../rules/form/estimateChanges';
 import { JOB_TYPES } from '../../rules/trade';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
-import { Labelled } from '../common/Labelled';
-import { OptionCards } from '../common/OptionCards';
+import { Labelled } from '../common/fields/FieldFrame';
+import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
 
 const OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({

@@ -3,7 +3,7 @@ import { useFormErrors, useFormFields, useQuote } from '../../hooks/useEstimateF
 import { Button } from '../common/Button';
 import { Rule } from '../common/layout';
 import { Panel } from '../common/Panel';
-import { Words } from '../common/Words';
+import { Words } from '../common/AppText';
 import { ADJUSTABLE, MarkupStepper, RateAdjustment } from './Adjustments';
 import { Breakdown } from './Breakdown';
 

@@ -1,12 +1,12 @@
-import { formatArea } from '../../rules/format';
+import { formatArea } from '../../rules/text/format';
 import { TEXT_LIMITS } from '../../rules/limits';
-import { SHAPES, sizesOf } from '../../rules/measure';
+import { SHAPES, sizesOf } from '../../rules/pricing/measure';
 import { IconButton } from '../common/Button';
-import { TextBox } from '../common/TextBox';
+import { TextBox } from '../common/fields/TextField';
 import { LineItem } from '../common/LineItem';
-import { OptionCards } from '../common/OptionCards';
+import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
-import { Toggle } from '../common/Toggle';
+import { Toggle } from '../common/fields/Toggle';
 
 const ENDS = ['No ends', '1 end', '2 ends'].map((title, key) => ({ key, title }));
 

@@ -1,15 +1,15 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { choose, clearLocation, typeSiteAddress } from '../../rules/estimateForm';
+import { choose, clearLocation, typeSiteAddress } from '../../rules/form/estimateChanges';
 import { JOB_TYPES } from '../../rules/trade';
-import { placeOf } from '../../rules/weather';
+import { placeOf } from '../../rules/job/weather';
 import { changeForm, setFields, takeLocation } from '../../store/estimate';
 import { Button } from '../common/Button';
-import { Choice } from '../common/Choice';
-import { TextBox } from '../common/TextBox';
+import { Choice } from '../common/fields/SelectField';
+import { TextBox } from '../common/fields/TextField';
 import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
-import { Toggle } from '../common/Toggle';
-import { Words } from '../common/Words';
+import { Toggle } from '../common/fields/Toggle';
+import { Words } from '../common/AppText';
 
 export function SitePanel() {
   const form = useFormFields('siteAddress', 'lat', 'lon', 'outdoor', 'description', 'jobType');

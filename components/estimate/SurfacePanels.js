@@ -1,11 +1,11 @@
 import { useFormFields } from '../../hooks/useEstimateForm';
-import { choose } from '../../rules/estimateForm';
-import { rateInWords } from '../../rules/rates';
-import { consumptionOf, productionOf } from '../../rules/settings';
+import { choose } from '../../rules/form/estimateChanges';
+import { rateInWords } from '../../rules/pricing/rateLabels';
+import { consumptionOf, productionOf } from '../../rules/pricing/settings';
 import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
-import { OptionCards } from '../common/OptionCards';
+import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
 
 function RatedPanel({ choice, icon, title, names, rate, rateOf }) {

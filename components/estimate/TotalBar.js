@@ -4,7 +4,7 @@ import { paint, space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
 import { NavyBand } from '../common/NavyBand';
-import { Figure, Words } from '../common/Words';
+import { Figure, Words } from '../common/AppText';
 
 /** A figure, or while there is none, what it is `waitingFor`. */
 export function Reading({ label, caption, figure, waitingFor }) {

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { assignCrew } from '../../store/jobs';
 import { Button, IconButton } from '../common/Button';
-import { Choice } from '../common/Choice';
+import { Choice } from '../common/fields/SelectField';
 import { Icon } from '../common/Icon';
-import { Labelled } from '../common/Labelled';
+import { Labelled } from '../common/fields/FieldFrame';
 import { Fill, Row } from '../common/layout';
-import { Words } from '../common/Words';
+import { Words } from '../common/AppText';
 
 export const namesById = (members) => Object.fromEntries(members.map(({ id, name }) => [id, name]));
 

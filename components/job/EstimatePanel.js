@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatDay } from '../../rules/days';
-import { priceEstimate } from '../../rules/estimate';
-import { dotted, formatArea } from '../../rules/format';
-import { measure, SHAPES } from '../../rules/measure';
-import { canUnaccept } from '../../rules/states';
+import { formatDay } from '../../rules/text/days';
+import { priceEstimate } from '../../rules/pricing/priceJob';
+import { dotted, formatArea } from '../../rules/text/format';
+import { measure, SHAPES } from '../../rules/pricing/measure';
+import { canUnaccept } from '../../rules/job/steps';
 import { COMPLEXITIES, CONDITIONS } from '../../rules/trade';
 import { stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
@@ -13,7 +13,7 @@ import { Row, Rule } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
 import { Tip } from '../common/Tip';
-import { Words } from '../common/Words';
+import { Words } from '../common/AppText';
 import { Breakdown } from '../estimate/Breakdown';
 import { SendStatus } from './SendStatus';
 

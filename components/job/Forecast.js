@@ -1,7 +1,7 @@
 import { useForecasts } from '../../hooks/queries';
-import { dotted } from '../../rules/format';
-import { alertLines } from '../../rules/today';
-import { outlookOf } from '../../rules/weather';
+import { dotted } from '../../rules/text/format';
+import { alertLines } from '../../rules/job/today';
+import { outlookOf } from '../../rules/job/weather';
 import { Badge } from '../common/Pills';
 import { Tip } from '../common/Tip';
 

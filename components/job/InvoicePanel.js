@@ -1,22 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { formatDay } from '../../rules/days';
-import { labelOf } from '../../rules/documentName';
-import { formatDuration, formatHours, formatMoney } from '../../rules/format';
-import { shownStage } from '../../rules/invoice';
+import { formatDay } from '../../rules/text/days';
+import { labelOf } from '../../rules/document/name';
+import { formatDuration, formatHours, formatMoney } from '../../rules/text/format';
+import { shownStage } from '../../rules/job/invoice';
 import { refuseUnless } from '../../rules/refusal';
-import { trackedTime } from '../../rules/timers';
+import { trackedTime } from '../../rules/job/timers';
 import { PAYMENT_METHODS } from '../../rules/trade';
 import { createInvoice, markPaid, markUnpaid, setDueDate } from '../../store/jobs';
 import { Button } from '../common/Button';
-import { Choice } from '../common/Choice';
-import { DayField } from '../common/DayField';
+import { Choice } from '../common/fields/SelectField';
+import { DayField } from '../common/fields/DayField';
 import { Rule } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
 import { Tip } from '../common/Tip';
-import { Words } from '../common/Words';
+import { Words } from '../common/AppText';
 import { SendStatus } from './SendStatus';
 
 function Payment({ jobId, today }) {

@@ -1,8 +1,8 @@
 import { useEffect, useState } from 'react';
-import { optionalText } from '../../rules/fields';
+import { optionalText } from '../../rules/form/fieldReaders';
 import { keepDraft, readDraft } from '../../store/drafts';
 import { editJob } from '../../store/jobs';
-import { TextBox } from '../common/TextBox';
+import { TextBox } from '../common/fields/TextField';
 import { Tip } from '../common/Tip';
 import { showFailure } from '../common/Toasts';
 

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PHOTO_PHASES } from '../../rules/trade';
 import { Button } from '../common/Button';
-import { Labelled } from '../common/Labelled';
+import { Labelled } from '../common/fields/FieldFrame';
 import { Row } from '../common/layout';
 import { FilterPills } from '../common/Pills';
-import { Tap } from '../common/Tap';
+import { Tap } from '../common/PressTarget';
 import { Picture } from '../documents/Picture';
 
 export function Photos({ job, photos }) {

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { formatMoment } from '../../rules/days';
+import { formatMoment } from '../../rules/text/days';
 import { cancelSend } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { Tip } from '../common/Tip';

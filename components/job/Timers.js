@@ -1,10 +1,10 @@
 import { Fragment, useState } from 'react';
-import { formatMoment, formatClock } from '../../rules/days';
-import { formatDuration } from '../../rules/format';
-import { lengthOf, runsLong, trackedTime } from '../../rules/timers';
+import { formatMoment, formatClock } from '../../rules/text/days';
+import { formatDuration } from '../../rules/text/format';
+import { lengthOf, runsLong, trackedTime } from '../../rules/job/timers';
 import { startTimer, stopTimer } from '../../store/jobs';
 import { Button } from '../common/Button';
-import { Choice } from '../common/Choice';
+import { Choice } from '../common/fields/SelectField';
 import { LineItem } from '../common/LineItem';
 import { Tip } from '../common/Tip';
 import { namesById } from './CrewPicker';

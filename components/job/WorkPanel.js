@@ -1,13 +1,13 @@
 import { useState } from 'react';
-import { placeOf } from '../../rules/weather';
+import { placeOf } from '../../rules/job/weather';
 import { completeJob, locateJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
-import { DayField } from '../common/DayField';
+import { DayField } from '../common/fields/DayField';
 import { AskingButton } from '../common/Dialog';
 import { Row, Rule } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
-import { Words } from '../common/Words';
+import { Words } from '../common/AppText';
 import { CrewPicker } from './CrewPicker';
 import { Forecast } from './Forecast';
 import { Notes } from './Notes';

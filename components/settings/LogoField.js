@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { pickLogo } from '../../store/settings';
 import { Button } from '../common/Button';
-import { Labelled } from '../common/Labelled';
+import { Labelled } from '../common/fields/FieldFrame';
 import { Row } from '../common/layout';
 import { Picture } from '../documents/Picture';
 

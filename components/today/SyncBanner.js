@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { countOf, dotted } from '../../rules/format';
+import { countOf, dotted } from '../../rules/text/format';
 import { eraseThisPhone, keepEarlierRecords, syncNow, useSession } from '../../store/session';
 import { useBacklog, useSyncStatus } from '../../store/sync';
 import { Dialog } from '../common/Dialog';
-import { Tap } from '../common/Tap';
+import { Tap } from '../common/PressTarget';
 import { Tip } from '../common/Tip';
 
 const ERASE = { title: "Erase this phone's copy", look: 'danger', onPress: eraseThisPhone };

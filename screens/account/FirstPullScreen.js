@@ -1,4 +1,4 @@
-import { NothingYet } from '../../components/common/NothingYet';
+import { NothingYet } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';

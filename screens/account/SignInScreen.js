@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
-import { TextBox } from '../../components/common/TextBox';
+import { TextBox } from '../../components/common/fields/TextField';
 import { Row } from '../../components/common/layout';
 import { NavyBand } from '../../components/common/NavyBand';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/Words';
+import { Words } from '../../components/common/AppText';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useSession } from '../../store/session';
 import { paint } from '../../styles/theme';

@@ -1,4 +1,4 @@
-import { NothingYet } from '../../components/common/NothingYet';
+import { NothingYet } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { useSession } from '../../store/session';
 

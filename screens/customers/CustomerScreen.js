@@ -1,10 +1,10 @@
 import { AskingButton } from '../../components/common/Dialog';
-import { TextBox } from '../../components/common/TextBox';
+import { TextBox } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { ContactFields } from '../../components/customers/ContactFields';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { CUSTOMER_FORM } from '../../rules/forms';
+import { CUSTOMER_FORM } from '../../rules/form/plainForms';
 import { removeCustomer } from '../../store/jobs';
 
 export function CustomerScreen({ route }) {

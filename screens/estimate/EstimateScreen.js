@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Page } from '../../components/common/Page';
-import { Resumed } from '../../components/common/Resumed';
+import { Resumed } from '../../components/common/DraftNotice';
 import { Tip } from '../../components/common/Tip';
 import { showFailure } from '../../components/common/Toasts';
 import { useLeaveGuard } from '../../components/common/useLeaveGuard';
@@ -14,9 +14,9 @@ import { SitePanel } from '../../components/estimate/SitePanel';
 import { SurfacePanels } from '../../components/estimate/SurfacePanels';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useFormFields, useQuote } from '../../hooks/useEstimateForm';
-import { formatLoad } from '../../rules/breakdown';
-import { formatMoney } from '../../rules/format';
-import { stillNeeded, rateChanges } from '../../rules/quote';
+import { formatLoad } from '../../rules/pricing/breakdown';
+import { formatMoney } from '../../rules/text/format';
+import { stillNeeded, rateChanges } from '../../rules/form/readEstimate';
 import {
   discardEstimate,
   hasUnsavedEdit,

@@ -6,10 +6,10 @@ import { Panel } from '../../components/common/Panel';
 import { ShapePanel } from '../../components/estimate/ShapePanel';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useFormFields } from '../../hooks/useEstimateForm';
-import { setShapes } from '../../rules/estimateForm';
-import { countOf, formatArea } from '../../rules/format';
+import { setShapes } from '../../rules/form/estimateChanges';
+import { countOf, formatArea } from '../../rules/text/format';
 import { MAX_SHAPES } from '../../rules/limits';
-import { measure, newShape, SHAPES } from '../../rules/measure';
+import { measure, newShape, SHAPES } from '../../rules/pricing/measure';
 import { refuseUnless } from '../../rules/refusal';
 import { changeForm } from '../../store/estimate';
 

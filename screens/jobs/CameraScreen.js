@@ -7,8 +7,8 @@ import { Badge } from '../../components/common/Pills';
 import { Tip } from '../../components/common/Tip';
 import { useCameraAccess } from '../../hooks/useCameraAccess';
 import { PHOTO_PHASES } from '../../rules/trade';
-import { takeShot } from '../../services/camera';
-import { openPhoneSettings } from '../../services/phoneSettings';
+import { takeShot } from '../../services/device/camera';
+import { openPhoneSettings } from '../../services/device/phoneSettings';
 import { addPhoto, addPhotoFromLibrary } from '../../store/jobs';
 
 /** Stays open between shots, since a job takes several. */

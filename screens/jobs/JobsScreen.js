@@ -1,17 +1,17 @@
 import { useState } from 'react';
-import { SearchField } from '../../components/common/TextBox';
+import { SearchField } from '../../components/common/fields/TextField';
 import { ListCard } from '../../components/common/ListCard';
-import { LongList } from '../../components/common/LongList';
-import { NothingYet } from '../../components/common/NothingYet';
+import { LongList } from '../../components/common/PagedList';
+import { NothingYet } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { FilterPills, StageBadge } from '../../components/common/Pills';
 import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { useJobCounts, useJobSearch } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
-import { dayOf } from '../../rules/days';
-import { dotted, formatArea, formatMoney } from '../../rules/format';
-import { shownStage } from '../../rules/invoice';
-import { JOB_FILTERS } from '../../rules/states';
+import { dayOf } from '../../rules/text/days';
+import { dotted, formatArea, formatMoney } from '../../rules/text/format';
+import { shownStage } from '../../rules/job/invoice';
+import { JOB_FILTERS } from '../../rules/job/steps';
 import { JOB_TYPES } from '../../rules/trade';
 import { STAGES } from '../../styles/stages';
 

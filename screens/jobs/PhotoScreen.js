@@ -3,7 +3,7 @@ import { AskingButton } from '../../components/common/Dialog';
 import { Page } from '../../components/common/Page';
 import { Picture } from '../../components/documents/Picture';
 import { useRecord } from '../../hooks/queries';
-import { formatMoment } from '../../rules/days';
+import { formatMoment } from '../../rules/text/days';
 import { removePhoto } from '../../store/jobs';
 import { space } from '../../styles/theme';
 

@@ -1,15 +1,15 @@
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
-import { TextBox } from '../../components/common/TextBox';
-import { Labelled } from '../../components/common/Labelled';
+import { TextBox } from '../../components/common/fields/TextField';
+import { Labelled } from '../../components/common/fields/FieldFrame';
 import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { SheetView } from '../../components/documents/SheetView';
 import { useDocument } from '../../hooks/queries';
 import { useInlineLogo } from '../../hooks/usePicture';
-import { documentHtml } from '../../rules/documentHtml';
-import { requiredEmail } from '../../rules/fields';
+import { documentHtml } from '../../rules/document/html';
+import { requiredEmail } from '../../rules/form/fieldReaders';
 import { sendDocument, shareDocument, stepJob } from '../../store/jobs';
 
 export function PreviewScreen({ navigation, route }) {

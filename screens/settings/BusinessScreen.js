@@ -1,13 +1,13 @@
-import { TextBox, RateField } from '../../components/common/TextBox';
+import { TextBox, RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
-import { Labelled } from '../../components/common/Labelled';
-import { OptionCards } from '../../components/common/OptionCards';
+import { Labelled } from '../../components/common/fields/FieldFrame';
+import { OptionCards } from '../../components/common/fields/OptionCards';
 import { Panel } from '../../components/common/Panel';
 import { LogoField } from '../../components/settings/LogoField';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { BUSINESS_FORM } from '../../rules/forms';
-import { BUSINESS_ID } from '../../rules/settings';
+import { BUSINESS_FORM } from '../../rules/form/plainForms';
+import { BUSINESS_ID } from '../../rules/pricing/settings';
 import { LOCATION_MODES } from '../../rules/trade';
 
 const BLANK = { locationMode: 'address' };

@@ -1,14 +1,14 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { LongList } from '../../components/common/LongList';
-import { NothingYet } from '../../components/common/NothingYet';
+import { LongList } from '../../components/common/PagedList';
+import { NothingYet } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { Tip } from '../../components/common/Tip';
 import { showFailure } from '../../components/common/Toasts';
-import { Words } from '../../components/common/Words';
+import { Words } from '../../components/common/AppText';
 import { useConflictLog } from '../../hooks/queries';
-import { formatMoment } from '../../rules/days';
+import { formatMoment } from '../../rules/text/days';
 import { markConflictsRead } from '../../store/sync';
 
 function renderEntry({ title, refusal, keptAt, lostAt, differences }) {

@@ -1,9 +1,9 @@
-import { TextBox } from '../../components/common/TextBox';
+import { TextBox } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
-import { Toggle } from '../../components/common/Toggle';
+import { Toggle } from '../../components/common/fields/Toggle';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { CREW_FORM } from '../../rules/forms';
+import { CREW_FORM } from '../../rules/form/plainForms';
 
 const BLANK = { active: true };
 

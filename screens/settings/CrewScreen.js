@@ -1,7 +1,7 @@
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/ListCard';
-import { LongList } from '../../components/common/LongList';
-import { NothingYet } from '../../components/common/NothingYet';
+import { LongList } from '../../components/common/PagedList';
+import { NothingYet } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { Badge } from '../../components/common/Pills';
 import { useCrew } from '../../hooks/queries';

@@ -1,9 +1,9 @@
-import { RateField } from '../../components/common/TextBox';
+import { RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/Words';
+import { Words } from '../../components/common/AppText';
 import { useTableForm } from '../../hooks/useTableForm';
-import { MEDIA_PRICES_FORM } from '../../rules/forms';
+import { MEDIA_PRICES_FORM } from '../../rules/form/plainForms';
 import { MEDIA } from '../../rules/trade';
 
 export function MediaPricesScreen() {

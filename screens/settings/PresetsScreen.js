@@ -1,8 +1,8 @@
-import { Choice } from '../../components/common/Choice';
+import { Choice } from '../../components/common/fields/SelectField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { useTableForm } from '../../hooks/useTableForm';
-import { PRESETS_FORM } from '../../rules/forms';
+import { PRESETS_FORM } from '../../rules/form/plainForms';
 import { COMPLEXITIES, CONDITIONS, JOB_TYPES, MEDIA } from '../../rules/trade';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
 

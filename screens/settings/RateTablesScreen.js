@@ -1,11 +1,11 @@
-import { RateField } from '../../components/common/TextBox';
+import { RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/Words';
+import { Words } from '../../components/common/AppText';
 import { useTableForm } from '../../hooks/useTableForm';
-import { RATE_TABLES_FORM } from '../../rules/forms';
+import { RATE_TABLES_FORM } from '../../rules/form/plainForms';
 import { RATE_LIMIT } from '../../rules/limits';
-import { rateId } from '../../rules/settings';
+import { rateId } from '../../rules/pricing/settings';
 import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';
 
 const TABLES = [

@@ -1,16 +1,16 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '../../components/common/ListCard';
-import { LongList } from '../../components/common/LongList';
-import { NothingYet } from '../../components/common/NothingYet';
+import { LongList } from '../../components/common/PagedList';
+import { NothingYet } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { FilterPills } from '../../components/common/Pills';
-import { Words } from '../../components/common/Words';
+import { Words } from '../../components/common/AppText';
 import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { WeatherBadge } from '../../components/job/Forecast';
 import { SyncBanner } from '../../components/today/SyncBanner';
 import { useToday } from '../../hooks/useToday';
-import { formatMoney } from '../../rules/format';
+import { formatMoney } from '../../rules/text/format';
 import { paint, space } from '../../styles/theme';
 
 const SECTION_TONES = {

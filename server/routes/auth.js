@@ -1,4 +1,4 @@
-import { requiredEmail } from '../../rules/fields.js';
+import { requiredEmail } from '../../rules/form/fieldReaders.js';
 import { demand } from '../errors.js';
 import { CODE_MINUTES, createSignInCodes } from '../signInCodes.js';
 

@@ -1,7 +1,7 @@
-import { documentFileName, documentTitle } from '../../rules/documentName.js';
-import { readEmail } from '../../rules/email.js';
-import { ID_PATTERN } from '../../rules/records.js';
-import { BUSINESS_ID } from '../../rules/settings.js';
+import { documentFileName, documentTitle } from '../../rules/document/name.js';
+import { readEmail } from '../../rules/text/email.js';
+import { ID_PATTERN } from '../../rules/records/schemas.js';
+import { BUSINESS_ID } from '../../rules/pricing/settings.js';
 import { demand } from '../errors.js';
 
 const MAX_PDF_BYTES = 10 * 1024 * 1024;

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { documentHtml } from '../../rules/documentHtml.js';
+import { documentHtml } from '../../rules/document/html.js';
 import { firstPage, pdfInfo, pdfText, redBox } from '../support/pdf.js';
 import { drawPicture } from '../support/pictures.js';
 import { acceptedJob, customer, invoice, job, pricedBusiness } from '../support/records.js';

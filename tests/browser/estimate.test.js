@@ -1,6 +1,6 @@
 import { chromium } from 'playwright-core';
-import { formatMoney } from '../../rules/format.js';
-import { RATE_WORDS } from '../../rules/rates.js';
+import { formatMoney } from '../../rules/text/format.js';
+import { RATE_WORDS } from '../../rules/pricing/rateLabels.js';
 import cases from '../cases/estimates.json';
 import { launchOptions, PHONE } from '../support/browser.js';
 import { scratchFolder } from '../support/folders.js';

@@ -1,6 +1,6 @@
 // The services whole, from signing in to the background errands, on stand-ins for the phone.
 import { readdirSync, renameSync, rmSync } from 'node:fs';
-import { addDays, atHour, dayOf } from '../../rules/days';
+import { addDays, atHour, dayOf } from '../../rules/text/days';
 import { scratchFolder } from '../support/folders';
 import { hourlyPeriods, startForecastSource } from '../support/forecastSource';
 import { acceptedJob, customer, job, pricedBusiness, TINY_PNG } from '../support/records';

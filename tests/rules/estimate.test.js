@@ -1,5 +1,5 @@
 import * as fc from 'fast-check';
-import { bagsToLoad, priceEstimate, pricePerSqft } from '../../rules/estimate.js';
+import { bagsToLoad, priceEstimate, pricePerSqft } from '../../rules/pricing/priceJob.js';
 import cases from '../cases/estimates.json';
 
 test.each(cases)('$name', ({ input, expected }) => {

@@ -1,5 +1,5 @@
-import { blankForm, setShapes } from '../../rules/estimateForm.js';
-import { measure, measuredNote, newShape } from '../../rules/measure.js';
+import { blankForm, setShapes } from '../../rules/form/estimateChanges.js';
+import { measure, measuredNote, newShape } from '../../rules/pricing/measure.js';
 
 const shape = (kind, sizes, more) => ({
   ...newShape(kind),

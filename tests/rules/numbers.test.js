@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
-import { readEmail } from '../../rules/email.js';
-import { formatMoney, formatNumber } from '../../rules/format.js';
-import { readLimited, readNumber } from '../../rules/numbers.js';
+import { readEmail } from '../../rules/text/email.js';
+import { formatMoney, formatNumber } from '../../rules/text/format.js';
+import { readLimited, readNumber } from '../../rules/text/numbers.js';
 import cases from '../cases/typed-numbers.json';
 
 test.each([

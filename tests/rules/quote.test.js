@@ -1,5 +1,5 @@
-import * as forms from '../../rules/estimateForm.js';
-import { editedFields, quote, rateChanges, readEstimate } from '../../rules/quote.js';
+import * as forms from '../../rules/form/estimateChanges.js';
+import { editedFields, quote, rateChanges, readEstimate } from '../../rules/form/readEstimate.js';
 import { business, mediaPrice, pricedBusiness, settingsOf } from '../support/records.js';
 
 const settings = settingsOf(pricedBusiness());

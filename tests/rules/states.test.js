@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { Refusal } from '../../rules/refusal.js';
-import { JOB_STEPS } from '../../rules/states.js';
-import { runsLong, trackedTime } from '../../rules/timers.js';
+import { JOB_STEPS } from '../../rules/job/steps.js';
+import { runsLong, trackedTime } from '../../rules/job/timers.js';
 
 const draft = {
   estimateStatus: 'draft',

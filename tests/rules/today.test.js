@@ -1,5 +1,5 @@
-import { plannedReminders } from '../../rules/reminders.js';
-import { todaySections } from '../../rules/today.js';
+import { plannedReminders } from '../../rules/job/reminders.js';
+import { todaySections } from '../../rules/job/today.js';
 
 const today = '2027-03-01';
 const card = (id, stage, fields) => ({

@@ -1,4 +1,4 @@
-import { flashRustPeriods, outlookOf } from '../../rules/weather.js';
+import { flashRustPeriods, outlookOf } from '../../rules/job/weather.js';
 
 const DAY = '2027-03-02';
 const dry = { tempF: 70, dewpointF: 50, rh: 50, summary: 'Sunny' };

@@ -1,8 +1,8 @@
 // Made-up records, as a phone would send them.
 import { randomUUID } from 'node:crypto';
-import { priceEstimate } from '../../rules/estimate.js';
+import { priceEstimate } from '../../rules/pricing/priceJob.js';
 import { pick } from '../../rules/objects.js';
-import { SEEDS, settingsFrom } from '../../rules/settings.js';
+import { SEEDS, settingsFrom } from '../../rules/pricing/settings.js';
 
 export const change = (entity, payload, more) => ({
   entity,

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { paint, radius, space } from '../../styles/theme';
+import { Icon } from './Icon';
+import { Words } from './AppText';
+
+/** Fills an empty list, and says what to do next. */
+export function NothingYet({ icon, title, message }) {
+  return (
+    <View style={styles.middle}>
+      <View style={styles.disc}>
+        <Icon name={icon} ink={paint.action} size={48} />
+      </View>
+      <Words as="title" centered>
+        {title}
+      </Words>
+      <Words quiet centered>
+        {message}
+      </Words>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  middle: {
+    alignItems: 'center',
+    gap: space.gap,
+    paddingHorizontal: space.pad,
+    paddingVertical: 40,
+  },
+  disc: {
+    width: 96,
+    height: 96,
+    alignItems: 'center',
+    justifyContent: 'center',
+    marginBottom: space.gap,
+    borderRadius: radius.round,
+    backgroundColor: paint.actionTint,
+  },
+});

@@ -1,0 +1,29 @@
+import DateTimePicker from '@react-native-community/datetimepicker';
+import { atHour, dayOf, formatDay } from '../../../rules/text/days';
+import { Labelled } from './FieldFrame';
+import { WheelOpener } from './WheelPicker';
+
+/** A YYYY-MM-DD day, on a wheel: the calendar's days are too small for gloves. */
+export function DayField({ label, value, today, onChange }) {
+  return (
+    <Labelled label={label}>
+      <WheelOpener
+        label={label}
+        icon="calendar-outline"
+        value={value && formatDay(value)}
+        placeholder="Choose a date"
+        start={value ?? today}
+        onDone={onChange}
+        wheel={(day, turn) => (
+          <DateTimePicker
+            mode="date"
+            display="spinner"
+            themeVariant="light"
+            value={atHour(day, 12)}
+            onValueChange={(_event, date) => turn(dayOf(date))}
+          />
+        )}
+      />
+    </Labelled>
+  );
+}

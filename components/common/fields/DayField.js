@@ -1,0 +1,26 @@
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { atHour, dayOf, formatDay } from '../../../rules/text/days';
+import { Labelled } from './FieldFrame';
+import { Opener } from './PickerButton';
+import { showFailure } from '../Toasts';
+
+/** A YYYY-MM-DD day, in Android's calendar dialog. Noon is a time that every day has. */
+export function DayField({ label, value, today, onChange }) {
+  const open = () =>
+    DateTimePickerAndroid.open({
+      mode: 'date',
+      value: atHour(value ?? today, 12),
+      onValueChange: (_event, date) => onChange(dayOf(date))?.catch(showFailure),
+    });
+  return (
+    <Labelled label={label}>
+      <Opener
+        label={label}
+        icon="calendar-outline"
+        value={value && formatDay(value)}
+        placeholder="Choose a date"
+        onPress={open}
+      />
+    </Labelled>
+  );
+}

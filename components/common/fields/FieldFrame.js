@@ -1,0 +1,38 @@
+import { useContext, useEffect, useRef } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space, tone } from '../../../styles/theme';
+import { FormContext } from '../FormScroll';
+import { Icon } from '../Icon';
+import { Row } from '../layout';
+import { Words } from '../AppText';
+
+/** A control's label above it, and its hint or error below. An error waits for `eager` or for Save. */
+export function Labelled({ ref, label, hint, error, eager, children }) {
+  const { submitted, track } = useContext(FormContext);
+  const ownFrame = useRef(null);
+  const frame = ref ?? ownFrame;
+  const isWrong = Boolean(error);
+  const showsError = isWrong && (eager || submitted);
+
+  useEffect(() => (isWrong ? track(frame) : undefined), [isWrong, track, frame]);
+
+  return (
+    <View ref={frame} collapsable={false} style={styles.stack}>
+      {Boolean(label) && <Words as="strong">{label}</Words>}
+      {children}
+      {showsError ? (
+        <Row role="alert" style={styles.problem}>
+          <Icon name="alert-circle" ink={tone.bad.ink} size={22} />
+          <Words ink={tone.bad.ink}>{error}</Words>
+        </Row>
+      ) : (
+        Boolean(hint) && <Words quiet>{hint}</Words>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stack: { gap: 6 },
+  problem: { alignItems: 'flex-start', gap: space.tight },
+});

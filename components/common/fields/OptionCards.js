@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { paint, controlBox, radius, space } from '../../../styles/theme';
+import { Icon } from '../Icon';
+import { Row } from '../layout';
+import { Tap } from '../PressTarget';
+import { Words } from '../AppText';
+
+/** One choice among `options`, each `{ key, title, icon, lines }`. `pairs` sets them two to a row. */
+export function OptionCards({ label, options, value, onChange, pairs }) {
+  return (
+    <Row wrap role="radiogroup" aria-label={label} style={styles.grid}>
+      {options.map(({ key, title, icon, lines = [] }) => {
+        const chosen = key === value;
+        const ink = chosen ? paint.action : paint.ink;
+        return (
+          <Tap
+            key={key}
+            role="radio"
+            aria-checked={chosen}
+            label={[title, ...lines].join(', ')}
+            onPress={() => onChange(key)}
+            style={[styles.option, pairs && styles.half, chosen && styles.chosen]}
+          >
+            {icon && <Icon name={icon} ink={ink} size={26} />}
+            <Words as="strong" ink={ink} centered>
+              {title}
+            </Words>
+            {lines.map((line, index) => (
+              <Words key={line} ink={ink} quiet={!chosen && index > 0} centered>
+                {line}
+              </Words>
+            ))}
+            {chosen && (
+              <View style={styles.check}>
+                <Icon name="checkmark" ink={paint.paper} size={18} />
+              </View>
+            )}
+          </Tap>
+        );
+      })}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'stretch' },
+  option: {
+    ...controlBox,
+    flexGrow: 1,
+    maxWidth: '100%',
+    alignItems: 'center',
+    paddingHorizontal: 6,
+    paddingVertical: space.gap,
+  },
+  half: { flexBasis: '45%', justifyContent: 'flex-start' },
+  chosen: {
+    borderColor: paint.action,
+    backgroundColor: paint.actionTint,
+    boxShadow: `0 0 0 1px ${paint.action}`,
+  },
+  check: {
+    position: 'absolute',
+    top: -6,
+    right: -6,
+    width: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.round,
+    backgroundColor: paint.action,
+  },
+});

@@ -1,0 +1,30 @@
+import { Labelled } from './FieldFrame';
+import { OptionPicker } from './OptionPicker';
+import { WheelOpener } from './WheelPicker';
+
+/** On iOS the picker is a tall wheel, so it waits in a dialog. */
+export function Choice({
+  label,
+  bare,
+  hint,
+  error,
+  placeholder = 'Choose',
+  options,
+  value,
+  onChange,
+}) {
+  return (
+    <Labelled label={!bare && label} hint={hint} error={error}>
+      <WheelOpener
+        label={label}
+        value={options[value]}
+        placeholder={placeholder}
+        start={value in options ? value : Object.keys(options)[0]}
+        onDone={onChange}
+        wheel={(turnedTo, turn) => (
+          <OptionPicker label={label} options={options} value={turnedTo} onChange={turn} />
+        )}
+      />
+    </Labelled>
+  );
+}

@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { paint, controlBox, TARGET, type } from '../../../styles/theme';
+import { Labelled } from './FieldFrame';
+import { OptionPicker } from './OptionPicker';
+import { showFailure } from '../Toasts';
+
+/** One of a short list, in the platform's own picker. */
+export function Choice({ label, bare, hint, error, placeholder = 'Choose', onChange, ...picker }) {
+  return (
+    <Labelled label={!bare && label} hint={hint} error={error}>
+      <View style={styles.box}>
+        <OptionPicker
+          label={label}
+          placeholder={placeholder}
+          onChange={(picked) => onChange(picked)?.catch(showFailure)}
+          style={styles.picker}
+          {...picker}
+        />
+      </View>
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { ...controlBox, paddingHorizontal: 6, overflow: 'hidden' },
+  picker: {
+    ...type.body,
+    fontFamily: 'System',
+    minHeight: TARGET,
+    borderWidth: 0,
+    color: paint.ink,
+    backgroundColor: paint.paper,
+  },
+});

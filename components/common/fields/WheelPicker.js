@@ -1,0 +1,22 @@
+import { useState } from 'react';
+import { Dialog } from '../Dialog';
+import { Opener } from './PickerButton';
+
+/** Opens an iOS wheel. Nothing is chosen until Done, since a wheel reports each stop on its way. */
+export function WheelOpener({ start, wheel, onDone, ...opener }) {
+  const [turnedTo, setTurnedTo] = useState(null);
+  return (
+    <>
+      <Opener {...opener} onPress={() => setTurnedTo(start)} />
+      {turnedTo !== null && (
+        <Dialog
+          title={opener.label}
+          answers={[{ title: 'Done', look: 'main', onPress: () => onDone(turnedTo) }]}
+          onClose={() => setTurnedTo(null)}
+        >
+          {wheel(turnedTo, setTurnedTo)}
+        </Dialog>
+      )}
+    </>
+  );
+}

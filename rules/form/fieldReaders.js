@@ -1,0 +1,45 @@
+// Readers turn what a field holds into `{ value }` or `{ error }`.
+import { readEmail } from '../text/email.js';
+import { formatNumber } from '../text/format.js';
+import { TEXT_LIMITS } from '../limits.js';
+import { readLimited } from '../text/numbers.js';
+
+export const asChosen = (value) => ({ value });
+
+export const optionalText = (limit) => (text) => {
+  const value = text.trim();
+  const most = TEXT_LIMITS[limit];
+  if (value.length <= most) return { value: value || null };
+  return {
+    error: `Use ${formatNumber(most)} characters at most. This has ${formatNumber(value.length)}.`,
+  };
+};
+
+export const requiredName = (error) => (text) =>
+  text.trim() ? optionalText('name')(text.replace(/\s+/g, ' ')) : { error };
+
+export function requiredEmail(text) {
+  const value = readEmail(text);
+  return value ? { value } : { error: 'Enter one email address, such as name@example.com.' };
+}
+
+export const optionalEmail = (text) => (text.trim() ? requiredEmail(text) : { value: null });
+
+export const requiredNumber = (key) => (text) => readLimited(key, text);
+
+export const numberOrZero = (key) => (text) => readLimited(key, text.trim() || '0');
+
+/** Runs each reader on its field. */
+export function readFields(readers, typed) {
+  const values = {};
+  const errors = {};
+  for (const [key, read] of Object.entries(readers)) {
+    const { value, error } = read(typed[key]);
+    if (error) errors[key] = error;
+    else values[key] = value;
+  }
+  return { values, errors };
+}
+
+/** A stored value as a field shows it. */
+export const asTyped = (value) => (typeof value === 'boolean' ? value : String(value ?? ''));

@@ -1,0 +1,98 @@
+// Each step takes the job as it now stands, and gives the fields to change or refuses.
+import { pick } from '../objects.js';
+import { refuseUnless } from '../refusal.js';
+
+/** Where a thread stands, in one word. */
+export function stageOf(job, invoice) {
+  if (invoice) return invoice.status === 'paid' ? 'paid' : 'invoiced';
+  return job.estimateStatus === 'accepted' && job.jobStatus !== 'none'
+    ? job.jobStatus
+    : job.estimateStatus;
+}
+
+export const BOOKED_STAGES = ['scheduled', 'in_progress'];
+
+export const isBooked = ({ stage }) => BOOKED_STAGES.includes(stage);
+
+/** A paid job stays, even if another phone deleted it before hearing of the payment. */
+export const isShown = (job, invoice) => !job.deleted || invoice?.status === 'paid';
+
+export const canUnaccept = (job, invoice) =>
+  ['accepted', 'declined'].includes(stageOf(job, invoice));
+
+/** The business and the customer as a document will show them from now on. */
+export const freezeParties = ({ business, email, customer }) => ({
+  business: { ...pick(business, ['name', 'phone', 'address', 'terms', 'logoId']), email },
+  customer: pick(customer, ['name', 'email', 'phone']),
+});
+
+const needs = (job, estimateStatus) =>
+  refuseUnless(
+    job.estimateStatus === estimateStatus,
+    `This estimate is now ${job.estimateStatus}.`,
+  );
+
+export const JOB_STEPS = {
+  send(job, { today, parties }) {
+    needs(job, 'draft');
+    return { estimateStatus: 'sent', sentDate: today, sentAs: parties };
+  },
+  accept(job) {
+    needs(job, 'sent');
+    return { estimateStatus: 'accepted', jobStatus: 'none' };
+  },
+  decline(job) {
+    needs(job, 'sent');
+    return { estimateStatus: 'declined' };
+  },
+  backToSent(job, { invoice }) {
+    refuseUnless(canUnaccept(job, invoice), 'This job is already scheduled or under way.');
+    return { estimateStatus: 'sent' };
+  },
+  backToDraft(job) {
+    needs(job, 'sent');
+    return { estimateStatus: 'draft', revision: job.revision + 1, sentDate: null, sentAs: null };
+  },
+  schedule(job, { day }) {
+    needs(job, 'accepted');
+    const started = ['in_progress', 'completed'].includes(job.jobStatus);
+    if (started) return { scheduledDate: day };
+    return { scheduledDate: day, jobStatus: day ? 'scheduled' : 'none' };
+  },
+  start(job) {
+    needs(job, 'accepted');
+    refuseUnless(
+      job.jobStatus !== 'completed',
+      'This job is completed. Reopen it to track more time.',
+    );
+    return { jobStatus: 'in_progress' };
+  },
+  complete(job, { today }) {
+    needs(job, 'accepted');
+    return { jobStatus: 'completed', completedDate: job.completedDate ?? today };
+  },
+  reopen(job, { invoice }) {
+    refuseUnless(
+      stageOf(job, invoice) === 'completed',
+      'Only a completed job with no invoice can be reopened.',
+    );
+    return { jobStatus: 'in_progress', completedDate: null };
+  },
+  remove(job, { invoice }) {
+    refuseUnless(invoice?.status !== 'paid', 'A job with a paid invoice cannot be deleted.');
+    return { deleted: true };
+  },
+};
+
+/** The Jobs tab's filters, and the stages in each. */
+export const JOB_FILTERS = {
+  all: { label: 'All', stages: null },
+  draft: { label: 'Draft', stages: ['draft'] },
+  sent: { label: 'Sent', stages: ['sent'] },
+  accepted: { label: 'Needs a date', stages: ['accepted'] },
+  booked: { label: 'Booked', stages: BOOKED_STAGES },
+  completed: { label: 'To invoice', stages: ['completed'] },
+  invoiced: { label: 'Unpaid', stages: ['invoiced'] },
+  paid: { label: 'Paid', stages: ['paid'] },
+  declined: { label: 'Declined', stages: ['declined'] },
+};

@@ -1,0 +1,18 @@
+// How each of the seven rates is named and written, wherever it shows.
+import { formatMoney, formatNumber } from '../text/format.js';
+
+export const RATE_WORDS = {
+  pricePerLb: { label: 'Media price', prefix: '$', unit: '/lb' },
+  consumptionRate: { label: 'Consumption', unit: 'lb/sq ft' },
+  productionRate: { label: 'Production', unit: 'sq ft/h' },
+  laborRate: { label: 'Labor rate', prefix: '$', unit: '/h' },
+  travelFee: { label: 'Travel fee', prefix: '$' },
+  markupPct: { label: 'Markup', unit: '%' },
+  taxPct: { label: 'Tax', unit: '%' },
+};
+
+export function rateInWords(key, value) {
+  const { prefix, unit = '' } = RATE_WORDS[key];
+  const figure = prefix ? formatMoney(value) : formatNumber(value);
+  return `${figure}${/^\w/.test(unit) ? ' ' : ''}${unit}`;
+}

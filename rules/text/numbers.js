@@ -1,0 +1,45 @@
+import { limitProblem, TEXT_LIMITS } from '../limits.js';
+
+// Only units that cannot change the value: "6 in" in a field of feet must not read as 6.
+const AREA = String.raw`(?:sq(?:uare)?\.? ?f(?:ee|oo)?t\.?|sf|ft[²2])`;
+const PER = String.raw`(?:(?:/|per |an? ) ?(?:h(?:ou)?r?|lb|${AREA}))`;
+const UNITS = new RegExp(String.raw`^\$ ?| ?(?:%|\$|(?:${AREA}|lbs?)? ?${PER}?)$`, 'gi');
+const LENGTH_UNITS = {
+  feet: / ?(?:f(?:ee|oo)?t\.?|['’′])\s*$/i,
+  inches: / ?(?:in(?:ch(?:es)?)?\.?|["”″])\s*$/i,
+};
+
+// Tried in order, so "1,200" is twelve hundred and "1.200" is one and a fifth.
+const SPELLINGS = [
+  /^(\d*)(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?:,\d{3})+)(?:\.(\d*))?$/,
+  /^([1-9]\d{0,2}(?: \d{3})+)(?:[.,](\d*))?$/,
+  /^(\d*),(\d*)$/,
+  /^([1-9]\d{0,2}(?:\.\d{3})+),(\d*)$/,
+];
+
+/** The number that a person meant by `text`, or null where that is not certain. */
+export function readNumber(text) {
+  if (typeof text !== 'string') return null;
+  const spaced = text.trim().replace(/\s+/g, ' ');
+  if (spaced.length > TEXT_LIMITS.number) return null;
+  const bare = spaced.replace(UNITS, '');
+  const match = /\d/.test(bare) && SPELLINGS.map((spelling) => spelling.exec(bare)).find(Boolean);
+  return match ? Number(`0${match[1].replace(/\D/g, '')}.${match[2] ?? ''}0`) : null;
+}
+
+function whyUnreadable(key, text) {
+  if (/\d\s*[x×*]\s*\d/i.test(text) && key === 'areaSqft') {
+    return 'Enter one number. For length × height, use Measure.';
+  }
+  if (/^\s*[-−]/.test(text) || !text.trim()) return limitProblem(key, NaN);
+  if (key in LENGTH_UNITS) return `Enter one number of ${key}, such as 12.5.`;
+  return 'Enter one number, such as 12.5.';
+}
+
+/** Reads a field that is held to LIMITS[key]. Gives `{ value }` or `{ error }`. */
+export function readLimited(key, text) {
+  const value = readNumber(key in LENGTH_UNITS ? text.replace(LENGTH_UNITS[key], '') : text);
+  const error = value === null ? whyUnreadable(key, text) : limitProblem(key, value);
+  return error ? { error } : { value };
+}

@@ -1,0 +1,29 @@
+import { openJobCards } from '../../db/jobCards';
+import { readMemo, writeMemo } from '../../db/memos';
+import { sameValue } from '../../rules/objects';
+import { plannedReminders } from '../../rules/job/reminders';
+import { cancel, schedule } from '../device/notifications';
+
+async function replaceReminders(db, planned) {
+  const waiting = (await db.read(readMemo, 'reminders')) ?? [];
+  if (sameValue(waiting, planned)) return;
+  for (const { localId } of waiting) {
+    if (!planned.some((reminder) => reminder.localId === localId)) await cancel(localId);
+  }
+  for (const reminder of planned) {
+    if (!waiting.some((other) => sameValue(other, reminder)))
+      await schedule(reminder.localId, new Date(reminder.at), reminder.text);
+  }
+  await db.write(writeMemo, 'reminders', planned);
+}
+
+/** Brings the phone's reminders into line with the jobs and invoices as they now stand. */
+export async function refreshReminders({ db }) {
+  const wanted = await db.read(readMemo, 'remindersOn');
+  await replaceReminders(
+    db,
+    wanted ? plannedReminders(await db.read(openJobCards), Date.now()) : [],
+  );
+}
+
+export const cancelReminders = ({ db }) => replaceReminders(db, []);
