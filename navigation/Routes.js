@@ -30,13 +30,13 @@ const { Navigator, Screen } = createNativeStackNavigator();
 const THEME = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: paint.page } };
 const WINDOW_TITLE = { formatter: () => 'Sandblasting Job Estimating' };
 
-const BEHIND_THE_BANNER = { SignInAgain: SignInScreen, ConflictLog: ConflictLogScreen };
+const SYNC_BANNER_SCREENS = { SignInAgain: SignInScreen, ConflictLog: ConflictLogScreen };
 
 // The screens that exist at each point. The first of each is where it opens.
 const SCREENS = {
   waiting: { Waiting: WaitingScreen },
   signedOut: { SignIn: SignInScreen },
-  fetching: { FirstPull: FirstPullScreen, ...BEHIND_THE_BANNER },
+  fetching: { FirstPull: FirstPullScreen, ...SYNC_BANNER_SCREENS },
   setup: { Setup: BusinessScreen },
   ready: {
     Tabs,
@@ -54,7 +54,7 @@ const SCREENS = {
     Presets: PresetsScreen,
     Crew: CrewScreen,
     CrewMember: CrewMemberScreen,
-    ...BEHIND_THE_BANNER,
+    ...SYNC_BANNER_SCREENS,
   },
 };
 

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 import { Icon } from '../components/common/Icon';
 import { Row } from '../components/common/layout';
-import { Tap } from '../components/common/PressTarget';
-import { Words } from '../components/common/AppText';
+import { PressTarget } from '../components/common/PressTarget';
+import { AppText } from '../components/common/AppText';
 import { paint, space } from '../styles/theme';
 
 const ICONS = { Today: 'today', Jobs: 'document-text', Customers: 'people', Settings: 'settings' };
@@ -15,7 +15,7 @@ export function TabBar({ state, navigation, insets }) {
         const focused = index === state.index;
         const ink = focused ? paint.action : paint.quietInk;
         return (
-          <Tap
+          <PressTarget
             key={key}
             role="tab"
             label={name}
@@ -24,10 +24,10 @@ export function TabBar({ state, navigation, insets }) {
             style={styles.tab}
           >
             <Icon name={focused ? ICONS[name] : `${ICONS[name]}-outline`} ink={ink} />
-            <Words as="strong" ink={ink}>
+            <AppText as="strong" ink={ink}>
               {name}
-            </Words>
-          </Tap>
+            </AppText>
+          </PressTarget>
         );
       })}
     </Row>

@@ -2,7 +2,7 @@ import { StyleSheet, Text } from 'react-native';
 import { paint, type } from '../../styles/theme';
 
 /** All text goes through here, so none is too small to read in the sun. */
-export function Words({ as = 'body', ink = paint.ink, quiet, centered, style, ...props }) {
+export function AppText({ as = 'body', ink = paint.ink, quiet, centered, style, ...props }) {
   return (
     <Text
       style={[
@@ -21,9 +21,9 @@ export function Words({ as = 'body', ink = paint.ink, quiet, centered, style, ..
 export function Figure({ children, ...props }) {
   const size = children.length <= 10 ? 'figure' : children.length <= 13 ? 'title' : 'heading';
   return (
-    <Words as={size} numberOfLines={1} adjustsFontSizeToFit {...props}>
+    <AppText as={size} numberOfLines={1} adjustsFontSizeToFit {...props}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 

@@ -4,8 +4,8 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { create } from 'zustand';
 import { paint, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Tap } from './PressTarget';
-import { Words } from './AppText';
+import { PressTarget } from './PressTarget';
+import { AppText } from './AppText';
 
 // One button often takes another's place, so all rest briefly or a double tap would press two.
 const REST_MS = 350;
@@ -41,7 +41,7 @@ export function Button({ title, label = title, icon, look = 'outline', grow, dis
   }
 
   return (
-    <Tap
+    <PressTarget
       label={label}
       aria-busy={busy}
       disabled={disabled || resting}
@@ -67,18 +67,18 @@ export function Button({ title, label = title, icon, look = 'outline', grow, dis
       ) : (
         icon && <Icon name={icon} ink={ink} />
       )}
-      <Words as={isMain || look === 'onNavy' ? 'heading' : 'strong'} ink={ink} centered>
+      <AppText as={isMain || look === 'onNavy' ? 'heading' : 'strong'} ink={ink} centered>
         {title}
-      </Words>
-    </Tap>
+      </AppText>
+    </PressTarget>
   );
 }
 
 export function IconButton({ icon, label, boxed, onPress }) {
   return (
-    <Tap label={label} onPress={onPress} style={[styles.square, boxed && styles.boxed]}>
+    <PressTarget label={label} onPress={onPress} style={[styles.square, boxed && styles.boxed]}>
       <Icon name={icon} ink={boxed ? paint.action : paint.navy} size={28} />
-    </Tap>
+    </PressTarget>
   );
 }
 

@@ -3,7 +3,7 @@ import { Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paint, space, surface } from '../../styles/theme';
 import { Button } from './Button';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 /** Our own, since a system alert's buttons are too small. Any answer closes it, then acts. */
 export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', onClose, children }) {
@@ -14,10 +14,10 @@ export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', on
         style={[styles.shade, { paddingTop: top + space.step, paddingBottom: bottom + space.step }]}
       >
         <ScrollView style={styles.sheet} contentContainerStyle={styles.inside}>
-          <Words as="title" role="heading" ink={paint.navy}>
+          <AppText as="title" role="heading" ink={paint.navy}>
             {title}
-          </Words>
-          {Boolean(message) && <Words>{message}</Words>}
+          </AppText>
+          {Boolean(message) && <AppText>{message}</AppText>}
           {children}
           {answers.map(({ onPress, ...button }) => (
             <Button

@@ -1,12 +1,12 @@
 import { AskingButton } from './Dialog';
 import { Row } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 /** Heads a form that opened on earlier typing. */
-export function Resumed({ onStartOver }) {
+export function DraftNotice({ onStartOver }) {
   return (
     <Row wrap spread>
-      <Words quiet>Kept from last time.</Words>
+      <AppText quiet>Kept from last time.</AppText>
       <AskingButton
         title="Start over"
         question="Start over?"

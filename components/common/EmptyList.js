@@ -1,21 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { paint, radius, space } from '../../styles/theme';
 import { Icon } from './Icon';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 /** Fills an empty list, and says what to do next. */
-export function NothingYet({ icon, title, message }) {
+export function EmptyList({ icon, title, message }) {
   return (
     <View style={styles.middle}>
       <View style={styles.disc}>
         <Icon name={icon} ink={paint.action} size={48} />
       </View>
-      <Words as="title" centered>
+      <AppText as="title" centered>
         {title}
-      </Words>
-      <Words quiet centered>
+      </AppText>
+      <AppText quiet centered>
         {message}
-      </Words>
+      </AppText>
     </View>
   );
 }

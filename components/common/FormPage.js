@@ -1,6 +1,6 @@
 import { Button } from './Button';
 import { Page } from './Page';
-import { Resumed } from './DraftNotice';
+import { DraftNotice } from './DraftNotice';
 import { useLeaveGuard } from './useLeaveGuard';
 
 export const BACK_TO_TODAY = (navigation) => navigation.popTo('Tabs', { screen: 'Today' });
@@ -15,7 +15,7 @@ export function FormPage({ title, form, saveTitle = 'Save', afterSave, children 
       attempts={form.attempts}
       actions={<Button look="main" title={saveTitle} onPress={() => saveThen(afterSave)} />}
     >
-      {form.resumed && <Resumed onStartOver={form.discard} />}
+      {form.resumed && <DraftNotice onStartOver={form.discard} />}
       {children(form.field, discardThen)}
       {question}
     </Page>

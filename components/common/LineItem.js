@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { Row } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 /** A label and its figure, with the working beneath. */
 export function LineItem({ label, amount, working, large }) {
@@ -8,12 +8,12 @@ export function LineItem({ label, amount, working, large }) {
   return (
     <View role="group" aria-label={label}>
       <Row wrap spread style={styles.ends}>
-        <Words as={size}>{label}</Words>
-        <Words as={size} style={styles.amount}>
+        <AppText as={size}>{label}</AppText>
+        <AppText as={size} style={styles.amount}>
           {amount}
-        </Words>
+        </AppText>
       </Row>
-      {Boolean(working) && <Words quiet>{working}</Words>}
+      {Boolean(working) && <AppText quiet>{working}</AppText>}
     </View>
   );
 }

@@ -3,37 +3,37 @@ import { paint, space, surface, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Fill, Row } from './layout';
 import { IconTile } from './Panel';
-import { Tap } from './PressTarget';
-import { Words } from './AppText';
+import { PressTarget } from './PressTarget';
+import { AppText } from './AppText';
 
 /** A row that opens something. It has a coloured edge for a `tone`, or else a chevron. */
 export function ListCard({ title, lines = [], amount, badge, tone, icon, onPress }) {
   const shown = lines.filter(Boolean);
   return (
-    <Tap
+    <PressTarget
       onPress={onPress}
       style={[styles.slip, tone && [styles.edged, { borderLeftColor: tones[tone].edge }]]}
     >
       {icon && <IconTile name={icon} />}
       <Fill style={styles.words}>
         <Row wrap spread style={styles.ends}>
-          <Words as="strong">{title}</Words>
-          {Boolean(amount) && <Words as="strong">{amount}</Words>}
+          <AppText as="strong">{title}</AppText>
+          {Boolean(amount) && <AppText as="strong">{amount}</AppText>}
         </Row>
         {shown.slice(0, -1).map((line, index) => (
-          <Words key={index} quiet>
+          <AppText key={index} quiet>
             {line}
-          </Words>
+          </AppText>
         ))}
         {Boolean(shown.length > 0 || badge) && (
           <Row wrap spread style={styles.ends}>
-            <Words quiet>{shown.at(-1)}</Words>
+            <AppText quiet>{shown.at(-1)}</AppText>
             {badge}
           </Row>
         )}
       </Fill>
       {!tone && <Icon name="chevron-forward" ink={paint.quietInk} />}
-    </Tap>
+    </PressTarget>
   );
 }
 

@@ -6,7 +6,7 @@ import { space } from '../../styles/theme';
 const LET_ROWS_MOVE = { disabled: true };
 
 /** `rows` is undefined while it is read, and `empty` shows only after that. */
-export function LongList({ rows, renderRow, header, empty, loadMore }) {
+export function PagedList({ rows, renderRow, header, empty, loadMore }) {
   return (
     <FlashList
       data={rows ?? []}

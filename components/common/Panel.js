@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { paint, space, surface } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 export function IconTile({ name }) {
   return (
@@ -20,9 +20,9 @@ export function Panel({ icon, title, aside, children }) {
         <Row wrap spread>
           <Row style={styles.named}>
             <IconTile name={icon} />
-            <Words as="heading" role="heading">
+            <AppText as="heading" role="heading">
               {title}
-            </Words>
+            </AppText>
           </Row>
           {aside}
         </Row>

@@ -4,17 +4,17 @@ import { STAGES } from '../../styles/stages';
 import { paint, controlBox, radius, space, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Row } from './layout';
-import { Tap } from './PressTarget';
-import { Words } from './AppText';
+import { PressTarget } from './PressTarget';
+import { AppText } from './AppText';
 
 export function Badge({ label, tone, icon }) {
   const { ink, tint } = tones[tone];
   return (
     <Row style={[styles.badge, { backgroundColor: tint }]}>
       {icon && <Icon name={icon} ink={ink} size={18} />}
-      <Words as="strong" ink={ink}>
+      <AppText as="strong" ink={ink}>
         {label}
-      </Words>
+      </AppText>
     </Row>
   );
 }
@@ -31,20 +31,20 @@ export function FilterPills({ label, options, value, onChange }) {
         const chosen = key === value;
         const ink = chosen ? paint.paper : paint.ink;
         return (
-          <Tap
+          <PressTarget
             key={key}
             role="radio"
             aria-checked={chosen}
             onPress={() => onChange(key)}
             style={[styles.pill, chosen && styles.chosen]}
           >
-            <Words as="strong" ink={ink}>
+            <AppText as="strong" ink={ink}>
               {name}
               {count !== undefined && (
-                <Words ink={ink} style={styles.count}>{` ${formatNumber(count)}`}</Words>
+                <AppText ink={ink} style={styles.count}>{` ${formatNumber(count)}`}</AppText>
               )}
-            </Words>
-          </Tap>
+            </AppText>
+          </PressTarget>
         );
       })}
     </Row>

@@ -4,8 +4,11 @@ import { Pressable, StyleSheet } from 'react-native';
 import { TARGET } from '../../styles/theme';
 import { showFailure } from './Toasts';
 
-/** Whatever is pressed: glove-sized, felt, deaf while its action runs, and never failing in silence. */
-export function Tap({ onPress, label, role = 'button', style, ...props }) {
+/**
+ * The base of every control. It is large enough for a glove, vibrates when pressed, ignores presses
+ * while its action is running, and shows a toast if that action fails.
+ */
+export function PressTarget({ onPress, label, role = 'button', style, ...props }) {
   const running = useRef(false);
 
   async function press() {

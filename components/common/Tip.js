@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { radius, space, tone as tones } from '../../styles/theme';
 import { Icon } from './Icon';
 import { Fill, Row } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 /** A tinted note, from its children or from `lines`, of which the first is bold. */
 export function Tip({
@@ -18,9 +18,9 @@ export function Tip({
       <Icon name={icon} ink={ink} />
       <Fill>
         {lines.filter(Boolean).map((line, index) => (
-          <Words key={index} as={index === 0 ? 'strong' : 'body'} ink={ink}>
+          <AppText key={index} as={index === 0 ? 'strong' : 'body'} ink={ink}>
             {line}
-          </Words>
+          </AppText>
         ))}
       </Fill>
     </Row>

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paint, radius, space, TARGET } from '../../styles/theme';
 import { IconButton } from './Button';
 import { Row } from './layout';
-import { Words } from './AppText';
+import { AppText } from './AppText';
 
 export function TopBar({ title, back, aside }) {
   const navigation = useNavigation();
@@ -13,9 +13,9 @@ export function TopBar({ title, back, aside }) {
     <Row style={[styles.bar, { paddingTop: top }, !back && styles.withoutBack]}>
       {back && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
       <Row wrap spread style={styles.rest}>
-        <Words as="title" role="heading" ink={paint.navy}>
+        <AppText as="title" role="heading" ink={paint.navy}>
           {title}
-        </Words>
+        </AppText>
         {aside}
       </Row>
     </Row>

@@ -13,7 +13,7 @@ export function Fill({ style, ...props }) {
   return <View style={[styles.fill, style]} {...props} />;
 }
 
-export function Rule() {
+export function Separator() {
   return <View style={styles.rule} />;
 }
 

@@ -1,11 +1,11 @@
-import { TextBox } from '../common/fields/TextField';
+import { TextField } from '../common/fields/TextField';
 
 export function ContactFields({ field }) {
   return (
     <>
-      <TextBox label="Name" kind="name" {...field('name')} />
-      <TextBox label="Email" kind="email" {...field('email')} />
-      <TextBox label="Phone" kind="phone" {...field('phone')} />
+      <TextField label="Name" kind="name" {...field('name')} />
+      <TextField label="Email" kind="email" {...field('email')} />
+      <TextField label="Phone" kind="phone" {...field('phone')} />
     </>
   );
 }

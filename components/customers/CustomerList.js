@@ -1,13 +1,13 @@
 import { useCustomerSearch } from '../../hooks/queries';
 import { SearchField } from '../common/fields/TextField';
 import { ListCard } from '../common/ListCard';
-import { LongList } from '../common/PagedList';
-import { NothingYet } from '../common/EmptyList';
+import { PagedList } from '../common/PagedList';
+import { EmptyList } from '../common/EmptyList';
 
 export function CustomerList({ search, onSearch, onPick }) {
   const { rows, loadMore } = useCustomerSearch(search);
   return (
-    <LongList
+    <PagedList
       rows={rows}
       loadMore={loadMore}
       header={<SearchField label="Search customers" value={search} onChange={onSearch} />}
@@ -15,7 +15,7 @@ export function CustomerList({ search, onSearch, onPick }) {
         <ListCard title={name} lines={[contact]} onPress={() => onPick(id)} />
       )}
       empty={
-        <NothingYet
+        <EmptyList
           icon="people-outline"
           title={search.trim() ? 'No one by that name' : 'No customers yet'}
           message="Add one with the button below."

@@ -2,7 +2,7 @@ import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { RATES } from '../../rules/pricing/priceJob';
 import { adjustRate, resetRate, stepMarkup } from '../../rules/form/estimateChanges';
 import { asTyped } from '../../rules/form/fieldReaders';
-import { rateInWords, RATE_WORDS } from '../../rules/pricing/rateLabels';
+import { formatRate, RATE_LABELS } from '../../rules/pricing/rateLabels';
 import { ratesFor } from '../../rules/pricing/settings';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
@@ -23,7 +23,7 @@ function useAdjustment(rate) {
       rate,
       value: form.adjusted[rate] ?? asTyped(usual),
       error: useFormErrors(rate)[rate],
-      hint: isAdjusted && usual !== undefined && `Usually ${rateInWords(rate, usual)}.`,
+      hint: isAdjusted && usual !== undefined && `Usually ${formatRate(rate, usual)}.`,
       onChange: (text) => changeForm(adjustRate, rate, text),
     },
   };
@@ -31,7 +31,7 @@ function useAdjustment(rate) {
 
 export function RateAdjustment({ rate }) {
   const { field, isAdjusted } = useAdjustment(rate);
-  const label = `Reset ${RATE_WORDS[rate].label.toLowerCase()}`;
+  const label = `Reset ${RATE_LABELS[rate].label.toLowerCase()}`;
   return (
     <RateField
       {...field}

@@ -3,7 +3,7 @@ import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { measuredNote } from '../../rules/pricing/measure';
 import { setFields } from '../../store/estimate';
 import { Button } from '../common/Button';
-import { TextBox } from '../common/fields/TextField';
+import { TextField } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
 
 // Apart from its panel, so that a keystroke redraws neither that nor the Measure button.
@@ -11,7 +11,7 @@ function AreaField(props) {
   const { area, shapes } = useFormFields('area', 'shapes');
   const errors = useFormErrors('area');
   return (
-    <TextBox
+    <TextField
       bare
       large
       kind="number"

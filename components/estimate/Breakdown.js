@@ -1,5 +1,5 @@
 import { breakdownOf } from '../../rules/pricing/breakdown';
-import { Rule } from '../common/layout';
+import { Separator } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 
 /** The same lines on the form and on the job. */
@@ -10,11 +10,11 @@ export function Breakdown({ job, price }) {
       <LineItem {...media} />
       <LineItem {...labor} />
       <LineItem {...travel} />
-      <Rule />
+      <Separator />
       <LineItem {...subtotal} />
       <LineItem {...markup} />
       <LineItem {...tax} />
-      <Rule />
+      <Separator />
       <LineItem large {...total} />
     </>
   );

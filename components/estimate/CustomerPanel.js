@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useRecord } from '../../hooks/queries';
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { setFields } from '../../store/estimate';
-import { Labelled } from '../common/fields/FieldFrame';
-import { Opener } from '../common/fields/PickerButton';
+import { FieldFrame } from '../common/fields/FieldFrame';
+import { PickerButton } from '../common/fields/PickerButton';
 import { Panel } from '../common/Panel';
 import { ContactFields } from '../customers/ContactFields';
 
@@ -24,8 +24,8 @@ export function CustomerPanel() {
 
   return (
     <Panel>
-      <Labelled error={errors.customerId}>
-        <Opener
+      <FieldFrame error={errors.customerId}>
+        <PickerButton
           label="Customer"
           icon={newCustomer ? 'person-add-outline' : 'person-outline'}
           value={newCustomer ? 'New customer' : customer?.name}
@@ -33,7 +33,7 @@ export function CustomerPanel() {
           detail={customerId && siteAddress}
           onPress={() => navigation.navigate('PickCustomer')}
         />
-      </Labelled>
+      </FieldFrame>
       {newCustomer && <ContactFields field={field} />}
     </Panel>
   );

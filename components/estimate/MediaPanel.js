@@ -1,20 +1,20 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { choose, typeMediaPrice, waiveMedia, waivesMedia } from '../../rules/form/estimateChanges';
 import { mapValues } from '../../rules/objects';
-import { dotted } from '../../rules/text/format';
+import { joinWithDots } from '../../rules/text/format';
 import { asksMediaPrice } from '../../rules/form/readEstimate';
-import { rateInWords } from '../../rules/pricing/rateLabels';
+import { formatRate } from '../../rules/pricing/rateLabels';
 import { mediaName } from '../../rules/trade';
 import { changeForm, keepMediaPrice } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
-import { Choice } from '../common/fields/SelectField';
+import { SelectField } from '../common/fields/SelectField';
 import { RateField } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
 import { showFailure } from '../common/Toasts';
 import { Toggle } from '../common/fields/Toggle';
 
 const withPrice = ({ name, pricePerLb }) =>
-  dotted(name, pricePerLb > 0 && rateInWords('pricePerLb', pricePerLb));
+  joinWithDots(name, pricePerLb > 0 && formatRate('pricePerLb', pricePerLb));
 
 export function MediaPanel({ priceRef }) {
   const settings = useSettings();
@@ -25,7 +25,7 @@ export function MediaPanel({ priceRef }) {
 
   return (
     <Panel icon="cube" title="Media">
-      <Choice
+      <SelectField
         bare
         label="Blast media"
         placeholder="Choose a media"

@@ -4,7 +4,7 @@ import { JOB_TYPES } from '../../rules/trade';
 import { changeForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
-import { Labelled } from '../common/fields/FieldFrame';
+import { FieldFrame } from '../common/fields/FieldFrame';
 import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
 
@@ -26,9 +26,9 @@ export function PresetPanel({ onPicked }) {
 
   return (
     <Panel icon="hammer" title="Job type">
-      <Labelled error={errors.jobType}>
+      <FieldFrame error={errors.jobType}>
         <OptionCards label="Presets" options={OPTIONS} value={jobType} onChange={pickPreset} />
-      </Labelled>
+      </FieldFrame>
     </Panel>
   );
 }

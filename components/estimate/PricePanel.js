@@ -1,9 +1,9 @@
 import { memo, useDeferredValue, useState } from 'react';
 import { useFormErrors, useFormFields, useQuote } from '../../hooks/useEstimateForm';
 import { Button } from '../common/Button';
-import { Rule } from '../common/layout';
+import { Separator } from '../common/layout';
 import { Panel } from '../common/Panel';
-import { Words } from '../common/AppText';
+import { AppText } from '../common/AppText';
 import { ADJUSTABLE, MarkupStepper, RateAdjustment } from './Adjustments';
 import { Breakdown } from './Breakdown';
 
@@ -16,7 +16,7 @@ function LiveBreakdown() {
   return quote.price && price ? (
     <Lines job={job} price={price} />
   ) : (
-    <Words quiet>Each line and its working will show here.</Words>
+    <AppText quiet>Each line and its working will show here.</AppText>
   );
 }
 
@@ -39,10 +39,10 @@ export function PricePanel() {
         />
       }
     >
-      {open && <Words quiet>Changes here are for this estimate only.</Words>}
+      {open && <AppText quiet>Changes here are for this estimate only.</AppText>}
       {open && ADJUSTABLE.map((rate) => <RateAdjustment key={rate} rate={rate} />)}
       <MarkupStepper />
-      <Rule />
+      <Separator />
       <LiveBreakdown />
     </Panel>
   );

@@ -2,7 +2,7 @@ import { formatArea } from '../../rules/text/format';
 import { TEXT_LIMITS } from '../../rules/limits';
 import { SHAPES, sizesOf } from '../../rules/pricing/measure';
 import { IconButton } from '../common/Button';
-import { TextBox } from '../common/fields/TextField';
+import { TextField } from '../common/fields/TextField';
 import { LineItem } from '../common/LineItem';
 import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
@@ -22,7 +22,7 @@ export function ShapePanel({ shape, part, position, isNew, onChange, onRemove })
       }
     >
       {Object.entries(sizesOf(shape.kind)).map(([key, { label, unit }], index) => (
-        <TextBox
+        <TextField
           key={key}
           kind="number"
           label={label}

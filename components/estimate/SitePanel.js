@@ -4,12 +4,12 @@ import { JOB_TYPES } from '../../rules/trade';
 import { placeOf } from '../../rules/job/weather';
 import { changeForm, setFields, takeLocation } from '../../store/estimate';
 import { Button } from '../common/Button';
-import { Choice } from '../common/fields/SelectField';
-import { TextBox } from '../common/fields/TextField';
+import { SelectField } from '../common/fields/SelectField';
+import { TextField } from '../common/fields/TextField';
 import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { Toggle } from '../common/fields/Toggle';
-import { Words } from '../common/AppText';
+import { AppText } from '../common/AppText';
 
 export function SitePanel() {
   const form = useFormFields('siteAddress', 'lat', 'lon', 'outdoor', 'description', 'jobType');
@@ -17,7 +17,7 @@ export function SitePanel() {
   const place = placeOf(form);
   return (
     <Panel icon="location" title="Site and work">
-      <TextBox
+      <TextField
         label="Site address"
         kind="name"
         value={form.siteAddress}
@@ -26,7 +26,7 @@ export function SitePanel() {
       />
       {place && (
         <Row wrap spread>
-          <Words quiet>GPS {place}</Words>
+          <AppText quiet>GPS {place}</AppText>
           <Button
             look="link"
             title="Remove"
@@ -47,14 +47,14 @@ export function SitePanel() {
         value={form.outdoor}
         onChange={(outdoor) => setFields({ outdoor })}
       />
-      <Choice
+      <SelectField
         label="Kind of job"
         hint="Changes the name only, not the price."
         options={JOB_TYPES}
         value={form.jobType}
         onChange={(jobType) => changeForm(choose, { jobType })}
       />
-      <TextBox
+      <TextField
         multiline
         label="Work description"
         hint="The customer sees this."

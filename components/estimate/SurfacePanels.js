@@ -1,6 +1,6 @@
 import { useFormFields } from '../../hooks/useEstimateForm';
 import { choose } from '../../rules/form/estimateChanges';
-import { rateInWords } from '../../rules/pricing/rateLabels';
+import { formatRate } from '../../rules/pricing/rateLabels';
 import { consumptionOf, productionOf } from '../../rules/pricing/settings';
 import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';
 import { changeForm } from '../../store/estimate';
@@ -14,7 +14,7 @@ function RatedPanel({ choice, icon, title, names, rate, rateOf }) {
   const options = Object.entries(names).map(([key, name]) => ({
     key,
     title: name,
-    lines: [rateInWords(rate, rateOf(settings, key)), LOOKS_LIKE[key]],
+    lines: [formatRate(rate, rateOf(settings, key)), LOOKS_LIKE[key]],
   }));
   return (
     <Panel icon={icon} title={title}>

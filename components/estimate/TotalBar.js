@@ -4,7 +4,7 @@ import { paint, space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
 import { NavyBand } from '../common/NavyBand';
-import { Figure, Words } from '../common/AppText';
+import { Figure, AppText } from '../common/AppText';
 
 /** A figure, or while there is none, what it is `waitingFor`. */
 export function Reading({ label, caption, figure, waitingFor }) {
@@ -17,13 +17,13 @@ export function Reading({ label, caption, figure, waitingFor }) {
     >
       {figure ? (
         <>
-          <Words ink={paint.paper}>{caption}</Words>
+          <AppText ink={paint.paper}>{caption}</AppText>
           <Figure ink={paint.paper}>{figure}</Figure>
         </>
       ) : (
-        <Words as="heading" ink={paint.paper}>
+        <AppText as="heading" ink={paint.paper}>
           {waitingFor}
-        </Words>
+        </AppText>
       )}
     </View>
   );

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { assignCrew } from '../../store/jobs';
 import { Button, IconButton } from '../common/Button';
-import { Choice } from '../common/fields/SelectField';
+import { SelectField } from '../common/fields/SelectField';
 import { Icon } from '../common/Icon';
-import { Labelled } from '../common/fields/FieldFrame';
+import { FieldFrame } from '../common/fields/FieldFrame';
 import { Fill, Row } from '../common/layout';
-import { Words } from '../common/AppText';
+import { AppText } from '../common/AppText';
 
 export const namesById = (members) => Object.fromEntries(members.map(({ id, name }) => [id, name]));
 
@@ -14,12 +14,12 @@ export function CrewPicker({ job, crew }) {
   const assigned = crew.filter(({ id }) => job.crewIds.includes(id));
   const free = crew.filter((member) => member.active && !assigned.includes(member));
   return (
-    <Labelled label="Crew">
+    <FieldFrame label="Crew">
       {assigned.map(({ id, name }) => (
         <Row key={id}>
           <Icon name="person-outline" />
           <Fill>
-            <Words>{name}</Words>
+            <AppText>{name}</AppText>
           </Fill>
           <IconButton
             icon="close"
@@ -29,7 +29,7 @@ export function CrewPicker({ job, crew }) {
         </Row>
       ))}
       {free.length > 0 && (
-        <Choice
+        <SelectField
           key={free.length}
           bare
           label="Assign crew"
@@ -46,6 +46,6 @@ export function CrewPicker({ job, crew }) {
           onPress={() => navigation.navigate('CrewMember', {})}
         />
       )}
-    </Labelled>
+    </FieldFrame>
   );
 }

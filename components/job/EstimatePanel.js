@@ -2,18 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatDay } from '../../rules/text/days';
 import { priceEstimate } from '../../rules/pricing/priceJob';
-import { dotted, formatArea } from '../../rules/text/format';
+import { joinWithDots, formatArea } from '../../rules/text/format';
 import { measure, SHAPES } from '../../rules/pricing/measure';
 import { canUnaccept } from '../../rules/job/steps';
 import { COMPLEXITIES, CONDITIONS } from '../../rules/trade';
 import { stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
-import { Row, Rule } from '../common/layout';
+import { Row, Separator } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
 import { Tip } from '../common/Tip';
-import { Words } from '../common/AppText';
+import { AppText } from '../common/AppText';
 import { Breakdown } from '../estimate/Breakdown';
 import { SendStatus } from './SendStatus';
 
@@ -33,12 +33,15 @@ function Measurements({ job }) {
 function Working({ job }) {
   return (
     <>
-      {Boolean(job.description) && <Words>{job.description}</Words>}
-      <Words quiet>
-        {dotted(`${CONDITIONS[job.condition]} coating`, `${COMPLEXITIES[job.complexity]} surface`)}
-      </Words>
+      {Boolean(job.description) && <AppText>{job.description}</AppText>}
+      <AppText quiet>
+        {joinWithDots(
+          `${CONDITIONS[job.condition]} coating`,
+          `${COMPLEXITIES[job.complexity]} surface`,
+        )}
+      </AppText>
       <Measurements job={job} />
-      <Rule />
+      <Separator />
       <Breakdown job={job} price={priceEstimate(job)} />
     </>
   );

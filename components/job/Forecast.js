@@ -1,5 +1,5 @@
 import { useForecasts } from '../../hooks/queries';
-import { dotted } from '../../rules/text/format';
+import { joinWithDots } from '../../rules/text/format';
 import { alertLines } from '../../rules/job/today';
 import { outlookOf } from '../../rules/job/weather';
 import { Badge } from '../common/Pills';
@@ -24,7 +24,7 @@ export function Forecast({ job, stage, today, now }) {
   const lines = {
     risk: () => alertLines(outlook),
     clear: () => [
-      dotted(label, outlook.summary),
+      joinWithDots(label, outlook.summary),
       'No flash rust risk in working hours.',
       `${outlook.age}.`,
     ],

@@ -9,14 +9,14 @@ import { trackedTime } from '../../rules/job/timers';
 import { PAYMENT_METHODS } from '../../rules/trade';
 import { createInvoice, markPaid, markUnpaid, setDueDate } from '../../store/jobs';
 import { Button } from '../common/Button';
-import { Choice } from '../common/fields/SelectField';
+import { SelectField } from '../common/fields/SelectField';
 import { DayField } from '../common/fields/DayField';
-import { Rule } from '../common/layout';
+import { Separator } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
 import { Tip } from '../common/Tip';
-import { Words } from '../common/AppText';
+import { AppText } from '../common/AppText';
 import { SendStatus } from './SendStatus';
 
 function Payment({ jobId, today }) {
@@ -30,8 +30,8 @@ function Payment({ jobId, today }) {
 
   return (
     <>
-      <Rule />
-      <Choice
+      <Separator />
+      <SelectField
         label="Paid by"
         placeholder="Choose a method"
         options={PAYMENT_METHODS}
@@ -70,7 +70,7 @@ export function InvoicePanel({ job, invoice, stage, timeEntries, sends, today, n
       <Panel
         icon="receipt"
         title="Invoice"
-        aside={!completed && <Words quiet>Once completed</Words>}
+        aside={!completed && <AppText quiet>Once completed</AppText>}
       >
         {completed && hours}
         {job.estimateStatus === 'accepted' && (

@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { optionalText } from '../../rules/form/fieldReaders';
 import { keepDraft, readDraft } from '../../store/drafts';
 import { editJob } from '../../store/jobs';
-import { TextBox } from '../common/fields/TextField';
+import { TextField } from '../common/fields/TextField';
 import { Tip } from '../common/Tip';
 import { showFailure } from '../common/Toasts';
 
@@ -30,7 +30,7 @@ export function Notes({ job }) {
 
   return (
     <>
-      <TextBox
+      <TextField
         multiline
         label="Notes"
         hint={!error && 'Saved as you type. Only you see these.'}

@@ -3,10 +3,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { PHOTO_PHASES } from '../../rules/trade';
 import { Button } from '../common/Button';
-import { Labelled } from '../common/fields/FieldFrame';
+import { FieldFrame } from '../common/fields/FieldFrame';
 import { Row } from '../common/layout';
 import { FilterPills } from '../common/Pills';
-import { Tap } from '../common/PressTarget';
+import { PressTarget } from '../common/PressTarget';
 import { Picture } from '../documents/Picture';
 
 export function Photos({ job, photos }) {
@@ -24,20 +24,20 @@ export function Photos({ job, photos }) {
   }));
 
   return (
-    <Labelled label={hasAllPhases ? 'Photos' : 'Before photos'}>
+    <FieldFrame label={hasAllPhases ? 'Photos' : 'Before photos'}>
       {hasAllPhases && (
         <FilterPills label="Photos" options={tabs} value={phase} onChange={setPicked} />
       )}
       <Row wrap>
         {inPhase(phase).map(({ id }, index) => (
-          <Tap
+          <PressTarget
             key={id}
             label={`${PHOTO_PHASES[phase]} photo ${index + 1}`}
             onPress={() => navigation.navigate('Photo', { photoId: id })}
             style={styles.thumb}
           >
             <Picture kind="photo" id={id} label="" fit="cover" style={StyleSheet.absoluteFill} />
-          </Tap>
+          </PressTarget>
         ))}
       </Row>
       <Button
@@ -45,7 +45,7 @@ export function Photos({ job, photos }) {
         title="Take photo"
         onPress={() => navigation.navigate('Camera', { jobId: job.id, phase })}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }
 

@@ -4,7 +4,7 @@ import { formatDuration } from '../../rules/text/format';
 import { lengthOf, runsLong, trackedTime } from '../../rules/job/timers';
 import { startTimer, stopTimer } from '../../store/jobs';
 import { Button } from '../common/Button';
-import { Choice } from '../common/fields/SelectField';
+import { SelectField } from '../common/fields/SelectField';
 import { LineItem } from '../common/LineItem';
 import { Tip } from '../common/Tip';
 import { namesById } from './CrewPicker';
@@ -22,7 +22,7 @@ export function Timers({ job, crew, entries, now }) {
       {job.jobStatus !== 'completed' && (
         <>
           {Object.keys(workers).length > 1 && (
-            <Choice label="Timer for" options={workers} value={worker} onChange={setPicked} />
+            <SelectField label="Timer for" options={workers} value={worker} onChange={setPicked} />
           )}
           <Button
             look="tinted"

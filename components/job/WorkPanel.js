@@ -4,10 +4,10 @@ import { completeJob, locateJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { DayField } from '../common/fields/DayField';
 import { AskingButton } from '../common/Dialog';
-import { Row, Rule } from '../common/layout';
+import { Row, Separator } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
-import { Words } from '../common/AppText';
+import { AppText } from '../common/AppText';
 import { CrewPicker } from './CrewPicker';
 import { Forecast } from './Forecast';
 import { Notes } from './Notes';
@@ -21,7 +21,7 @@ function Locate({ job }) {
     return (
       <>
         <Button {...button} />
-        <Words quiet>Tap it while you are at the site.</Words>
+        <AppText quiet>Tap it while you are at the site.</AppText>
       </>
     );
   return (
@@ -62,13 +62,13 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
         <>
           <Schedule job={job} stage={stage} today={today} now={now} />
           <CrewPicker job={job} crew={crew} />
-          <Rule />
+          <Separator />
         </>
       )}
       {(accepted || timeEntries.length > 0) && (
         <>
           <Timers job={job} crew={crew} entries={timeEntries} now={now} />
-          <Rule />
+          <Separator />
         </>
       )}
       <Notes job={job} />
@@ -93,9 +93,9 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
 }
 
 function Status({ job }) {
-  if (job.estimateStatus !== 'accepted') return <Words quiet>Dates after acceptance</Words>;
+  if (job.estimateStatus !== 'accepted') return <AppText quiet>Dates after acceptance</AppText>;
   return job.jobStatus === 'none' ? (
-    <Words quiet>Needs a date</Words>
+    <AppText quiet>Needs a date</AppText>
   ) : (
     <StageBadge stage={job.jobStatus} />
   );

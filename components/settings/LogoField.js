@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { pickLogo } from '../../store/settings';
 import { Button } from '../common/Button';
-import { Labelled } from '../common/fields/FieldFrame';
+import { FieldFrame } from '../common/fields/FieldFrame';
 import { Row } from '../common/layout';
 import { Picture } from '../documents/Picture';
 
@@ -12,7 +12,7 @@ export function LogoField({ value, onChange }) {
   }
 
   return (
-    <Labelled label="Logo">
+    <FieldFrame label="Logo">
       {Boolean(value) && <Picture kind="logo" id={value} label="Your logo" style={styles.logo} />}
       <Row wrap>
         <Button
@@ -23,7 +23,7 @@ export function LogoField({ value, onChange }) {
         />
         {Boolean(value) && <Button grow title="Remove logo" onPress={() => onChange('')} />}
       </Row>
-    </Labelled>
+    </FieldFrame>
   );
 }
 

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { countOf, dotted } from '../../rules/text/format';
+import { countOf, joinWithDots } from '../../rules/text/format';
 import { eraseThisPhone, keepEarlierRecords, syncNow, useSession } from '../../store/session';
 import { useBacklog, useSyncStatus } from '../../store/sync';
 import { Dialog } from '../common/Dialog';
-import { Tap } from '../common/PressTarget';
+import { PressTarget } from '../common/PressTarget';
 import { Tip } from '../common/Tip';
 
 const ERASE = { title: "Erase this phone's copy", look: 'danger', onPress: eraseThisPhone };
@@ -37,9 +37,9 @@ function waitingWords({ changes, uploads, sends }) {
 
 function Notice({ onPress, ...tip }) {
   return (
-    <Tap onPress={onPress}>
+    <PressTarget onPress={onPress}>
       <Tip {...tip} />
-    </Tap>
+    </PressTarget>
   );
 }
 
@@ -78,7 +78,7 @@ export function SyncBanner({ whenClear }) {
       {standing === 'good' && (trouble || waiting) && (
         <Notice
           icon={trouble ? 'cloud-offline' : 'cloud-upload'}
-          lines={[dotted(TROUBLES[trouble], waiting)]}
+          lines={[joinWithDots(TROUBLES[trouble], waiting)]}
           onPress={syncNow}
         />
       )}

@@ -4,8 +4,8 @@ import { formatDay } from '../text/days.js';
 import { documentTitle } from './name.js';
 import { DOCUMENT_CSS } from './style.js';
 import { priceBeforeTax } from '../pricing/priceJob.js';
-import { dotted, formatArea, formatMoney } from '../text/format.js';
-import { rateInWords } from '../pricing/rateLabels.js';
+import { joinWithDots, formatArea, formatMoney } from '../text/format.js';
+import { formatRate } from '../pricing/rateLabels.js';
 import { JOB_TYPES, mediaName, PAYMENT_METHODS } from '../trade.js';
 
 // A block a line, so that a page can break between any two and never through one.
@@ -28,7 +28,7 @@ function dates({ kind, date, dueDate, revision }) {
 
 function paidStamp({ status, paidDate, method }) {
   if (status !== 'paid') return '';
-  const words = dotted('Paid', paidDate && formatDay(paidDate), PAYMENT_METHODS[method]);
+  const words = joinWithDots('Paid', paidDate && formatDay(paidDate), PAYMENT_METHODS[method]);
   return `<p class="paid">${words}</p>`;
 }
 
@@ -55,7 +55,7 @@ ${section(
 )}
 <div class="totals">
   ${row('Price', formatMoney(priceBeforeTax({ total, taxAmt: work.taxAmt })))}
-  ${row(`Tax ${rateInWords('taxPct', work.taxPct)}`, formatMoney(work.taxAmt))}
+  ${row(`Tax ${formatRate('taxPct', work.taxPct)}`, formatMoney(work.taxAmt))}
   ${row('Total', formatMoney(total), 'total')}${paidStamp(document)}
 </div>
 ${section('Terms', business.terms && `<div class="terms">${lines(business.terms)}</div>`)}

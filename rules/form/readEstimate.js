@@ -6,7 +6,7 @@ import { isEmpty, pick, sameValue } from '../objects.js';
 import { formatMoney } from '../text/format.js';
 import { CUSTOMER_FORM } from './plainForms.js';
 import { readLimited } from '../text/numbers.js';
-import { rateInWords, RATE_WORDS } from '../pricing/rateLabels.js';
+import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import { ratesFor } from '../pricing/settings.js';
 import { mediaName } from '../trade.js';
 
@@ -70,7 +70,7 @@ export function stillNeeded(form, errors) {
   if (field === 'jobType') return 'Pick a job type';
   if (field === 'area') return form.area.trim() ? 'Check the area' : 'Enter the area';
   if (field === 'mediaPrice') return 'Enter the media price';
-  return `Check the ${RATE_WORDS[field].label.toLowerCase()}`;
+  return `Check the ${RATE_LABELS[field].label.toLowerCase()}`;
 }
 
 /** All that Save needs: the quote, the customer and the site. */
@@ -111,7 +111,7 @@ export function rateChanges(job, settings) {
   return [
     ...moved.map(
       (key) =>
-        `${RATE_WORDS[key].label}: ${rateInWords(key, job[key])} is now ${rateInWords(key, today[key])}.`,
+        `${RATE_LABELS[key].label}: ${formatRate(key, job[key])} is now ${formatRate(key, today[key])}.`,
     ),
     `The total moves from ${formatMoney(job.total)} to ${formatMoney(total)}.`,
   ];

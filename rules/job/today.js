@@ -1,5 +1,5 @@
 import { addDays, daysBetween, formatWeekday } from '../text/days.js';
-import { countOf, dotted } from '../text/format.js';
+import { countOf, joinWithDots } from '../text/format.js';
 import { isPastDue } from './invoice.js';
 import { BOOKED_STAGES, isBooked } from './steps.js';
 import { JOB_TYPES } from '../trade.js';
@@ -53,7 +53,7 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
       cards: booked.filter(({ scheduledDate }) => !scheduledDate || scheduledDate <= today),
       describe: (card) => ({
         lines: [
-          dotted(JOB_TYPES[card.jobType], crewOf(card)),
+          joinWithDots(JOB_TYPES[card.jobType], crewOf(card)),
           card.siteAddress,
           card.scheduledDate &&
             card.scheduledDate < today &&
@@ -70,7 +70,7 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
         ({ scheduledDate }) => scheduledDate > today && scheduledDate <= lastDay,
       ),
       describe: (card) => ({
-        lines: [dotted(formatWeekday(card.scheduledDate), crewOf(card)), staleness(card)],
+        lines: [joinWithDots(formatWeekday(card.scheduledDate), crewOf(card)), staleness(card)],
         outlook: outlooks.get(card),
       }),
     },

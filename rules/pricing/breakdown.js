@@ -1,6 +1,6 @@
 import { bagsToLoad, pricePerSqft } from './priceJob.js';
-import { countOf, dotted, formatMoney, formatNumber } from '../text/format.js';
-import { rateInWords } from './rateLabels.js';
+import { countOf, joinWithDots, formatMoney, formatNumber } from '../text/format.js';
+import { formatRate } from './rateLabels.js';
 import { BAG_LB, mediaName } from '../trade.js';
 
 export const formatLoad = (price) =>
@@ -12,7 +12,7 @@ export function breakdownOf(job, price) {
   const line = (label, amount, ...working) => ({
     label,
     amount: formatMoney(amount),
-    working: dotted(...working),
+    working: joinWithDots(...working),
   });
   return {
     media: line(
@@ -31,11 +31,11 @@ export function breakdownOf(job, price) {
     travel: line('Travel', price.travelFee, adjusted('travelFee')),
     subtotal: line('Subtotal', price.subtotal),
     markup: line(
-      `Markup ${rateInWords('markupPct', job.markupPct)}`,
+      `Markup ${formatRate('markupPct', job.markupPct)}`,
       price.markupAmt,
       adjusted('markupPct'),
     ),
-    tax: line(`Tax ${rateInWords('taxPct', job.taxPct)}`, price.taxAmt, adjusted('taxPct')),
+    tax: line(`Tax ${formatRate('taxPct', job.taxPct)}`, price.taxAmt, adjusted('taxPct')),
     total: line(
       'Total',
       price.total,

@@ -1,6 +1,6 @@
 import { Big } from 'big.js';
 import { readFields, requiredNumber } from '../form/fieldReaders.js';
-import { countOf, dotted, formatArea, formatNumber } from '../text/format.js';
+import { countOf, joinWithDots, formatArea, formatNumber } from '../text/format.js';
 import { isEmpty, mapValues } from '../objects.js';
 
 const PI = Big('3.14159265358979323846');
@@ -61,7 +61,7 @@ function measureShape({ kind, sizes, ends, takeAway }) {
     errors,
     exact: takeAway ? area.neg() : area,
     areaSqft: rounded(area),
-    working: dotted(
+    working: joinWithDots(
       sides.join(' × '),
       kind === 'tank' && ['no ends', '1 end', '2 ends'][ends],
       values.quantity.gt(1) && `${formatNumber(values.quantity)} of them`,

@@ -25,12 +25,12 @@ function settleLines(exact, total) {
   const lines = mapValues(exact, toCents);
   const odd = total.minus(sum(Object.values(lines)));
   const largerCost = exact.mediaCost.gte(exact.laborCost) ? 'mediaCost' : 'laborCost';
-  const carriers = exact.markupAmt.gte(SMALLEST_MARKUP_TO_CARRY)
+  const oddCentLines = exact.markupAmt.gte(SMALLEST_MARKUP_TO_CARRY)
     ? ['markupAmt']
     : [largerCost, 'markupAmt', 'taxAmt'];
-  // The later carriers matter only on a job of a few cents, where the first would go below zero.
-  const carrier = carriers.find((key) => lines[key].plus(odd).gte(0));
-  return { ...lines, [carrier]: lines[carrier].plus(odd) };
+  // The later oddCentLines matter only on a job of a few cents, where the first would go below zero.
+  const oddCentLine = oddCentLines.find((key) => lines[key].plus(odd).gte(0));
+  return { ...lines, [oddCentLine]: lines[oddCentLine].plus(odd) };
 }
 
 /** Prices an area at the seven rates. Throws a RangeError outside the limits. */

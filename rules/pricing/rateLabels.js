@@ -1,7 +1,7 @@
 // How each of the seven rates is named and written, wherever it shows.
 import { formatMoney, formatNumber } from '../text/format.js';
 
-export const RATE_WORDS = {
+export const RATE_LABELS = {
   pricePerLb: { label: 'Media price', prefix: '$', unit: '/lb' },
   consumptionRate: { label: 'Consumption', unit: 'lb/sq ft' },
   productionRate: { label: 'Production', unit: 'sq ft/h' },
@@ -11,8 +11,8 @@ export const RATE_WORDS = {
   taxPct: { label: 'Tax', unit: '%' },
 };
 
-export function rateInWords(key, value) {
-  const { prefix, unit = '' } = RATE_WORDS[key];
+export function formatRate(key, value) {
+  const { prefix, unit = '' } = RATE_LABELS[key];
   const figure = prefix ? formatMoney(value) : formatNumber(value);
   return `${figure}${/^\w/.test(unit) ? ' ' : ''}${unit}`;
 }

@@ -3,7 +3,7 @@ import { formatDay, formatMoment } from '../text/days.js';
 import { mapValues, sameValue } from '../objects.js';
 import { formatArea, formatMoney } from '../text/format.js';
 import { measure } from '../pricing/measure.js';
-import { rateInWords, RATE_WORDS } from '../pricing/rateLabels.js';
+import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import {
   COMPLEXITIES,
   CONDITIONS,
@@ -49,7 +49,7 @@ const FIELDS = {
         .parts.map((part) => part.working ?? 'unfinished')
         .join('; '),
   ],
-  ...mapValues(RATE_WORDS, ({ label }, key) => [label, (rate) => rateInWords(key, rate)]),
+  ...mapValues(RATE_LABELS, ({ label }, key) => [label, (rate) => formatRate(key, rate)]),
   total: ['Total', formatMoney],
   estimateStatus: ['Estimate', plain],
   revision: ['Revision'],

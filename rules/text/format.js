@@ -20,7 +20,7 @@ export const formatArea = (areaSqft) => `${formatNumber(areaSqft)} sq ft`;
 export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 /** Joins the parts that are there. */
-export const dotted = (...parts) => parts.filter(Boolean).join(' · ');
+export const joinWithDots = (...parts) => parts.filter(Boolean).join(' · ');
 
 /** 5,400,000 ms → "1 h 30 min" */
 export function formatDuration(ms) {

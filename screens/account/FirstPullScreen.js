@@ -1,4 +1,4 @@
-import { NothingYet } from '../../components/common/EmptyList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';
@@ -12,7 +12,7 @@ export function FirstPullScreen() {
   return (
     <Page title="Welcome" actions={<SignOutButton />}>
       <SyncBanner />
-      <NothingYet icon="cloud-download-outline" title="Getting your records" message={message} />
+      <EmptyList icon="cloud-download-outline" title="Getting your records" message={message} />
     </Page>
   );
 }

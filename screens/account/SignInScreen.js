@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
-import { TextBox } from '../../components/common/fields/TextField';
+import { TextField } from '../../components/common/fields/TextField';
 import { Row } from '../../components/common/layout';
 import { NavyBand } from '../../components/common/NavyBand';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/AppText';
+import { AppText } from '../../components/common/AppText';
 import { useSignIn } from '../../hooks/useSignIn';
 import { useSession } from '../../store/session';
 import { paint } from '../../styles/theme';
@@ -30,23 +30,23 @@ export function SignInScreen({ navigation }) {
       }
     >
       <NavyBand>
-        <Words as="title" ink={paint.paper}>
+        <AppText as="title" ink={paint.paper}>
           Sandblasting Job Estimating
-        </Words>
-        <Words ink={paint.paper}>
+        </AppText>
+        <AppText ink={paint.paper}>
           {knownEmail
             ? 'Your work is safe on this phone. Sign in again to sync it.'
             : 'Quote, schedule and invoice, with or without a signal.'}
-        </Words>
+        </AppText>
       </NavyBand>
       {sent ? (
         <Panel>
-          <Words>
+          <AppText>
             {sent.printed
               ? `The code for ${sent.email} is printed where the server is running.`
               : `We sent a code to ${sent.email}.`}
-          </Words>
-          <TextBox
+          </AppText>
+          <TextField
             key="code"
             large
             autoFocus
@@ -62,7 +62,7 @@ export function SignInScreen({ navigation }) {
         </Panel>
       ) : (
         <Panel>
-          <TextBox
+          <TextField
             key="email"
             kind="email"
             label="Email"

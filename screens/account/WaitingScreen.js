@@ -1,4 +1,4 @@
-import { NothingYet } from '../../components/common/EmptyList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { useSession } from '../../store/session';
 
@@ -6,7 +6,7 @@ export function WaitingScreen() {
   const notice = useSession((session) => session.notice);
   return (
     <Page title="Welcome">
-      <NothingYet icon="hourglass-outline" title="One moment" message={notice} />
+      <EmptyList icon="hourglass-outline" title="One moment" message={notice} />
     </Page>
   );
 }

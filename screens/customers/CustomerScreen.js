@@ -1,5 +1,5 @@
 import { AskingButton } from '../../components/common/Dialog';
-import { TextBox } from '../../components/common/fields/TextField';
+import { TextField } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { ContactFields } from '../../components/customers/ContactFields';
@@ -16,7 +16,7 @@ export function CustomerScreen({ route }) {
         <>
           <Panel>
             <ContactFields field={field} />
-            <TextBox multiline label="Notes" hint="Only you see these." {...field('notes')} />
+            <TextField multiline label="Notes" hint="Only you see these." {...field('notes')} />
           </Panel>
           {customerId && (
             <AskingButton

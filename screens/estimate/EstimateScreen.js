@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Page } from '../../components/common/Page';
-import { Resumed } from '../../components/common/DraftNotice';
+import { DraftNotice } from '../../components/common/DraftNotice';
 import { Tip } from '../../components/common/Tip';
 import { showFailure } from '../../components/common/Toasts';
 import { useLeaveGuard } from '../../components/common/useLeaveGuard';
@@ -50,7 +50,7 @@ function Notices() {
   const changes = before && rateChanges(before, settings);
   return (
     <>
-      {resumed && <Resumed onStartOver={() => startOver().then(locateIfUsual)} />}
+      {resumed && <DraftNotice onStartOver={() => startOver().then(locateIfUsual)} />}
       {changes && (
         <Tip
           icon="swap-vertical"

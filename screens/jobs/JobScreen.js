@@ -1,10 +1,10 @@
 import { Button } from '../../components/common/Button';
 import { AskingButton } from '../../components/common/Dialog';
 import { NavyBand } from '../../components/common/NavyBand';
-import { NothingYet } from '../../components/common/EmptyList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { StageBadge } from '../../components/common/Pills';
-import { Figure, Words } from '../../components/common/AppText';
+import { Figure, AppText } from '../../components/common/AppText';
 import { EstimatePanel } from '../../components/job/EstimatePanel';
 import { InvoicePanel } from '../../components/job/InvoicePanel';
 import { WorkPanel } from '../../components/job/WorkPanel';
@@ -12,7 +12,7 @@ import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { dayOf } from '../../rules/text/days';
 import { labelOf } from '../../rules/document/name';
-import { dotted, formatArea, formatMoney } from '../../rules/text/format';
+import { joinWithDots, formatArea, formatMoney } from '../../rules/text/format';
 import { shownStage } from '../../rules/job/invoice';
 import { JOB_TYPES } from '../../rules/trade';
 import { stepJob } from '../../store/jobs';
@@ -29,7 +29,7 @@ export function JobScreen({ navigation, route }) {
     return (
       <Page title="Estimate">
         {thread === null && (
-          <NothingYet
+          <EmptyList
             icon="trash-outline"
             title="This job was deleted"
             message="Go back to see your other jobs."
@@ -47,13 +47,13 @@ export function JobScreen({ navigation, route }) {
       aside={<StageBadge stage={shownStage(thread, today)} />}
     >
       <NavyBand>
-        <Words as="strong" ink={paint.paper}>
+        <AppText as="strong" ink={paint.paper}>
           {customer.name}
-        </Words>
+        </AppText>
         <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
-        <Words ink={paint.paper}>
-          {dotted(JOB_TYPES[job.jobType], formatArea(job.areaSqft), job.siteAddress)}
-        </Words>
+        <AppText ink={paint.paper}>
+          {joinWithDots(JOB_TYPES[job.jobType], formatArea(job.areaSqft), job.siteAddress)}
+        </AppText>
       </NavyBand>
       <EstimatePanel {...panel} />
       <WorkPanel {...panel} />

@@ -1,15 +1,15 @@
 import { useState } from 'react';
 import { SearchField } from '../../components/common/fields/TextField';
 import { ListCard } from '../../components/common/ListCard';
-import { LongList } from '../../components/common/PagedList';
-import { NothingYet } from '../../components/common/EmptyList';
+import { PagedList } from '../../components/common/PagedList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { FilterPills, StageBadge } from '../../components/common/Pills';
 import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { useJobCounts, useJobSearch } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { dayOf } from '../../rules/text/days';
-import { dotted, formatArea, formatMoney } from '../../rules/text/format';
+import { joinWithDots, formatArea, formatMoney } from '../../rules/text/format';
 import { shownStage } from '../../rules/job/invoice';
 import { JOB_FILTERS } from '../../rules/job/steps';
 import { JOB_TYPES } from '../../rules/trade';
@@ -36,7 +36,7 @@ export function JobsScreen({ navigation }) {
         title={card.customerName}
         amount={formatMoney(card.total)}
         lines={[
-          dotted(JOB_TYPES[card.jobType], formatArea(card.areaSqft), card.siteAddress),
+          joinWithDots(JOB_TYPES[card.jobType], formatArea(card.areaSqft), card.siteAddress),
           `Estimate ${card.label}`,
         ]}
         badge={<StageBadge stage={stage} />}
@@ -63,14 +63,14 @@ export function JobsScreen({ navigation }) {
 
   return (
     <Page fixed title="Jobs" actions={!search && <NewEstimateButton />}>
-      <LongList
+      <PagedList
         rows={rows}
         loadMore={loadMore}
         renderRow={renderRow}
         header={header}
         empty={
           counts && (
-            <NothingYet icon="document-text-outline" {...(counts.all > 0 ? NO_MATCH : NO_JOBS)} />
+            <EmptyList icon="document-text-outline" {...(counts.all > 0 ? NO_MATCH : NO_JOBS)} />
           )
         }
       />

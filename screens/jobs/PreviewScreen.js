@@ -1,8 +1,8 @@
 import { useMemo, useState } from 'react';
 import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
-import { TextBox } from '../../components/common/fields/TextField';
-import { Labelled } from '../../components/common/fields/FieldFrame';
+import { TextField } from '../../components/common/fields/TextField';
+import { FieldFrame } from '../../components/common/fields/FieldFrame';
 import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { SheetView } from '../../components/documents/SheetView';
@@ -43,8 +43,8 @@ export function PreviewScreen({ navigation, route }) {
 
   const actions = (
     <>
-      <Labelled eager={tried} error={error}>
-        <TextBox
+      <FieldFrame eager={tried} error={error}>
+        <TextField
           bare
           kind="email"
           icon="mail-outline"
@@ -53,7 +53,7 @@ export function PreviewScreen({ navigation, route }) {
           value={recipient}
           onChange={setTyped}
         />
-      </Labelled>
+      </FieldFrame>
       <Row wrap>
         <Button grow icon="share-outline" title="Share" onPress={share} />
         <Button grow look="main" icon="paper-plane" title="Send" onPress={send} />

@@ -1,6 +1,6 @@
-import { TextBox, RateField } from '../../components/common/fields/TextField';
+import { TextField, RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
-import { Labelled } from '../../components/common/fields/FieldFrame';
+import { FieldFrame } from '../../components/common/fields/FieldFrame';
 import { OptionCards } from '../../components/common/fields/OptionCards';
 import { Panel } from '../../components/common/Panel';
 import { LogoField } from '../../components/settings/LogoField';
@@ -25,7 +25,7 @@ export function BusinessScreen({ route }) {
       {(field) => (
         <>
           <Panel icon="briefcase" title="Your business">
-            <TextBox label="Business name" kind="name" {...field('name')} />
+            <TextField label="Business name" kind="name" {...field('name')} />
             <LogoField {...field('logoId')} />
           </Panel>
           <Panel icon="pricetag" title="Your rates">
@@ -49,9 +49,9 @@ export function BusinessScreen({ route }) {
             <RateField rate="taxPct" placeholder="0" {...field('taxPct')} />
           </Panel>
           <Panel icon="document-text" title="On your PDFs">
-            <TextBox label="Phone" kind="phone" {...field('phone')} />
-            <TextBox multiline label="Address" kind="name" {...field('address')} />
-            <TextBox
+            <TextField label="Phone" kind="phone" {...field('phone')} />
+            <TextField multiline label="Address" kind="name" {...field('address')} />
+            <TextField
               multiline
               label="Terms"
               hint="Printed under the total of each estimate and invoice."
@@ -59,9 +59,9 @@ export function BusinessScreen({ route }) {
             />
           </Panel>
           <Panel icon="location" title="Job site location">
-            <Labelled hint="Use my location takes GPS as each new estimate opens.">
+            <FieldFrame hint="Use my location takes GPS as each new estimate opens.">
               <OptionCards label="Job site location" options={MODES} {...field('locationMode')} />
-            </Labelled>
+            </FieldFrame>
           </Panel>
           {isSetup && <SignOutButton />}
         </>

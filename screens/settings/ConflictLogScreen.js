@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 import { View } from 'react-native';
-import { LongList } from '../../components/common/PagedList';
-import { NothingYet } from '../../components/common/EmptyList';
+import { PagedList } from '../../components/common/PagedList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { Tip } from '../../components/common/Tip';
 import { showFailure } from '../../components/common/Toasts';
-import { Words } from '../../components/common/AppText';
+import { AppText } from '../../components/common/AppText';
 import { useConflictLog } from '../../hooks/queries';
 import { formatMoment } from '../../rules/text/days';
 import { markConflictsRead } from '../../store/sync';
@@ -28,14 +28,14 @@ function renderEntry({ title, refusal, keptAt, lostAt, differences }) {
   }
   return (
     <Panel icon="git-compare" title={title}>
-      <Words quiet>
+      <AppText quiet>
         The edit of {formatMoment(keptAt)} replaced the one of {formatMoment(lostAt)}.
-      </Words>
+      </AppText>
       {differences.map(({ label, kept, lost }) => (
         <View key={label}>
-          <Words as="strong">{label}</Words>
-          <Words>Kept: {kept}</Words>
-          <Words selectable>Replaced: {lost}</Words>
+          <AppText as="strong">{label}</AppText>
+          <AppText>Kept: {kept}</AppText>
+          <AppText selectable>Replaced: {lost}</AppText>
         </View>
       ))}
     </Panel>
@@ -51,12 +51,12 @@ export function ConflictLogScreen() {
 
   return (
     <Page fixed title="Conflict log">
-      <LongList
+      <PagedList
         rows={rows}
         loadMore={loadMore}
         renderRow={renderEntry}
         empty={
-          <NothingYet
+          <EmptyList
             icon="git-compare-outline"
             title="No conflicts"
             message="If two phones change the same thing, the later edit stands and the other is kept here."

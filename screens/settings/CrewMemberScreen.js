@@ -1,4 +1,4 @@
-import { TextBox } from '../../components/common/fields/TextField';
+import { TextField } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { Toggle } from '../../components/common/fields/Toggle';
@@ -14,8 +14,8 @@ export function CrewMemberScreen({ route }) {
     <FormPage title={crewId ? 'Edit crew member' : 'New crew member'} form={form}>
       {(field) => (
         <Panel>
-          <TextBox label="Name" kind="name" {...field('name')} />
-          <TextBox label="Phone" kind="phone" {...field('phone')} />
+          <TextField label="Name" kind="name" {...field('name')} />
+          <TextField label="Phone" kind="phone" {...field('phone')} />
           <Toggle
             label="Active"
             hint="Their past jobs and hours stay either way."

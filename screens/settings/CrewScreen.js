@@ -1,7 +1,7 @@
 import { Button } from '../../components/common/Button';
 import { ListCard } from '../../components/common/ListCard';
-import { LongList } from '../../components/common/PagedList';
-import { NothingYet } from '../../components/common/EmptyList';
+import { PagedList } from '../../components/common/PagedList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { Badge } from '../../components/common/Pills';
 import { useCrew } from '../../hooks/queries';
@@ -17,7 +17,7 @@ export function CrewScreen({ navigation }) {
         <Button look="main" icon="person-add" title="Add crew member" onPress={() => open()} />
       }
     >
-      <LongList
+      <PagedList
         rows={crew}
         renderRow={({ id, name, phone, active }) => (
           <ListCard
@@ -28,7 +28,7 @@ export function CrewScreen({ navigation }) {
           />
         )}
         empty={
-          <NothingYet
+          <EmptyList
             icon="people-outline"
             title="No crew yet"
             message="Add the people you send to jobs. They do not sign in."

@@ -1,7 +1,7 @@
 import { RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/AppText';
+import { AppText } from '../../components/common/AppText';
 import { useTableForm } from '../../hooks/useTableForm';
 import { MEDIA_PRICES_FORM } from '../../rules/form/plainForms';
 import { MEDIA } from '../../rules/trade';
@@ -12,9 +12,9 @@ export function MediaPricesScreen() {
     <FormPage title="Media prices" form={form} afterSave={BACK_TO_TODAY}>
       {(field) => (
         <Panel>
-          <Words quiet>
+          <AppText quiet>
             A $10 bag of 50 lb is $0.20 a pound. An estimate asks for any price left at 0.
-          </Words>
+          </AppText>
           {Object.entries(MEDIA).map(([id, name]) => (
             <RateField key={id} rate="pricePerLb" label={name} {...field(`${id}.pricePerLb`)} />
           ))}

@@ -1,4 +1,4 @@
-import { Choice } from '../../components/common/fields/SelectField';
+import { SelectField } from '../../components/common/fields/SelectField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { useTableForm } from '../../hooks/useTableForm';
@@ -13,9 +13,13 @@ export function PresetsScreen() {
       {(field) =>
         Object.entries(JOB_TYPES).map(([id, name]) => (
           <Panel key={id} icon={JOB_TYPE_ICONS[id]} title={name}>
-            <Choice label="Media" options={MEDIA} {...field(`${id}.mediaTypeId`)} />
-            <Choice label="Coating condition" options={CONDITIONS} {...field(`${id}.condition`)} />
-            <Choice label="Complexity" options={COMPLEXITIES} {...field(`${id}.complexity`)} />
+            <SelectField label="Media" options={MEDIA} {...field(`${id}.mediaTypeId`)} />
+            <SelectField
+              label="Coating condition"
+              options={CONDITIONS}
+              {...field(`${id}.condition`)}
+            />
+            <SelectField label="Complexity" options={COMPLEXITIES} {...field(`${id}.complexity`)} />
           </Panel>
         ))
       }

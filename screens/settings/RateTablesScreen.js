@@ -1,7 +1,7 @@
 import { RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
-import { Words } from '../../components/common/AppText';
+import { AppText } from '../../components/common/AppText';
 import { useTableForm } from '../../hooks/useTableForm';
 import { RATE_TABLES_FORM } from '../../rules/form/plainForms';
 import { RATE_LIMIT } from '../../rules/limits';
@@ -32,7 +32,7 @@ export function RateTablesScreen() {
       {(field) =>
         TABLES.map(({ kind, icon, title, names, about }) => (
           <Panel key={kind} icon={icon} title={title}>
-            <Words quiet>{about}</Words>
+            <AppText quiet>{about}</AppText>
             {Object.entries(names).map(([key, name]) => (
               <RateField
                 key={key}

@@ -4,7 +4,7 @@ import { ListCard } from '../../components/common/ListCard';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
 import { Toggle } from '../../components/common/fields/Toggle';
-import { Words } from '../../components/common/AppText';
+import { AppText } from '../../components/common/AppText';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';
 import { destroyAccount, syncNow, useSession } from '../../store/session';
@@ -42,7 +42,7 @@ export function SettingsScreen({ navigation }) {
         />
       </Panel>
       <Panel icon="person-circle" title="Account">
-        <Words>{email}</Words>
+        <AppText>{email}</AppText>
         <SyncBanner whenClear="Everything is synced." />
         <Button icon="sync" title="Sync now" onPress={syncNow} />
         <SignOutButton />

@@ -1,11 +1,11 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '../../components/common/ListCard';
-import { LongList } from '../../components/common/PagedList';
-import { NothingYet } from '../../components/common/EmptyList';
+import { PagedList } from '../../components/common/PagedList';
+import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { FilterPills } from '../../components/common/Pills';
-import { Words } from '../../components/common/AppText';
+import { AppText } from '../../components/common/AppText';
 import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { WeatherBadge } from '../../components/job/Forecast';
 import { SyncBanner } from '../../components/today/SyncBanner';
@@ -51,9 +51,9 @@ export function TodayScreen({ navigation }) {
   function renderRow({ section, card }) {
     if (!card) {
       return (
-        <Words as="heading" role="heading" ink={paint.navy} style={styles.sectionName}>
+        <AppText as="heading" role="heading" ink={paint.navy} style={styles.sectionName}>
           {section.title}
-        </Words>
+        </AppText>
       );
     }
     const { lines, total, outlook } = section.describe(card);
@@ -88,11 +88,11 @@ export function TodayScreen({ navigation }) {
 
   return (
     <Page fixed title="Today" actions={<NewEstimateButton />}>
-      <LongList
+      <PagedList
         rows={rows}
         renderRow={renderRow}
         header={header}
-        empty={feed && <NothingYet icon="sunny-outline" {...emptyWords(feed)} />}
+        empty={feed && <EmptyList icon="sunny-outline" {...emptyWords(feed)} />}
       />
     </Page>
   );

@@ -8,7 +8,7 @@ import { onChanceToSync } from '../device/connectivity';
 import { deliverSends } from './deliverSends';
 import { refreshForecasts } from './refreshForecasts';
 import { refreshReminders } from './refreshReminders';
-import { keepTrying } from './retrying';
+import { retryWithBackoff } from './retrying';
 import { syncRecords } from './syncRecords';
 import { transferPictures } from './transferPictures';
 
@@ -24,13 +24,14 @@ export function startBackground(account, mayCall) {
   const { db } = account;
   const aborter = new AbortController();
   const { signal } = aborter;
-  const online = (errand) => keepTrying(async () => mayCall() && errand(account, signal), signal);
+  const online = (errand) =>
+    retryWithBackoff(async () => mayCall() && errand(account, signal), signal);
 
   const pictures = online(transferPictures);
   // Drawing a PDF is costly, and the next sync that gets through nudges this again.
   const sends = online((...args) => !syncStatus.getState().trouble && deliverSends(...args));
   const forecasts = online(refreshForecasts);
-  const reminders = keepTrying(() => refreshReminders(account), signal);
+  const reminders = retryWithBackoff(() => refreshReminders(account), signal);
   const records = online(async () => {
     try {
       await syncRecords(

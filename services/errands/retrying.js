@@ -4,7 +4,7 @@ const FIRST_WAIT_MS = 1000;
 const LONGEST_WAIT_MS = 60_000;
 
 /** Runs `task` when nudged, one at a time, and again with longer waits while it fails. */
-export function keepTrying(task, signal) {
+export function retryWithBackoff(task, signal) {
   let running = null;
   let nudgedMeanwhile = false;
   let failures = 0;

@@ -1,6 +1,6 @@
 import { chromium } from 'playwright-core';
 import { formatMoney } from '../../rules/text/format.js';
-import { RATE_WORDS } from '../../rules/pricing/rateLabels.js';
+import { RATE_LABELS } from '../../rules/pricing/rateLabels.js';
 import cases from '../cases/estimates.json';
 import { launchOptions, PHONE } from '../support/browser.js';
 import { scratchFolder } from '../support/folders.js';
@@ -18,7 +18,7 @@ test('every worked case is priced right with the network off', async () => {
   await phone.tap('Adjust rates');
   for (const { input, expected } of cases) {
     for (const [key, value] of Object.entries(input))
-      await phone.type(RATE_WORDS[key]?.label ?? 'Area in sq ft', String(value));
+      await phone.type(RATE_LABELS[key]?.label ?? 'Area in sq ft', String(value));
     await phone.totalIs(formatMoney(expected.total));
     expect(await phone.role('group', 'Labor').innerText()).toContain(
       formatMoney(expected.laborCost),

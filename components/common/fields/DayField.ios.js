@@ -1,13 +1,13 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { atHour, dayOf, formatDay } from '../../../rules/text/days';
-import { Labelled } from './FieldFrame';
-import { WheelOpener } from './WheelPicker';
+import { FieldFrame } from './FieldFrame';
+import { WheelPicker } from './WheelPicker';
 
 /** A YYYY-MM-DD day, on a wheel: the calendar's days are too small for gloves. */
 export function DayField({ label, value, today, onChange }) {
   return (
-    <Labelled label={label}>
-      <WheelOpener
+    <FieldFrame label={label}>
+      <WheelPicker
         label={label}
         icon="calendar-outline"
         value={value && formatDay(value)}
@@ -24,6 +24,6 @@ export function DayField({ label, value, today, onChange }) {
           />
         )}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { atHour, dayOf, formatDay } from '../../../rules/text/days';
-import { Labelled } from './FieldFrame';
-import { Opener } from './PickerButton';
+import { FieldFrame } from './FieldFrame';
+import { PickerButton } from './PickerButton';
 import { showFailure } from '../Toasts';
 
 /** A YYYY-MM-DD day, in Android's calendar dialog. Noon is a time that every day has. */
@@ -13,14 +13,14 @@ export function DayField({ label, value, today, onChange }) {
       onValueChange: (_event, date) => onChange(dayOf(date))?.catch(showFailure),
     });
   return (
-    <Labelled label={label}>
-      <Opener
+    <FieldFrame label={label}>
+      <PickerButton
         label={label}
         icon="calendar-outline"
         value={value && formatDay(value)}
         placeholder="Choose a date"
         onPress={open}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

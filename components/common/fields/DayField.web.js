@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { paint, controlBox, space, type } from '../../../styles/theme';
-import { Labelled } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { showFailure } from '../Toasts';
 
 const [EARLIEST, LATEST] = ['2000-01-01', '2999-12-31'];
@@ -18,7 +18,7 @@ export function DayField({ label, value, onChange }) {
   }
 
   return (
-    <Labelled label={label}>
+    <FieldFrame label={label}>
       <input
         type="date"
         aria-label={label}
@@ -29,7 +29,7 @@ export function DayField({ label, value, onChange }) {
         onBlur={() => setTyping(null)}
         style={STYLE}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }
 

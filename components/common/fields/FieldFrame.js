@@ -4,10 +4,10 @@ import { space, tone } from '../../../styles/theme';
 import { FormContext } from '../FormScroll';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
-import { Words } from '../AppText';
+import { AppText } from '../AppText';
 
 /** A control's label above it, and its hint or error below. An error waits for `eager` or for Save. */
-export function Labelled({ ref, label, hint, error, eager, children }) {
+export function FieldFrame({ ref, label, hint, error, eager, children }) {
   const { submitted, track } = useContext(FormContext);
   const ownFrame = useRef(null);
   const frame = ref ?? ownFrame;
@@ -18,15 +18,15 @@ export function Labelled({ ref, label, hint, error, eager, children }) {
 
   return (
     <View ref={frame} collapsable={false} style={styles.stack}>
-      {Boolean(label) && <Words as="strong">{label}</Words>}
+      {Boolean(label) && <AppText as="strong">{label}</AppText>}
       {children}
       {showsError ? (
         <Row role="alert" style={styles.problem}>
           <Icon name="alert-circle" ink={tone.bad.ink} size={22} />
-          <Words ink={tone.bad.ink}>{error}</Words>
+          <AppText ink={tone.bad.ink}>{error}</AppText>
         </Row>
       ) : (
-        Boolean(hint) && <Words quiet>{hint}</Words>
+        Boolean(hint) && <AppText quiet>{hint}</AppText>
       )}
     </View>
   );

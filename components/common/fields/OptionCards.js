@@ -2,8 +2,8 @@ import { StyleSheet, View } from 'react-native';
 import { paint, controlBox, radius, space } from '../../../styles/theme';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
-import { Tap } from '../PressTarget';
-import { Words } from '../AppText';
+import { PressTarget } from '../PressTarget';
+import { AppText } from '../AppText';
 
 /** One choice among `options`, each `{ key, title, icon, lines }`. `pairs` sets them two to a row. */
 export function OptionCards({ label, options, value, onChange, pairs }) {
@@ -13,7 +13,7 @@ export function OptionCards({ label, options, value, onChange, pairs }) {
         const chosen = key === value;
         const ink = chosen ? paint.action : paint.ink;
         return (
-          <Tap
+          <PressTarget
             key={key}
             role="radio"
             aria-checked={chosen}
@@ -22,20 +22,20 @@ export function OptionCards({ label, options, value, onChange, pairs }) {
             style={[styles.option, pairs && styles.half, chosen && styles.chosen]}
           >
             {icon && <Icon name={icon} ink={ink} size={26} />}
-            <Words as="strong" ink={ink} centered>
+            <AppText as="strong" ink={ink} centered>
               {title}
-            </Words>
+            </AppText>
             {lines.map((line, index) => (
-              <Words key={line} ink={ink} quiet={!chosen && index > 0} centered>
+              <AppText key={line} ink={ink} quiet={!chosen && index > 0} centered>
                 {line}
-              </Words>
+              </AppText>
             ))}
             {chosen && (
               <View style={styles.check}>
                 <Icon name="checkmark" ink={paint.paper} size={18} />
               </View>
             )}
-          </Tap>
+          </PressTarget>
         );
       })}
     </Row>

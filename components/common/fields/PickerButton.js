@@ -2,20 +2,20 @@ import { StyleSheet } from 'react-native';
 import { controlBox, space } from '../../../styles/theme';
 import { Icon } from '../Icon';
 import { Fill } from '../layout';
-import { Tap } from '../PressTarget';
-import { Words } from '../AppText';
+import { PressTarget } from '../PressTarget';
+import { AppText } from '../AppText';
 
 /** Looks like a field, and opens whatever picks its value. */
-export function Opener({ label, icon, value, placeholder, detail, onPress }) {
+export function PickerButton({ label, icon, value, placeholder, detail, onPress }) {
   return (
-    <Tap label={`${label}: ${value || placeholder}`} onPress={onPress} style={styles.box}>
+    <PressTarget label={`${label}: ${value || placeholder}`} onPress={onPress} style={styles.box}>
       {icon && <Icon name={icon} />}
       <Fill>
-        <Words quiet={!value}>{value || placeholder}</Words>
-        {Boolean(detail) && <Words quiet>{detail}</Words>}
+        <AppText quiet={!value}>{value || placeholder}</AppText>
+        {Boolean(detail) && <AppText quiet>{detail}</AppText>}
       </Fill>
       <Icon name="chevron-down" />
-    </Tap>
+    </PressTarget>
   );
 }
 

@@ -1,9 +1,9 @@
-import { Labelled } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { OptionPicker } from './OptionPicker';
-import { WheelOpener } from './WheelPicker';
+import { WheelPicker } from './WheelPicker';
 
 /** On iOS the picker is a tall wheel, so it waits in a dialog. */
-export function Choice({
+export function SelectField({
   label,
   bare,
   hint,
@@ -14,8 +14,8 @@ export function Choice({
   onChange,
 }) {
   return (
-    <Labelled label={!bare && label} hint={hint} error={error}>
-      <WheelOpener
+    <FieldFrame label={!bare && label} hint={hint} error={error}>
+      <WheelPicker
         label={label}
         value={options[value]}
         placeholder={placeholder}
@@ -25,6 +25,6 @@ export function Choice({
           <OptionPicker label={label} options={options} value={turnedTo} onChange={turn} />
         )}
       />
-    </Labelled>
+    </FieldFrame>
   );
 }

@@ -1,13 +1,21 @@
 import { StyleSheet, View } from 'react-native';
 import { paint, controlBox, TARGET, type } from '../../../styles/theme';
-import { Labelled } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { OptionPicker } from './OptionPicker';
 import { showFailure } from '../Toasts';
 
 /** One of a short list, in the platform's own picker. */
-export function Choice({ label, bare, hint, error, placeholder = 'Choose', onChange, ...picker }) {
+export function SelectField({
+  label,
+  bare,
+  hint,
+  error,
+  placeholder = 'Choose',
+  onChange,
+  ...picker
+}) {
   return (
-    <Labelled label={!bare && label} hint={hint} error={error}>
+    <FieldFrame label={!bare && label} hint={hint} error={error}>
       <View style={styles.box}>
         <OptionPicker
           label={label}
@@ -17,7 +25,7 @@ export function Choice({ label, bare, hint, error, placeholder = 'Choose', onCha
           {...picker}
         />
       </View>
-    </Labelled>
+    </FieldFrame>
   );
 }
 

@@ -1,13 +1,13 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
-import { RATE_WORDS } from '../../../rules/pricing/rateLabels';
+import { RATE_LABELS } from '../../../rules/pricing/rateLabels';
 import { paint, controlBox, space, TARGET, tone, type } from '../../../styles/theme';
 import { FormContext } from '../FormScroll';
 import { Icon } from '../Icon';
-import { Labelled } from './FieldFrame';
+import { FieldFrame } from './FieldFrame';
 import { Fill, Row } from '../layout';
-import { selectTyping } from './selectText';
-import { Words } from '../AppText';
+import { selectText } from './selectText';
+import { AppText } from '../AppText';
 
 // "1," on the way to "1,200" is no error, but a number left wrong should say why without a tap elsewhere.
 const PAUSE_MS = 900;
@@ -26,7 +26,7 @@ const KEYBOARDS = {
  * A text box. `bare` hides the label where a panel's title already says it. `before` and `after`
  * sit beside the box. The text is never reformatted.
  */
-export function TextBox({
+export function TextField({
   ref,
   label,
   bare,
@@ -67,7 +67,7 @@ export function TextBox({
   }, [focused, showsError, reveal]);
 
   return (
-    <Labelled ref={frame} label={!bare && label} hint={hint} error={error} eager={eager}>
+    <FieldFrame ref={frame} label={!bare && label} hint={hint} error={error} eager={eager}>
       <Row wrap>
         {before}
         <Row
@@ -80,9 +80,9 @@ export function TextBox({
         >
           {icon && <Icon name={icon} />}
           {prefix && (
-            <Words quiet={!showsError} style={styles.affix}>
+            <AppText quiet={!showsError} style={styles.affix}>
               {prefix}
-            </Words>
+            </AppText>
           )}
           <Fill style={styles.slot}>
             <TextInput
@@ -102,7 +102,7 @@ export function TextBox({
               onFocus={() => {
                 setFocused(true);
                 // A glove cannot place a caret, so typing replaces the number.
-                if (kind === 'number' && value) selectTyping(input.current, value);
+                if (kind === 'number' && value) selectText(input.current, value);
               }}
               onBlur={() => {
                 setFocused(false);
@@ -115,24 +115,24 @@ export function TextBox({
             />
           </Fill>
           {unit && (
-            <Words quiet={!showsError} style={styles.affix}>
+            <AppText quiet={!showsError} style={styles.affix}>
               {unit}
-            </Words>
+            </AppText>
           )}
         </Row>
         {after}
       </Row>
-    </Labelled>
+    </FieldFrame>
   );
 }
 
 /** One of the seven rates, with its own name and units. */
 export function RateField({ rate, ...props }) {
-  return <TextBox kind="number" {...RATE_WORDS[rate]} {...props} />;
+  return <TextField kind="number" {...RATE_LABELS[rate]} {...props} />;
 }
 
 export function SearchField(props) {
-  return <TextBox bare kind="search" icon="search" placeholder={props.label} {...props} />;
+  return <TextField bare kind="search" icon="search" placeholder={props.label} {...props} />;
 }
 
 const styles = StyleSheet.create({

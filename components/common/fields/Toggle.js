@@ -2,13 +2,13 @@ import { StyleSheet, View } from 'react-native';
 import { paint, radius, space } from '../../../styles/theme';
 import { Icon } from '../Icon';
 import { Fill } from '../layout';
-import { Tap } from '../PressTarget';
-import { Words } from '../AppText';
+import { PressTarget } from '../PressTarget';
+import { AppText } from '../AppText';
 
 /** The whole row is the switch: the platform's own is half the height a glove needs. */
 export function Toggle({ label, hint, value, onChange }) {
   return (
-    <Tap
+    <PressTarget
       role="switch"
       label={label}
       aria-checked={value}
@@ -16,15 +16,15 @@ export function Toggle({ label, hint, value, onChange }) {
       style={styles.line}
     >
       <Fill>
-        <Words as="strong">{label}</Words>
-        {Boolean(hint) && <Words quiet>{hint}</Words>}
+        <AppText as="strong">{label}</AppText>
+        {Boolean(hint) && <AppText quiet>{hint}</AppText>}
       </Fill>
       <View style={[styles.track, value && styles.on]}>
         <View style={styles.knob}>
           {value && <Icon name="checkmark" ink={paint.action} size={20} />}
         </View>
       </View>
-    </Tap>
+    </PressTarget>
   );
 }
 

@@ -1,13 +1,13 @@
 import { useState } from 'react';
 import { Dialog } from '../Dialog';
-import { Opener } from './PickerButton';
+import { PickerButton } from './PickerButton';
 
 /** Opens an iOS wheel. Nothing is chosen until Done, since a wheel reports each stop on its way. */
-export function WheelOpener({ start, wheel, onDone, ...opener }) {
+export function WheelPicker({ start, wheel, onDone, ...opener }) {
   const [turnedTo, setTurnedTo] = useState(null);
   return (
     <>
-      <Opener {...opener} onPress={() => setTurnedTo(start)} />
+      <PickerButton {...opener} onPress={() => setTurnedTo(start)} />
       {turnedTo !== null && (
         <Dialog
           title={opener.label}

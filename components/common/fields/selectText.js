@@ -1,3 +1,3 @@
 // Not selectTextOnFocus: Android applies that again at the next layout, and a browser after a
 // timer, so either can select the first digit typed and let the second replace it.
-export const selectTyping = (input, text) => input.setSelection(0, text.length);
+export const selectText = (input, text) => input.setSelection(0, text.length);

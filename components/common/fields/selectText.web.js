@@ -1,1 +1,1 @@
-export const selectTyping = (input) => input.select();
+export const selectText = (input) => input.select();
