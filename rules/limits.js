@@ -10,6 +10,18 @@ export const LIMITS = {
   travelFee: { min: 0, max: 100_000, decimals: 2, range: '$0 to $100,000' },
   markupPct: { min: 0, max: 200, decimals: 2, range: '0 to 200%' },
   taxPct: { min: 0, max: 25, decimals: 4, range: '0 to 25%' },
+  setupHours: { min: 0, max: 1_000, decimals: 2, range: '0 to 1,000 hours' },
+  minimumCharge: { min: 0, max: 100_000_000, decimals: 2, range: '$0 to $100,000,000' },
+  setPrice: { min: 0, max: 100_000_000, decimals: 2, range: '$0 to $100,000,000' },
+  extraQuantity: { min: 0.01, max: 1_000_000, decimals: 2, range: '0.01 to 1,000,000' },
+  unitPrice: { min: -1_000_000, max: 1_000_000, decimals: 4, range: 'up to $1,000,000' },
+  pricePerBag: { min: 0, max: 5_000, decimals: 2, range: '$0 to $5,000 a bag' },
+  pricePerTon: { min: 0, max: 200_000, decimals: 2, range: '$0 to $200,000 a ton' },
+  blastHours: { min: 0.01, max: 100_000, decimals: 2, range: '0.01 to 100,000 hours' },
+  mediaUsedLb: { min: 0.01, max: 100_000_000, decimals: 2, range: '0.01 to 100,000,000 lb' },
+  bagsUsed: { min: 0.01, max: 2_000_000, decimals: 2, range: '0.01 to 2,000,000 bags' },
+  payment: { min: 0.01, max: 1_000_000_000, decimals: 2, range: '$0.01 to $1,000,000,000' },
+  firstNumber: { min: 1, max: 99_999_999, decimals: 0, range: '1 to 99,999,999' },
   feet: { min: 0.001, max: 100_000, decimals: 3, range: '0.001 to 100,000 ft' },
   inches: { min: 0.001, max: 1_000, decimals: 3, range: '0.001 to 1,000 in' },
   quantity: { min: 1, max: 10_000, decimals: 0, range: '1 to 10,000' },
@@ -21,6 +33,7 @@ export const RATE_LIMIT = { consumption: 'consumptionRate', production: 'product
 // In characters.
 export const TEXT_LIMITS = {
   name: 120,
+  unit: 20,
   number: 40,
   phone: 40,
   address: 300,
@@ -28,11 +41,14 @@ export const TEXT_LIMITS = {
   page: 10_000,
 };
 
+export const MAX_SURFACES = 20;
+export const MAX_EXTRAS = 50;
 export const MAX_SHAPES = 50;
 export const MAX_CREW_ON_JOB = 50;
 export const MAX_CHANGES_PER_SYNC = 500;
 export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
 export const MAX_PAYLOAD_CHARS = 100_000;
+export const MAX_PAYLOAD_DEPTH = 32;
 
 /** Why `value` is not allowed for `key`, in the owner's words, or null when it is. */
 export function limitProblem(key, value) {

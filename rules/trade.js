@@ -61,4 +61,11 @@ export const LOCATION_MODES = { address: 'Type the address', gps: 'Use my locati
 
 export const BAG_LB = 50;
 
-export const mediaName = (mediaTypeId) => MEDIA[mediaTypeId] ?? 'Media';
+/** How media is bought. A price is always stored by the pound. */
+export const MEDIA_UNITS = { lb: 'Pound', bag: '50 lb bag', ton: 'Ton' };
+
+/** What a lead job must either price or leave out in so many words. */
+export const LEAD_ITEMS = { containment: 'Containment', disposal: 'Disposal' };
+
+/** The ten have fixed names. A media that the owner added has the name that was saved with it. */
+export const mediaName = (mediaTypeId, savedName) => MEDIA[mediaTypeId] ?? savedName ?? 'Media';

@@ -1,61 +1,138 @@
+// The formulas. docs/pricing.md works an example through them.
 import { Big } from 'big.js';
-import { limitProblem } from '../limits.js';
+import { limitProblem, MAX_EXTRAS, MAX_SURFACES } from '../limits.js';
 import { mapValues } from '../objects.js';
 import { BAG_LB } from '../trade.js';
+import { percentOf, roundOnLargest, sum, toCents, ZERO } from './money.js';
 
-/** The seven rates that a saved estimate copies. */
-export const RATES = [
-  'pricePerLb',
-  'consumptionRate',
-  'productionRate',
+/** The rates that each surface copies when an estimate is saved. */
+export const SURFACE_RATES = ['pricePerLb', 'consumptionRate', 'productionRate'];
+
+/** The rates that the estimate as a whole copies. */
+export const JOB_RATES = [
   'laborRate',
   'travelFee',
   'markupPct',
   'taxPct',
+  'setupHours',
+  'minimumCharge',
 ];
 
-const SMALLEST_MARKUP_TO_CARRY = 0.05;
+export const RATES = [...SURFACE_RATES, ...JOB_RATES.slice(0, 4)];
 
-const toCents = (amount) => amount.round(2, Big.roundHalfUp);
-const percentOf = (amount, percent) => amount.times(percent).times(0.01);
-const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount));
+// An odd cent would show as a markup where the owner asked for none, so a cost takes it instead.
+const SMALLEST_MARKUP_TO_TAKE_ODD_CENTS = 0.05;
 
-/** Rounds each line, and gives one of them the odd cents that make them add up to the total. */
-function settleLines(exact, total) {
-  const lines = mapValues(exact, toCents);
-  const odd = total.minus(sum(Object.values(lines)));
-  const largerCost = exact.mediaCost.gte(exact.laborCost) ? 'mediaCost' : 'laborCost';
-  const oddCentLines = exact.markupAmt.gte(SMALLEST_MARKUP_TO_CARRY)
-    ? ['markupAmt']
-    : [largerCost, 'markupAmt', 'taxAmt'];
-  // The later oddCentLines matter only on a job of a few cents, where the first would go below zero.
-  const oddCentLine = oddCentLines.find((key) => lines[key].plus(odd).gte(0));
-  return { ...lines, [oddCentLine]: lines[oddCentLine].plus(odd) };
+/** A job whose figures are each within their limits, but which cannot be priced as a whole. */
+export class Unpriceable extends RangeError {}
+
+function checkLimit(key, value) {
+  const problem = limitProblem(key, value);
+  if (problem) throw new RangeError(`${key}: ${problem}`);
 }
 
-/** Prices an area at the seven rates. Throws a RangeError outside the limits. */
-export function priceEstimate(input) {
-  for (const key of ['areaSqft', ...RATES]) {
-    const problem = limitProblem(key, input[key]);
-    if (problem) throw new RangeError(`${key}: ${problem}`);
+function checkLimits(job) {
+  const { surfaces, extras, setPrice } = job;
+  if (surfaces.length > MAX_SURFACES || extras.length > MAX_EXTRAS)
+    throw new RangeError(`A job holds ${MAX_SURFACES} surfaces and ${MAX_EXTRAS} extras at most.`);
+  if (surfaces.length + extras.length === 0) throw new Unpriceable('Add a surface or an extra.');
+  for (const surface of surfaces)
+    for (const key of ['areaSqft', ...SURFACE_RATES]) checkLimit(key, surface[key]);
+  for (const { quantity, unitPrice } of extras) {
+    checkLimit('extraQuantity', quantity);
+    checkLimit('unitPrice', unitPrice);
   }
-  const area = Big(input.areaSqft);
-  const mediaLb = area.times(input.consumptionRate);
-  const laborHours = area.times(4).div(input.productionRate).round(0, Big.roundUp).times(0.25);
+  for (const key of JOB_RATES) checkLimit(key, job[key]);
+  if (setPrice !== null) checkLimit('setPrice', setPrice);
+}
+
+function loadOf({ areaSqft, consumptionRate, pricePerLb, productionRate }) {
+  const mediaLb = Big(areaSqft).times(consumptionRate);
+  return {
+    mediaLb,
+    hours: Big(areaSqft).times(4).div(productionRate).round(0, Big.roundUp).times(0.25),
+    mediaCost: mediaLb.times(pricePerLb),
+  };
+}
+
+export const extraAmount = ({ quantity, unitPrice }) => toCents(Big(quantity).times(unitPrice));
+
+const amountOf = (extras) => sum(extras.map(({ amount }) => amount));
+
+/** Tax and total over these lines. The total is rounded once, and the blasting line takes the odd cent. */
+function totalUp(blasting, topUp, extras, taxPct) {
+  const beforeTax = sum([blasting, topUp, amountOf(extras)]);
+  const taxed = sum([blasting, topUp, amountOf(extras.filter(({ taxable = true }) => taxable))]);
+  if (beforeTax.lt(0)) throw new Unpriceable('The discount is more than the price.');
+  if (taxed.lt(0)) throw new Unpriceable('The discount is more than the taxed part of the price.');
+  const tax = percentOf(taxed, taxPct);
+  const [taxAmt, total] = [toCents(tax), toCents(beforeTax.plus(tax))];
+  return { blasting: total.minus(sum([taxAmt, topUp, amountOf(extras)])), topUp, taxAmt, total };
+}
+
+function customerLines(blasting, extras, { minimumCharge, setPrice, taxPct }) {
+  const agreed = extras.filter(({ added }) => !added);
+  const shortfall = Big(minimumCharge)
+    .minus(toCents(blasting))
+    .minus(amountOf(agreed.filter(({ amount }) => amount.gt(0))));
+  const lines =
+    setPrice === null && shortfall.gt(0)
+      ? totalUp(toCents(blasting), shortfall, agreed, taxPct)
+      : totalUp(blasting, ZERO, agreed, taxPct);
+  return agreed.length === extras.length
+    ? lines
+    : totalUp(lines.blasting, lines.topUp, extras, taxPct);
+}
+
+/** Media, labor, travel and markup, which add up to the blasting line. */
+function ownerLines({ media, labor, travelFee, markup, blasting, isSet }) {
+  const costsTakeOddCents = !isSet && markup.lt(SMALLEST_MARKUP_TO_TAKE_ODD_CENTS);
+  const leftForCosts = blasting.minus(travelFee).minus(toCents(markup));
+  const [mediaCost, laborCost] = costsTakeOddCents
+    ? roundOnLargest([media, labor], leftForCosts)
+    : [media, labor].map(toCents);
+  const subtotal = sum([mediaCost, laborCost, travelFee]);
+  return { mediaCost, laborCost, travelFee, subtotal, markupAmt: blasting.minus(subtotal) };
+}
+
+const asNumbers = (figures) => mapValues(figures, (figure) => figure.toNumber());
+
+/**
+ * Prices a job's surfaces and extras. With no list of surfaces, the input itself is the one surface,
+ * as in the spec. Throws a RangeError outside the limits.
+ */
+export function priceJob(input) {
+  const job = {
+    ...input,
+    surfaces: input.surfaces ?? [input],
+    extras: input.extras ?? [],
+    setupHours: input.setupHours ?? 0,
+    minimumCharge: input.minimumCharge ?? 0,
+    setPrice: input.setPrice ?? null,
+  };
+  checkLimits(job);
+  const loads = job.surfaces.map(loadOf);
+  const each = (key) => loads.map((load) => load[key]);
+  const extras = job.extras.map((extra) => ({ ...extra, amount: extraAmount(extra) }));
+
+  const laborHours = sum([job.setupHours, ...each('hours')]);
   const costs = {
-    mediaCost: mediaLb.times(input.pricePerLb),
-    laborCost: laborHours.times(input.laborRate),
-    travelFee: Big(input.travelFee),
+    media: sum(each('mediaCost')),
+    labor: laborHours.times(job.laborRate),
+    travelFee: Big(job.travelFee),
   };
   const cost = sum(Object.values(costs));
-  const markupAmt = percentOf(cost, input.markupPct);
-  const taxAmt = percentOf(cost.plus(markupAmt), input.taxPct);
-  const total = toCents(sum([cost, markupAmt, taxAmt]));
-  const lines = settleLines({ ...costs, markupAmt, taxAmt }, total);
-  const subtotal = sum([lines.mediaCost, lines.laborCost, lines.travelFee]);
+  const markup = percentOf(cost, job.markupPct);
+  const isSet = job.setPrice !== null;
+  const customer = customerLines(isSet ? Big(job.setPrice) : cost.plus(markup), extras, job);
+  const owner = ownerLines({ ...costs, markup, isSet, blasting: customer.blasting });
+  const mediaCosts = roundOnLargest(each('mediaCost'), owner.mediaCost);
 
-  const figures = { mediaLb, laborHours, ...lines, subtotal, total };
-  return mapValues(figures, (figure) => figure.toNumber());
+  return {
+    ...asNumbers({ mediaLb: sum(each('mediaLb')), laborHours, ...owner, ...customer }),
+    extraAmounts: extras.map(({ amount }) => amount.toNumber()),
+    surfaces: loads.map((load, index) => asNumbers({ ...load, mediaCost: mediaCosts[index] })),
+  };
 }
 
 export const bagsToLoad = (mediaLb) => Big(mediaLb).div(BAG_LB).round(0, Big.roundUp).toNumber();

@@ -1,4 +1,4 @@
-// How each of the seven rates is named and written, wherever it shows.
+// How each rate is named and written, wherever it shows.
 import { formatMoney, formatNumber } from '../text/format.js';
 
 export const RATE_LABELS = {
@@ -9,6 +9,8 @@ export const RATE_LABELS = {
   travelFee: { label: 'Travel fee', prefix: '$' },
   markupPct: { label: 'Markup', unit: '%' },
   taxPct: { label: 'Tax', unit: '%' },
+  setupHours: { label: 'Setup hours', unit: 'h' },
+  minimumCharge: { label: 'Minimum charge', prefix: '$' },
 };
 
 export function formatRate(key, value) {

@@ -6,6 +6,10 @@ export const BUSINESS_ID = 'business';
 
 export const rateId = (kind, key) => `${kind}-${key}`;
 
+/** Consumption is kept for a media and a condition, and production for a complexity as well. */
+export const keptRateId = (kind, { mediaTypeId, condition, complexity }) =>
+  [kind, mediaTypeId, condition, kind === 'production' && complexity].filter(Boolean).join('-');
+
 const rates = (kind, values) =>
   Object.entries(values).map(([key, value]) => [rateId(kind, key), { kind, key, value }]);
 

@@ -11,8 +11,8 @@ export const formatNumber = (value) => grouped(Big(value).toFixed());
 
 /** 0.2 → "$0.20". A price finer than a cent keeps its decimals. */
 export function formatMoney(value) {
-  const amount = Big(value);
-  return `$${grouped(amount.round(2).eq(amount) ? amount.toFixed(2) : amount.toFixed())}`;
+  const amount = Big(value).abs();
+  return `${value < 0 ? '−' : ''}$${grouped(amount.round(2).eq(amount) ? amount.toFixed(2) : amount.toFixed())}`;
 }
 
 export const formatArea = (areaSqft) => `${formatNumber(areaSqft)} sq ft`;
