@@ -1,58 +1,58 @@
-import { differences, recordTitle } from '../rules/records/logLabels';
-import { readPayload } from '../rules/records/schemas';
+import { describeEntry, jobIdOf, recordTitle } from '../rules/records/logEntries';
 import { writeMemo } from './memos';
-import { findRows, selectRecords, selectRows } from './rows';
+import { editRecord } from './records';
+import { allRecords, findRecord, findRows, selectRecords, selectRows } from './rows';
 
-const fieldsOf = (entity, { payload, deleted }) => ({
-  ...(readPayload(entity, payload) ?? payload),
-  deleted,
-});
+const namesOf = (records) => Object.fromEntries(records.map(({ id, name }) => [id, name]));
 
-async function namesIn(sql, payloads) {
-  const keys = payloads.flatMap(({ customerId, crewIds = [] }) => [
-    { entity: 'customer', id: customerId },
-    ...crewIds.map((id) => ({ entity: 'crew', id })),
-  ]);
-  return Object.fromEntries(
-    (await findRows(sql, keys)).map(({ id, payload }) => [id, payload.name]),
-  );
+/** What an entry says of its record, which is `row` as it now stands. `versions` name other customers. */
+async function subjectOf(sql, row, versions, names) {
+  const jobId = jobIdOf(row);
+  const job = jobId ? await findRecord(sql, 'job', jobId) : null;
+  for (const customerId of [job, ...versions].map((version) => version?.customerId)) {
+    if (typeof customerId === 'string')
+      names[customerId] ??= (await findRecord(sql, 'customer', customerId))?.name;
+  }
+  const isGone = job ? job.deleted : row.deleted;
+  return {
+    title: recordTitle(row, job, names),
+    opens: isGone ? null : { entity: job ? 'job' : row.entity, id: job?.id ?? row.id },
+  };
 }
 
-/** Records that the server refused, then edits that another replaced, newest first. */
+/** Records that the server refused, then the entries that have not been dismissed, newest first. */
 export async function readConflictLog(sql, limit) {
-  const refused = await selectRows(
+  const names = namesOf([
+    ...(await allRecords(sql, 'crew')),
+    ...(await allRecords(sql, 'mediaType')),
+  ]);
+  const log = [];
+  for (const row of await selectRows(
     sql,
     "record WHERE syncState = 'conflict' ORDER BY updatedAt DESC",
-  );
-  const conflicts = await selectRecords(
+  )) {
+    const subject = await subjectOf(sql, row, [], names);
+    log.push({ id: `${row.entity}/${row.id}`, refusal: row.refusal, ...subject });
+  }
+  const entries = await selectRecords(
     sql,
-    "entity = 'conflict' ORDER BY updatedAt DESC LIMIT ?",
+    "entity = 'conflict' AND NOT deleted ORDER BY updatedAt DESC LIMIT ?",
     limit,
   );
-  const versions = [...refused, ...conflicts.flatMap(({ kept, lost }) => [kept, lost])];
-  const names = await namesIn(
-    sql,
-    versions.map(({ payload }) => payload),
-  );
-  return [
-    ...refused.map(({ entity, id, payload, refusal }) => ({
-      id: `${entity}/${id}`,
-      title: recordTitle(entity, payload, names),
-      refusal,
-    })),
-    ...conflicts.map(({ id, entity, kept, lost }) => ({
-      id,
-      title: recordTitle(entity, kept.payload, names),
-      keptAt: kept.updatedAt,
-      lostAt: lost.updatedAt,
-      differences: differences(fieldsOf(entity, kept), fieldsOf(entity, lost), names),
-    })),
-  ];
+  for (const entry of entries) {
+    const { entity, recordId: id, kept, lost } = entry;
+    const [row = { ...kept, entity, id }] = await findRows(sql, [{ entity, id }]);
+    const subject = await subjectOf(sql, row, [kept.payload, lost.payload], names);
+    log.push({ id: entry.id, ...subject, ...describeEntry(entry, names) });
+  }
+  return log;
 }
 
+export const dismissConflict = (sql, id) => editRecord(sql, 'conflict', id, { deleted: true });
+
 export async function markConflictsRead(sql) {
-  const { count } = await sql.first(
-    "SELECT count(*) AS count FROM record WHERE entity = 'conflict'",
+  const { last } = await sql.first(
+    "SELECT max(rowid) AS last FROM record WHERE entity = 'conflict'",
   );
-  await writeMemo(sql, 'conflictsRead', count);
+  await writeMemo(sql, 'conflictsRead', last);
 }

@@ -3,7 +3,12 @@ import { searchWords } from '../rules/text/search';
 import { editRecord } from './records';
 import { findRecord } from './rows';
 
-export const UNKNOWN_CUSTOMER = { name: 'Unknown customer', email: null, phone: null };
+export const UNKNOWN_CUSTOMER = {
+  name: 'Unknown customer',
+  email: null,
+  phone: null,
+  billingAddress: null,
+};
 
 /** A customer with jobs stays, even if another phone deleted it before hearing of them. */
 export function searchCustomers(sql, text, limit) {

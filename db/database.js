@@ -2,6 +2,7 @@
 // `read`, `write` or `watch`.
 import { randomUUID } from 'expo-crypto';
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { refreshLists } from './lists';
 import { migrate } from './migrations';
 
 export async function openDatabase(name, { now = () => Date.now() } = {}) {
@@ -18,6 +19,7 @@ export async function openDatabase(name, { now = () => Date.now() } = {}) {
   const sql = {
     all: (source, ...params) => sqlite.getAllAsync(source, params),
     first: (source, ...params) => sqlite.getFirstAsync(source, params),
+    exec: (source) => sqlite.execAsync(source),
     run: (source, ...params) => sqlite.runAsync(source, params),
     /** Names a topic to tell listeners of, once this write has committed. */
     announce: (topic) => changed.add(topic),
@@ -79,6 +81,8 @@ export async function openDatabase(name, { now = () => Date.now() } = {}) {
     listeners.clear();
     return inTurn(() => sqlite.closeAsync());
   }
+
+  await write(refreshLists);
 
   return {
     read,

@@ -7,7 +7,7 @@ import { queueSend, sendsOfJob } from './sends';
 export async function readDocument(sql, jobId, kind) {
   const found = await findJob(sql, jobId);
   if (!found) return null;
-  const facts = await withParties(sql, found);
+  const facts = await withParties(sql, found, kind);
   return {
     document: documentOf(kind, facts),
     email: facts.parties.customer.email,

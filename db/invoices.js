@@ -3,7 +3,7 @@ import { needJob, withParties } from './jobs';
 import { editRecord } from './records';
 
 export async function createInvoice(sql, jobId) {
-  const found = await withParties(sql, await needJob(sql, jobId));
+  const found = await withParties(sql, await needJob(sql, jobId), 'invoice');
   if (!found.invoice)
     await editRecord(sql, 'invoice', invoiceIdOf(jobId), newInvoice(found.job, found));
 }

@@ -5,7 +5,7 @@ import { JOB_FILTERS } from '../rules/job/steps';
 import { OPEN_STAGES } from '../rules/job/today';
 import { UNKNOWN_CUSTOMER } from './customers';
 
-export const CARD_TOPICS = ['job', 'invoice', 'customer'];
+export const CARD_TOPICS = ['job', 'invoice', 'payment', 'customer'];
 
 const placeholders = (values) => values.map(() => '?').join();
 

@@ -1,5 +1,6 @@
 // The phone's half of a sync call. docs/sync.md gives the rules.
-import { pick, sameValue } from '../rules/objects';
+import { dequal } from 'dequal';
+import { pick } from '../rules/objects';
 import { MAX_CHANGES_PER_SYNC } from '../rules/limits';
 import { readMemo, writeMemo } from './memos';
 import { uploadAllAgain } from './pictures';
@@ -8,6 +9,8 @@ import { findRows, selectRows } from './rows';
 
 // Small enough to get through a weak signal before the time-out.
 const BATCH_CHARS = 500_000;
+
+const shareOf = (most, share) => Math.ceil(most * share);
 
 const CHANGE_FIELDS = [
   'entity',
@@ -25,22 +28,23 @@ const keyOf = ({ entity, id }) => `${entity}/${id}`;
 export const readPosition = async (sql) =>
   (await readMemo(sql, 'position')) ?? { cursor: 0, caughtUp: false };
 
-/** Numbered rows go first, so that after a restore a new job cannot take an old one's number. */
-export async function nextRequest(sql) {
+/** Numbered rows go first, so that after a restore a new job cannot take an old one's number.
+ * A `share` under 1 asks for a smaller batch and a smaller page. */
+export async function nextRequest(sql, share = 1) {
   const { cursor, epoch, mark } = await readPosition(sql);
   const rows = await selectRows(
     sql,
     "record WHERE syncState = 'pending' ORDER BY number IS NULL, rowid LIMIT ?",
-    MAX_CHANGES_PER_SYNC,
+    shareOf(MAX_CHANGES_PER_SYNC, share),
   );
   const changes = [];
   let chars = 0;
   for (const row of rows) {
     changes.push(pick(row, CHANGE_FIELDS));
     chars += JSON.stringify(row.payload).length;
-    if (chars > BATCH_CHARS) break;
+    if (chars > shareOf(BATCH_CHARS, share)) break;
   }
-  return { cursor, epoch, mark, changes };
+  return { cursor, epoch, mark, changes, limit: shareOf(MAX_CHANGES_PER_SYNC, share) };
 }
 
 function rowAfter(row, { changeId, refused, record }) {
@@ -87,7 +91,7 @@ export async function takeAnswer(sql, { results, changes, cursor, more, epoch, m
   await putRows(sql, [...updated.values()]);
 
   const reached = { cursor, caughtUp: position.caughtUp || !more, epoch, mark };
-  if (!sameValue(reached, position)) await writeMemo(sql, 'position', reached);
+  if (!dequal(reached, position)) await writeMemo(sql, 'position', reached);
   return (
     more || Boolean(await sql.first("SELECT 1 FROM record WHERE syncState = 'pending' LIMIT 1"))
   );
@@ -97,11 +101,15 @@ export const BACKLOG_TOPICS = ['record', 'picture', 'send', 'conflictsRead'];
 
 /** What has yet to reach the server, and what the owner has yet to read. */
 export async function readBacklog(sql) {
-  const { conflicts, ...counts } = await sql.first(`SELECT
+  const readUpTo = (await readMemo(sql, 'conflictsRead')) ?? 0;
+  return sql.first(
+    `SELECT
     (SELECT count(*) FROM record WHERE syncState = 'pending') AS changes,
     (SELECT count(*) FROM record WHERE syncState = 'conflict') AS refused,
     (SELECT count(*) FROM picture WHERE state = 'upload') AS uploads,
     (SELECT count(*) FROM send WHERE state = 'queued') AS sends,
-    (SELECT count(*) FROM record WHERE entity = 'conflict') AS conflicts`);
-  return { ...counts, unreadConflicts: conflicts - (await readMemo(sql, 'conflictsRead')) };
+    (SELECT count(*) FROM record WHERE unreadable) AS unreadable,
+    (SELECT count(*) FROM record WHERE entity = 'conflict' AND NOT deleted AND +rowid > ?) AS unreadConflicts`,
+    readUpTo,
+  );
 }

@@ -1,6 +1,6 @@
 // The queue of photo and logo files. A state names what is left to do: 'upload', 'download',
 // 'remove', or nothing once 'kept'.
-import { logoIdOf } from '../rules/pictures';
+import { kindOf } from '../rules/records/kinds/index';
 import { IN_LIST } from './rows';
 
 // Older photos come down when their job is opened, so that a new phone is not filled with years of them.
@@ -22,9 +22,14 @@ export const queuePictures = (sql, state, kind, ids) =>
     JSON.stringify(ids),
   );
 
-export async function followPictures(sql, { business = [], job = [], invoice = [], photo = [] }) {
+export async function followPictures(sql, written) {
+  const { photo = [] } = written;
   const idsOf = (photos) => photos.map(({ id }) => id);
-  const logoIds = new Set([...business, ...job, ...invoice].map(logoIdOf).filter(Boolean));
+  const logoIds = new Set(
+    Object.entries(written)
+      .flatMap(([entity, records]) => records.map((record) => kindOf(entity).logoId?.(record)))
+      .filter(Boolean),
+  );
   const recent = photo.filter(
     ({ deleted, takenAt }) => !deleted && sql.now() - Date.parse(takenAt) < RECENT_PHOTO_MS,
   );

@@ -1,15 +1,18 @@
 // The one way in for a record, whether this phone changed it or another did.
-import { sameValue } from '../rules/objects';
-import { payloadProblem } from '../rules/records/schemas';
-import { refuseUnless } from '../rules/refusal';
+import { dequal } from 'dequal';
 import { SEEDS } from '../rules/pricing/settings';
-import { listCustomers, listJobs } from './lists';
+import { kindOf } from '../rules/records/kinds/index';
+import { readPayload, recordProblem } from '../rules/records/validate';
+import { refuseUnless } from '../rules/refusal';
+import { updateLists } from './lists';
 import { followPictures } from './pictures';
-import { findRows, toRecord, upsertRows } from './rows';
+import { findRows, sortRows, upsertRows } from './rows';
 import { dropLapsedSends } from './sends';
 
 export async function putRows(sql, rows) {
   if (rows.length === 0) return;
+  const { written, unreadable } = sortRows(rows);
+  const setAside = new Set(unreadable);
   await upsertRows(
     sql,
     'record',
@@ -17,7 +20,7 @@ export async function putRows(sql, rows) {
     rows.map((row) => ({
       entity: row.entity,
       id: row.id,
-      jobId: row.payload.jobId,
+      jobId: kindOf(row.entity)?.belongsToJob ? row.payload.jobId : null,
       number: row.number,
       deleted: row.deleted,
       updatedAt: row.updatedAt,
@@ -25,43 +28,50 @@ export async function putRows(sql, rows) {
       baseChangeId: row.baseChangeId,
       syncState: row.syncState,
       refusal: row.refusal,
+      resent: Boolean(row.resent),
+      unreadable: setAside.has(row),
       payload: JSON.stringify(row.payload),
     })),
   );
-  const written = {};
-  for (const row of rows) {
-    const record = toRecord(row);
-    if (record) (written[row.entity] ??= []).push(record);
-    sql.announce(row.entity);
-  }
+  for (const { entity } of rows) sql.announce(entity);
   sql.announce('record');
-  await listCustomers(sql, written);
-  await listJobs(sql, written);
+  await updateLists(sql, written, unreadable);
   await followPictures(sql, written);
-  if (written.job) await dropLapsedSends(sql);
+  if (written.job || written.invoice) await dropLapsedSends(sql);
 }
+
+const isAsOnServer = (row) => row.syncState === 'synced' || row.resent;
+
+// The server tells the order of a phone's unsynced edits by their stamps, so those must rise even if
+// the clock was put back. An edit to a synced row names its base, and needs no such help.
+const stampAfter = (row, now) =>
+  new Date(!row || isAsOnServer(row) ? now : Math.max(now, Date.parse(row.updatedAt) + 1));
 
 /** Lays the changed fields over the record as it now stands, or makes it, and queues it. */
 export async function editRecord(sql, entity, id, { deleted = false, ...fields }) {
   const [row] = await findRows(sql, [{ entity, id }]);
-  const before = row?.payload ?? SEEDS[entity]?.[id] ?? null;
-  const payload = { ...before, ...fields };
-  const unchanged = sameValue(before, payload) && deleted === (row?.deleted ?? false);
+  refuseUnless(
+    !row?.unreadable,
+    'A newer version of the app saved this. Update the app to change it.',
+  );
+  const start = row?.payload ?? SEEDS[entity]?.[id];
+  const before = start && readPayload({ entity, id, payload: start });
+  const edited = { entity, id, payload: { ...before, ...fields } };
+  const problem = recordProblem(edited);
+  refuseUnless(!problem, `This cannot be saved. ${problem}`);
+  const payload = readPayload(edited);
+  const unchanged = dequal(before, payload) && deleted === (row?.deleted ?? false);
   if (unchanged && row?.syncState !== 'conflict') return;
 
-  const problem = payloadProblem(entity, payload);
-  refuseUnless(!problem, `This cannot be saved. ${problem}`);
-  // An edit must beat the version it was made on, even if that came from a faster clock.
-  const updatedAt = Math.max(sql.now(), row ? Date.parse(row.updatedAt) + 1 : 0);
   await putRows(sql, [
     {
       entity,
       id,
       number: row?.number,
       deleted,
-      updatedAt: new Date(updatedAt).toISOString(),
+      updatedAt: stampAfter(row, sql.now()).toISOString(),
       changeId: sql.newId(),
-      baseChangeId: row?.syncState === 'synced' ? row.changeId : row?.baseChangeId,
+      baseChangeId: row && (isAsOnServer(row) ? row.changeId : row.baseChangeId),
       syncState: 'pending',
       payload,
     },

@@ -1,5 +1,5 @@
 // Rows of the record table, as stored and as the app reads them.
-import { readPayload } from '../rules/records/schemas';
+import { readPayload } from '../rules/records/validate';
 
 /** One statement for any number of rows: thirty times faster than one each. */
 export function upsertRows(sql, table, key, rows) {
@@ -33,7 +33,7 @@ export const findRows = (sql, keys) =>
 
 /** The payload's fields beside the row's own. Null for a row that only a newer release can read. */
 export function toRecord({ entity, id, number, deleted, updatedAt, syncState, payload }) {
-  const fields = readPayload(entity, payload);
+  const fields = readPayload({ entity, id, payload });
   return fields ? { ...fields, id, number, deleted, updatedAt, syncState } : null;
 }
 
@@ -48,3 +48,20 @@ export const allRecords = (sql, entity) => selectRecords(sql, 'entity = ? AND NO
 
 export const recordsOfJob = (sql, entity, jobId) =>
   selectRecords(sql, 'jobId = ? AND entity = ? AND NOT deleted', jobId, entity);
+
+/** Rows as `written`, the records by kind, and `unreadable`, the rows that only a newer release can read. */
+export function sortRows(rows) {
+  const written = {};
+  const unreadable = [];
+  for (const row of rows) {
+    const record = toRecord(row);
+    if (record) (written[row.entity] ??= []).push(record);
+    else unreadable.push(row);
+  }
+  return { written, unreadable };
+}
+
+export const isUnreadable = async (sql, entity, id) =>
+  Boolean(
+    await sql.first('SELECT 1 FROM record WHERE entity = ? AND id = ? AND unreadable', entity, id),
+  );

@@ -1,6 +1,6 @@
 // The queue of emails. A send is 'queued', then 'emailed', 'saved' (no mail server) or 'refused'.
+import { dequal } from 'dequal';
 import { isStillWanted } from '../rules/document/content';
-import { sameValue } from '../rules/objects';
 import { findRecord } from './rows';
 
 const selectSends = async (sql, where, ...params) =>
@@ -23,7 +23,7 @@ export async function dropSend(sql, sendId) {
 
 /** It takes the place of finished sends of this kind, and of one still waiting for this address. */
 export async function queueSend(sql, jobId, recipient, document) {
-  const sameContent = (other) => sameValue({ ...other, label: null }, { ...document, label: null });
+  const sameContent = (other) => dequal({ ...other, label: null }, { ...document, label: null });
   for (const earlier of await sendsOfJob(sql, jobId)) {
     const waiting = earlier.state === 'queued';
     if (earlier.document.kind !== document.kind || (waiting && earlier.recipient !== recipient))

@@ -4,7 +4,16 @@ import { customerOf, findJob } from './jobs';
 import { recordsOfJob } from './rows';
 import { sendsOfJob } from './sends';
 
-export const THREAD_TOPICS = ['job', 'invoice', 'customer', 'crew', 'timeEntry', 'photo', 'send'];
+export const THREAD_TOPICS = [
+  'job',
+  'invoice',
+  'payment',
+  'customer',
+  'crew',
+  'timeEntry',
+  'photo',
+  'send',
+];
 
 const oldestFirst = (records, field) =>
   records.sort((a, b) => Date.parse(a[field]) - Date.parse(b[field]));
@@ -15,8 +24,7 @@ export async function readThread(sql, jobId) {
   if (!found) return null;
   const { job, invoice } = found;
   return {
-    job,
-    invoice,
+    ...found,
     customer: await customerOf(sql, job),
     stage: stageOf(job, invoice),
     crew: await readCrew(sql),

@@ -1,5 +1,3 @@
-export const sameValue = (a, b) => JSON.stringify(a) === JSON.stringify(b);
-
 export const pick = (record, keys) => Object.fromEntries(keys.map((key) => [key, record[key]]));
 
 export const omit = (record, keys) =>

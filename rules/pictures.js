@@ -15,7 +15,3 @@ export function fittedSize(kind, { width, height }) {
     height: Math.max(1, Math.round(height * scale)),
   };
 }
-
-/** The logo that a record shows, if any. */
-export const logoIdOf = (record) =>
-  record.logoId ?? (record.sentAs ?? record.issuedAs)?.business.logoId ?? null;

@@ -1,9 +1,11 @@
 // One sync call: take a phone's changes, and answer with what it has not seen.
 import { randomUUID } from 'node:crypto';
 import { pick } from '../rules/objects.js';
-import { changeProblem, NUMBERED_ENTITIES } from '../rules/records/schemas.js';
+import { changeProblem } from '../rules/records/validate.js';
 import { accountGone } from './errors.js';
 import { merge } from './merge.js';
+
+const NUMBERED_ENTITIES = ['job', 'invoice'];
 
 function toWire({ deviceId, seq, number, ...record }) {
   return NUMBERED_ENTITIES.includes(record.entity) ? { ...record, number } : record;
@@ -75,7 +77,7 @@ export function createExchange({ accounts, records, files, transaction }, now) {
       : { ...named, record: toWire(apply(owner, deviceId, change)) };
   }
 
-  return transaction(({ ownerId, deviceId }, { cursor, changes, epoch, mark }) => {
+  return transaction(({ ownerId, deviceId }, { cursor, changes, epoch, mark, limit }) => {
     const owner = accounts.findOwner(ownerId);
     if (!owner) throw accountGone();
 
@@ -92,7 +94,7 @@ export function createExchange({ accounts, records, files, transaction }, now) {
     const results = changes.map((change) => resultOf(owner, deviceId, change));
     if (owner.mark !== markBefore) accounts.saveProgress(owner);
 
-    const page = records.since(ownerId, cursor);
+    const page = records.since(ownerId, cursor, limit);
     const reached = page.at(-1)?.seq ?? owner.cursor;
     return {
       results,

@@ -1,8 +1,9 @@
 // The estimate being typed. Its screen, Measure and the customer picker all work on this one.
+import { dequal } from 'dequal';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { lastJobOf } from '../db/customers';
-import { saveEstimate as saveJob } from '../db/jobs';
+import { saveEstimate as saveJob } from '../db/estimates';
 import { findRecord } from '../db/rows';
 import { editRecords } from '../db/records';
 import {
@@ -13,7 +14,6 @@ import {
   setCustomer,
   standAtSite,
 } from '../rules/form/estimateChanges';
-import { sameValue } from '../rules/objects';
 import { asksMediaPrice, readEstimate, readMediaPrice } from '../rules/form/readEstimate';
 import { locate } from '../services/device/location';
 import { keepDraft, readDraft, saveOverDraft } from './drafts';
@@ -65,7 +65,7 @@ export function startOver() {
 
 /** True while a saved Draft has changes that are not on it. */
 export const hasUnsavedEdit = ({ before, form, closed }) =>
-  !closed && Boolean(before) && !sameValue(form, formEditing(before));
+  !closed && Boolean(before) && !dequal(form, formEditing(before));
 
 /** Applies one of the changes in rules/form/estimateChanges.js. */
 export function changeForm(change, ...args) {

@@ -1,51 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatDay } from '../../rules/text/days';
-import { priceEstimate } from '../../rules/pricing/priceJob';
-import { joinWithDots, formatArea } from '../../rules/text/format';
-import { measure, SHAPES } from '../../rules/pricing/measure';
 import { canUnaccept } from '../../rules/job/steps';
-import { COMPLEXITIES, CONDITIONS } from '../../rules/trade';
 import { stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
-import { Row, Separator } from '../common/layout';
-import { LineItem } from '../common/LineItem';
+import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { Tip } from '../common/Tip';
-import { AppText } from '../common/AppText';
-import { Breakdown } from '../estimate/Breakdown';
+import { SavedEstimate } from '../estimate/SavedEstimate';
 import { SendStatus } from './SendStatus';
-
-function Measurements({ job }) {
-  const { parts, areaSqft } = measure(job.shapes);
-  if (areaSqft !== job.areaSqft) return null;
-  return job.shapes.map(({ kind, takeAway }, index) => (
-    <LineItem
-      key={index}
-      label={SHAPES[kind].label}
-      amount={`${takeAway ? '−' : ''}${formatArea(parts[index].areaSqft)}`}
-      working={parts[index].working}
-    />
-  ));
-}
-
-function Working({ job }) {
-  return (
-    <>
-      {Boolean(job.description) && <AppText>{job.description}</AppText>}
-      <AppText quiet>
-        {joinWithDots(
-          `${CONDITIONS[job.condition]} coating`,
-          `${COMPLEXITIES[job.complexity]} surface`,
-        )}
-      </AppText>
-      <Measurements job={job} />
-      <Separator />
-      <Breakdown job={job} price={priceEstimate(job)} />
-    </>
-  );
-}
 
 function Steps({ job, invoice }) {
   const navigation = useNavigation();
@@ -130,7 +94,7 @@ export function EstimatePanel({ job, invoice, sends }) {
         )
       }
     >
-      {open && <Working job={job} />}
+      {open && <SavedEstimate job={job} />}
       {open && job.sentDate && (
         <Tip icon="lock-closed">Rates fixed when sent on {formatDay(job.sentDate)}</Tip>
       )}

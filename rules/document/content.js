@@ -1,17 +1,43 @@
 // What the customer's document says. Markup, unit costs, hours and notes never enter it.
 import { labelOf } from './name.js';
+import { linesOf } from '../pricing/storedPrice.js';
 import { pick } from '../objects.js';
 
-export const workOf = (job) =>
-  pick(job, [
-    'jobType',
-    'mediaTypeId',
-    'areaSqft',
-    'siteAddress',
-    'description',
-    'taxPct',
-    'taxAmt',
-  ]);
+const PRINTED_SURFACE = ['areaSqft', 'mediaTypeId', 'mediaName'];
+const PRINTED_EXTRA = [
+  'description',
+  'quantity',
+  'unit',
+  'unitPrice',
+  'taxable',
+  'added',
+  'leadItem',
+];
+
+/** The work as the customer sees it. Its surfaces are stored as the job's are, for surfacesOf to read. */
+export function workOf(job) {
+  const { topUp, extraAmounts } = linesOf(job);
+  return {
+    ...pick(job, ['jobType', 'siteAddress', 'description', 'taxPct', 'taxAmt', 'taxExempt']),
+    ...pick(job, ['notIncluded', 'surfaceName', ...PRINTED_SURFACE]),
+    surfaces: job.surfaces?.map((surface) => pick(surface, ['name', ...PRINTED_SURFACE])) ?? null,
+    extras: (job.extras ?? []).map((extra, index) => ({
+      ...pick(extra, PRINTED_EXTRA),
+      amount: extraAmounts[index],
+    })),
+    topUp,
+  };
+}
+
+/** The business and the customer as a document of this kind will show them from now on. */
+export const freezeParties = (kind, { business, email, customer }) => ({
+  business: {
+    ...pick(business, ['name', 'phone', 'address', 'logoId']),
+    terms: kind === 'invoice' ? business.invoiceTerms : business.terms,
+    email,
+  },
+  customer: pick(customer, ['name', 'email', 'phone', 'billingAddress']),
+});
 
 /** `parties` and `today` stand in only until sending freezes the estimate's own. */
 export function documentOf(kind, { job, invoice, parties, today }) {

@@ -1,8 +1,9 @@
 // From a typed estimate form to a price, and to the fields that a job stores.
-import { priceEstimate, RATES } from '../pricing/priceJob.js';
+import { dequal } from 'dequal';
+import { priceJob, RATES } from '../pricing/priceJob.js';
 import { CHOICES } from './estimateChanges.js';
 import { numberOrZero, optionalText, readFields } from './fieldReaders.js';
-import { isEmpty, pick, sameValue } from '../objects.js';
+import { isEmpty, pick } from '../objects.js';
 import { formatMoney } from '../text/format.js';
 import { CUSTOMER_FORM } from './plainForms.js';
 import { readLimited } from '../text/numbers.js';
@@ -14,7 +15,7 @@ const STORED_FIGURES = ['mediaLb', 'laborHours', 'subtotal', 'markupAmt', 'taxAm
 
 // Each group is saved whole or not at all, or a total could part from its rates.
 const FIELD_GROUPS = [
-  [...CHOICES, 'areaSqft', 'shapes', ...RATES, 'adjustedRates', ...STORED_FIGURES],
+  [...CHOICES, 'areaSqft', 'shapes', ...RATES, 'adjustedRates', ...STORED_FIGURES, 'lines'],
   ['siteAddress', 'lat', 'lon'],
   ['customerId'],
   ['outdoor'],
@@ -53,13 +54,14 @@ export function quote(form, settings) {
   for (const key of adjustedRates) rates[key] = take(key, readLimited(key, form.adjusted[key]));
   if (!isEmpty(errors)) return { errors, job: null, price: null };
 
-  const price = priceEstimate({ areaSqft, ...rates });
+  const price = priceJob({ areaSqft, ...rates });
   const job = {
     ...pick(form, [...CHOICES, 'shapes']),
     areaSqft,
     ...rates,
     adjustedRates,
     ...pick(price, STORED_FIGURES),
+    lines: price,
   };
   return { errors, job, price };
 }
@@ -94,9 +96,7 @@ export function readEstimate(form, settings) {
 
 /** The fields that an edit changed, so that it leaves the rest as another phone may have set them. */
 export function editedFields(before, fields) {
-  const touched = FIELD_GROUPS.filter(
-    (group) => !sameValue(pick(before, group), pick(fields, group)),
-  );
+  const touched = FIELD_GROUPS.filter((group) => !dequal(pick(before, group), pick(fields, group)));
   return pick(fields, touched.flat());
 }
 
@@ -106,7 +106,7 @@ export function rateChanges(job, settings) {
   const moved = RATES.filter((key) => !job.adjustedRates.includes(key) && today[key] !== job[key]);
   // A media that has lost its price is asked for, never quoted at $0.
   if (moved.includes('pricePerLb') && today.pricePerLb === 0) return null;
-  const { total } = priceEstimate({ ...job, ...pick(today, moved) });
+  const { total } = priceJob({ ...job, ...pick(today, moved) });
   if (total === job.total) return null;
   return [
     ...moved.map(

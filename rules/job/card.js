@@ -1,12 +1,16 @@
+// The little that a list shows of a job.
 import { labelOf } from '../document/name.js';
 import { pick } from '../objects.js';
+import { surfacesOf, totalArea } from '../pricing/storedPrice.js';
+import { formatArea, joinWithDots } from '../text/format.js';
 import { searchText } from '../text/search.js';
+import { JOB_TYPES } from '../trade.js';
+import { accountOf } from './payments.js';
 import { stageOf } from './steps.js';
 
 const LISTED = [
   'id',
   'jobType',
-  'areaSqft',
   'siteAddress',
   'scheduledDate',
   'completedDate',
@@ -16,14 +20,46 @@ const LISTED = [
   'lon',
 ];
 
-/** The little that a list shows of a job. */
-export const cardOf = (job, invoice) => ({
-  ...pick(job, LISTED),
-  stage: stageOf(job, invoice),
-  label: labelOf(job),
-  total: (invoice ?? job).total,
-  invoice: invoice && { label: labelOf(invoice), ...pick(invoice, ['status', 'dueDate']) },
-});
+const NAMES_SHOWN = 3;
 
-export const jobSearchText = (job, invoice) =>
-  searchText(job.siteAddress, job.sentAs?.customer.name, job.number, invoice?.number);
+const surfaceNames = (job) =>
+  surfacesOf(job)
+    .map(({ name }) => name)
+    .filter(Boolean);
+
+/** What the job is, in a few words: its surfaces' names or else its type, and its area. */
+export function workInWords(job) {
+  const hasSurface = surfacesOf(job).length > 0;
+  const names = hasSurface ? surfaceNames(job) : job.extras.map(({ description }) => description);
+  const more = names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : '';
+  return joinWithDots(
+    names.slice(0, NAMES_SHOWN).join(', ') + more || JOB_TYPES[job.jobType],
+    hasSurface && formatArea(totalArea(job)),
+  );
+}
+
+export function cardOf(thread) {
+  const { job, invoice } = thread;
+  return {
+    ...pick(job, LISTED),
+    work: workInWords(job),
+    stage: stageOf(job, invoice),
+    label: labelOf(job),
+    total: (invoice ?? job).total,
+    balance: accountOf(thread).balance,
+    invoice: invoice && { label: labelOf(invoice), ...pick(invoice, ['status', 'dueDate']) },
+  };
+}
+
+export const unreadableCard = (row) => ({ id: row.id, stage: 'unreadable', label: labelOf(row) });
+
+export const jobSearchText = ({ job, invoice }) =>
+  searchText(
+    job.siteAddress,
+    job.sentAs?.customer.name,
+    job.number,
+    invoice?.number,
+    JOB_TYPES[job.jobType],
+    ...surfaceNames(job),
+    ...job.extras.map(({ description }) => description),
+  );

@@ -1,5 +1,4 @@
 // Each step takes the job as it now stands, and gives the fields to change or refuses.
-import { pick } from '../objects.js';
 import { refuseUnless } from '../refusal.js';
 
 /** Where a thread stands, in one word. */
@@ -19,12 +18,6 @@ export const isShown = (job, invoice) => !job.deleted || invoice?.status === 'pa
 
 export const canUnaccept = (job, invoice) =>
   ['accepted', 'declined'].includes(stageOf(job, invoice));
-
-/** The business and the customer as a document will show them from now on. */
-export const freezeParties = ({ business, email, customer }) => ({
-  business: { ...pick(business, ['name', 'phone', 'address', 'terms', 'logoId']), email },
-  customer: pick(customer, ['name', 'email', 'phone']),
-});
 
 const needs = (job, estimateStatus) =>
   refuseUnless(

@@ -12,9 +12,9 @@ import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { dayOf } from '../../rules/text/days';
 import { labelOf } from '../../rules/document/name';
-import { joinWithDots, formatArea, formatMoney } from '../../rules/text/format';
+import { joinWithDots, formatMoney } from '../../rules/text/format';
 import { shownStage } from '../../rules/job/invoice';
-import { JOB_TYPES } from '../../rules/trade';
+import { workInWords } from '../../rules/job/card';
 import { stepJob } from '../../store/jobs';
 import { paint } from '../../styles/theme';
 
@@ -51,9 +51,7 @@ export function JobScreen({ navigation, route }) {
           {customer.name}
         </AppText>
         <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
-        <AppText ink={paint.paper}>
-          {joinWithDots(JOB_TYPES[job.jobType], formatArea(job.areaSqft), job.siteAddress)}
-        </AppText>
+        <AppText ink={paint.paper}>{joinWithDots(workInWords(job), job.siteAddress)}</AppText>
       </NavyBand>
       <EstimatePanel {...panel} />
       <WorkPanel {...panel} />

@@ -9,10 +9,9 @@ import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { useJobCounts, useJobSearch } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { dayOf } from '../../rules/text/days';
-import { joinWithDots, formatArea, formatMoney } from '../../rules/text/format';
+import { joinWithDots, formatMoney } from '../../rules/text/format';
 import { shownStage } from '../../rules/job/invoice';
 import { JOB_FILTERS } from '../../rules/job/steps';
-import { JOB_TYPES } from '../../rules/trade';
 import { STAGES } from '../../styles/stages';
 
 const NO_JOBS = { title: 'No jobs yet', message: 'Each estimate you save shows here.' };
@@ -35,10 +34,7 @@ export function JobsScreen({ navigation }) {
         tone={STAGES[stage].tone}
         title={card.customerName}
         amount={formatMoney(card.total)}
-        lines={[
-          joinWithDots(JOB_TYPES[card.jobType], formatArea(card.areaSqft), card.siteAddress),
-          `Estimate ${card.label}`,
-        ]}
+        lines={[joinWithDots(card.work, card.siteAddress), `Estimate ${card.label}`]}
         badge={<StageBadge stage={stage} />}
         onPress={() => navigation.navigate('Job', { jobId: card.id })}
       />

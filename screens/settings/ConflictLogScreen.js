@@ -8,10 +8,9 @@ import { Tip } from '../../components/common/Tip';
 import { showFailure } from '../../components/common/Toasts';
 import { AppText } from '../../components/common/AppText';
 import { useConflictLog } from '../../hooks/queries';
-import { formatMoment } from '../../rules/text/days';
 import { markConflictsRead } from '../../store/sync';
 
-function renderEntry({ title, refusal, keptAt, lostAt, differences }) {
+function renderEntry({ title, refusal, why, differences }) {
   if (refusal) {
     return (
       <Panel icon="alert-circle" title={title}>
@@ -28,9 +27,7 @@ function renderEntry({ title, refusal, keptAt, lostAt, differences }) {
   }
   return (
     <Panel icon="git-compare" title={title}>
-      <AppText quiet>
-        The edit of {formatMoment(keptAt)} replaced the one of {formatMoment(lostAt)}.
-      </AppText>
+      <AppText quiet>{why}</AppText>
       {differences.map(({ label, kept, lost }) => (
         <View key={label}>
           <AppText as="strong">{label}</AppText>

@@ -1,6 +1,6 @@
 import { documentFileName, documentTitle } from '../../rules/document/name.js';
 import { readEmail } from '../../rules/text/email.js';
-import { ID_PATTERN } from '../../rules/records/schemas.js';
+import { ID_PATTERN } from '../../rules/records/fieldSchemas.js';
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
 import { demand } from '../errors.js';
 

@@ -1,3 +1,4 @@
+import compress from '@fastify/compress';
 import { MAX_CHANGES_PER_SYNC, MAX_SYNC_BYTES } from '../../rules/limits.js';
 import { createExchange } from '../exchange.js';
 
@@ -10,12 +11,14 @@ const body = {
   properties: {
     cursor: { type: 'integer', minimum: 0, maximum: Number.MAX_SAFE_INTEGER },
     changes: { type: 'array', maxItems: MAX_CHANGES_PER_SYNC },
+    limit: { type: 'integer', minimum: 1 },
     epoch: opaque,
     mark: opaque,
   },
 };
 
 export async function syncRoutes(app, { store, now }) {
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   const exchange = createExchange(store, now);
   app.post('/sync', { bodyLimit: MAX_SYNC_BYTES, schema: { body } }, (request) =>
     exchange(request.device, request.body),

@@ -57,13 +57,13 @@ export function recordQueries(db) {
     },
 
     /** One page, short enough for a weak signal. */
-    since(ownerId, cursor) {
+    since(ownerId, cursor, limit) {
       const page = [];
       let chars = 0;
       for (const row of since.iterate(ownerId, cursor)) {
         page.push(toRecord(row));
         chars += row.payload.length;
-        if (chars > PAGE_CHARS) break;
+        if (chars > PAGE_CHARS || page.length === limit) break;
       }
       return page;
     },

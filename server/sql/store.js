@@ -5,7 +5,7 @@ import { IN_MEMORY } from '../config.js';
 import { accountQueries } from './accounts.js';
 import { codeQueries } from './codes.js';
 import { fileQueries } from './files.js';
-import { MIGRATIONS } from './migrations.js';
+import { MIGRATIONS } from './migrations/index.js';
 import { recordQueries } from './records.js';
 import { sendQueries } from './sends.js';
 

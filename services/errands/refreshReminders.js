@@ -1,17 +1,17 @@
+import { dequal } from 'dequal';
 import { openJobCards } from '../../db/jobCards';
 import { readMemo, writeMemo } from '../../db/memos';
-import { sameValue } from '../../rules/objects';
 import { plannedReminders } from '../../rules/job/reminders';
 import { cancel, schedule } from '../device/notifications';
 
 async function replaceReminders(db, planned) {
   const waiting = (await db.read(readMemo, 'reminders')) ?? [];
-  if (sameValue(waiting, planned)) return;
+  if (dequal(waiting, planned)) return;
   for (const { localId } of waiting) {
     if (!planned.some((reminder) => reminder.localId === localId)) await cancel(localId);
   }
   for (const reminder of planned) {
-    if (!waiting.some((other) => sameValue(other, reminder)))
+    if (!waiting.some((other) => dequal(other, reminder)))
       await schedule(reminder.localId, new Date(reminder.at), reminder.text);
   }
   await db.write(writeMemo, 'reminders', planned);

@@ -40,7 +40,7 @@ test('an edit that lost to another phone is announced, and can be read in the lo
   ]);
   await phone.setOffline(false);
   await phone.open('1 edit replaced by another phone');
-  expect(await phone.role('group', 'Job for Harbor Boatyard').innerText()).toMatch(
+  expect(await phone.role('group', 'Estimate 1 for Harbor Boatyard').innerText()).toMatch(
     /Kept: Call first\s+Replaced: Gate code 4411/,
   );
   await phone.tap('Back');

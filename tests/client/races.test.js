@@ -3,7 +3,8 @@ import { removeCustomer, searchCustomers } from '../../db/customers';
 import { readDocument, sendDocument } from '../../db/documents';
 import { createInvoice, markPaid, markUnpaid } from '../../db/invoices';
 import { openJobCards, searchJobCards } from '../../db/jobCards';
-import { saveEstimate, stepJob } from '../../db/jobs';
+import { saveEstimate } from '../../db/estimates';
+import { stepJob } from '../../db/jobs';
 import { readBacklog } from '../../db/outbox';
 import { queuedSends } from '../../db/sends';
 import { readSettings } from '../../db/settings';
@@ -107,10 +108,10 @@ test("a conflict is told in the owner's words", async () => {
   expect((await truck.db.read(readBacklog)).unreadConflicts).toBe(1);
   expect(await truck.db.read(readConflictLog, 10)).toMatchObject([
     {
-      title: "Job for Peña's Boatyard",
+      title: "Estimate 2 for Peña's Boatyard",
       differences: [
-        { label: 'Notes', kept: 'none', lost: 'Gate code 4411' },
         { label: 'Job date', kept: 'Mar 1, 2027', lost: 'none' },
+        { label: 'Notes', kept: 'none', lost: 'Gate code 4411' },
       ],
     },
   ]);

@@ -8,7 +8,7 @@ import { readBacklog } from '../../db/outbox';
 import { selectRows, toRecord } from '../../db/rows';
 import { readThread } from '../../db/thread';
 import { breakdownOf } from '../../rules/pricing/breakdown';
-import { priceEstimate } from '../../rules/pricing/priceJob';
+import { linesOf } from '../../rules/pricing/storedPrice';
 import { resumeSession, signOut } from '../../services/session';
 import { readDraft } from '../../store/drafts';
 import { openEstimate, useEstimate } from '../../store/estimate';
@@ -55,7 +55,7 @@ const BOAT_LINES = [
 ];
 
 const shownLines = (stored) =>
-  Object.values(breakdownOf(stored, priceEstimate(stored))).map(({ label, amount, working }) => [
+  Object.values(breakdownOf(stored, linesOf(stored))).map(({ label, amount, working }) => [
     label,
     amount,
     working,
@@ -80,6 +80,7 @@ test("format 1 of the phone's records opens whole, with all that was waiting", a
       uploads: 1,
       sends: 1,
       refused: 0,
+      unreadable: 0,
       unreadConflicts: 1,
     });
     expect(useSettings.getState()).toMatchObject({

@@ -1,6 +1,7 @@
 // The built app in Chromium, on the real server, with stand-ins for mail and forecasts.
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/programs.js';
+import { findFaults, scaleText } from './audit.js';
 import { startForecastSource, ZONE } from './forecastSource.js';
 import { startMailServer } from './mailServer.js';
 import { pricedBusiness } from './records.js';
@@ -61,6 +62,15 @@ function handsOn(page) {
     async chooseCustomer(name) {
       await phone.open(/^Customer:/);
       await phone.open(name);
+    },
+    /** What on this screen is too small, faint, unlabelled or wide, at 150% and ordinary text. */
+    async faults() {
+      const faults = [];
+      for (const factor of [1.5, 1]) {
+        await page.evaluate(scaleText, factor);
+        faults.push(...(await page.evaluate(findFaults)).map((fault) => `At ${factor}×, ${fault}`));
+      }
+      return faults;
     },
     setOffline: (offline) => page.context().setOffline(offline),
     /** Unlike setOffline, this lets the page itself load, as an installed app does. */

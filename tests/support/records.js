@@ -1,6 +1,8 @@
 // Made-up records, as a phone would send them.
 import { randomUUID } from 'node:crypto';
-import { priceEstimate } from '../../rules/pricing/priceJob.js';
+import { priceJob } from '../../rules/pricing/priceJob.js';
+import { estimateOf, storedPrice } from '../../rules/pricing/storedPrice.js';
+import { readPayload } from '../../rules/records/validate.js';
 import { pick } from '../../rules/objects.js';
 import { SEEDS, settingsFrom } from '../../rules/pricing/settings.js';
 
@@ -80,7 +82,7 @@ export function job(forCustomer, fields) {
     crewIds: [],
     ...fields,
   };
-  const figures = pick(priceEstimate(work), [
+  const figures = pick(priceJob(work), [
     'mediaLb',
     'laborHours',
     'subtotal',
@@ -90,6 +92,40 @@ export function job(forCustomer, fields) {
   ]);
   return change('job', { ...work, ...figures });
 }
+
+/** The boat bottom's surface, or another like it. */
+export const surface = (fields) => ({
+  ...estimateOf(readPayload(job({ id: 'anyone' }))).surfaces[0],
+  id: randomUUID(),
+  ...fields,
+});
+
+export const extra = (description, quantity, unitPrice, fields) => ({
+  id: randomUUID(),
+  description,
+  quantity,
+  unit: null,
+  unitPrice,
+  taxable: true,
+  added: false,
+  leadItem: null,
+  ...fields,
+});
+
+/** A job priced again with other surfaces, extras or rates. */
+export const repriced = (made, estimate) => ({
+  ...made,
+  payload: { ...made.payload, ...storedPrice({ ...estimateOf(readPayload(made)), ...estimate }) },
+});
+
+export const payment = (forJob, amount, fields) =>
+  change('payment', {
+    jobId: forJob.id,
+    amount,
+    method: 'check',
+    paidDate: '2020-01-01',
+    ...fields,
+  });
 
 export const acceptedJob = (forCustomer, jobStatus, fields) =>
   job(forCustomer, { estimateStatus: 'accepted', jobStatus, ...fields });

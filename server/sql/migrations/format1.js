@@ -1,6 +1,4 @@
-// Entry N takes the database from version N to N + 1. A released entry never changes.
-export const MIGRATIONS = [
-  `
+export const FORMAT_1 = `
   CREATE TABLE owner (
     id TEXT PRIMARY KEY,
     email TEXT NOT NULL UNIQUE,
@@ -74,5 +72,4 @@ export const MIGRATIONS = [
     PRIMARY KEY (ownerId, sendId)
   );
   CREATE INDEX sendByAge ON send (ownerId, sentAt);
-  `,
-];
+  `;

@@ -1,6 +1,4 @@
-// Entry N takes the database from version N to N + 1. A released entry never changes.
-const MIGRATIONS = [
-  `
+export const FORMAT_1 = `
   -- Every synced record. The rows that are 'pending' are the sync queue.
   CREATE TABLE record (
     entity TEXT NOT NULL,
@@ -59,16 +57,4 @@ const MIGRATIONS = [
   CREATE INDEX sendByJob ON send (jobId);
   CREATE INDEX sendByState ON send (state);
   CREATE TABLE forecast (place TEXT PRIMARY KEY, fetchedAt TEXT NOT NULL, periods TEXT NOT NULL);
-  `,
-];
-
-export async function migrate(sqlite) {
-  const { user_version: version } = await sqlite.getFirstAsync('PRAGMA user_version');
-  if (version > MIGRATIONS.length)
-    throw new Error('These records are from a newer release. Update the app.');
-  if (version === MIGRATIONS.length) return;
-  await sqlite.withTransactionAsync(async () => {
-    for (const migration of MIGRATIONS.slice(version)) await sqlite.execAsync(migration);
-    await sqlite.execAsync(`PRAGMA user_version = ${MIGRATIONS.length}`);
-  });
-}
+  `;

@@ -1,0 +1,23 @@
+// What has been paid on a job, and what is left.
+import { Big } from 'big.js';
+import { sum } from '../pricing/money.js';
+import { isMarkedPaid } from '../records/kinds/invoice.js';
+
+/** Oldest first, and in the same order on every phone. */
+export const inPaidOrder = (payments) =>
+  [...payments].sort((a, b) => a.paidDate.localeCompare(b.paidDate) || a.id.localeCompare(b.id));
+
+export const amountPaid = (payments) => sum(payments.map(({ amount }) => amount)).toNumber();
+
+/**
+ * `received` lists each `{ amount, method, paidDate }`. Mark paid stores no payment, so the rest that
+ * it settled is the last of them, with no id. `balance` is below zero if the customer has overpaid.
+ */
+export function accountOf({ job, invoice, payments }) {
+  const left = Big((invoice ?? job).total)
+    .minus(amountPaid(payments))
+    .toNumber();
+  if (!invoice || !isMarkedPaid(invoice) || left < 0) return { received: payments, balance: left };
+  const rest = { id: null, amount: left, method: invoice.method, paidDate: invoice.paidDate };
+  return { received: left > 0 ? [...payments, rest] : payments, balance: 0 };
+}

@@ -1,0 +1,63 @@
+import * as v from 'valibot';
+import { JOB_RATES } from '../../pricing/priceJob.js';
+import { LOCATION_MODES } from '../../trade.js';
+import { labelFrom, rateLabels } from '../fieldLabels.js';
+import { id, limited, name, oneOf, optionalText, orElse, orNull, text } from '../fieldSchemas.js';
+
+const higher = (field) => (a, b) => ({ [field]: Math.max(a[field], b[field]) });
+
+export const business = {
+  schema: v.pipe(
+    v.looseObject({
+      name,
+      logoId: orNull(id),
+      phone: optionalText('phone'),
+      address: optionalText('address'),
+      terms: optionalText('page'),
+      invoiceTerms: v.nullish(text('page')),
+      laborRate: limited('laborRate'),
+      travelFee: limited('travelFee'),
+      markupPct: limited('markupPct'),
+      taxPct: limited('taxPct'),
+      setupHours: orElse(limited('setupHours'), 0),
+      minimumCharge: orElse(limited('minimumCharge'), 0),
+      firstEstimateNumber: orElse(limited('firstNumber'), 1),
+      firstInvoiceNumber: orElse(limited('firstNumber'), 1),
+      currency: orElse(v.literal('USD'), 'USD'),
+      locationMode: orElse(oneOf(LOCATION_MODES), 'address'),
+    }),
+    // Until invoices are given terms of their own, they carry the estimate's.
+    v.transform(({ invoiceTerms, ...rest }) => ({
+      ...rest,
+      invoiceTerms: invoiceTerms === undefined ? rest.terms : invoiceTerms,
+    })),
+  ),
+  parts: {
+    firstEstimateNumber: { combine: higher('firstEstimateNumber') },
+    firstInvoiceNumber: { combine: higher('firstInvoiceNumber') },
+  },
+  // Two phones can each fill in Setup, and what one left blank must not replace what the other typed.
+  startsAs: () => ({
+    travelFee: 0,
+    markupPct: 0,
+    taxPct: 0,
+    setupHours: 0,
+    minimumCharge: 0,
+    firstEstimateNumber: 1,
+    firstInvoiceNumber: 1,
+    currency: 'USD',
+    locationMode: 'address',
+  }),
+  logoId: (record) => record.logoId,
+  title: () => 'Business details',
+  labels: {
+    name: ['Name'],
+    logoId: ['Logo', (logoId) => `picture ${logoId.slice(0, 4)}`],
+    phone: ['Phone'],
+    address: ['Address'],
+    terms: ['Estimate terms'],
+    invoiceTerms: ['Invoice terms'],
+    ...rateLabels(JOB_RATES),
+    locationMode: ['Site location', labelFrom(LOCATION_MODES)],
+  },
+};

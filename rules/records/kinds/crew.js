@@ -1,0 +1,9 @@
+import * as v from 'valibot';
+import { yesOrNo } from '../fieldLabels.js';
+import { flag, name, optionalText } from '../fieldSchemas.js';
+
+export const crew = {
+  schema: v.looseObject({ name, phone: optionalText('phone'), active: flag(true) }),
+  title: (member) => `Crew member ${member.name}`,
+  labels: { name: ['Name'], phone: ['Phone'], active: ['Active', yesOrNo] },
+};

@@ -1,0 +1,25 @@
+import * as v from 'valibot';
+import { yesOrNo } from '../fieldLabels.js';
+import { flag, name, optionalText } from '../fieldSchemas.js';
+import { NOTES_PART } from '../notes.js';
+
+export const customer = {
+  schema: v.looseObject({
+    name,
+    email: optionalText('address'),
+    phone: optionalText('phone'),
+    billingAddress: optionalText('address'),
+    taxExempt: flag(false),
+    notes: optionalText('page'),
+  }),
+  parts: { notes: NOTES_PART },
+  title: (record) => `Customer ${record.name}`,
+  labels: {
+    name: ['Name'],
+    email: ['Email'],
+    phone: ['Phone'],
+    billingAddress: ['Billing address'],
+    taxExempt: ['Tax exempt', yesOrNo],
+    notes: ['Notes'],
+  },
+};

@@ -1,0 +1,19 @@
+import * as v from 'valibot';
+import { MEDIA_UNITS } from '../../trade.js';
+import { labelFrom, rateLabels } from '../fieldLabels.js';
+import { exactly, limited, name, orElse } from '../fieldSchemas.js';
+
+export const mediaType = {
+  schema: v.looseObject({
+    name,
+    pricePerLb: limited('pricePerLb'),
+    boughtBy: orElse(exactly(MEDIA_UNITS), 'lb'),
+    sortOrder: orElse(v.number(), 0),
+  }),
+  title: (media) => `Price of ${media.name.toLowerCase()}`,
+  labels: {
+    name: ['Name'],
+    ...rateLabels(['pricePerLb']),
+    boughtBy: ['Bought by', labelFrom(MEDIA_UNITS)],
+  },
+};

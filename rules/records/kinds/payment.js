@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { formatDay } from '../../text/days.js';
+import { formatMoney } from '../../text/format.js';
+import { PAYMENT_METHODS } from '../../trade.js';
+import { labelFrom } from '../fieldLabels.js';
+import { day, id, limited, oneOf } from '../fieldSchemas.js';
+
+export const payment = {
+  schema: v.looseObject({
+    jobId: id,
+    amount: limited('payment'),
+    method: oneOf(PAYMENT_METHODS),
+    paidDate: day,
+  }),
+  belongsToJob: true,
+  parts: { payment: { fields: ['amount', 'method', 'paidDate'] } },
+  title: (_payment, { thread }) => `Payment on ${thread}`,
+  labels: {
+    amount: ['Amount', formatMoney],
+    method: ['Paid by', labelFrom(PAYMENT_METHODS)],
+    paidDate: ['Paid', formatDay],
+  },
+};

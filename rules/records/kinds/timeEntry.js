@@ -1,0 +1,18 @@
+import * as v from 'valibot';
+import { formatMoment } from '../../text/days.js';
+import { nameOf } from '../fieldLabels.js';
+import { id, instant, orNull } from '../fieldSchemas.js';
+
+export const timeEntry = {
+  schema: v.looseObject({ jobId: id, crewId: orNull(id), start: instant, end: orNull(instant) }),
+  belongsToJob: true,
+  // Two corrections that each make sense could leave it stopping before it started.
+  mend: (entry) =>
+    entry.end && Date.parse(entry.end) < Date.parse(entry.start) ? { end: entry.start } : {},
+  title: (_entry, { thread }) => `Time on ${thread}`,
+  labels: {
+    crewId: ['Worker', nameOf],
+    start: ['Started', formatMoment],
+    end: ['Stopped', formatMoment],
+  },
+};

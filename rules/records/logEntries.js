@@ -1,0 +1,55 @@
+// The conflict log in the owner's words.
+import { labelOf } from '../document/name.js';
+import { formatMoment } from '../text/days.js';
+import { nameOf, yesOrNo } from './fieldLabels.js';
+import { kindOf } from './kinds/index.js';
+import { readPayload } from './validate.js';
+
+export const NEEDS_UPDATE = 'Update the app to see this';
+
+const REASONS = {
+  later: ({ kept, lost }) =>
+    `The edit of ${formatMoment(kept.updatedAt)} replaced the one of ${formatMoment(lost.updatedAt)}.`,
+  step: () => 'This was changed on a phone that had not heard how far the job had got.',
+  restored: () =>
+    'This job was deleted on one phone while another added work to it, so it is back. Photos that were already erased with it are not.',
+  renumbered: ({ kept, lost }) =>
+    `After the server was restored, two documents had number ${lost.number}. This one is now ${kept.number}. If the customer has it, send it again.`,
+};
+
+/** The job that a record is, or belongs to. */
+export const jobIdOf = ({ entity, id, payload }) =>
+  entity === 'job' ? id : kindOf(entity)?.belongsToJob && payload.jobId;
+
+/** `job` is the record's job, if it has one. `names` gives customers, crew and media by id. */
+export function recordTitle(record, job, names) {
+  const fields = readPayload(record);
+  if (!fields) return NEEDS_UPDATE;
+  const customer = nameOf(job?.customerId, names);
+  return kindOf(record.entity).title(fields, {
+    names,
+    customer,
+    label: labelOf(record),
+    thread: job ? `estimate ${labelOf(job)} for ${customer}` : 'a job',
+  });
+}
+
+function differences({ entity, recordId, kept, lost }, names) {
+  const [keptFields, lostFields] = [kept, lost].map(({ payload, deleted }) => {
+    const fields = readPayload({ entity, id: recordId, payload });
+    return fields && { ...fields, deleted };
+  });
+  if (!keptFields || !lostFields) return [];
+  return Object.entries({ deleted: ['Deleted', yesOrNo], ...kindOf(entity).labels })
+    .map(([key, [label, write = String]]) => {
+      const shown = (fields) => (fields[key] !== null && write(fields[key], names)) || 'none';
+      return { label, kept: shown(keptFields), lost: shown(lostFields) };
+    })
+    .filter((field) => field.kept !== field.lost);
+}
+
+/** Why an entry is in the log, and the fields that differ, each as `{ label, kept, lost }`. */
+export const describeEntry = (entry, names) => ({
+  why: Object.hasOwn(REASONS, entry.reason) ? REASONS[entry.reason](entry) : `${NEEDS_UPDATE}.`,
+  differences: differences(entry, names),
+});
