@@ -128,3 +128,6 @@ export async function keepEarlierRecords() {
 }
 
 export const syncNow = () => background.syncNow();
+
+/** Asks for what other phones have done. A call that is under way is left to finish first. */
+export const pullSoon = () => background.pullSoon();

@@ -5,6 +5,7 @@ export {
   destroyAccount,
   eraseThisPhone,
   keepEarlierRecords,
+  pullSoon,
   signOut,
   syncNow,
 } from '../services/session';

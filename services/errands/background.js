@@ -66,6 +66,7 @@ export function startBackground(account, mayCall) {
 
   return {
     syncNow: nudgeAll,
+    pullSoon: () => records.nudge(),
     /** Resolves once nothing is in flight, so that no call can go out under another account's token. */
     async stop() {
       aborter.abort();
