@@ -1,5 +1,9 @@
+// Jest loads CommonJS, and these are published only as ES modules.
+const ESM_ONLY = 'p-limit|yocto-queue';
+
 const plainNode = {
   testEnvironment: 'node',
+  transformIgnorePatterns: [`/node_modules/(?!(${ESM_ONLY})/)`],
   transform: {
     '\\.js$': [
       'babel-jest',
@@ -12,7 +16,7 @@ const STAND_INS = '<rootDir>/tests/support/standIns';
 
 // Native modules, replaced by stand-ins on a real SQLite and real files.
 const nativeModules = {
-  '^(expo-(?:sqlite|crypto|constants|file-system|print|sharing|notifications|location|image-picker|image-manipulator))$': `${STAND_INS}/$1.js`,
+  '^(expo-(?:sqlite|crypto|constants|file-system|print|sharing|notifications|location|image-picker|image-manipulator|background-task|task-manager))$': `${STAND_INS}/$1.js`,
   '^@react-native-[\\w-]+/(async-storage|netinfo)$': `${STAND_INS}/$1.js`,
   '^axios$': '<rootDir>/node_modules/axios/dist/node/axios.cjs',
 };
@@ -29,7 +33,7 @@ const onPhone = (platform) => ({
   moduleNameMapper: nativeModules,
   setupFiles: ['<rootDir>/tests/support/phoneSetup.js'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
+    `/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation|${ESM_ONLY}))`,
   ],
 });
 

@@ -3,6 +3,7 @@ import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { fileNameOf, fittedSize } from '../../rules/pictures';
 import { Refusal } from '../../rules/refusal';
+import { discardFile } from './cache';
 
 const FORMATS = {
   logo: { format: SaveFormat.PNG },
@@ -26,11 +27,16 @@ async function scaledDown(kind, uri) {
   return saved.uri;
 }
 
-/** Scales a picture down and keeps it in the account's folder. Returns its new id. */
+/**
+ * Scales a picture down and keeps it in the account's folder. Returns its new id. `uri` is the
+ * camera's or the picker's full-size copy in the cache, which is deleted.
+ */
 export async function keepPicture(files, kind, uri) {
-  const scaled = await scaledDown(kind, uri).catch(() => {
-    throw new Refusal('That picture could not be read. Try a JPEG or a PNG.');
-  });
+  const scaled = await scaledDown(kind, uri)
+    .catch(() => {
+      throw new Refusal('That picture could not be read. Try a JPEG or a PNG.');
+    })
+    .finally(() => discardFile(uri));
   const id = randomUUID();
   await files.adopt(fileNameOf(kind, id), scaled);
   return id;

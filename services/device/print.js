@@ -1,13 +1,18 @@
-import { File } from 'expo-file-system';
 import { printToFileAsync } from 'expo-print';
+import pLimit from 'p-limit';
 import { documentHtml, PAGE } from '../../rules/document/html';
+import { Refusal } from '../../rules/refusal';
+import { discardFile } from './cache';
 
 const { width, height, margin } = PAGE;
+export const PRINT_PATIENCE_MS = 30_000;
 
-/** The PDF in base64. Android takes its margins from the page's CSS, and iOS from the option. */
-export async function renderPdf(document, logoUri) {
+// On Android a print that overlaps another may never answer.
+const inTurn = pLimit(1);
+
+async function print(html) {
   const { uri, base64 } = await printToFileAsync({
-    html: documentHtml(document, logoUri),
+    html,
     width,
     height,
     margins: { top: margin, right: margin, bottom: margin, left: margin },
@@ -15,6 +20,28 @@ export async function renderPdf(document, logoUri) {
     textZoom: 100,
     base64: true,
   });
-  new File(uri).delete();
+  discardFile(uri);
   return base64;
+}
+
+// expo-print has no way to cancel, and no answer when its web view dies or fails to lay out.
+function printInTime(html) {
+  let timer;
+  return new Promise((resolve, reject) => {
+    const late = () => reject(new Refusal('The PDF took too long to make. Try again.'));
+    timer = setTimeout(late, PRINT_PATIENCE_MS);
+    print(html).then(resolve, reject);
+  }).finally(() => clearTimeout(timer));
+}
+
+/** The PDF in base64. Aborting `signal` rejects at once, and drops a print that has not begun. */
+export function renderPdf(document, logoUri, signal) {
+  let stop;
+  return new Promise((resolve, reject) => {
+    stop = () => reject(new Error('Printing was stopped.'));
+    if (signal?.aborted) stop();
+    signal?.addEventListener('abort', stop);
+    const html = documentHtml(document, logoUri);
+    inTurn(() => signal?.aborted || printInTime(html)).then(resolve, reject);
+  }).finally(() => signal?.removeEventListener('abort', stop));
 }

@@ -1,7 +1,10 @@
-/** A browser shares by downloading. */
-export async function sharePdf(fileName, base64) {
-  const link = document.createElement('a');
-  link.href = `data:application/pdf;base64,${base64}`;
-  link.download = fileName;
-  link.click();
+// A browser shares by downloading.
+function download(fileName, href) {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
 }
+
+export const sharePdf = async (fileName, base64) =>
+  download(fileName, `data:application/pdf;base64,${base64}`);
+
+export const shareText = async (fileName, text, mimeType) =>
+  download(fileName, URL.createObjectURL(new Blob([text], { type: mimeType })));

@@ -19,11 +19,14 @@ jest.mock('expo-haptics', () => ({
 
 jest.mock('expo-camera', () => {
   const { useEffect, useImperativeHandle } = require('react');
+  const { leaveInCache } = require('./standIns/device');
   const permission = async () => ({ granted: !globalThis.device.deniesAll });
   return {
     Camera: { requestCameraPermissionsAsync: permission, getCameraPermissionsAsync: permission },
     CameraView({ ref, onCameraReady }) {
-      useImperativeHandle(ref, () => ({ takePictureAsync: async () => ({ uri: 'camera.jpg' }) }));
+      useImperativeHandle(ref, () => ({
+        takePictureAsync: async () => ({ uri: leaveInCache('Camera', 'jpg', 'full size') }),
+      }));
       useEffect(() => onCameraReady(), [onCameraReady]);
       return null;
     },

@@ -1,6 +1,6 @@
 // Takes every picture for 12 megapixels, and saves a tiny one.
 import { TINY_PNG } from '../records.js';
-import { File, Paths } from './expo-file-system.js';
+import { leaveInCache } from './device.js';
 
 export const SaveFormat = { JPEG: 'jpeg', PNG: 'png' };
 
@@ -10,10 +10,8 @@ export const ImageManipulator = {
   manipulate() {
     let size = { width: 4000, height: 3000 };
     async function saveAsync({ format }) {
-      const file = new File(Paths.cache, 'scaled');
-      file.write(TINY_PNG);
       globalThis.device.lastScaled = { ...size, format };
-      return { uri: file.uri };
+      return { uri: leaveInCache('ImageManipulator', format, TINY_PNG) };
     }
     const context = {
       resize(to) {

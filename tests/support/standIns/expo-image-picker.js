@@ -1,4 +1,6 @@
+import { leaveInCache } from './device.js';
+
 export const launchImageLibraryAsync = async () => ({
   canceled: false,
-  assets: [{ uri: 'library.heic' }],
+  assets: [{ uri: leaveInCache('ImagePicker', 'heic', 'full size') }],
 });

@@ -1,2 +1,6 @@
-export const shareAsync = async (uri, options) =>
-  void globalThis.device.shared.push({ uri, ...options });
+import { accessSync } from 'node:fs';
+
+export async function shareAsync(uri, options) {
+  accessSync(uri);
+  globalThis.device.shared.push({ uri, ...options });
+}
