@@ -1,61 +1,88 @@
-import { useEffect, useState } from 'react';
-import { editRecords } from '../db/records';
+import { dequal } from 'dequal';
+import { useEffect, useMemo, useState } from 'react';
+import { useStore } from 'zustand';
 import { asTyped, readFields } from '../rules/form/fieldReaders';
 import { isEmpty, mapValues, omit, pick } from '../rules/objects';
-import { keepDraft, readDraft, saveOverDraft } from '../store/drafts';
+import { createDraftStore } from '../store/drafts';
+
+function useOpenDraft(name) {
+  const store = useMemo(() => ({ name, ...createDraftStore(isEmpty) }), [name]);
+  useEffect(() => {
+    store.open(store.name, (kept) => kept ?? {}).catch((error) => console.error(error));
+  }, [store]);
+  return store;
+}
 
 /**
- * A form over stored values, whose typing outlives the app.
- * `stored` is undefined while it is read. `toChanges(values)` gives `{ id: fields }` for `entity`,
- * and gets only the fields that were edited, unless the record `isNew`.
+ * A form of fields over `stored` values, whose typing outlives the app. It is null until both its
+ * draft and `stored` have been read, and holds only the edits, so the other fields stay current.
+ *
+ * - `name` tells its draft from every other form's.
+ * - `readers` has one from rules/form/fieldReaders.js for each field.
+ * - `check(values)` may give errors by field, once each field reads well by itself.
+ * - `save(sql, values, edited)` runs in the transaction that drops the draft. `edited` holds only
+ *   the values that were changed.
+ * - With `savesAsTyped` there is no Save: each change that reads well is saved at once.
  */
-export function useDraftForm({ name, readers, stored, isNew, entity, toChanges }) {
-  const [edits, setEdits] = useState(null);
-  const [resumed, setResumed] = useState(false);
-  const [attempts, setAttempts] = useState(0);
+export function useDraftForm({ name, readers, stored, check, save, savesAsTyped }) {
+  const store = useOpenDraft(name);
+  const { draft, resumed, attempts } = useStore(store);
+  // What was saved as it was typed. `stored` trails it, and anything else there is another phone's.
+  const [trail, setTrail] = useState([]);
+  if (!draft || stored === undefined) return null;
 
-  useEffect(() => {
-    readDraft(name).then((draft) => {
-      setEdits(draft ?? {});
-      setResumed(Boolean(draft));
-    });
-  }, [name]);
-
-  useEffect(() => {
-    if (edits) keepDraft(name, isEmpty(edits) ? null : edits);
-  }, [name, edits]);
-
-  if (!edits || stored === undefined) return null;
   const unedited = mapValues(readers, (_, key) => asTyped(stored[key]));
-  const typed = { ...unedited, ...edits };
-  const { values, errors } = readFields(readers, typed);
+  const storedAt = trail.findIndex((typed) => dequal(typed, unedited));
+  const isOvertaken = trail.length > 0 && storedAt < 0;
+  const editsIn = (state) => (isOvertaken ? {} : state.draft);
 
+  function read(edits) {
+    const typed = { ...unedited, ...edits };
+    const { values, errors } = readFields(readers, typed);
+    const editedKeys = Object.keys(edits).filter((key) => key in readers);
+    return {
+      typed,
+      values,
+      errors: (isEmpty(errors) && check?.(values)) || errors,
+      write: (sql) => save(sql, values, pick(values, editedKeys)),
+    };
+  }
+
+  function change(key, value) {
+    const others = omit(editsIn(store.getState()), [key]);
+    // A field typed back to what it was is no edit, and must not undo another phone's later.
+    const edits = value === unedited[key] && !savesAsTyped ? others : { ...others, [key]: value };
+    store.change(edits);
+    if (!savesAsTyped) return undefined;
+    const { values, errors, write } = read(edits);
+    const earlier = storedAt < 0 ? [unedited] : trail.slice(storedAt);
+    setTrail(isEmpty(errors) ? [...earlier, mapValues(values, asTyped)] : []);
+    return isEmpty(errors) ? store.save(write) : undefined;
+  }
+
+  const shown = read(editsIn({ draft }));
   return {
     attempts,
     resumed,
-    isDirty: !isEmpty(edits),
+    values: shown.values,
+    isDirty: !isEmpty(draft),
     field: (key) => ({
-      value: typed[key],
-      error: errors[key],
-      // A field typed back to what it was is no edit, and must not undo another phone's later.
-      onChange: (value) =>
-        setEdits((earlier) =>
-          value === unedited[key] ? omit(earlier, [key]) : { ...earlier, [key]: value },
-        ),
+      value: shown.typed[key],
+      error: shown.errors[key],
+      submitted: attempts > 0,
+      onChange: (value) => change(key, value),
     }),
-    discard() {
-      setEdits({});
-      setResumed(false);
-    },
-    /** Resolves to whether it saved. */
+    discard: () => store.reset({}),
+    /** Resolves to false after showing each field's error, and otherwise to what `save` gave, or true. */
     async save() {
+      const { errors, write } = read(editsIn(store.getState()));
       if (!isEmpty(errors)) {
-        setAttempts(attempts + 1);
+        store.showErrors();
         return false;
       }
-      const changes = toChanges(isNew ? values : pick(values, Object.keys(edits)));
-      await saveOverDraft(name, (sql) => editRecords(sql, entity, changes));
-      return true;
+      const result = await store.save(write);
+      store.reset({});
+      return result || true;
     },
   };
 }

@@ -1,35 +1,81 @@
-// Half-typed forms, written on each keystroke so that they outlive the app.
+// Every form keeps what is typed in a draft store, which writes it on each keystroke so that it
+// outlives the app.
+import { create } from 'zustand';
 import { readMemo, writeMemo } from '../db/memos';
+import { upgradeDraft } from '../rules/form/upgradeDraft';
 import { currentAccount } from './session';
 
-const keyOf = (form) => `draft:${form}`;
+/** The memo that holds a form's draft, and the topic that announces it. */
+export const draftKey = (name) => `draft:${name}`;
+
+export async function findDraft(sql, name) {
+  const kept = await readMemo(sql, draftKey(name));
+  return kept && upgradeDraft(name, kept);
+}
+
+export const readDraft = (name) => currentAccount().db.read(findDraft, name);
 
 // The latest text of each form whose write has yet to start. Keystrokes that outrun the disk share one.
 const unwritten = new Map();
 
-export const readDraft = (form) => currentAccount().db.read(readMemo, keyOf(form));
-
 /** Null discards it. */
-export function keepDraft(form, draft) {
-  const waiting = unwritten.has(form);
-  unwritten.set(form, draft);
-  if (waiting) return;
+export function keepDraft(name, draft) {
+  const waiting = unwritten.get(name);
+  if (waiting) {
+    waiting.draft = draft;
+    return;
+  }
+  const latest = { draft };
+  const release = () => unwritten.get(name) === latest && unwritten.delete(name);
+  unwritten.set(name, latest);
   currentAccount()
     .db.write((sql) => {
-      const latest = unwritten.get(form);
-      unwritten.delete(form);
-      return writeMemo(sql, keyOf(form), latest);
+      release();
+      return writeMemo(sql, draftKey(name), latest.draft);
     })
     .catch((error) => {
       // The form still holds the text, and Save reports a disk that stays full.
-      unwritten.delete(form);
+      release();
       console.error(error);
     });
 }
 
 /** Saves and drops the draft in one transaction, so that a crash leaves exactly one of them. */
-export const saveOverDraft = (form, save) =>
-  currentAccount().db.write(async (sql) => {
-    await save(sql);
-    await writeMemo(sql, keyOf(form), null);
+export function saveOverDraft(name, save) {
+  // What is typed from here on must be written after the save, which would otherwise drop it.
+  unwritten.delete(name);
+  return currentAccount().db.write(async (sql) => {
+    const result = await save(sql);
+    await writeMemo(sql, draftKey(name), null);
+    return result;
   });
+}
+
+const UNOPENED = { name: null, draft: null, resumed: false, attempts: 0 };
+
+/**
+ * A zustand store of one form: its `draft`, whether that was `resumed` from earlier typing, and the
+ * `attempts` to save it that its errors stopped. `isUntouched(draft)` says there is nothing to keep.
+ */
+export function createDraftStore(isUntouched) {
+  const store = create(() => UNOPENED);
+  const { getState, setState } = store;
+  return Object.assign(store, {
+    /** `start(kept)` gives the first draft, from the one that was kept or from null. */
+    async open(name, start) {
+      const kept = await readDraft(name);
+      setState({ ...UNOPENED, name, draft: await start(kept), resumed: Boolean(kept) });
+    },
+    change(draft) {
+      setState({ draft });
+      keepDraft(getState().name, isUntouched(draft) ? null : draft);
+    },
+    showErrors: () => setState(({ attempts }) => ({ attempts: attempts + 1 })),
+    save: (write) => saveOverDraft(getState().name, write),
+    /** Forgets what was kept, and goes on from `draft`. */
+    reset(draft) {
+      keepDraft(getState().name, null);
+      setState({ draft, resumed: false, attempts: 0 });
+    },
+  });
+}

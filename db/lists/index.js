@@ -5,8 +5,9 @@ import { followPictures } from '../pictures';
 import { IN_LIST, selectRows, sortRows } from '../rows';
 import { customerList } from './customerList';
 import { jobList } from './jobList';
+import { pastLines } from './pastLines';
 
-const LISTS = [customerList, jobList];
+const LISTS = [customerList, jobList, pastLines];
 
 // Raise this when a list's contents change, or when this release can read records that the last
 // could not. A change to a table's SQL is noticed without it.

@@ -6,6 +6,9 @@ import { readLimited } from '../text/numbers.js';
 
 export const asChosen = (value) => ({ value });
 
+/** A switch. A stored value that lacks it has it off. */
+export const asSwitched = (value) => ({ value: Boolean(value) });
+
 export const optionalText = (limit) => (text) => {
   const value = text.trim();
   const most = TEXT_LIMITS[limit];
@@ -29,12 +32,15 @@ export const requiredNumber = (key) => (text) => readLimited(key, text);
 
 export const numberOrZero = (key) => (text) => readLimited(key, text.trim() || '0');
 
-/** Runs each reader on its field. */
+export const optionalNumber = (key) => (text) =>
+  text.trim() ? readLimited(key, text) : { value: null };
+
+/** Runs each reader on its field. A reader that depends on another field finds it in its second argument. */
 export function readFields(readers, typed) {
   const values = {};
   const errors = {};
   for (const [key, read] of Object.entries(readers)) {
-    const { value, error } = read(typed[key]);
+    const { value, error } = read(typed[key] ?? '', typed);
     if (error) errors[key] = error;
     else values[key] = value;
   }

@@ -1,6 +1,7 @@
 // The fields of each plain form, and how each is read.
 import {
   asChosen,
+  asSwitched,
   numberOrZero,
   optionalEmail,
   optionalText,
@@ -27,8 +28,12 @@ export const CUSTOMER_FORM = {
   name: requiredName("Enter the customer's name."),
   email: optionalEmail,
   phone: optionalText('phone'),
+  billingAddress: optionalText('address'),
+  taxExempt: asSwitched,
   notes: optionalText('page'),
 };
+
+export const NOTES_FORM = { notes: optionalText('page') };
 
 export const CREW_FORM = {
   name: requiredName("Enter the crew member's name."),

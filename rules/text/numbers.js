@@ -1,4 +1,5 @@
 import { limitProblem, TEXT_LIMITS } from '../limits.js';
+import { formatNumber } from './format.js';
 
 // Only units that cannot change the value: "6 in" in a field of feet must not read as 6.
 const AREA = String.raw`(?:sq(?:uare)?\.? ?f(?:ee|oo)?t\.?|sf|ft[²2])`;
@@ -27,6 +28,15 @@ export function readNumber(text) {
   const bare = spaced.replace(UNITS, '');
   const match = /\d/.test(bare) && SPELLINGS.map((spelling) => spelling.exec(bare)).find(Boolean);
   return match ? Number(`0${match[1].replace(/\D/g, '')}.${match[2] ?? ''}0`) : null;
+}
+
+/** Says how a number was read, where its comma was taken for a decimal point. Otherwise null. */
+export function commaReading(text) {
+  if (!/,\d/.test(text)) return null;
+  const figures = /[\d.,][\d.,\s]*/.exec(text)[0];
+  const value = readNumber(figures);
+  const isDecimal = value !== null && value !== Number(figures.replace(/[,\s]/g, ''));
+  return isDecimal ? `Read as ${formatNumber(value)}.` : null;
 }
 
 function whyUnreadable(key, text) {

@@ -8,13 +8,14 @@ export function SelectField({
   bare,
   hint,
   error,
+  submitted,
   placeholder = 'Choose',
   options,
   value,
   onChange,
 }) {
   return (
-    <FieldFrame label={!bare && label} hint={hint} error={error}>
+    <FieldFrame label={!bare && label} hint={hint} error={error} submitted={submitted}>
       <WheelPicker
         label={label}
         value={options[value]}

@@ -10,12 +10,13 @@ export function SelectField({
   bare,
   hint,
   error,
+  submitted,
   placeholder = 'Choose',
   onChange,
   ...picker
 }) {
   return (
-    <FieldFrame label={!bare && label} hint={hint} error={error}>
+    <FieldFrame label={!bare && label} hint={hint} error={error} submitted={submitted}>
       <View style={styles.box}>
         <OptionPicker
           label={label}

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { StyleSheet, TextInput } from 'react-native';
 import { RATE_LABELS } from '../../../rules/pricing/rateLabels';
+import { commaReading } from '../../../rules/text/numbers';
 import { paint, controlBox, space, TARGET, tone, type } from '../../../styles/theme';
 import { FormContext } from '../FormScroll';
 import { Icon } from '../Icon';
@@ -8,6 +9,7 @@ import { FieldFrame } from './FieldFrame';
 import { Fill, Row } from '../layout';
 import { selectText } from './selectText';
 import { AppText } from '../AppText';
+import { showFailure } from '../Toasts';
 
 // "1," on the way to "1,200" is no error, but a number left wrong should say why without a tap elsewhere.
 const PAUSE_MS = 900;
@@ -34,6 +36,7 @@ export function TextField({
   onChange,
   onLeave,
   error,
+  submitted,
   hint,
   kind = 'text',
   icon,
@@ -45,14 +48,14 @@ export function TextField({
   after,
   ...props
 }) {
-  const { submitted, reveal, blur } = useContext(FormContext);
+  const { submitted: pageSubmitted, reveal, blur } = useContext(FormContext);
   const frame = useRef(null);
   const input = useRef(null);
   const [focused, setFocused] = useState(false);
   const [typed, setTyped] = useState(false);
   const [settled, setSettled] = useState(null);
-  const eager = settled === value;
-  const showsError = Boolean(error) && (eager || submitted);
+  const eager = submitted || settled === value;
+  const showsError = Boolean(error) && (eager || pageSubmitted);
 
   useImperativeHandle(ref, () => input.current, []);
 
@@ -67,7 +70,13 @@ export function TextField({
   }, [focused, showsError, reveal]);
 
   return (
-    <FieldFrame ref={frame} label={!bare && label} hint={hint} error={error} eager={eager}>
+    <FieldFrame
+      ref={frame}
+      label={!bare && label}
+      hint={(kind === 'number' && !error && commaReading(value)) || hint}
+      error={error}
+      eager={eager}
+    >
       <Row wrap>
         {before}
         <Row
@@ -97,7 +106,7 @@ export function TextField({
               style={[styles.typing, large && styles.large, multiline && styles.paragraph]}
               onChangeText={(text) => {
                 setTyped(true);
-                onChange(text);
+                onChange(text)?.catch?.(showFailure);
               }}
               onFocus={() => {
                 setFocused(true);
@@ -126,7 +135,7 @@ export function TextField({
   );
 }
 
-/** One of the seven rates, with its own name and units. */
+/** One of the rates, with its own name and units. */
 export function RateField({ rate, ...props }) {
   return <TextField kind="number" {...RATE_LABELS[rate]} {...props} />;
 }

@@ -11,7 +11,7 @@ export function Toggle({ label, hint, value, onChange }) {
     <PressTarget
       role="switch"
       label={label}
-      aria-checked={value}
+      aria-checked={Boolean(value)}
       onPress={() => onChange(!value)}
       style={styles.line}
     >
@@ -19,9 +19,9 @@ export function Toggle({ label, hint, value, onChange }) {
         <AppText as="strong">{label}</AppText>
         {Boolean(hint) && <AppText quiet>{hint}</AppText>}
       </Fill>
-      <View style={[styles.track, value && styles.on]}>
+      <View style={[styles.track, Boolean(value) && styles.on]}>
         <View style={styles.knob}>
-          {value && <Icon name="checkmark" ink={paint.action} size={20} />}
+          {Boolean(value) && <Icon name="checkmark" ink={paint.action} size={20} />}
         </View>
       </View>
     </PressTarget>

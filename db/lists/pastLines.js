@@ -1,0 +1,48 @@
+// The extras and named surfaces of every job, which the estimate offers again.
+import { pick } from '../../rules/objects';
+import { surfacesOf } from '../../rules/pricing/storedPrice';
+import { searchText } from '../../rules/text/search';
+import { IN_LIST, upsertRows } from '../rows';
+
+const EXTRA_FIELDS = ['description', 'quantity', 'unit', 'unitPrice', 'taxable'];
+
+function rowsOf(job) {
+  const row = (kind, name, line) => ({
+    jobId: job.id,
+    kind,
+    name: searchText(name),
+    usedAt: job.createdAt ?? job.updatedAt,
+    line: JSON.stringify(line),
+  });
+  return [
+    ...job.extras.map((extra) => row('extra', extra.description, pick(extra, EXTRA_FIELDS))),
+    ...surfacesOf(job)
+      .filter(({ name }) => name)
+      .map((surface) => row('surface', surface.name, pick(surface, ['name', 'areaSqft']))),
+  ];
+}
+
+export const pastLines = {
+  tables: {
+    pastLine: `
+      CREATE TABLE pastLine (
+        jobId TEXT NOT NULL,
+        kind TEXT NOT NULL,
+        name TEXT NOT NULL,
+        usedAt TEXT NOT NULL,
+        line TEXT NOT NULL,
+        PRIMARY KEY (jobId, kind, name)
+      ) WITHOUT ROWID;
+      CREATE INDEX pastLineByName ON pastLine (kind, name, usedAt);`,
+  },
+
+  async update(sql, { job: jobs = [] }) {
+    if (jobs.length === 0) return;
+    await sql.run(
+      `DELETE FROM pastLine WHERE jobId ${IN_LIST}`,
+      JSON.stringify(jobs.map(({ id }) => id)),
+    );
+    const rows = jobs.filter(({ deleted }) => !deleted).flatMap(rowsOf);
+    await upsertRows(sql, 'pastLine', 'jobId, kind, name', rows);
+  },
+};

@@ -1,0 +1,21 @@
+// What earlier jobs can tell the estimate being typed.
+import { searchWords } from '../rules/text/search';
+
+const MOST_OFFERED = 4;
+
+/** The latest use of each extra or named surface whose name has these words, newest first. */
+export async function searchPastLines(sql, kind, text) {
+  const words = searchWords(text);
+  // Beside max(), SQLite takes the other columns from the row that holds it.
+  const rows = await sql.all(
+    `SELECT line FROM pastLine JOIN (
+       SELECT jobId, kind, name, max(usedAt) AS latest FROM pastLine
+       WHERE kind = ? ${words.map(() => 'AND instr(name, ?)').join(' ')}
+       GROUP BY name ORDER BY latest DESC LIMIT ?
+     ) USING (jobId, kind, name) ORDER BY latest DESC, name`,
+    kind,
+    ...words,
+    MOST_OFFERED,
+  );
+  return rows.map(({ line }) => JSON.parse(line));
+}
