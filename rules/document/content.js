@@ -1,5 +1,6 @@
 // What the customer's document says. Markup, unit costs, hours and notes never enter it.
 import { labelOf } from './name.js';
+import { accountOf } from '../job/payments.js';
 import { linesOf } from '../pricing/storedPrice.js';
 import { pick } from '../objects.js';
 
@@ -40,7 +41,7 @@ export const freezeParties = (kind, { business, email, customer }) => ({
 });
 
 /** `parties` and `today` stand in only until sending freezes the estimate's own. */
-export function documentOf(kind, { job, invoice, parties, today }) {
+export function documentOf(kind, { job, invoice, payments, parties, today }) {
   if (kind === 'estimate') {
     return {
       kind,
@@ -52,17 +53,14 @@ export function documentOf(kind, { job, invoice, parties, today }) {
       total: job.total,
     };
   }
+  const { received, balance } = accountOf({ job, invoice, payments });
   return {
     kind,
     label: labelOf(invoice),
     date: invoice.issueDate,
     ...(invoice.issuedAs ?? { ...parties, work: workOf(job) }),
     ...pick(invoice, ['total', 'dueDate', 'status', 'paidDate', 'method']),
+    received: received.map((payment) => pick(payment, ['amount', 'method', 'paidDate'])),
+    balance,
   };
-}
-
-/** A queued send lapses once what it holds is no longer on offer, whichever phone changed that. */
-export function isStillWanted(document, job) {
-  if (document.kind === 'invoice') return true;
-  return ['sent', 'accepted'].includes(job.estimateStatus) && job.revision === document.revision;
 }

@@ -1,64 +1,83 @@
-// The one template for estimate and invoice, preview and PDF.
+// The one template for estimate and invoice, preview and PDF. The sheet is a flat run of blocks, so
+// that a browser can deal them onto pages, and its style says where a page may end.
 import escapeHtml from 'escape-html';
 import { formatDay } from '../text/days.js';
+import { JOB_TYPES } from '../trade.js';
+import { bottomLineOf, chargesOf, paymentsOf, subtotalOf, taxOf, totalOf } from './lines.js';
 import { documentTitle } from './name.js';
 import { DOCUMENT_CSS } from './style.js';
-import { priceBeforeTax } from '../pricing/priceJob.js';
-import { joinWithDots, formatArea, formatMoney } from '../text/format.js';
-import { formatRate } from '../pricing/rateLabels.js';
-import { JOB_TYPES, mediaName, PAYMENT_METHODS } from '../trade.js';
 
-// A block a line, so that a page can break between any two and never through one.
-const lines = (...texts) =>
+// A run of empty lines prints as one, or enough of them would make a blank page.
+const paragraphs = (style, ...texts) =>
   texts
     .filter(Boolean)
-    .flatMap((text) => text.split(/\r\n|\r|\n/))
-    .map((line) => `<p>${escapeHtml(line) || '&nbsp;'}</p>`)
+    .flatMap((text) =>
+      text
+        .trim()
+        .replace(/\r\n?/g, '\n')
+        .replace(/\n\s*\n/g, '\n\n')
+        .split('\n'),
+    )
+    .map((line) => `<p class="${style}">${escapeHtml(line) || '&nbsp;'}</p>`)
     .join('');
 
-const section = (title, body) => (body ? `<div class="block"><h2>${title}</h2>${body}</div>` : '');
+const headed = (title, body) => (body ? `<h2>${title}</h2>${body}` : '');
 
-const row = (label, value, style = '') =>
-  `<p class="row ${style}"><span>${escapeHtml(label)}</span><span>${escapeHtml(value)}</span></p>`;
+const row = ({ label, amount }, style = '') =>
+  `<p class="row ${style}"><span>${escapeHtml(label)}</span><span>${escapeHtml(amount)}</span></p>`;
 
-function dates({ kind, date, dueDate, revision }) {
-  if (kind === 'invoice') return row('Issued', formatDay(date)) + row('Due', formatDay(dueDate));
-  return row('Date', formatDay(date)) + (revision > 1 ? row('Revision', revision) : '');
+function facts({ kind, date, dueDate, revision, work }) {
+  const dates =
+    kind === 'invoice'
+      ? { Issued: formatDay(date), Due: formatDay(dueDate) }
+      : { Date: formatDay(date), Revision: revision > 1 && revision };
+  return Object.entries({ ...dates, 'Job type': JOB_TYPES[work.jobType] })
+    .filter(([, fact]) => fact)
+    .map(([label, amount]) => row({ label, amount }))
+    .join('');
 }
 
-function paidStamp({ status, paidDate, method }) {
-  if (status !== 'paid') return '';
-  const words = joinWithDots('Paid', paidDate && formatDay(paidDate), PAYMENT_METHODS[method]);
-  return `<p class="paid">${words}</p>`;
+const charge = (line) =>
+  row(line, 'charge') +
+  line.details.map((detail) => `<p class="detail">${escapeHtml(detail)}</p>`).join('');
+
+function sums(document, charges) {
+  const payments = paymentsOf(document);
+  return [
+    '<p class="end"></p>',
+    charges.length > 1 && row(subtotalOf(document), 'sum'),
+    row(taxOf(document), 'sum'),
+    payments.length > 0 && row(totalOf(document), 'sum total'),
+    ...payments.map((payment) => row(payment, 'sum payment')),
+    row(bottomLineOf(document), 'sum bottom'),
+    document.status === 'paid' && '<p class="sum paid">Paid in full</p>',
+  ]
+    .filter(Boolean)
+    .join('');
 }
 
 /** The sheet alone. Its style is inside it, since a browser's PDF maker drops any that is not. */
 export function documentSheet(document, logoUri, { onPhone = false } = {}) {
-  const { kind, label, business, customer, work, total } = document;
+  const { kind, label, business, customer, work } = document;
+  const charges = chargesOf(document);
+  const addressee =
+    paragraphs('name', customer.name) +
+    paragraphs('', customer.billingAddress, customer.phone, customer.email);
   return `<div class="sheet${onPhone ? ' on-phone' : ''}"><style>${DOCUMENT_CSS}</style>
 <div class="columns masthead">
   <div class="business">
     ${logoUri ? `<img alt="Logo" src="${escapeHtml(logoUri)}">` : ''}
-    <h1>${escapeHtml(business.name)}</h1>${lines(business.address, business.phone, business.email)}
+    <h1>${escapeHtml(business.name)}</h1>${paragraphs('', business.address, business.phone, business.email)}
   </div>
-  <div class="heading"><p class="title">${escapeHtml(documentTitle({ kind, label }))}</p>${dates(document)}</div>
+  <div><p class="title">${escapeHtml(documentTitle({ kind, label }))}</p>${facts(document)}</div>
 </div>
 <div class="columns">
-  ${section(kind === 'invoice' ? 'Bill to' : 'Prepared for', `<div class="name">${lines(customer.name)}</div>${lines(customer.phone, customer.email)}`)}
-  ${section('Job site', lines(work.siteAddress))}
+  <div>${headed(kind === 'invoice' ? 'Bill to' : 'Prepared for', addressee)}</div>
+  <div>${headed('Job site', paragraphs('', work.siteAddress))}</div>
 </div>
-${section(
-  'Work',
-  `<p class="name">Abrasive blasting</p>${lines(work.description)}<div class="facts">
-    ${row('Job type', JOB_TYPES[work.jobType])}${row('Media', mediaName(work.mediaTypeId))}${row('Surface area', formatArea(work.areaSqft))}
-  </div>`,
-)}
-<div class="totals">
-  ${row('Price', formatMoney(priceBeforeTax({ total, taxAmt: work.taxAmt })))}
-  ${row(`Tax ${formatRate('taxPct', work.taxPct)}`, formatMoney(work.taxAmt))}
-  ${row('Total', formatMoney(total), 'total')}${paidStamp(document)}
-</div>
-${section('Terms', business.terms && `<div class="terms">${lines(business.terms)}</div>`)}
+${headed('Work', paragraphs('prose', work.description) + charges.map(charge).join(''))}
+${sums(document, charges)}
+${headed('Terms', paragraphs('prose terms', business.terms))}
 </div>`;
 }
 
