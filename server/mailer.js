@@ -3,28 +3,33 @@ import { mkdir, readdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import nodemailer from 'nodemailer';
 import { IN_MEMORY } from './config.js';
-import { HttpError } from './errors.js';
+import { explainMailError } from './mailErrors.js';
 import { hashOf } from './secrets.js';
 
-const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 60_000 };
+// A mail server may check a message for minutes before it answers, and the phone waits 120 s.
+const TIMEOUTS = { connectionTimeout: 10_000, greetingTimeout: 10_000, socketTimeout: 100_000 };
 
-// Only a lasting refusal of this recipient or this message is final. The rest may pass.
-function explain(error) {
-  const final = error.responseCode >= 500 && ['RCPT TO', 'DATA'].includes(error.command);
-  if (!final)
-    return new HttpError(503, 'The mail server is not taking mail just now.', { cause: error });
-  const refused = error.command === 'DATA' ? 'message' : 'address';
-  return new HttpError(
-    422,
-    `The mail server refused this ${refused}: ${error.response.slice(0, 200)}`,
-  );
+const LOOPBACK = /^(?:localhost|127(?:\.\d+){3}|\[::1\])$/i;
+
+/** Nodemailer's settings. Left to itself, it sends a password in clear where no STARTTLS is offered. */
+export function smtpOptions(url) {
+  const { password, hostname } = new URL(url);
+  return { url, ...TIMEOUTS, ...(password && !LOOPBACK.test(hostname) && { requireTLS: true }) };
 }
 
 function smtpMailer(url) {
-  const transport = nodemailer.createTransport({ url, ...TIMEOUTS });
+  const transport = nodemailer.createTransport(smtpOptions(url));
+  // The message is read only as it goes down the wire, so its end is when it is handed over.
+  transport.use('stream', ({ message, data }, done) => {
+    message.processFunc((stream) => stream.once('end', data.onHandedOver));
+    done();
+  });
   return {
     async deliver(_account, message) {
-      await transport.sendMail(message).catch((error) => Promise.reject(explain(error)));
+      let wasHandedOver = false;
+      await transport
+        .sendMail({ ...message, onHandedOver: () => (wasHandedOver = true) })
+        .catch((error) => Promise.reject(explainMailError(error, wasHandedOver)));
       return true;
     },
     forget: async () => {},

@@ -1,46 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { formatMoment } from '../../rules/text/days';
-import { cancelSend } from '../../store/jobs';
+import { noteOn } from '../../rules/document/sendNotes';
+import { canUnsend } from '../../rules/document/sends';
+import { cancelSend, sendDocument, unsendEstimate } from '../../store/emails';
 import { Button } from '../common/Button';
+import { AskingButton } from '../common/Dialog';
 import { Tip } from '../common/Tip';
 
-const NOTES = {
-  queued: ({ recipient }) => ({
-    icon: 'time',
-    lines: ['Will send when online', `To ${recipient}`],
-  }),
-  emailed: ({ recipient, updatedAt, document }) => ({
-    tone: 'good',
-    icon: 'mail',
-    lines: [
-      `Emailed ${formatMoment(updatedAt)}`,
-      `To ${recipient}`,
-      document.revision > 1 && `Revision ${document.revision}`,
-    ],
-  }),
-  saved: () => ({
-    lines: [
-      'The PDF was saved, not emailed',
-      'This server has no mail server set up. Use Share instead.',
-    ],
-  }),
-  refused: ({ recipient, reason }) => ({
-    tone: 'bad',
-    icon: 'alert-circle',
-    lines: [`Not sent to ${recipient}`, reason, 'Tap Send PDF to correct the address.'],
-  }),
-};
+function Remedy({ send, isOnOffer }) {
+  const navigation = useNavigation();
+  const { sendId, jobId, recipient, state, dismissed } = send;
+  const { kind } = send.document;
+  if (state === 'queued')
+    return <Button title="Cancel this email" onPress={() => cancelSend(sendId)} />;
+  if (!isOnOffer) return null;
+  if (state === 'refused') {
+    return (
+      <Button
+        title="Correct the address"
+        onPress={() => navigation.navigate('Preview', { jobId, kind })}
+      />
+    );
+  }
+  if (state === 'failed' || (state === 'unknown' && !dismissed))
+    return <Button title="Send again" onPress={() => sendDocument(jobId, kind, recipient)} />;
+  return null;
+}
 
-/** What became of this phone's emails of one kind of document. An earlier revision's are past. */
-export function SendStatus({ sends, kind, revision }) {
-  return sends
-    .filter(({ document }) => document.kind === kind && document.revision === revision)
-    .map((send) => (
-      <Fragment key={send.sendId}>
-        <Tip {...NOTES[send.state](send)} />
-        {send.state === 'queued' && (
-          <Button title="Cancel this email" onPress={() => cancelSend(send.sendId)} />
-        )}
-      </Fragment>
-    ));
+// What went with an earlier revision is past, unless the owner has yet to hear of it.
+const isCurrent = ({ state, dismissed, document }, revision) =>
+  document.revision === revision ||
+  state === 'stopping' ||
+  !(dismissed || ['emailed', 'saved'].includes(state));
+
+/** What became of this phone's emails of one kind of document, and what can be done about each. */
+export function SendStatus({ sends, kind, revision, job }) {
+  const shown = sends.filter((send) => send.document.kind === kind && isCurrent(send, revision));
+  const isOnOffer = !['draft', 'declined'].includes(job?.estimateStatus);
+  return (
+    <>
+      {shown.map((send) => (
+        <Fragment key={send.sendId}>
+          <Tip {...noteOn(send)} />
+          <Remedy send={send} isOnOffer={isOnOffer} />
+        </Fragment>
+      ))}
+      {kind === 'estimate' && job && canUnsend(job, sends) && (
+        <AskingButton
+          icon="arrow-undo-outline"
+          title="Make it a Draft again"
+          question="Make it a Draft again?"
+          message="No email of it went from this phone, so it needs no new revision. Leave it as Sent if the customer has it some other way."
+          answer="Make it a Draft"
+          onPress={() => unsendEstimate(job.id)}
+        />
+      )}
+    </>
+  );
 }

@@ -1,83 +1,163 @@
-import { documentFileName, documentTitle } from '../../rules/document/name.js';
-import { readEmail } from '../../rules/text/email.js';
-import { ID_PATTERN } from '../../rules/records/fieldSchemas.js';
+import { dequal } from 'dequal';
+import { documentOf } from '../../rules/document/content.js';
+import { letterFor } from '../../rules/document/letter.js';
+import { figuresOf, lapseOf } from '../../rules/document/sends.js';
+import { isShown } from '../../rules/job/steps.js';
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
+import { ID_PATTERN } from '../../rules/records/fieldSchemas.js';
+import { readPayload } from '../../rules/records/validate.js';
+import { readEmail } from '../../rules/text/email.js';
 import { demand } from '../errors.js';
+import { MailError, outcomeUnknown } from '../mailErrors.js';
+import { hashOf } from '../secrets.js';
 
 const MAX_PDF_BYTES = 10 * 1024 * 1024;
-const SENDS_PER_DAY = 100;
-const DAY_MS = 86_400_000;
+const TRIES_PER_DAY = 100;
+// One email that is retried through an outage must not use up the day's tries.
+const TRIES_PER_SEND = 10;
+const HOUR_MS = 3_600_000;
+const DAY_MS = 24 * HOUR_MS;
 
 const options = {
   bodyLimit: MAX_PDF_BYTES * 1.4,
   schema: {
     body: {
       type: 'object',
-      required: ['sendId', 'kind', 'to', 'pdf'],
+      required: ['sendId'],
       properties: {
         sendId: { type: 'string', pattern: ID_PATTERN.source },
         kind: { enum: ['estimate', 'invoice'] },
         to: { type: 'string', maxLength: 320 },
         pdf: { type: 'string' },
+        figures: { type: 'object' },
+        stop: { const: true },
       },
+      if: { required: ['stop'] },
+      else: { required: ['kind', 'to', 'pdf'] },
     },
   },
 };
 
+const ANSWERS = {
+  emailed: () => ({ delivered: true }),
+  saved: () => ({ delivered: false }),
+  stopped: () => ({ delivered: false, stopped: true }),
+  unknown: () => Promise.reject(outcomeUnknown()),
+};
+
+const fieldsOf = (record) =>
+  record && {
+    ...readPayload(record),
+    id: record.id,
+    number: record.number,
+    deleted: record.deleted,
+  };
+
 export async function sendPdfRoutes(app, { store: { records, sends }, mailer, now }) {
-  // By owner, then sendId: a retry that overtakes a slow mail server joins the first try.
+  // By owner and sendId: a call that overtakes a slow mail server joins the try that is under way.
   const underWay = new Map();
 
-  function wordsFor(ownerId, jobId, kind) {
-    const job = records.find(ownerId, { entity: 'job', id: jobId });
-    demand(job, 404, 'There is no such job. Sync it first.');
-    const numbered = kind === 'invoice' ? records.invoiceOf(ownerId, jobId) : job;
-    demand(numbered?.number, 404, `This job has no ${kind}. Sync it first.`);
+  // A try matters for a day, and a deleted account must leave nothing behind for longer.
+  function pruneTries() {
+    try {
+      sends.pruneTries(now() - DAY_MS);
+    } catch (error) {
+      app.log.error({ cause: error.stack }, 'Old email tries could not be removed.');
+    }
+  }
+  pruneTries();
+  const pruning = setInterval(pruneTries, HOUR_MS).unref();
+  app.addHook('onClose', async () => clearInterval(pruning));
 
-    const frozen = numbered.payload.issuedAs ?? numbered.payload.sentAs;
-    const business =
-      frozen?.business ?? records.find(ownerId, { entity: 'business', id: BUSINESS_ID })?.payload;
-    const senderName = business?.name.replace(/[\s\p{Cc}]+/gu, ' ').trim();
-    const document = { kind, label: numbered.number, revision: numbered.payload.revision };
-    return {
-      senderName,
-      subject: documentTitle(document) + (senderName ? ` from ${senderName}` : ''),
-      text: `Hello,\n\nYour ${kind} is attached. If you have a question, reply to this email.\n\n${senderName ?? ''}\n`,
-      filename: documentFileName(document),
-    };
+  /** The document as the server holds it. A caller's `figures` must be the same, or it is behind. */
+  function documentFor(ownerId, jobId, { kind, figures }) {
+    const find = (entity, id) => fieldsOf(records.find(ownerId, { entity, id }));
+    const job = find('job', jobId);
+    demand(job, 404, 'There is no such job. Sync it first.');
+    const stored = fieldsOf(records.invoiceOf(ownerId, jobId));
+    demand(kind === 'estimate' || stored, 404, 'This job has no invoice. Sync it first.');
+    demand(kind === 'estimate' || !stored.deleted, 409, 'The invoice was withdrawn.');
+    const invoice = stored?.deleted ? null : stored;
+    const document = documentOf(kind, {
+      job,
+      invoice,
+      payments: sends.paymentsOf(ownerId, jobId).map(fieldsOf),
+      parties: {
+        business: find('business', BUSINESS_ID),
+        customer: find('customer', job.customerId),
+      },
+    });
+    const isCurrent = () =>
+      !lapseOf(document, isShown(job, invoice) && { job, invoice }) &&
+      dequal(figures, figuresOf(document));
+    demand(!figures || isCurrent(), 409, 'The job changed just as this was going.');
+    return document;
   }
 
-  async function send({ ownerId, email }, jobId, { sendId, kind, to, pdf }, othersUnderWay) {
-    const recipient = readEmail(to);
-    const content = Buffer.from(pdf, 'base64');
-    demand(recipient, 422, 'The recipient must be one email address.');
+  // The row already says 'unknown', which is safe, so a full disk here must not hide what happened.
+  function recordEnd(attempt, outcome) {
+    try {
+      sends.end(attempt, outcome);
+    } catch (error) {
+      app.log.error({ cause: error.stack }, 'The outcome of an email could not be stored.');
+    }
+  }
+
+  async function send({ ownerId, email }, jobId, body, earlierTries) {
+    const recipient = readEmail(body.to);
+    const content = Buffer.from(body.pdf, 'base64');
+    if (!recipient) throw new MailError(422, 'address', 'The recipient must be one email address.');
     demand(content.length <= MAX_PDF_BYTES, 413, 'The PDF is over the limit of 10 MB.');
     demand(content.toString('latin1', 0, 5) === '%PDF-', 422, 'pdf must be a PDF file in base64.');
-    const { filename, ...words } = wordsFor(ownerId, jobId, kind);
-    const sentToday = sends.countSince(ownerId, now() - DAY_MS) + othersUnderWay;
-    demand(sentToday < SENDS_PER_DAY, 429, `An account may send ${SENDS_PER_DAY} emails a day.`);
+    const { filename, ...letter } = letterFor(documentFor(ownerId, jobId, body));
+    const attempt = { ownerId, sendId: body.sendId, sender: hashOf(email), at: now() };
+    demand(
+      sends.triesSince(attempt.sender, now() - DAY_MS) < TRIES_PER_DAY,
+      429,
+      `An account may try ${TRIES_PER_DAY} emails a day. Use Share, or send it tomorrow.`,
+    );
 
+    // On disk first, so that neither a crash nor a full disk can lead to a second copy.
+    sends.begin(attempt);
     const attachments = [{ filename, content, contentType: 'application/pdf' }];
-    const delivered = await mailer.send(email, {
-      ...words,
-      to: recipient,
-      replyTo: email,
-      attachments,
-    });
-    sends.spend({ ownerId, sendId, delivered, sentAt: now() });
+    const delivered = await mailer
+      .send(email, { ...letter, to: recipient, replyTo: email, attachments })
+      .catch((error) => {
+        if (error.fault !== 'unknown') recordEnd(attempt, 'failed');
+        if (error.fault && earlierTries + 1 >= TRIES_PER_SEND) error.statusCode = 422;
+        throw error;
+      });
+    recordEnd(attempt, delivered ? 'emailed' : 'saved');
     return { delivered };
   }
 
-  app.post('/jobs/:id/send-pdf', options, ({ device, params, body }) => {
+  async function answer({ device, params, body }) {
     const { ownerId } = device;
-    const mine = underWay.get(ownerId) ?? new Map();
-    const earlier = sends.find(ownerId, body.sendId) ?? mine.get(body.sendId);
-    if (earlier) return earlier;
-    const sending = send(device, params.id, body, mine.size).finally(() => {
-      mine.delete(body.sendId);
-      if (mine.size === 0) underWay.delete(ownerId);
-    });
-    underWay.set(ownerId, mine.set(body.sendId, sending));
+    const { sendId } = body;
+    const key = `${ownerId}/${sendId}`;
+    while (underWay.has(key)) {
+      if (!body.stop) return underWay.get(key);
+      const answered = await underWay.get(key).catch(() => null);
+      if (answered) return answered;
+    }
+    const { outcome = 'failed', tries = 0 } = sends.find(ownerId, sendId) ?? {};
+    if (outcome !== 'failed') return ANSWERS[outcome]();
+    if (body.stop) {
+      // The email itself may still be on its way in, and must find that it was stopped.
+      sends.end({ ownerId, sendId, at: now() }, 'stopped');
+      return ANSWERS.stopped();
+    }
+    const sending = send(device, params.id, body, tries).finally(() => underWay.delete(key));
+    underWay.set(key, sending);
     return sending;
-  });
+  }
+
+  app.post('/jobs/:id/send-pdf', options, (request, reply) =>
+    answer(request).catch((error) => {
+      if (!(error instanceof MailError)) throw error;
+      const { statusCode, message, fault, cause } = error;
+      if (fault !== 'address') request.log.error({ cause: cause?.stack }, message);
+      return reply.code(statusCode).send({ error: message, fault });
+    }),
+  );
 }

@@ -1,16 +1,28 @@
 export function sendQueries(db) {
-  const find = db.prepare('SELECT delivered FROM send WHERE ownerId = ? AND sendId = ?');
-  const spend = db.prepare('INSERT INTO send VALUES (@ownerId, @sendId, @delivered, @sentAt)');
-  const countSince = db
-    .prepare('SELECT count(*) FROM send WHERE ownerId = ? AND sentAt > ?')
+  const find = db.prepare('SELECT outcome, tries FROM send WHERE ownerId = ? AND sendId = ?');
+  const put = db.prepare(`
+    INSERT INTO send (ownerId, sendId, sentAt, outcome, tries)
+    VALUES (@ownerId, @sendId, @at, @outcome, @tries)
+    ON CONFLICT DO UPDATE SET sentAt = @at, outcome = @outcome, tries = tries + @tries`);
+  const addTry = db.prepare('INSERT INTO sendTry VALUES (@sender, @at)');
+  const countTries = db
+    .prepare('SELECT count(*) FROM sendTry WHERE sender = ? AND triedAt > ?')
     .pluck();
+  const pruneTries = db.prepare('DELETE FROM sendTry WHERE triedAt <= ?');
+  const paymentsOf = db.prepare(`
+    SELECT entity, id, payload FROM record
+    WHERE ownerId = ? AND entity = 'payment' AND NOT deleted AND payload ->> 'jobId' = ?`);
 
   return {
-    find(ownerId, sendId) {
-      const row = find.get(ownerId, sendId);
-      return row && { delivered: row.delivered === 1 };
-    },
-    spend: (send) => spend.run({ ...send, delivered: Number(send.delivered) }),
-    countSince: (ownerId, since) => countSince.get(ownerId, since),
+    find: (ownerId, sendId) => find.get(ownerId, sendId),
+    begin: db.transaction((send) => {
+      put.run({ ...send, outcome: 'unknown', tries: 1 });
+      addTry.run(send);
+    }),
+    end: (send, outcome) => put.run({ ...send, outcome, tries: 0 }),
+    triesSince: (sender, since) => countTries.get(sender, since),
+    pruneTries: (before) => pruneTries.run(before),
+    paymentsOf: (ownerId, jobId) =>
+      paymentsOf.all(ownerId, jobId).map((row) => ({ ...row, payload: JSON.parse(row.payload) })),
   };
 }

@@ -71,7 +71,7 @@ test('a sendId is spent only when the mail server accepts the message', async ()
   mail.down = false;
   expect(await send({ to: 'nobody@example.com' })).toEqual({
     status: 422,
-    body: { error: expect.stringContaining('No such user') },
+    body: { error: expect.stringContaining('No such user'), fault: 'address' },
   });
   await send();
   expect(mail.to(to)).toHaveLength(1);
