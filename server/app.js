@@ -50,7 +50,7 @@ export function buildServer(config, { now = Date.now, print = console.log } = {}
     signedIn.register(photoRoutes, parts);
     signedIn.register(sendPdfRoutes, parts);
     signedIn.register(accountRoutes, parts);
-    signedIn.register(weatherRoutes, { forecastAt: createForecastSource(config.nwsUrl, now) });
+    signedIn.register(weatherRoutes, { forecastAt: createForecastSource(config, now) });
   });
   if (config.webDir) app.register(fastifyStatic, { root: path.resolve(config.webDir) });
   return app;

@@ -2,11 +2,21 @@
 import { setTimeout as pause } from 'node:timers/promises';
 import { HttpError } from './errors.js';
 
-const HEADERS = { 'User-Agent': 'sandblasting-job-estimating', Accept: 'application/geo+json' };
 const RETRY_PAUSES_MS = [200, 600];
 const DEADLINE_MS = 8_000;
 const POINT_LIFE_MS = 86_400_000;
 const MOST_POINTS = 5_000;
+
+// Cells are about 2.5 km across. These are the steps to those within two, nearest ring first.
+const STEPS = [-2, -1, 0, 1, 2].flatMap((x, _index, all) => all.map((y) => [x, y]));
+const RINGS = [1, 2, 4, 5, 8].map((square) => STEPS.filter(([x, y]) => x * x + y * y === square));
+
+class NoForecast extends HttpError {
+  constructor(problem) {
+    super(404, 'No forecast covers this place.');
+    this.isMarine = /\/MarineForecastNotSupported$/.test(problem?.type);
+  }
+}
 
 function fahrenheit(value, unit) {
   const scale = /(?:^|deg)([CF])$/.exec(unit)?.[1];
@@ -43,14 +53,26 @@ function toPeriods(periods, timeZone) {
     }));
 }
 
-export function createForecastSource(baseUrl, now) {
+// The source's caches can serve a copy that is days old, and only these stamps show it.
+function issuedAtOf({ updateTime, generatedAt }) {
+  const instant = Date.parse(updateTime ?? generatedAt);
+  return Number.isNaN(instant) ? null : new Date(instant).toISOString();
+}
+
+/** Gives `forecastAt(lat, lon)`, which resolves to `{ periods, issuedAt }`. */
+export function createForecastSource({ nwsUrl, mailFrom }, now) {
   const points = new Map();
+  // The service asks for a contact, so that it can write before it blocks a caller.
+  const headers = {
+    'User-Agent': `sandblasting-job-estimating (${encodeURI(mailFrom.address)})`,
+    Accept: 'application/geo+json',
+  };
 
   async function ask(path, signal, pauses = RETRY_PAUSES_MS) {
-    const response = await fetch(baseUrl + path, { headers: HEADERS, signal });
+    const response = await fetch(nwsUrl + path, { headers, signal });
     if (response.ok) return (await response.json()).properties;
+    if (response.status === 404) throw new NoForecast(await response.json().catch(() => null));
     await response.body?.cancel();
-    if (response.status === 404) throw new HttpError(404, 'No forecast covers this place.');
     if (response.status < 500 || pauses.length === 0)
       throw new Error(`The source answered ${response.status}.`);
     await pause(pauses[0]);
@@ -60,29 +82,54 @@ export function createForecastSource(baseUrl, now) {
   async function pointAt(place, signal) {
     if (points.get(place)?.expiresAt > now()) return points.get(place);
     const { gridId, gridX, gridY, timeZone } = await ask(`/points/${place}`, signal);
-    if (!gridId || !timeZone) throw new HttpError(404, 'No forecast covers this place.');
+    if (!gridId || !timeZone) throw new NoForecast();
     if (points.size >= MOST_POINTS) points.clear();
     points.set(place, {
-      grid: `${gridId}/${gridX},${gridY}`,
+      cell: { office: gridId, x: gridX, y: gridY },
       timeZone,
       expiresAt: now() + POINT_LIFE_MS,
     });
     return points.get(place);
   }
 
-  return async function forecastAt(lat, lon) {
-    const place = [lat, lon].map((degrees) => Number(degrees.toFixed(4))).join(',');
-    const signal = AbortSignal.timeout(DEADLINE_MS);
-    try {
-      const { grid, timeZone } = await pointAt(place, signal);
-      const { periods } = await ask(`/gridpoints/${grid}/forecast/hourly`, signal);
-      return toPeriods(periods, timeZone);
-    } catch (error) {
-      if (!(error instanceof HttpError))
-        throw new HttpError(502, 'The forecast source is not answering.', { cause: error });
-      // Offices redraw their grids, so the point is asked for again next time.
-      points.delete(place);
-      throw error;
+  async function hourlyAt(cell, signal) {
+    const path = `/gridpoints/${cell.office}/${cell.x},${cell.y}/forecast/hourly`;
+    return { cell, hourly: await ask(path, signal) };
+  }
+
+  // A boatyard often lies in a cell that is mostly water, for which the source has no forecast.
+  async function nearestLand({ office, x, y }, signal) {
+    for (const ring of RINGS) {
+      const cells = ring.map(([east, north]) => ({ office, x: x + east, y: y + north }));
+      const answers = await Promise.allSettled(cells.map((cell) => hourlyAt(cell, signal)));
+      const land = answers.find(({ value }) => value);
+      if (land) return land.value;
+      const failed = answers.find(({ reason }) => !(reason instanceof NoForecast));
+      if (failed) throw failed.reason;
     }
+    return { cell: null };
+  }
+
+  async function forecastOf(place, signal) {
+    const point = await pointAt(place, signal);
+    if (!point.cell) throw new NoForecast();
+    const { cell, hourly } = await hourlyAt(point.cell, signal).catch((error) => {
+      if (error.isMarine) return nearestLand(point.cell, signal);
+      // Offices redraw their grids, so the point is asked for again next time.
+      if (error instanceof NoForecast) points.delete(place);
+      throw error;
+    });
+    // The search is remembered for as long as the point is, even where it found only water.
+    point.cell = cell;
+    if (!cell) throw new NoForecast();
+    return { periods: toPeriods(hourly.periods, point.timeZone), issuedAt: issuedAtOf(hourly) };
+  }
+
+  return function forecastAt(lat, lon) {
+    const place = [lat, lon].map((degrees) => Number(degrees.toFixed(4))).join(',');
+    return forecastOf(place, AbortSignal.timeout(DEADLINE_MS)).catch((error) => {
+      if (error instanceof NoForecast) throw error;
+      throw new HttpError(502, 'The forecast source is not answering.', { cause: error });
+    });
   };
 }

@@ -1,4 +1,5 @@
 import { useForecasts } from '../../hooks/queries';
+import { formatWeekday } from '../../rules/text/days';
 import { joinWithDots } from '../../rules/text/format';
 import { alertLines } from '../../rules/job/today';
 import { outlookOf } from '../../rules/job/weather';
@@ -12,8 +13,10 @@ const BADGES = {
   risk: () => ({ tone: 'caution', icon: 'water', label: 'Flash rust' }),
 };
 
+/** Its row or section names the day, until the evening moves the forecast on to the next. */
 export function WeatherBadge({ outlook }) {
-  return <Badge {...BADGES[outlook.status](outlook)} />;
+  const { label, ...look } = BADGES[outlook.status](outlook);
+  return <Badge {...look} label={outlook.isAfterHours ? `${label} tomorrow` : label} />;
 }
 
 export function Forecast({ job, stage, today, now }) {
@@ -24,7 +27,7 @@ export function Forecast({ job, stage, today, now }) {
   const lines = {
     risk: () => alertLines(outlook),
     clear: () => [
-      joinWithDots(label, outlook.summary),
+      joinWithDots(formatWeekday(outlook.day), label, outlook.summary),
       'No flash rust risk in working hours.',
       `${outlook.age}.`,
     ],

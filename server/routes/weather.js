@@ -7,7 +7,10 @@ function degrees(query, name, most) {
 }
 
 export async function weatherRoutes(app, { forecastAt }) {
-  app.get('/weather', ({ query }) =>
-    forecastAt(degrees(query, 'lat', 90), degrees(query, 'lon', 180)),
-  );
+  app.get('/weather', async ({ query }, reply) => {
+    const site = [degrees(query, 'lat', 90), degrees(query, 'lon', 180)];
+    const { periods, issuedAt } = await forecastAt(...site);
+    if (issuedAt) reply.header('Forecast-Issued-At', issuedAt);
+    return periods;
+  });
 }

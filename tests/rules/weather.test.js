@@ -7,6 +7,9 @@ const at = (hour, readings) => ({
   ...dry,
   ...readings,
 });
+const NEXT_DAY = '2027-03-03';
+const onNextDay = (periods) =>
+  periods.map((period) => ({ ...period, start: period.start.replace(DAY, NEXT_DAY) }));
 const wholeDay = (wet = {}) => Array.from({ length: 24 }, (_, hour) => at(hour, wet[hour]));
 
 test.each([
@@ -34,7 +37,9 @@ test.each([
 describe("a job's outlook", () => {
   const card = { stage: 'scheduled', outdoor: true, scheduledDate: DAY, lat: 33.211, lon: -87.566 };
   function outlook(periods, fields, time = `${DAY}T06:00:00-06:00`) {
-    const forecasts = { '33.2110,-87.5660': { fetchedAt: `${DAY}T04:30:00-06:00`, periods } };
+    const fetchedAt = `${DAY}T04:30:00-06:00`;
+    const stamped = periods.map((period) => ({ issuedAt: fetchedAt, ...period }));
+    const forecasts = { '33.2110,-87.5660': { fetchedAt, periods: stamped } };
     return outlookOf({ ...card, ...fields }, forecasts, { today: DAY, now: Date.parse(time) });
   }
 
@@ -54,6 +59,48 @@ describe("a job's outlook", () => {
       outlook(wholeDay({ 9: { rh: 90 } }), { stage: 'in_progress', scheduledDate: '2027-02-28' })
         .status,
     ).toBe('risk');
+  });
+
+  test.each(['2027-03-03', '2027-03-30'])(
+    "a job started before its booked day, %s, gets today's alert",
+    (scheduledDate) => {
+      const periods = [...wholeDay({ 10: { rh: 90 } }), ...onNextDay(wholeDay())];
+      expect(outlook(periods, { stage: 'in_progress', scheduledDate })).toMatchObject({
+        status: 'risk',
+        day: DAY,
+      });
+    },
+  );
+
+  test.each(['in_progress', 'scheduled'])("a job %s at 7 PM gets tomorrow's alert", (stage) => {
+    const periods = [...wholeDay().slice(19), ...onNextDay(wholeDay({ 10: { rh: 90 } }))];
+    expect(outlook(periods, { stage }, `${DAY}T19:00:00-06:00`)).toMatchObject({
+      status: 'risk',
+      day: NEXT_DAY,
+      isAfterHours: true,
+      hours: '10 AM to 11 AM',
+    });
+  });
+
+  test('an alert whose hours have passed goes, hour by hour', () => {
+    const periods = [...wholeDay({ 7: { rh: 95 }, 8: { rh: 86 } }), ...onNextDay(wholeDay())];
+    const seenAt = (clock) => outlook(periods, {}, `${DAY}T${clock}:00-06:00`);
+    expect(seenAt('07:59').hours).toBe('7 AM to 9 AM');
+    expect(seenAt('08:00').hours).toBe('8 AM to 9 AM');
+    expect(seenAt('09:00')).toMatchObject({ status: 'clear', day: DAY });
+    expect(seenAt('17:59')).toMatchObject({ status: 'clear', day: DAY });
+    expect(seenAt('18:00')).toMatchObject({ status: 'clear', day: NEXT_DAY });
+  });
+
+  test.each([
+    [`${DAY}T01:00:00-06:00`, 'Forecast 5 h 0 min old', false],
+    ['2027-03-01T18:00:00-06:00', 'Forecast 12 h 0 min old', true],
+    ['2027-02-27T05:00:00-06:00', 'Forecast 3 days old', true],
+    ['2027-03-09T00:00:00-06:00', 'Forecast 1 h 30 min old', false],
+    [undefined, 'Forecast 6 h 0 min old', false],
+  ])('a forecast issued at %s reads "%s"', (issuedAt, age, isStale) => {
+    const periods = wholeDay().map((period) => ({ ...period, issuedAt }));
+    expect(outlook(periods)).toMatchObject({ age, isStale });
   });
 
   test.each([{ outdoor: false }, { stage: 'completed' }, { scheduledDate: '2027-03-10' }])(

@@ -6,7 +6,7 @@ let source, server;
 beforeEach(async () => {
   source = await startForecastSource();
   source.periods = hourlyPeriods(Date.parse('2027-03-14T07:00:00Z'));
-  server = await startClockedServer({ NWS_URL: source.url });
+  server = await startClockedServer({ NWS_URL: source.url, MAIL_FROM: 'Shop <shop@example.com>' });
 });
 afterEach(() => Promise.all([server.stop(), source.stop()]));
 
@@ -52,20 +52,52 @@ test('units are read from their codes, and a null stays null', async () => {
   ]);
 });
 
-test('a point is asked for with four decimals and a User-Agent, once a day', async () => {
+test('a point is asked for with four decimals, once a day', async () => {
   await forecast();
   await forecast();
   server.clock.now += 86_400_000;
   await forecast();
   const [point, hourly] = ['/points/33.211,-87.566', '/gridpoints/BMX/32,69/forecast/hourly'];
   expect(source.requests.map(({ url }) => url)).toEqual([point, hourly, hourly, point, hourly]);
-  expect(source.requests[0].userAgent).toBe('sandblasting-job-estimating');
+});
+
+test('the User-Agent carries a contact', async () => {
+  await forecast();
+  expect(source.requests[0].userAgent).toBe('sandblasting-job-estimating (shop@example.com)');
+});
+
+describe('a waterfront site in a marine cell', () => {
+  const cellsAsked = () => source.requests.splice(0).map(({ url }) => url.split('/')[3]);
+
+  test('gets the nearest land cell, which is remembered', async () => {
+    source.isLand = (cell) => ['30,69', '33,70', '34,71'].includes(cell);
+    expect((await forecast()).body).toHaveLength(156);
+    expect(cellsAsked()).not.toContain('30,69');
+    expect((await forecast()).body).toHaveLength(156);
+    expect(cellsAsked()).toEqual(['33,70']);
+  });
+
+  test('has no forecast far from land, and is not searched again that day', async () => {
+    source.isLand = () => false;
+    expect((await forecast()).status).toBe(404);
+    expect(cellsAsked()).toHaveLength(1 + 25);
+    expect((await forecast()).status).toBe(404);
+    expect(cellsAsked()).toEqual([]);
+  });
+
+  test('is searched again if the source failed during the search', async () => {
+    source.isLand = (cell) => cell === '32,70';
+    source.failures = [200, 200, ...Array(12).fill(503)];
+    expect((await forecast()).status).toBe(502);
+    expect((await forecast()).status).toBe(200);
+  });
 });
 
 test.each([
   [[200, 500, 503], 200],
   [[500, 500, 500], 502],
   [[404], 404],
+  [[200, 404], 404],
 ])('a source that answers %j gives %i', async (failures, status) => {
   source.failures = [...failures];
   expect((await forecast()).status).toBe(status);

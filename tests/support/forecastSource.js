@@ -22,18 +22,32 @@ export function hourlyPeriods(from, change = () => ({})) {
   });
 }
 
-/** `failures` holds the statuses to answer first, one a call, where 'hang' never answers. */
+const problem = (name) => ({ type: `https://api.weather.gov/problems/${name}` });
+
+/**
+ * `failures` holds the statuses to answer first, one a call, where 'hang' never answers. `stamps`
+ * may hold `updateTime` and `generatedAt`. Every point is in cell 32,69, and `isLand('x,y')` says
+ * which cells have a forecast.
+ */
 export async function startForecastSource() {
-  const source = { periods: [], failures: [], requests: [] };
+  const source = { periods: [], stamps: {}, isLand: () => true, failures: [], requests: [] };
+
+  function answerTo(url) {
+    if (url.startsWith('/points/'))
+      return [200, { properties: { gridId: 'BMX', gridX: 32, gridY: 69, timeZone: ZONE } }];
+    return source.isLand(url.split('/')[3])
+      ? [200, { properties: { ...source.stamps, periods: source.periods } }]
+      : [404, problem('MarineForecastNotSupported')];
+  }
+
   const http = createServer((request, response) => {
     source.requests.push({ url: request.url, userAgent: request.headers['user-agent'] });
-    const status = source.failures.shift() ?? 200;
-    if (status === 'hang') return;
-    const point = { gridId: 'BMX', gridX: 32, gridY: 69, timeZone: ZONE };
-    const properties = request.url.startsWith('/points/') ? point : { periods: source.periods };
-    response
-      .writeHead(status, { 'Content-Type': 'application/geo+json' })
-      .end(JSON.stringify({ properties }));
+    const failure = source.failures.shift() ?? 200;
+    if (failure === 'hang') return;
+    const [status, body] =
+      failure === 200 ? answerTo(request.url) : [failure, problem('UnexpectedProblem')];
+    const type = status === 200 ? 'application/geo+json' : 'application/problem+json';
+    response.writeHead(status, { 'Content-Type': type }).end(JSON.stringify(body));
   });
   await new Promise((resolve) => http.listen(0, '127.0.0.1', resolve));
   return Object.assign(source, {
