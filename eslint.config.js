@@ -59,7 +59,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['server/**', 'scripts/**', 'bench/**', 'tests/**', '*.cjs'],
+    files: ['server/**', 'scripts/**', 'bench/**', 'tests/**', '**/*.cjs'],
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },

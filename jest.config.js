@@ -42,6 +42,7 @@ export default {
   projects: [
     { ...plainNode, ...testsIn('rules') },
     { ...plainNode, ...testsIn('server') },
+    { ...plainNode, ...testsIn('packaging') },
     {
       ...plainNode,
       ...testsIn('client'),

@@ -1,6 +1,8 @@
 // Expo's dev server, with the app pointed at a backend that a phone on this network can reach.
 import { spawn } from 'node:child_process';
+import { existsSync } from 'node:fs';
 import { networkInterfaces } from 'node:os';
+import path from 'node:path';
 import { ensureInstalled, ROOT, runTool } from './setup.js';
 
 function startBackend() {
@@ -27,6 +29,8 @@ function startBackend() {
 }
 
 ensureInstalled();
+const envFile = path.join(ROOT, '.env');
+if (existsSync(envFile)) process.loadEnvFile(envFile);
 const backendUrl = process.env.BACKEND_URL || startBackend();
 console.log(`The app will use the backend at ${backendUrl}`);
 runTool('expo', ['start', ...process.argv.slice(2)], { BACKEND_URL: backendUrl });

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paint, space, surface } from '../../styles/theme';
 import { Button } from './Button';
@@ -10,28 +10,38 @@ export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', on
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent aria-label={title} onRequestClose={onClose}>
-      <View
-        style={[styles.shade, { paddingTop: top + space.step, paddingBottom: bottom + space.step }]}
-      >
-        <ScrollView style={styles.sheet} contentContainerStyle={styles.inside}>
-          <AppText as="title" role="heading" ink={paint.navy}>
-            {title}
-          </AppText>
-          {Boolean(message) && <AppText>{message}</AppText>}
-          {children}
-          {answers.map(({ onPress, ...button }) => (
-            <Button
-              key={button.title}
-              {...button}
-              onPress={() => {
-                onClose();
-                return onPress();
-              }}
-            />
-          ))}
-          <Button title={closeTitle} onPress={onClose} />
-        </ScrollView>
-      </View>
+      <KeyboardAvoidingView behavior="padding" style={styles.shade}>
+        <View
+          style={[
+            styles.room,
+            { paddingTop: top + space.step, paddingBottom: bottom + space.step },
+          ]}
+        >
+          {/* By default the first tap would only close a keyboard that is still up. */}
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.sheet}
+            contentContainerStyle={styles.inside}
+          >
+            <AppText as="title" role="heading" ink={paint.navy}>
+              {title}
+            </AppText>
+            {Boolean(message) && <AppText>{message}</AppText>}
+            {children}
+            {answers.map(({ onPress, ...button }) => (
+              <Button
+                key={button.title}
+                {...button}
+                onPress={() => {
+                  onClose();
+                  return onPress();
+                }}
+              />
+            ))}
+            <Button title={closeTitle} onPress={onClose} />
+          </ScrollView>
+        </View>
+      </KeyboardAvoidingView>
     </Modal>
   );
 }
@@ -56,12 +66,12 @@ export function AskingButton({ question, message, answer, onPress, ...button }) 
 }
 
 const styles = StyleSheet.create({
-  shade: {
+  shade: { flex: 1, backgroundColor: paint.shade },
+  room: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.step,
-    backgroundColor: paint.shade,
   },
   sheet: { ...surface, flexGrow: 0, width: '100%', maxWidth: 480 },
   inside: { padding: space.pad, gap: space.step },

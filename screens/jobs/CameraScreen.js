@@ -58,6 +58,8 @@ export function CameraScreen({ navigation, route }) {
         <CameraView
           ref={camera}
           style={styles.viewfinder}
+          // Under rotation lock iOS would otherwise save a landscape shot on its side.
+          responsiveOrientationWhenOrientationLocked
           onCameraReady={() => setState((now) => (now === 'starting' ? 'ready' : now))}
           onMountError={() => setState('broken')}
         />

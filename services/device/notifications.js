@@ -14,10 +14,11 @@ Notifications.setNotificationHandler({
 
 export async function allowReminders() {
   // Android 13 shows its prompt only once a channel exists. On iOS this does nothing.
+  // Expo Go on Android can refuse to make one, and a reminder then rings on the library's own.
   await Notifications.setNotificationChannelAsync(CHANNEL, {
     name: 'Reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
-  });
+  }).catch(() => {});
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

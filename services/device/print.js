@@ -10,9 +10,16 @@ export const PRINT_PATIENCE_MS = 30_000;
 // On Android a print that overlaps another may never answer.
 const inTurn = pLimit(1);
 
+// Android takes its margins from the page's CSS, and iOS from the option. WebKit reads the CSS too
+// and may add it, unless it says auto, which leaves the margins to the option.
+const withOneMargin = (html) =>
+  process.env.EXPO_OS === 'ios'
+    ? html.replace('</head>', '<style>@page { margin: auto; }</style></head>')
+    : html;
+
 async function print(html) {
   const { uri, base64 } = await printToFileAsync({
-    html,
+    html: withOneMargin(html),
     width,
     height,
     margins: { top: margin, right: margin, bottom: margin, left: margin },

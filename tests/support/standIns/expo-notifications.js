@@ -3,7 +3,13 @@ export const AndroidImportance = { DEFAULT: 5 };
 export const SchedulableTriggerInputTypes = { DATE: 'date' };
 
 export const setNotificationHandler = () => {};
-export const setNotificationChannelAsync = async () => null;
+
+export async function setNotificationChannelAsync() {
+  if (globalThis.device.inExpoGoOnAndroid)
+    throw new Error('null cannot be cast to non-null type NotificationsChannelsProvider');
+  return null;
+}
+
 export const requestPermissionsAsync = async () => ({ granted: !globalThis.device.deniesAll });
 
 export async function scheduleNotificationAsync({ identifier, content, trigger }) {
