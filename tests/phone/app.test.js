@@ -1,10 +1,18 @@
 // The real screens under the iOS and Android presets, on a real SQLite and the real server.
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { Picker } from '@react-native-picker/picker';
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { CameraView } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
-import { BackHandler, KeyboardAvoidingView, Linking, Platform } from 'react-native';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Linking,
+  Modal,
+  Platform,
+  ScrollView,
+} from 'react-native';
 import App from '../../App';
 import { http } from '../../api/http';
 import { requestCode, resumeSession, signInWithCode, signOut } from '../../services/session';
@@ -141,6 +149,9 @@ test('the PDF is printed on US Letter, then shared or mailed', async () => {
   expect(device.printed).toMatchObject([
     { width: 612, height: 792, margins: { left: 48 }, textZoom: 100 },
   ]);
+  expect(device.printed[0].html.match(/@page {[^}]*margin: (\w+)/g).at(-1)).toMatch(
+    Platform.OS === 'ios' ? /auto$/ : /48pt$/,
+  );
   expect(device.shared).toMatchObject([
     { uri: expect.stringMatching(/Estimate-1\.pdf$/), mimeType: 'application/pdf' },
   ]);
@@ -169,12 +180,16 @@ test('a date is picked as a day, and a payment method from the picker', async ()
   await onServer('job', [{ payload: { scheduledDate: '2027-03-01' } }]);
 });
 
-test('a camera shot is scaled down, stored and uploaded', async () => {
+test('a camera shot follows how the phone is held, and is scaled down, stored and uploaded', async () => {
   await openJob(job(harbor));
   await tap('Take photo');
   await sees('Choose from library');
   await tap('Take photo');
   await sees('1 saved');
+  expect(screen.UNSAFE_getByType(CameraView).props.responsiveOrientationWhenOrientationLocked).toBe(
+    true,
+  );
+  expect(readdirSync(`${device.cache}/Camera`)).toEqual([]);
   expect(device.lastScaled).toEqual({ width: 1600, height: 1200, format: 'jpeg' });
   await onServer('photo', [{ payload: { phase: 'before' } }]);
 });
@@ -196,13 +211,18 @@ test('each denied permission says what to do instead', async () => {
   await sees(/Notifications are off for this app/);
 });
 
-test("the system's back button asks before it drops a change", async () => {
+test("the system's back button asks before it drops a change, and the first tap answers", async () => {
   const listen = jest.spyOn(BackHandler, 'addEventListener');
   await openWith();
   await tap('Settings', 'tab');
   await tap(/Media prices/);
   await type('Garnet', '0.45');
   act(() => void listen.mock.lastCall[1]());
+  await sees('Save changes');
+  // A scroll view at its default spends a tap on closing the keyboard, even from behind the dialog.
+  expect(screen.UNSAFE_getByType(Modal).findAllByType(ScrollView)).toHaveLength(1);
+  for (const { props } of screen.UNSAFE_getAllByType(ScrollView))
+    expect(props.keyboardShouldPersistTaps).toBe('handled');
   await tap('Save changes');
   await sees('Reminders');
   await onServer('mediaType', [{}, {}, { id: 'garnet', payload: { pricePerLb: 0.45 } }]);
