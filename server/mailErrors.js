@@ -27,10 +27,11 @@ const SENDER_IS_REFUSED = /\bsender\b|\b5\.7\.\d+\b/i;
 
 // Many mail servers keep a refusal of the sender until the recipient is named, so the reply decides.
 // The addresses are left out of it, since relay@quota.example is no cause.
-function causeOf({ code, command, response = '', responseCode }) {
+function causeOf({ code, message, command, response = '', responseCode }) {
   const reply = response.replace(/\S+@\S+/g, '');
   if (code === 'EAUTH') return "The mail server refused this server's user name or password";
-  if (code === 'ETLS') return 'The mail server offers no secure connection that this server trusts';
+  if (code === 'ETLS' || (code === 'ESOCKET' && /certificate|SSL|TLS/.test(message)))
+    return 'The mail server offers no secure connection that this server trusts';
   if (!responseCode) return 'The mail server cannot be reached';
   if (RECIPIENT_IS_FULL.test(reply)) return 'That mailbox is full';
   if (SENDER_IS_OVER.test(reply)) return "This server's mail account is over its sending limit";

@@ -9,13 +9,12 @@ import { LineItem } from '../../components/common/LineItem';
 import { Page } from '../../components/common/Page';
 import { SendQuestion } from '../../components/documents/SendQuestion';
 import { SheetView } from '../../components/documents/SheetView';
-import { usePreview } from '../../hooks/emails';
+import { usePreview, useSendForm } from '../../hooks/emails';
 import { useInlineLogo } from '../../hooks/usePicture';
 import { documentHtml } from '../../rules/document/html';
 import { bottomLineOf } from '../../rules/document/lines';
 import { nextQuestion } from '../../rules/document/sends';
-import { requiredEmail } from '../../rules/form/fieldReaders';
-import { sendDocument, shareDocument } from '../../store/emails';
+import { shareDocument } from '../../store/emails';
 import { stepJob } from '../../store/jobs';
 
 export function PreviewScreen({ navigation, route }) {
@@ -23,8 +22,7 @@ export function PreviewScreen({ navigation, route }) {
   const preview = usePreview(jobId, kind);
   const { document, job, customer } = preview ?? {};
   const logoUri = useInlineLogo(document?.business.logoId ?? null);
-  const [typed, setTyped] = useState(null);
-  const [tried, setTried] = useState(false);
+  const form = useSendForm(jobId, kind, customer);
   const [asking, setAsking] = useState(null);
   const [shared, setShared] = useState(false);
   const html = useMemo(
@@ -32,7 +30,7 @@ export function PreviewScreen({ navigation, route }) {
     [document, logoUri],
   );
 
-  if (!html) {
+  if (!html || !form) {
     return (
       <Page title="PDF preview">
         {preview === null && (
@@ -45,16 +43,13 @@ export function PreviewScreen({ navigation, route }) {
       </Page>
     );
   }
-  const recipient = typed ?? customer.email ?? '';
-  const { value: address, error } = requiredEmail(recipient);
+  const { address } = form;
+  const { error, submitted, ...field } = form.field;
 
   async function send(choices = {}) {
-    setTried(true);
-    if (error) return;
-    const question = nextQuestion(preview, address, choices);
-    if (question) return setAsking({ question, choices });
-    await sendDocument(jobId, kind, address, choices);
-    navigation.goBack();
+    const question = address && nextQuestion(preview, address, choices);
+    if (question) setAsking({ question, choices });
+    else if (await form.send(choices)) navigation.goBack();
   }
 
   async function share() {
@@ -66,15 +61,14 @@ export function PreviewScreen({ navigation, route }) {
   const actions = (
     <>
       <LineItem {...bottomLineOf(document)} />
-      <FieldFrame eager={tried} error={error}>
+      <FieldFrame eager={submitted} error={error}>
         <TextField
           bare
           kind="email"
           icon="mail-outline"
           label="Customer's email"
           placeholder="Customer's email"
-          value={recipient}
-          onChange={setTyped}
+          {...field}
         />
       </FieldFrame>
       <Row wrap>

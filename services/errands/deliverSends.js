@@ -23,8 +23,8 @@ export async function logoDataUri({ db, files }, logoId) {
   return isHere ? files.pngDataUri(fileNameOf('logo', logoId)) : null;
 }
 
-const pdfOf = async (account, document) =>
-  renderPdf(document, await logoDataUri(account, document.business.logoId));
+const pdfOf = async (account, document, signal) =>
+  renderPdf(document, await logoDataUri(account, document.business.logoId), signal);
 
 export const shareDocument = async (account, document) =>
   sharePdf(documentFileName(document), await pdfOf(account, document));
@@ -51,7 +51,7 @@ async function post(account, { sendId, jobId, recipient }, found, signal) {
   if (recordsOf(found).some(({ syncState }) => syncState === 'conflict'))
     return db.write(settleSend, sendId, 'failed', 'The server refused a change to this job.');
   await fetchLogo(account, document.business.logoId, signal);
-  const pdf = await pdfOf(account, document);
+  const pdf = await pdfOf(account, document, signal);
   if (!(await db.write(markPosted, sendId, document))) return;
   const body = { sendId, kind: document.kind, to: recipient, pdf, figures: figuresOf(document) };
   const { delivered } = await postPdf(jobId, body, signal);

@@ -1,0 +1,313 @@
+// The email queue on real SQLite, through the real server, to a real mail server.
+import { randomUUID } from 'node:crypto';
+import { cpSync, readFileSync } from 'node:fs';
+import { http, setTokenKeeper } from '../../api/http';
+import { openDatabase } from '../../db/database';
+import { readEmailTrouble, sendDocument, unsendEstimate } from '../../db/documents';
+import { createInvoice, markPaid, markUnpaid, setDueDate } from '../../db/invoices';
+import { stepJob } from '../../db/jobs';
+import { cancelSend, dismissSend, queuedSends, sendsOfJob } from '../../db/sends';
+import { documentHtml } from '../../rules/document/html';
+import { noteOn } from '../../rules/document/sendNotes';
+import { pick } from '../../rules/objects';
+import { PRICE_FIELDS } from '../../rules/pricing/storedPrice';
+import { addDays, dayOf, formatDay } from '../../rules/text/days';
+import { deliverSends } from '../../services/errands/deliverSends';
+import { barePhone } from '../support/barePhone';
+import { startMailServer } from '../support/mailServer';
+import {
+  acceptedJob,
+  customer,
+  extra,
+  job,
+  payment,
+  pricedBusiness,
+  repriced,
+} from '../support/records';
+import { startServer } from '../support/server';
+import { newDevice } from '../support/standIns/device';
+import { until } from '../support/waiting';
+
+const harbor = customer();
+const draft = job(harbor);
+const done = acceptedJob(harbor, 'completed');
+
+const files = { pngDataUri: async () => 'data:image/png;base64,' };
+
+let mail, server, device, account, truck, office, to, interceptor;
+beforeAll(async () => {
+  mail = await startMailServer();
+  server = await startServer({ SMTP_URL: mail.url });
+  http.defaults.baseURL = server.url;
+  setTokenKeeper({ token: () => account.token });
+});
+afterAll(() => Promise.all([server.stop(), mail.stop()]));
+beforeEach(async () => {
+  device = newDevice(server.url);
+  to = `${randomUUID()}@example.com`;
+  account = await server.signIn();
+  await account.push([...pricedBusiness(), harbor, draft, done]);
+  truck = await barePhone(await server.signIn(account.email));
+  office = await barePhone(await server.signIn(account.email));
+  await settle();
+});
+afterEach(() => {
+  mail.reset();
+  http.interceptors.request.eject(interceptor);
+});
+
+async function settle() {
+  for (const phone of [office, truck, office]) await phone.sync();
+}
+
+const deliver = () => deliverSends({ db: truck.db, files }, new AbortController().signal);
+const goOnline = () => settle().then(deliver);
+const queue = (address = to, choices) =>
+  truck.db.write(sendDocument, draft.id, 'estimate', address, choices);
+const sends = (forJob = draft) => truck.db.read(sendsOfJob, forJob.id);
+const states = async (forJob) => (await sends(forJob)).map(({ state }) => state);
+const cancel = async () => truck.db.write(cancelSend, (await sends()).at(-1).sendId);
+const pdfs = (address = to) =>
+  mail.to(address).map(({ attachments }) => attachments[0].content.toString());
+const told = (send) => noteOn(send).lines.filter(Boolean).join(' | ');
+const onToday = async () => (await truck.db.read(readEmailTrouble)).map(told);
+const skipWaits = () => truck.db.write((sql) => sql.run('UPDATE send SET retryAt = 0'));
+
+/** Holds up each call that `matches`, as a dead signal does, until it is cut off or let go. */
+function stall(matches) {
+  const stalled = {};
+  interceptor = http.interceptors.request.use(async (config) => {
+    if (!matches(config)) return config;
+    await new Promise((resolve) => {
+      stalled.letGo = resolve;
+      config.signal.addEventListener('abort', resolve);
+    });
+    return config;
+  });
+  return stalled;
+}
+
+async function queueInvoice() {
+  await truck.db.write(createInvoice, done.id);
+  await settle();
+  await truck.db.write(sendDocument, done.id, 'invoice', to);
+}
+
+test('a bounced email is on Today until it is sent again or dismissed', async () => {
+  await queue('nobody@example.com');
+  await goOnline();
+  expect(await onToday()).toEqual([
+    'Not sent to nobody@example.com | The mail server refused this address: 550 No such user',
+  ]);
+  await queue('nobody.else@example.com');
+  expect(await onToday()).toEqual([]);
+  await goOnline();
+  expect(await onToday()).toHaveLength(1);
+  await truck.db.write(dismissSend, (await sends())[0].sendId);
+  expect([await onToday(), await states()]).toEqual([[], ['refused']]);
+});
+
+test('a queued invoice says what is true when it goes: paid, unpaid, a new due date', async () => {
+  const today = dayOf(Date.now());
+  await queueInvoice();
+  await truck.db.write(markPaid, done.id, { method: 'cash', paidDate: today });
+  await goOnline();
+  await truck.db.write(sendDocument, done.id, 'invoice', to);
+  await truck.db.write(markUnpaid, done.id);
+  await truck.db.write(setDueDate, done.id, addDays(today, 40));
+  await goOnline();
+  const [paid, unpaid] = pdfs();
+  expect(paid).toContain('Paid in full');
+  expect(unpaid).not.toContain('Paid in full');
+  expect(unpaid).toContain(formatDay(addDays(today, 40)));
+});
+
+test('a payment that this phone has not heard of is on the invoice that goes', async () => {
+  await queueInvoice();
+  await account.push([payment(done, 200)]);
+  await expect(deliver()).rejects.toThrow('next try');
+  await skipWaits();
+  await goOnline();
+  expect(pdfs()).toEqual([expect.stringContaining('$481.98')]);
+});
+
+test('a note typed on another phone while the email waits leaves one email', async () => {
+  await queue();
+  await office.edit('job', draft.id, { notes: 'Gate code 4411' });
+  await goOnline();
+  await goOnline();
+  expect(pdfs()).toHaveLength(1);
+});
+
+test('work added while an estimate waits is on it, and it goes once', async () => {
+  await truck.db.write(sendDocument, done.id, 'estimate', to);
+  const { payload } = repriced(done, { extras: [extra('Primer', 1, 400, { added: true })] });
+  await office.edit('job', done.id, { ...pick(payload, PRICE_FIELDS), revision: 2 });
+  await goOnline();
+  await goOnline();
+  expect(pdfs()).toEqual([expect.stringContaining('$1,114.98')]);
+  expect(await sends(done)).toMatchObject([{ state: 'emailed', document: { revision: 2 } }]);
+});
+
+test.each([
+  ['backToDraft', 'The estimate went back to Draft'],
+  ['decline', 'The estimate was marked declined'],
+  ['remove', 'The job was deleted'],
+])('an email that lapses by %s on another phone is told of on Today', async (step, reason) => {
+  await queue();
+  await settle();
+  await office.db.write(stepJob, draft.id, step);
+  await goOnline();
+  expect(await onToday()).toEqual([`Email to ${to} cancelled | ${reason} on another phone.`]);
+  expect(pdfs()).toEqual([]);
+});
+
+test('an invoice that another phone withdrew is not mailed, and Today says so', async () => {
+  await queueInvoice();
+  await office.edit('invoice', done.id, { deleted: true });
+  await goOnline();
+  expect(await onToday()).toEqual([expect.stringContaining('withdrawn on another phone')]);
+  expect(pdfs()).toEqual([]);
+});
+
+describe.each([
+  ['Cancel', cancel],
+  ['Back to Draft', () => truck.db.write(stepJob, draft.id, 'backToDraft')],
+])('%s while the email is in flight', (_name, callOff) => {
+  test('stops it, if it has not reached the server', async () => {
+    const stalled = stall(({ data }) => data.pdf);
+    await queue();
+    const delivering = goOnline();
+    await until(() => stalled.letGo);
+    await callOff();
+    await delivering;
+    expect([await states(), pdfs(), await onToday()]).toEqual([['cancelled'], [], []]);
+  });
+
+  test('says "already sent", if it has', async () => {
+    mail.hold(to);
+    await queue();
+    const delivering = goOnline();
+    await until(() => pdfs().length);
+    await callOff();
+    expect(await states()).toEqual(['stopping']);
+    mail.reset();
+    await delivering;
+    expect(await onToday()).toEqual([expect.stringContaining(`Already sent to ${to}`)]);
+    await expect(truck.db.write(unsendEstimate, draft.id)).rejects.toThrow('may have');
+  });
+});
+
+test("cancelling an estimate's only email offers Draft at the same revision", async () => {
+  await queue();
+  await expect(truck.db.write(unsendEstimate, draft.id)).rejects.toThrow('may have');
+  await cancel();
+  await settle();
+  await truck.db.write(unsendEstimate, draft.id);
+  await goOnline();
+  expect(await office.find('job', draft.id)).toMatchObject({
+    estimateStatus: 'draft',
+    revision: 1,
+    sentDate: null,
+    sentAs: null,
+  });
+  expect([await states(), pdfs()]).toEqual([[], []]);
+});
+
+test.each([
+  ['emailed', () => queue().then(goOnline)],
+  ['marked as sent', () => truck.db.write(stepJob, draft.id, 'send')],
+])('an estimate that was %s before needs a new revision', async (_name, sendFirst) => {
+  await sendFirst();
+  await queue();
+  await cancel();
+  await expect(truck.db.write(unsendEstimate, draft.id)).rejects.toThrow('may have');
+});
+
+test.each([
+  [true, 0],
+  [false, 1],
+])('resent offline to a corrected address, with instead: %p', async (instead, toFirst) => {
+  await queue(`typo.${to}`);
+  await queue(to, { instead });
+  await goOnline();
+  expect([pdfs(`typo.${to}`).length, pdfs().length]).toEqual([toFirst, 1]);
+});
+
+test('an address is saved on the customer only if the owner says so', async () => {
+  await queue(account.email);
+  expect(await truck.find('customer', harbor.id)).toMatchObject({ email: null });
+  await queue(to, { saveAddress: true });
+  expect(await truck.find('customer', harbor.id)).toMatchObject({ email: to });
+});
+
+test.each([
+  [{ down: true }, '421 Try later'],
+  [{ reply: '450 4.2.0 Greylisted' }, '450 4.2.0 Greylisted'],
+])('a mail server with %p gives the real reason, and retries end', async (trouble, reason) => {
+  Object.assign(mail, trouble);
+  await queue();
+  await expect(goOnline()).rejects.toThrow('next try');
+  expect(told((await sends())[0])).toMatch(new RegExp(`^Not sent yet.*${reason}$`));
+  for (let retry = 0; retry < 5; retry += 1) {
+    await skipWaits();
+    await deliver().catch(() => {});
+  }
+  expect(await onToday()).toEqual([expect.stringMatching(`^Not sent to.*${reason}$`)]);
+
+  mail.reset();
+  await queue();
+  await deliver();
+  expect([await states(), pdfs().length]).toEqual([['emailed'], 1]);
+});
+
+test('a slow email and a failing one hold up none that is queued after them', async () => {
+  mail.hold(`slow.${to}`);
+  await queue(`slow.${to}`);
+  await queue('nobody@example.com');
+  const delivering = goOnline();
+  await until(async () => pdfs(`slow.${to}`).length && (await states())[1] === 'refused');
+  await queue();
+  await until(async () => (await states()).join() === 'queued,emailed');
+  mail.reset();
+  await delivering;
+  expect(await states()).toEqual(['emailed', 'emailed']);
+});
+
+test('a logo that is slow to come holds up only its own email, which goes if the server has none', async () => {
+  await truck.db.write(stepJob, draft.id, 'send');
+  await settle();
+  await office.edit('business', 'business', { logoId: 'new-logo' });
+  await settle();
+  const stalled = stall(({ url }) => url.includes('new-logo'));
+  await queueInvoice();
+  await queue();
+  const delivering = goOnline();
+  await until(async () => stalled.letGo && (await states())[0] === 'emailed');
+  expect(await states(done)).toEqual(['queued']);
+  stalled.letGo();
+  await delivering;
+  expect(await states(done)).toEqual(['emailed']);
+});
+
+test('an email that 1.0.0 queued still prints, and goes once', async () => {
+  const release = 'tests/releases/1';
+  cpSync(`${release}/phone`, device.folder, { recursive: true });
+  truck.db = await openDatabase('account-c8cd3c6427301eaf6665.db');
+  const [{ document, recipient }] = await truck.db.read(queuedSends);
+  expect(documentHtml(document)).toMatch(/\$630\.00[^]*255 sq ft · Crushed glass[^]*\$681\.98/);
+
+  const DATA_DIR = `${device.folder}/server`;
+  cpSync(`${release}/server`, DATA_DIR, { recursive: true });
+  const upgraded = await startServer({ DATA_DIR, SMTP_URL: mail.url });
+  try {
+    account = await upgraded.signIn(JSON.parse(readFileSync(`${release}/session.json`)).email);
+    http.defaults.baseURL = upgraded.url;
+    await truck.sync(async (request) => (await account.send('POST', '/sync', request)).body);
+    await deliver();
+  } finally {
+    http.defaults.baseURL = server.url;
+    await upgraded.stop();
+  }
+  expect(pdfs(recipient)).toEqual([expect.stringMatching(/Estimate 2[^]*\$681\.98/)]);
+});
