@@ -46,7 +46,13 @@ export async function editJob(sql, jobId, fields) {
 /** Takes one of the JOB_STEPS in rules/job/steps.js. */
 export async function stepJob(sql, jobId, step, details) {
   const found = await withParties(sql, await needJob(sql, jobId));
-  await editRecord(sql, 'job', jobId, JOB_STEPS[step](found.job, { ...found, ...details }));
+  const timeEntries = await recordsOfJob(sql, 'timeEntry', jobId);
+  await editRecord(
+    sql,
+    'job',
+    jobId,
+    JOB_STEPS[step](found.job, { ...found, timeEntries, ...details }),
+  );
 }
 
 export async function assignCrew(sql, jobId, crewId, assigned) {

@@ -1,69 +1,85 @@
 // The phone's half of a sync call. docs/sync.md gives the rules.
 import { dequal } from 'dequal';
-import { pick } from '../rules/objects';
 import { MAX_CHANGES_PER_SYNC } from '../rules/limits';
+import { markConflictsRead } from './conflicts';
 import { readMemo, writeMemo } from './memos';
 import { uploadAllAgain } from './pictures';
-import { putRows } from './records';
-import { findRows, selectRows } from './rows';
+import { changeOf, putRows } from './records';
+import { findRows, IN_LIST, selectRows } from './rows';
 
-// Small enough to get through a weak signal before the time-out.
 const BATCH_CHARS = 500_000;
+// This leaves room for the rows that must travel with a job, and for the bases sent after a restore.
+const BATCH_ROWS = MAX_CHANGES_PER_SYNC / 4;
 
-const shareOf = (most, share) => Math.ceil(most * share);
-
-const CHANGE_FIELDS = [
-  'entity',
-  'id',
-  'changeId',
-  'baseChangeId',
-  'updatedAt',
-  'deleted',
-  'number',
-  'payload',
-];
+// The business says where numbers start, and a job goes before whatever belongs to it. After a
+// restore the highest number goes first, so that a new document cannot take one that is still to come.
+const SENDING_ORDER = "entity != 'business', entity != 'job', number IS NULL, number DESC, rowid";
 
 const keyOf = ({ entity, id }) => `${entity}/${id}`;
 
 export const readPosition = async (sql) =>
   (await readMemo(sql, 'position')) ?? { cursor: 0, caughtUp: false };
 
-/** Numbered rows go first, so that after a restore a new job cannot take an old one's number.
- * A `share` under 1 asks for a smaller batch and a smaller page. */
+const pendingRows = (sql, clause, ...params) =>
+  selectRows(sql, `record WHERE syncState = 'pending' ${clause}`, ...params);
+
+async function nextBatch(sql, share) {
+  const batch = [];
+  let chars = 0;
+  for (const row of await pendingRows(
+    sql,
+    `ORDER BY ${SENDING_ORDER} LIMIT ?`,
+    Math.ceil(BATCH_ROWS * share),
+  )) {
+    batch.push(row);
+    chars += JSON.stringify(row.payload).length;
+    if (chars > BATCH_CHARS * share) break;
+  }
+  const jobIds = batch.filter(({ entity }) => entity === 'job').map(({ id }) => id);
+  if (jobIds.length === 0) return batch;
+  // The server holds a job to its invoice and payments, so it must not hear of one without the others.
+  const money = await pendingRows(
+    sql,
+    `AND jobId ${IN_LIST} AND entity IN ('invoice', 'payment') ORDER BY ${SENDING_ORDER}`,
+    JSON.stringify(jobIds),
+  );
+  return [...new Map([...batch, ...money].map((row) => [keyOf(row), row])).values()];
+}
+
+/** After a restore, an edit follows the version that it was made on, so the server can tell what it touched. */
+function changesOf(row) {
+  if (!row.resent) return [changeOf(row)];
+  if (!row.base) return [{ ...changeOf(row), resent: true }];
+  return [{ ...JSON.parse(row.base), number: row.number, resent: true }, changeOf(row)];
+}
+
+/** A `share` under 1 asks for a smaller batch and a smaller page. */
 export async function nextRequest(sql, share = 1) {
   const { cursor, epoch, mark } = await readPosition(sql);
-  const rows = await selectRows(
-    sql,
-    "record WHERE syncState = 'pending' ORDER BY number IS NULL, rowid LIMIT ?",
-    shareOf(MAX_CHANGES_PER_SYNC, share),
-  );
-  const changes = [];
-  let chars = 0;
-  for (const row of rows) {
-    changes.push(pick(row, CHANGE_FIELDS));
-    chars += JSON.stringify(row.payload).length;
-    if (chars > shareOf(BATCH_CHARS, share)) break;
-  }
-  return { cursor, epoch, mark, changes, limit: shareOf(MAX_CHANGES_PER_SYNC, share) };
+  const changes = (await nextBatch(sql, share)).flatMap(changesOf).slice(0, MAX_CHANGES_PER_SYNC);
+  return { cursor, epoch, mark, changes, limit: Math.ceil(MAX_CHANGES_PER_SYNC * share) };
 }
 
 function rowAfter(row, { changeId, refused, record }) {
   if (row.changeId === changeId) {
     return refused
-      ? { ...row, syncState: 'conflict', refusal: refused }
+      ? { ...row, syncState: 'conflict', refusal: refused, resent: false }
       : { ...record, syncState: 'synced' };
   }
-  // Edited while the call was in flight: the newer edit stays queued.
+  // It was edited while the call was in flight, so the newer edit stays queued.
   if (refused) return row;
+  const isBase = record.changeId === changeId;
   return {
     ...row,
     number: record.number,
-    baseChangeId: record.changeId === changeId ? changeId : row.baseChangeId,
+    resent: false,
+    ...(isBase && { baseChangeId: changeId, base: JSON.stringify(record) }),
   };
 }
 
 async function startOver(sql, position, epoch) {
-  await sql.run("UPDATE record SET syncState = 'pending' WHERE syncState = 'synced'");
+  await sql.run(`UPDATE record SET syncState = 'pending', resent = 1
+    WHERE syncState = 'synced' OR (syncState = 'pending' AND base IS NOT NULL)`);
   await uploadAllAgain(sql);
   await writeMemo(sql, 'position', { ...position, cursor: 0, epoch, mark: null });
   sql.announce('record');
@@ -89,6 +105,8 @@ export async function takeAnswer(sql, { results, changes, cursor, more, epoch, m
     if (isNews) updated.set(keyOf(record), { ...record, syncState: 'synced' });
   }
   await putRows(sql, [...updated.values()]);
+  // What was logged before this phone joined is no news to it.
+  if (!position.caughtUp && !more) await markConflictsRead(sql);
 
   const reached = { cursor, caughtUp: position.caughtUp || !more, epoch, mark };
   if (!dequal(reached, position)) await writeMemo(sql, 'position', reached);
@@ -101,15 +119,14 @@ export const BACKLOG_TOPICS = ['record', 'picture', 'send', 'conflictsRead'];
 
 /** What has yet to reach the server, and what the owner has yet to read. */
 export async function readBacklog(sql) {
-  const readUpTo = (await readMemo(sql, 'conflictsRead')) ?? 0;
   return sql.first(
     `SELECT
-    (SELECT count(*) FROM record WHERE syncState = 'pending') AS changes,
-    (SELECT count(*) FROM record WHERE syncState = 'conflict') AS refused,
-    (SELECT count(*) FROM picture WHERE state = 'upload') AS uploads,
-    (SELECT count(*) FROM send WHERE state = 'queued') AS sends,
-    (SELECT count(*) FROM record WHERE unreadable) AS unreadable,
-    (SELECT count(*) FROM record WHERE entity = 'conflict' AND NOT deleted AND +rowid > ?) AS unreadConflicts`,
-    readUpTo,
+      (SELECT count(*) FROM record WHERE syncState = 'pending') AS changes,
+      (SELECT count(*) FROM record WHERE syncState = 'conflict') AS refused,
+      (SELECT count(*) FROM picture WHERE state = 'upload') AS uploads,
+      (SELECT count(*) FROM send WHERE state = 'queued') AS sends,
+      (SELECT count(*) FROM record WHERE unreadable AND NOT deleted) AS unreadable,
+      (SELECT count(*) FROM record WHERE entity = 'conflict' AND NOT deleted AND +rowid > ?) AS unreadConflicts`,
+    (await readMemo(sql, 'conflictsRead')) ?? 0,
   );
 }

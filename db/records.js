@@ -1,5 +1,6 @@
 // The one way in for a record, whether this phone changed it or another did.
 import { dequal } from 'dequal';
+import { pick } from '../rules/objects';
 import { SEEDS } from '../rules/pricing/settings';
 import { kindOf } from '../rules/records/kinds/index';
 import { readPayload, recordProblem } from '../rules/records/validate';
@@ -28,6 +29,7 @@ export async function putRows(sql, rows) {
       baseChangeId: row.baseChangeId,
       syncState: row.syncState,
       refusal: row.refusal,
+      base: row.base,
       resent: Boolean(row.resent),
       unreadable: setAside.has(row),
       payload: JSON.stringify(row.payload),
@@ -40,7 +42,25 @@ export async function putRows(sql, rows) {
   if (written.job || written.invoice) await dropLapsedSends(sql);
 }
 
-const isAsOnServer = (row) => row.syncState === 'synced' || row.resent;
+/** A row as a sync call carries it. */
+export const changeOf = (row) =>
+  pick(row, [
+    'entity',
+    'id',
+    'changeId',
+    'baseChangeId',
+    'updatedAt',
+    'deleted',
+    'number',
+    'payload',
+  ]);
+
+const isAsOnServer = (row) => row.syncState === 'synced' || (row.resent && !row.base);
+
+const baseFor = (row) =>
+  isAsOnServer(row)
+    ? { baseChangeId: row.changeId, base: JSON.stringify(changeOf(row)), resent: row.resent }
+    : pick(row, ['baseChangeId', 'base', 'resent']);
 
 // The server tells the order of a phone's unsynced edits by their stamps, so those must rise even if
 // the clock was put back. An edit to a synced row names its base, and needs no such help.
@@ -71,7 +91,7 @@ export async function editRecord(sql, entity, id, { deleted = false, ...fields }
       deleted,
       updatedAt: stampAfter(row, sql.now()).toISOString(),
       changeId: sql.newId(),
-      baseChangeId: row && (isAsOnServer(row) ? row.changeId : row.baseChangeId),
+      ...(row && baseFor(row)),
       syncState: 'pending',
       payload,
     },

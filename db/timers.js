@@ -1,6 +1,6 @@
 import { refuseUnless } from '../rules/refusal';
-import { openTimersOf, stopTime } from '../rules/job/timers';
-import { stepJob } from './jobs';
+import { openTimersOf, stopTime, timeEntryProblem } from '../rules/job/timers';
+import { needJob, stepJob } from './jobs';
 import { editRecord } from './records';
 import { findRecord, recordsOfJob } from './rows';
 
@@ -38,3 +38,28 @@ export async function completeJob(sql, jobId) {
     (await entriesOf(sql, jobId)).filter(({ end }) => !end),
   );
 }
+
+/** Adds an entry by hand, or corrects one. `fields` are any of `crewId`, `start` and `end`. */
+export async function saveTimeEntry(sql, jobId, id, fields) {
+  const { job } = await needJob(sql, jobId);
+  const entries = await entriesOf(sql, jobId);
+  const entry = { ...entries.find((other) => other.id === id), ...fields };
+  const problem = timeEntryProblem(
+    entry,
+    entries.filter((other) => other.id !== id),
+    sql.now(),
+  );
+  refuseUnless(!problem, problem);
+  if (job.jobStatus !== 'completed') await stepJob(sql, jobId, 'start');
+  await editRecord(sql, 'timeEntry', id, { jobId, ...fields });
+}
+
+export async function removeTimeEntry(sql, jobId, id) {
+  await editRecord(sql, 'timeEntry', id, { deleted: true });
+  if ((await entriesOf(sql, jobId)).length === 0) await stepJob(sql, jobId, 'unstart');
+}
+
+/** Each timer that is running on a job that is still there, oldest first. */
+export const runningTimers = (sql) =>
+  sql.all(`SELECT timerList.*, (SELECT name FROM customerList WHERE id = customerId) AS customerName
+    FROM timerList CROSS JOIN jobList ON jobList.id = timerList.jobId ORDER BY start`);

@@ -11,7 +11,7 @@ import { Tip } from '../common/Tip';
 import { SavedEstimate } from '../estimate/SavedEstimate';
 import { SendStatus } from './SendStatus';
 
-function Steps({ job, invoice }) {
+function Steps({ job, invoice, payments }) {
   const navigation = useNavigation();
   const step = (name) => () => stepJob(job.id, name);
   const sendPdf = {
@@ -62,20 +62,20 @@ function Steps({ job, invoice }) {
   return (
     <Row wrap>
       {job.estimateStatus === 'accepted' && <Button grow {...sendPdf} />}
-      {canUnaccept(job, invoice) && (
+      {canUnaccept({ job, invoice, payments }) && (
         <Button grow icon="arrow-undo-outline" title="Back to Sent" onPress={step('backToSent')} />
       )}
     </Row>
   );
 }
 
-export function EstimatePanel({ job, invoice, sends }) {
+export function EstimatePanel({ job, invoice, payments, sends }) {
   const [unfolded, setUnfolded] = useState(false);
   // Once the work is won, the day's buttons matter more than the working.
   const folds = job.estimateStatus === 'accepted';
   const open = !folds || unfolded;
   const hasLooseEnd =
-    canUnaccept(job, invoice) ||
+    canUnaccept({ job, invoice, payments }) ||
     sends.some(
       ({ document, state }) =>
         document.kind === 'estimate' && ['queued', 'refused'].includes(state),
@@ -101,7 +101,7 @@ export function EstimatePanel({ job, invoice, sends }) {
       {(open || hasLooseEnd) && (
         <>
           <SendStatus sends={sends} kind="estimate" revision={job.revision} />
-          <Steps key={job.estimateStatus} job={job} invoice={invoice} />
+          <Steps key={job.estimateStatus} job={job} invoice={invoice} payments={payments} />
         </>
       )}
     </Panel>

@@ -49,6 +49,21 @@ const rowOf = (job, card, invoiceNumber, search) => ({
   card: JSON.stringify(card),
 });
 
+async function listRunningTimers(sql, { timeEntry: entries }) {
+  if (!entries) return;
+  await sql.run(
+    `DELETE FROM timerList WHERE id ${IN_LIST}`,
+    listOfIds(entries.map(({ id }) => id)),
+  );
+  const running = entries.filter(({ end, deleted }) => !end && !deleted);
+  await upsertRows(
+    sql,
+    'timerList',
+    'id',
+    running.map(({ id, jobId, crewId, start }) => ({ id, jobId, crewId, start })),
+  );
+}
+
 export const jobList = {
   tables: {
     jobList: `
@@ -67,9 +82,12 @@ export const jobList = {
       CREATE INDEX jobListByCustomer ON jobList (customerId, createdAt);
       CREATE INDEX jobListByNumber ON jobList (number);
       CREATE INDEX jobListByInvoice ON jobList (invoiceNumber) WHERE invoiceNumber IS NOT NULL;`,
+    timerList:
+      'CREATE TABLE timerList (id TEXT PRIMARY KEY, jobId TEXT NOT NULL, crewId TEXT, start TEXT NOT NULL);',
   },
 
   async update(sql, written, unreadable) {
+    await listRunningTimers(sql, written);
     const threads = await threadsOf(sql, written);
     const newerJobs = unreadable.filter(({ entity }) => entity === 'job');
     const gone = [

@@ -1,5 +1,7 @@
 export const FORMAT_2 = `
-  -- A row that had synced, and is queued again because the server was restored.
+  -- While a row has unsynced edits, the version that they were made on.
+  ALTER TABLE record ADD COLUMN base TEXT;
+  -- The server was restored, so the row's base, or with none the row itself, goes to it again.
   ALTER TABLE record ADD COLUMN resent INTEGER NOT NULL DEFAULT 0;
   -- A row that only a newer release can read.
   ALTER TABLE record ADD COLUMN unreadable INTEGER NOT NULL DEFAULT 0;

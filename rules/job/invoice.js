@@ -1,4 +1,5 @@
-import { addDays } from '../text/days.js';
+import { UNPAID } from '../records/kinds/invoice.js';
+import { addDays, formatDay } from '../text/days.js';
 import { workOf } from '../document/content.js';
 import { refuseUnless } from '../refusal.js';
 
@@ -7,16 +8,28 @@ const DAYS_TO_PAY = 14;
 /** An invoice shares its job's id, so two phones can only ever make the same one. */
 export const invoiceIdOf = (jobId) => jobId;
 
+/** What an invoice freezes: the estimate's total and work, under these names and addresses. */
+export const billOf = (job, parties) => ({
+  total: job.total,
+  issuedAs: { ...parties, work: workOf(job) },
+});
+
 export function newInvoice(job, { today, parties }) {
   refuseUnless(job.jobStatus === 'completed', 'Complete the job before you invoice it.');
   return {
     jobId: job.id,
     issueDate: today,
     dueDate: addDays(today, DAYS_TO_PAY),
-    total: job.total,
-    status: 'unpaid',
-    issuedAs: { ...parties, work: workOf(job) },
+    ...billOf(job, parties),
+    ...UNPAID,
   };
+}
+
+export function checkDueDate({ issueDate }, dueDate) {
+  refuseUnless(
+    dueDate >= issueDate,
+    `It cannot fall due before it was issued, on ${formatDay(issueDate)}.`,
+  );
 }
 
 export const isPastDue = ({ status, dueDate }, today) => status === 'unpaid' && today > dueDate;

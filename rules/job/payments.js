@@ -7,6 +7,9 @@ import { isMarkedPaid } from '../records/kinds/invoice.js';
 export const inPaidOrder = (payments) =>
   [...payments].sort((a, b) => a.paidDate.localeCompare(b.paidDate) || a.id.localeCompare(b.id));
 
+export const paidDateProblem = (paidDate, today) =>
+  paidDate > today ? 'A payment cannot be dated after today.' : null;
+
 export const amountPaid = (payments) => sum(payments.map(({ amount }) => amount)).toNumber();
 
 /**

@@ -1,4 +1,5 @@
 // Each step takes the job as it now stands, and gives the fields to change or refuses.
+import { statusBeforeWork } from '../records/jobSteps.js';
 import { refuseUnless } from '../refusal.js';
 
 /** Where a thread stands, in one word. */
@@ -16,8 +17,18 @@ export const isBooked = ({ stage }) => BOOKED_STAGES.includes(stage);
 /** A paid job stays, even if another phone deleted it before hearing of the payment. */
 export const isShown = (job, invoice) => !job.deleted || invoice?.status === 'paid';
 
-export const canUnaccept = (job, invoice) =>
-  ['accepted', 'declined'].includes(stageOf(job, invoice));
+export const canUnaccept = ({ job, invoice, payments }) =>
+  ['accepted', 'declined'].includes(stageOf(job, invoice)) && payments.length === 0;
+
+/** Where undoing Complete takes a job. */
+export const statusBeforeCompleted = (job, timeEntries) =>
+  job.wasStarted || timeEntries.length > 0 ? 'in_progress' : statusBeforeWork(job.scheduledDate);
+
+/** Why this job cannot be deleted, or null. */
+export function whyKept({ invoice, payments }) {
+  if (invoice?.status === 'paid') return 'A job with a paid invoice cannot be deleted.';
+  return payments.length > 0 ? 'A job with a payment cannot be deleted.' : null;
+}
 
 const needs = (job, estimateStatus) =>
   refuseUnless(
@@ -38,8 +49,8 @@ export const JOB_STEPS = {
     needs(job, 'sent');
     return { estimateStatus: 'declined' };
   },
-  backToSent(job, { invoice }) {
-    refuseUnless(canUnaccept(job, invoice), 'This job is already scheduled or under way.');
+  backToSent(_job, thread) {
+    refuseUnless(canUnaccept(thread), 'This job already has a date, time worked or a payment.');
     return { estimateStatus: 'sent' };
   },
   backToDraft(job) {
@@ -50,7 +61,7 @@ export const JOB_STEPS = {
     needs(job, 'accepted');
     const started = ['in_progress', 'completed'].includes(job.jobStatus);
     if (started) return { scheduledDate: day };
-    return { scheduledDate: day, jobStatus: day ? 'scheduled' : 'none' };
+    return { scheduledDate: day, jobStatus: statusBeforeWork(day) };
   },
   start(job) {
     needs(job, 'accepted');
@@ -62,17 +73,25 @@ export const JOB_STEPS = {
   },
   complete(job, { today }) {
     needs(job, 'accepted');
-    return { jobStatus: 'completed', completedDate: job.completedDate ?? today };
+    if (job.jobStatus === 'completed') return {};
+    return {
+      jobStatus: 'completed',
+      completedDate: today,
+      wasStarted: job.jobStatus === 'in_progress',
+    };
   },
-  reopen(job, { invoice }) {
+  reopen(job, { invoice, timeEntries }) {
     refuseUnless(
       stageOf(job, invoice) === 'completed',
       'Only a completed job with no invoice can be reopened.',
     );
-    return { jobStatus: 'in_progress', completedDate: null };
+    return { jobStatus: statusBeforeCompleted(job, timeEntries), completedDate: null };
   },
-  remove(job, { invoice }) {
-    refuseUnless(invoice?.status !== 'paid', 'A job with a paid invoice cannot be deleted.');
+  /** The last of its time has been removed, so no work was done after all. */
+  unstart: (job) =>
+    job.jobStatus === 'in_progress' ? { jobStatus: statusBeforeWork(job.scheduledDate) } : {},
+  remove(_job, thread) {
+    refuseUnless(!whyKept(thread), whyKept(thread));
     return { deleted: true };
   },
 };

@@ -1,3 +1,5 @@
+import { dayOf, formatClock, formatMoment } from '../text/days.js';
+
 const LONG_TIMER_MS = 12 * 3_600_000;
 
 export const openTimersOf = (entries, crewId) =>
@@ -23,4 +25,21 @@ export function trackedTime(entries, now) {
     countedUpTo.set(entry.crewId, to);
   }
   return total;
+}
+
+// The clock on the wall and the phone's seldom agree to the minute.
+const CLOCK_SLACK_MS = 15 * 60_000;
+
+/** Why this entry cannot stand beside the job's `others`, or null. */
+export function timeEntryProblem({ crewId, start, end }, others, now) {
+  if (end && Date.parse(end) < Date.parse(start)) return 'Work cannot stop before it started.';
+  if (Date.parse(end ?? start) > now + CLOCK_SLACK_MS) return 'That time has not come yet.';
+  const isSecondTimer = !end && openTimersOf(others, crewId).length > 0;
+  return isSecondTimer ? 'That worker already has a timer running on this job.' : null;
+}
+
+/** "Jan 8, 8:00 AM to 9:00 AM", with the second day too where it is another. */
+export function formatSpan({ start, end }) {
+  if (!end) return `${formatMoment(start)} and still running`;
+  return `${formatMoment(start)} to ${dayOf(start) === dayOf(end) ? formatClock(end) : formatMoment(end)}`;
 }

@@ -1,6 +1,6 @@
 import compress from '@fastify/compress';
 import { MAX_CHANGES_PER_SYNC, MAX_SYNC_BYTES } from '../../rules/limits.js';
-import { createExchange } from '../exchange.js';
+import { createExchange } from '../sync/exchange.js';
 
 const opaque = { type: ['string', 'null'], maxLength: 200 };
 
@@ -19,6 +19,13 @@ const body = {
 
 export async function syncRoutes(app, { store, now }) {
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // A field named __proto__ is refused with its own record, and not with the whole call.
+  app.removeContentTypeParser('application/json');
+  app.addContentTypeParser(
+    'application/json',
+    { parseAs: 'string' },
+    app.getDefaultJsonParser('ignore', 'ignore'),
+  );
   const exchange = createExchange(store, now);
   app.post('/sync', { bodyLimit: MAX_SYNC_BYTES, schema: { body } }, (request) =>
     exchange(request.device, request.body),

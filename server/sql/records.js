@@ -1,51 +1,62 @@
 const PAGE_RECORDS = 500;
 const PAGE_CHARS = 1_000_000;
 
-const COLUMNS =
-  'entity, id, seq, changeId, baseChangeId, updatedAt, deleted, deviceId, number, payload';
+const SHARED = 'entity, id, seq, changeId, baseChangeId, updatedAt, deleted, number, payload';
+const COLUMNS = `${SHARED}, deviceId, jobId, history`;
 
 const toRecord = (row) =>
-  row && { ...row, deleted: row.deleted === 1, payload: JSON.parse(row.payload) };
+  row && {
+    ...row,
+    deleted: row.deleted === 1,
+    payload: JSON.parse(row.payload),
+    history: row.history && JSON.parse(row.history),
+  };
 
 export function recordQueries(db) {
-  const select = (where) =>
-    db.prepare(`SELECT ${COLUMNS} FROM record WHERE ownerId = ? AND ${where}`);
+  const select = (where, columns = COLUMNS) =>
+    db.prepare(`SELECT ${columns} FROM record WHERE ownerId = ? AND ${where}`);
   const find = select('entity = ? AND id = ?');
-  const invoiceOf = select("entity = 'invoice' AND payload ->> 'jobId' = ?");
+  const ofJob = select('jobId = ?');
   const withNumber = select('entity = ? AND number = ?');
-  const since = select(`seq > ? ORDER BY seq LIMIT ${PAGE_RECORDS}`);
-  const lastNumber = db
-    .prepare(
-      'SELECT max(number) FROM record WHERE ownerId = ? AND entity = ? AND number IS NOT NULL',
-    )
-    .pluck();
+  const since = select(`seq > ? ORDER BY seq LIMIT ${PAGE_RECORDS}`, SHARED);
+  const lastNumber = select('entity = ? AND number IS NOT NULL', 'max(number)').pluck();
   const put = db.prepare(`
     INSERT INTO record (ownerId, ${COLUMNS}) VALUES (@ownerId, ${COLUMNS.replace(/\w+/g, '@$&')})
     ON CONFLICT (ownerId, entity, id) DO UPDATE SET (${COLUMNS}) = (${COLUMNS.replace(/\w+/g, 'excluded.$&')})`);
   const hasSeen = db.prepare(
     'SELECT 1 FROM seenChange WHERE ownerId = ? AND changeId = ? AND entity = ? AND id = ?',
   );
-  const markSeen = db.prepare('INSERT INTO seenChange VALUES (?, ?, ?, ?, ?)');
+  const markSeen = db.prepare('INSERT OR IGNORE INTO seenChange VALUES (?, ?, ?, ?, ?)');
   const knowsMark = db.prepare(
     'SELECT 1 FROM seenChange WHERE ownerId = ? AND changeId = ? AND seq = ?',
   );
+  const addVersion = db.prepare('INSERT OR IGNORE INTO version VALUES (?, ?, ?, ?, ?, ?)');
+  const findVersion = db.prepare(
+    'SELECT seq, outline FROM version WHERE ownerId = ? AND entity = ? AND id = ? AND changeId = ?',
+  );
+
+  const recordsOfJob = (ownerId, jobId) => ofJob.all(ownerId, jobId).map(toRecord);
 
   return {
     find: (ownerId, { entity, id }) => toRecord(find.get(ownerId, entity, id)),
-    invoiceOf: (ownerId, jobId) => toRecord(invoiceOf.get(ownerId, jobId)),
-    isNumberFree: (ownerId, entity, number) => !withNumber.get(ownerId, entity, number),
-    // Rows are never removed, so a number is never given twice.
-    nextNumber: (ownerId, entity) => lastNumber.get(ownerId, entity) + 1,
+    /** A job's time, photos, invoice and payments, deleted or not. */
+    ofJob: recordsOfJob,
+    invoiceOf: (ownerId, jobId) =>
+      recordsOfJob(ownerId, jobId).find(({ entity }) => entity === 'invoice'),
+    withNumber: (ownerId, entity, number) => toRecord(withNumber.get(ownerId, entity, number)),
+    // Rows are never removed, so the highest number is never given twice.
+    lastNumber: (ownerId, entity) => lastNumber.get(ownerId, entity) ?? 0,
     put: (ownerId, record) =>
       put.run({
         ...record,
         ownerId,
         deleted: Number(record.deleted),
         payload: JSON.stringify(record.payload),
+        history: JSON.stringify(record.history),
       }),
+
     hasSeen: (ownerId, { changeId, entity, id }) =>
       Boolean(hasSeen.get(ownerId, changeId, entity, id)),
-
     /** Returns a mark that names this point in the account's history. */
     markSeen(ownerId, { changeId, entity, id }, seq) {
       markSeen.run(ownerId, changeId, entity, id, seq);
@@ -56,7 +67,14 @@ export function recordQueries(db) {
       return Boolean(knowsMark.get(ownerId, changeId, Number(seq)));
     },
 
-    /** One page, short enough for a weak signal. */
+    addVersion: (ownerId, { entity, id, changeId }, { seq, ...outline }) =>
+      addVersion.run(ownerId, entity, id, changeId, seq, JSON.stringify(outline)),
+    findVersion(ownerId, { entity, id }, changeId) {
+      const row = findVersion.get(ownerId, entity, id, changeId);
+      return row && { seq: row.seq, ...JSON.parse(row.outline) };
+    },
+
+    /** One page of at most `limit` records, short enough for a weak signal. */
     since(ownerId, cursor, limit) {
       const page = [];
       let chars = 0;

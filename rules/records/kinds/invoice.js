@@ -10,6 +10,22 @@ import { work } from '../priceSchema.js';
 export const isMarkedPaid = ({ status, coveredByPayments }) =>
   status === 'paid' && !coveredByPayments;
 
+export const UNPAID = { status: 'unpaid', method: null, paidDate: null, coveredByPayments: false };
+
+function protectSteps({ stored, baseRanks, sideOf, differsIn, insist }) {
+  const payer = sideOf('paid');
+  const wasPaidUnseen = differsIn('paid') && payer.changed.includes('paid');
+  if (wasPaidUnseen && isMarkedPaid(payer.fields)) {
+    // What was paid is the bill that the payer had.
+    insist('bill', payer);
+    if (!payer.deleted) insist('deleted', payer);
+  } else if (!baseRanks && !stored.deleted) {
+    // Each phone made the invoice, and the customer may hold the first.
+    insist('bill', stored);
+    insist('dueDate', stored);
+  }
+}
+
 export const invoice = {
   schema: v.looseObject({
     jobId: id,
@@ -24,10 +40,16 @@ export const invoice = {
   }),
   belongsToJob: true,
   firstNumber: 'firstInvoiceNumber',
+  mayBeWithCustomer: () => true,
   parts: {
     bill: { fields: ['jobId', 'issueDate', 'total', 'issuedAs'] },
-    paid: { fields: ['status', 'paidDate', 'method', 'coveredByPayments'] },
+    paid: {
+      fields: Object.keys(UNPAID),
+      rank: (record) => Number(record.status === 'paid') + Number(isMarkedPaid(record)),
+    },
+    dueDate: {},
   },
+  protectSteps,
   logoId: (record) => record.issuedAs?.business.logoId,
   title: (_invoice, { label, customer }) => `Invoice ${label} for ${customer}`,
   labels: {

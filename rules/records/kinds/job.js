@@ -20,6 +20,7 @@ import {
   orNull,
   parties,
 } from '../fieldSchemas.js';
+import { ESTIMATE_PART, mendJob, PROGRESS_PART, protectJobSteps } from '../jobSteps.js';
 import { NOTES_PART } from '../notes.js';
 import { PRICE_ENTRIES, priceProblem } from '../priceSchema.js';
 
@@ -49,8 +50,12 @@ export const job = {
     createdAt: orNull(instant),
     sentDate: orNull(day),
     sentAs: orNull(v.looseObject(parties)),
+    // Each payment and invoice renews this, so that it counts as a step taken on the agreed price.
+    moneyMark: orNull(id),
     scheduledDate: orNull(day),
     completedDate: orNull(day),
+    // Whether it was in progress when it was completed, which is where undoing that takes it.
+    wasStarted: flag(true),
     crewIds: listOf(id, MAX_CREW_ON_JOB),
     notes: optionalText('page'),
     blastHours: orNull(limited('blastHours')),
@@ -58,13 +63,19 @@ export const job = {
   }),
   problem: priceProblem,
   firstNumber: 'firstEstimateNumber',
+  mayBeWithCustomer: ({ estimateStatus, revision }) => estimateStatus !== 'draft' || revision > 1,
   parts: {
     price: { fields: PRICE_FIELDS },
     site: { fields: ['siteAddress', 'lat', 'lon'] },
-    estimate: { fields: ['estimateStatus', 'revision', 'sentDate', 'sentAs'] },
-    progress: { fields: ['jobStatus', 'completedDate'] },
+    estimate: ESTIMATE_PART,
+    progress: PROGRESS_PART,
     notes: NOTES_PART,
+    customerId: {},
+    description: {},
+    scheduledDate: {},
   },
+  protectSteps: protectJobSteps,
+  mend: mendJob,
   logoId: (record) => record.sentAs?.business.logoId,
   title: (_job, { label, customer }) => `Estimate ${label} for ${customer}`,
   // Figures that follow from others are left out, since the total speaks for them.

@@ -1,0 +1,62 @@
+// What keeps a job from moving backwards when two phones' versions of it merge.
+
+/** What the customer was sent, and so what goes with the step that sent it. */
+const DOCUMENT_PARTS = ['price', 'customerId', 'description', 'site'];
+
+const ESTIMATE_LEVELS = { draft: 0, sent: 1, declined: 1, accepted: 2 };
+const JOB_LEVELS = { none: 0, scheduled: 0, in_progress: 1, completed: 2 };
+
+export const ESTIMATE_PART = {
+  fields: ['estimateStatus', 'revision', 'sentDate', 'sentAs', 'moneyMark'],
+  // At one level, a later revision is further on, and so is an answer to the same revision.
+  rank: ({ estimateStatus, revision }) =>
+    ESTIMATE_LEVELS[estimateStatus] * 1e10 + revision * 2 + Number(estimateStatus === 'declined'),
+  isOvertaken: ({ estimateStatus }) => ['sent', 'accepted'].includes(estimateStatus),
+};
+
+export const PROGRESS_PART = {
+  fields: ['jobStatus', 'completedDate', 'wasStarted'],
+  rank: ({ jobStatus }) => JOB_LEVELS[jobStatus],
+  isOvertaken: () => true,
+};
+
+const isAccepted = ({ fields }) => fields.estimateStatus === 'accepted';
+
+/** Work that is booked or under way keeps the acceptance that it was built on. */
+function keepAcceptance({ sideOf, insist }) {
+  if (isAccepted(sideOf('estimate'))) return;
+  const [working, booking] = [sideOf('progress'), sideOf('scheduledDate')];
+  if (JOB_LEVELS[working.fields.jobStatus] > 0 && isAccepted(working)) insist('estimate', working);
+  else if (booking.fields.scheduledDate && isAccepted(booking)) insist('estimate', booking);
+}
+
+/** A step that the other side has not seen keeps the document that it was taken on. */
+function keepDocument({ stored, incoming, sideOf, differsIn, insist }) {
+  const side = sideOf('estimate');
+  const bothStepped = [stored, incoming].every(({ changed }) => changed.includes('estimate'));
+  if (side.fields.estimateStatus === 'draft' || !(differsIn('estimate') || bothStepped)) return;
+  // Coordinates are not printed, so a fix taken at the same address may stand.
+  const isSameAddress = stored.fields.siteAddress === incoming.fields.siteAddress;
+  for (const part of DOCUMENT_PARTS) if (part !== 'site' || !isSameAddress) insist(part, side);
+}
+
+/** A deletion gives way to any work that it had not seen. */
+function keepWork({ baseRanks, sideOf, differsIn, otherThan, insist }) {
+  if (!baseRanks || !differsIn('deleted') || !sideOf('deleted').deleted) return;
+  const working = otherThan(sideOf('deleted'));
+  if (working.changed.length > 0) insist('deleted', working, 'restored');
+}
+
+export function protectJobSteps(merge) {
+  keepAcceptance(merge);
+  keepDocument(merge);
+  keepWork(merge);
+}
+
+/** The status of a job on which no work has been done, which follows its date. */
+export const statusBeforeWork = (scheduledDate) => (scheduledDate ? 'scheduled' : 'none');
+
+export const mendJob = ({ estimateStatus, jobStatus, scheduledDate }) =>
+  JOB_LEVELS[jobStatus] > 0
+    ? {}
+    : { jobStatus: statusBeforeWork(estimateStatus === 'accepted' && scheduledDate) };

@@ -1,0 +1,34 @@
+// A job, its invoice and its payments are separate records that must agree. The phone applies this
+// after its own changes, and the server after it has merged two phones'.
+import { workOf } from '../document/content.js';
+import { amountPaid, inPaidOrder } from '../job/payments.js';
+import { isMarkedPaid, UNPAID } from './kinds/invoice.js';
+
+/** Money on a job shows that it was accepted, and an invoice that it was completed. */
+export function jobUnderMoney({ job, invoice, payments }) {
+  if (invoice && (job.jobStatus !== 'completed' || job.estimateStatus !== 'accepted')) {
+    const completedDate = job.completedDate ?? invoice.issueDate;
+    return { estimateStatus: 'accepted', jobStatus: 'completed', completedDate };
+  }
+  return payments.length > 0 && job.estimateStatus !== 'accepted'
+    ? { estimateStatus: 'accepted' }
+    : {};
+}
+
+const hasAddedWork = (work) => Boolean(work?.extras.some(({ added }) => added));
+
+/** The invoice's fields that follow from added work and from payments. */
+export function invoiceFollowing({ job, invoice, payments }) {
+  if (isMarkedPaid(invoice)) return {};
+  const { issuedAs } = invoice;
+  const bill =
+    hasAddedWork(job) || hasAddedWork(issuedAs?.work)
+      ? { total: job.total, issuedAs: issuedAs && { ...issuedAs, work: workOf(job) } }
+      : { total: invoice.total };
+  const last = inPaidOrder(payments).at(-1);
+  if (last && amountPaid(payments) >= bill.total) {
+    const { method, paidDate } = last;
+    return { ...bill, status: 'paid', method, paidDate, coveredByPayments: true };
+  }
+  return invoice.coveredByPayments ? { ...bill, ...UNPAID } : bill;
+}
