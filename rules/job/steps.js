@@ -49,8 +49,11 @@ export const JOB_STEPS = {
     needs(job, 'sent');
     return { estimateStatus: 'declined' };
   },
-  backToSent(_job, thread) {
-    refuseUnless(canUnaccept(thread), 'This job already has a date, time worked or a payment.');
+  backToSent(job, { invoice, payments }) {
+    refuseUnless(
+      canUnaccept({ job, invoice, payments }),
+      'This job already has a date, time worked or a payment.',
+    );
     return { estimateStatus: 'sent' };
   },
   backToDraft(job) {

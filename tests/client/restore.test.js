@@ -1,9 +1,11 @@
 import { execFileSync } from 'node:child_process';
 import { cpSync, rmSync } from 'node:fs';
 import { queuePictures, markKept, picturesTo } from '../../db/pictures';
+import { readConflictLog } from '../../db/conflicts';
+import { createInvoice, markPaid, markUnpaid } from '../../db/invoices';
 import { barePhone } from '../support/barePhone';
 import { scratchFolder } from '../support/folders';
-import { customer, job } from '../support/records';
+import { acceptedJob, business, customer, job } from '../support/records';
 import { startServer } from '../support/server';
 import { newDevice } from '../support/standIns/device';
 
@@ -69,6 +71,107 @@ test.each(Object.keys(WAYS))(
     expect(await truck.rows()).toEqual(await office.rows());
     expect(await account.records('conflict')).toEqual([]);
     expect(await truck.db.read(picturesTo, 'upload')).toHaveLength(1);
+  },
+);
+
+/** Two phones on a server that is backed up after `before`, and restored after `since`. */
+async function restoredUnder({ before, since }) {
+  const [live, copy] = [scratchFolder(), scratchFolder()];
+  const { save, restore } = WAYS['the backup command'];
+  server = await startServer({ DATA_DIR: live });
+  newDevice(server.url);
+  const account = await server.signIn();
+  await account.push([business(), ...before]);
+  const a = await barePhone(await server.signIn(account.email));
+  const b = await barePhone(await server.signIn(account.email));
+  for (const phone of [a, b]) await phone.sync();
+  save(live, copy);
+  await since(a, b);
+  await server.stop();
+  restore(live, copy);
+  server = await server.startAgain();
+  return { account, a, b };
+}
+
+describe("B's new job syncs before A resends 10 and 11", () => {
+  const nine = Array.from({ length: 9 }, () => job(customer()));
+  const billed = acceptedJob(customer(), 'completed').payload;
+
+  async function numbersAfter(newJob, isInvoiced) {
+    const { account, a, b } = await restoredUnder({
+      before: nine,
+      async since(phone) {
+        for (const id of ['ten', 'eleven']) {
+          await phone.edit('job', id, billed);
+          await phone.db.write(createInvoice, id);
+        }
+        await phone.sync();
+      },
+    });
+    await b.edit('job', 'new', newJob);
+    if (isInvoiced) await b.db.write(createInvoice, 'new');
+    for (const phone of [b, a, b]) await phone.sync();
+    const numbers = async (entity) =>
+      Object.fromEntries((await account.records(entity)).map(({ id, number }) => [id, number]));
+    expect(await a.rows()).toEqual(await b.rows());
+    return {
+      jobs: await numbers('job'),
+      invoices: await numbers('invoice'),
+      log: await b.db.read(readConflictLog, 10),
+    };
+  }
+
+  test('one clash moves one number, and the owner is told', async () => {
+    const { jobs, log } = await numbersAfter(payload);
+    expect(jobs).toMatchObject({ ten: 10, eleven: 11, new: 12 });
+    expect(log).toMatchObject([
+      { opens: { id: 'new' }, why: expect.stringMatching(/number 10\. This one is now 12/) },
+    ]);
+  });
+
+  test('so too for invoices', async () => {
+    const { invoices, log } = await numbersAfter(billed, true);
+    expect(invoices).toEqual({ ten: 1, eleven: 2, new: 3 });
+    expect(log.map(({ title }) => title.split(' for ')[0]).sort()).toEqual([
+      'Estimate 12',
+      'Invoice 3',
+    ]);
+  });
+});
+
+describe.each(['a', 'b'])(
+  'A had marked an invoice unpaid again, and phone %s syncs first',
+  (first) => {
+    const done = acceptedJob(customer(), 'completed');
+
+    test.each([
+      ['B holds the paid copy', async () => {}],
+      [
+        'B has an unsynced edit on the paid copy',
+        (b) => b.edit('invoice', done.id, { dueDate: '2999-01-01' }),
+      ],
+    ])('%s: it is Unpaid, and nothing is logged', async (_name, meanwhile) => {
+      const { account, ...phones } = await restoredUnder({
+        before: [done],
+        async since(a, b) {
+          await a.db.write(createInvoice, done.id);
+          await a.sync();
+          await a.db.write(markPaid, done.id, { method: 'cash', paidDate: '2020-01-01' });
+          for (const phone of [a, b]) await phone.sync();
+          await a.db.write(markUnpaid, done.id);
+          await a.sync();
+          await a.edit('invoice', done.id, { issueDate: '2020-01-01' });
+          await a.sync();
+          await meanwhile(b);
+        },
+      });
+      for (const phone of [phones[first], phones.a, phones.b, phones.a]) await phone.sync();
+      expect(await phones.b.find('invoice', done.id)).toMatchObject({
+        status: 'unpaid',
+        issueDate: '2020-01-01',
+      });
+      expect(await account.records('conflict')).toEqual([]);
+    });
   },
 );
 

@@ -1,5 +1,6 @@
 import {
   acceptedJob,
+  business,
   change,
   customer,
   editOf,
@@ -33,6 +34,47 @@ test.each([
   expect((await standing(second, rival)).payload.name).toBe(kept);
   expect((await standing(second, rival)).payload.name).toBe(kept);
   expect(await lostNames()).toEqual([lost]);
+});
+
+test('an answer is compressed for a caller that can take it, and a page can be kept short', async () => {
+  await first.push(Array.from({ length: 200 }, () => job(customer())));
+  const response = await fetch(`${server.url}/sync`, {
+    method: 'POST',
+    headers: { Authorization: `Bearer ${first.token}`, 'Content-Type': 'application/json' },
+    body: JSON.stringify({ cursor: 0, changes: [], limit: 150 }),
+  });
+  expect(response.headers.get('content-encoding')).toBe('gzip');
+  expect(await response.json()).toMatchObject({ cursor: 150, more: true });
+});
+
+test('with no known base the whole record counts as touched, but no step is undone', async () => {
+  const done = acceptedJob(customer(), 'completed', { notes: 'Gate code' });
+  await first.push([done]);
+  const blind = { ...job(customer(), { outdoor: false }), id: done.id, ...onDay(9) };
+  expect((await standing(second, blind)).payload).toMatchObject({
+    outdoor: false,
+    notes: 'Gate code',
+    estimateStatus: 'accepted',
+    jobStatus: 'completed',
+  });
+});
+
+test('an unknown field is a part by itself', async () => {
+  const base = customer();
+  await first.push([base, editOf(base, { loyalty: 'gold' })]);
+  expect((await standing(second, editOf(base, { region: 'south' }))).payload).toMatchObject({
+    loyalty: 'gold',
+    region: 'south',
+  });
+  expect(await lostNames()).toEqual([]);
+});
+
+test('numbers start where the business says, and never go down', async () => {
+  const settings = business({ firstEstimateNumber: 1042, firstInvoiceNumber: 300 });
+  const done = acceptedJob(customer(), 'completed');
+  await first.push([settings, done, invoice(done), editOf(settings, { firstEstimateNumber: 1 })]);
+  expect((await standing(first, job(customer()))).number).toBe(1043);
+  expect(await first.records('invoice')).toMatchObject([{ number: 300 }]);
 });
 
 test('nothing is logged for an edit that was built on, or followed on the same device', async () => {
