@@ -1,9 +1,11 @@
 import { registerRootComponent } from 'expo';
 import * as SplashScreen from 'expo-splash-screen';
 import App from './App';
-import { resumeSession } from './services/session';
+import { runInBackground } from './services/device/backgroundTask';
+import { flushQueues, resumeSession } from './services/session';
 import './styles/browser.css';
 
 SplashScreen.preventAutoHideAsync();
 resumeSession();
+runInBackground(flushQueues);
 registerRootComponent(App);

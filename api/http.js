@@ -1,14 +1,16 @@
 import { AxiosError, create } from 'axios';
 import { BACKEND_URL } from './address';
+import { sendUntilStalled } from './stalls';
 
-export const http = create({ baseURL: BACKEND_URL, timeout: 20_000 });
+/** A `timeout` is how long a call may go with no progress. */
+export const http = create({ baseURL: BACKEND_URL, timeout: 30_000, adapter: sendUntilStalled });
 
-/** For calls that carry a page of records or a file over a weak signal. */
+/** For calls that the server cannot answer until a mail server has. */
 export const LONG_TIMEOUT_MS = 120_000;
 
 let keeper = null;
 
-/** The session service hands over `{ token(), renew(), gone() }`. */
+/** The session service hands over `{ token(), renew(), gone() }` for each sign-in. */
 export function setTokenKeeper(tokenKeeper) {
   keeper = tokenKeeper;
 }
@@ -21,12 +23,17 @@ export const reasonOf = (error) => error.response?.data?.error;
 
 export const bodyOf = ({ data }) => data;
 
-const needsToken = (config) => !config.url.startsWith('/auth/');
-
-http.interceptors.request.use((config) => {
-  if (needsToken(config)) config.headers.Authorization = `Bearer ${keeper.token()}`;
-  return config;
-});
+// A call stays with the sign-in that made it, so that its late answer cannot act on the next one.
+http.interceptors.request.use(
+  (config) => {
+    if (config.url.startsWith('/auth/')) return config;
+    config.keeper ??= keeper;
+    config.headers.Authorization = `Bearer ${config.keeper.token()}`;
+    return config;
+  },
+  null,
+  { synchronous: true },
+);
 
 // A Wi-Fi sign-in page answers 200 to anything, and must not pass for the server's word.
 http.interceptors.response.use((response) => {
@@ -40,8 +47,12 @@ http.interceptors.response.use((response) => {
 
 http.interceptors.response.use(null, async (error) => {
   const { config } = error;
-  if (statusOf(error) === 410) await keeper.gone();
-  if (statusOf(error) !== 401 || !needsToken(config) || config.renewed) throw error;
-  await keeper.renew(config.signal);
+  if (!config?.keeper) throw error;
+  if (statusOf(error) === 410) await config.keeper.gone();
+  if (statusOf(error) !== 401 || config.renewed) throw error;
+  await config.keeper.renew(config.signal).catch(async (refusal) => {
+    if (statusOf(refusal) === 410) await config.keeper.gone();
+    throw refusal;
+  });
   return http.request({ ...config, renewed: true });
 });

@@ -1,4 +1,4 @@
-import { bodyOf, http, LONG_TIMEOUT_MS } from './http';
+import { bodyOf, http } from './http';
 
 export const postSync = (request, signal) =>
-  http.post('/sync', request, { signal, timeout: LONG_TIMEOUT_MS }).then(bodyOf);
+  http.post('/sync', request, { signal, cheapToRepeat: true }).then(bodyOf);

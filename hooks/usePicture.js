@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { isOnPhone, pictureState, queuePictures } from '../db/pictures';
 import { fileNameOf } from '../rules/pictures';
 import { logoDataUri } from '../services/errands/deliverSends';
-import { useSession } from '../store/session';
+import { fetchPictureSoon, useSession } from '../store/session';
 import { useLive } from './useLive';
 
 const readState = async (sql, id) => ({ id, state: id && (await pictureState(sql, id)) });
@@ -19,6 +19,7 @@ function useStoredPicture(kind, id, read) {
 
   useEffect(() => {
     if (id && state === null) account?.db.write(queuePictures, 'download', kind, [id]);
+    if (state === 'download') fetchPictureSoon(id);
   }, [account, kind, id, state]);
 
   useEffect(() => {

@@ -1,12 +1,20 @@
 import { useRef, useState } from 'react';
 import { requiredEmail } from '../rules/form/fieldReaders';
+import { FULL_DISK, isDiskFull } from '../rules/fullDisk';
 import { Refusal, refuseUnless } from '../rules/refusal';
-import { requestCode, signInWithCode } from '../services/session';
+import { signInWithCode } from '../services/session';
+import { awaitedCode, requestCode } from '../services/signInCode';
+
+/** The code that is still awaited, for this email or, given none, for any. */
+function awaitedFor(email) {
+  const awaited = awaitedCode();
+  return !email || awaited?.email === email ? awaited : null;
+}
 
 /** The two steps of signing in. Whatever goes wrong shows at the field in hand. */
 export function useSignIn(knownEmail = '') {
-  const [typed, setTyped] = useState({ email: knownEmail, code: '' });
-  const [sent, setSent] = useState(null);
+  const [sent, setSent] = useState(() => awaitedFor(knownEmail));
+  const [typed, setTyped] = useState({ email: sent?.email ?? knownEmail, code: '' });
   const [error, setError] = useState(null);
   const [attempts, setAttempts] = useState(0);
   // The keyboard's Done key and the button must not both spend the one code.
@@ -20,9 +28,8 @@ export function useSignIn(knownEmail = '') {
       await step();
       return true;
     } catch (failure) {
-      setError(
-        failure instanceof Refusal ? failure.message : `Signing in failed. ${failure.message}`,
-      );
+      const cause = isDiskFull(failure) ? FULL_DISK : failure.message;
+      setError(failure instanceof Refusal ? cause : `Signing in failed. ${cause}`);
       setAttempts((count) => count + 1);
       return false;
     } finally {
@@ -48,7 +55,12 @@ export function useSignIn(knownEmail = '') {
       attempt(async () => {
         const { value: email, error: problem } = requiredEmail(typed.email);
         refuseUnless(email, problem);
-        setSent({ email, ...(await requestCode(email)) });
+        try {
+          await requestCode(email);
+        } finally {
+          // A refusal to send another code leaves the last one good.
+          setSent(awaitedFor(email) ?? sent);
+        }
         setTyped({ ...typed, code: '' });
       }),
     verify: () =>

@@ -21,6 +21,9 @@ export async function belongsTo(account, ownerId) {
 }
 
 export async function eraseAccount({ db, files }) {
-  await files.erase();
-  await db.erase();
+  try {
+    await files.erase();
+  } finally {
+    await db.erase();
+  }
 }

@@ -4,6 +4,7 @@ import { session } from '../services/session';
 export {
   destroyAccount,
   eraseThisPhone,
+  fetchPictureSoon,
   keepEarlierRecords,
   pullSoon,
   signOut,

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
+import { FULL_DISK, isDiskFull } from '../../rules/fullDisk';
 import { Refusal } from '../../rules/refusal';
 import { space } from '../../styles/theme';
 import { Tip } from './Tip';
@@ -12,6 +13,7 @@ export const hideRefusal = () => Toast.hide();
 
 export function showFailure(error) {
   if (error instanceof Refusal) return showRefusal(error.message);
+  if (isDiskFull(error)) return showRefusal(`That was not saved. ${FULL_DISK}`);
   console.error(error);
   return showRefusal(`That did not work, and nothing was changed. Try again. (${error.message})`);
 }

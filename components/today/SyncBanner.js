@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
+import { useEmailTroubleCount } from '../../hooks/emails';
 import { countOf, joinWithDots } from '../../rules/text/format';
 import { eraseThisPhone, keepEarlierRecords, syncNow, useSession } from '../../store/session';
 import { useBacklog, useSyncStatus } from '../../store/sync';
@@ -13,7 +14,7 @@ const QUESTIONS = {
   gone: {
     title: 'This account was deleted',
     message:
-      'It was deleted from another phone, so nothing syncs. This phone still has its own copy of the records.',
+      'It is gone from the server, so nothing syncs. This phone still has its own copy of the records.',
     answers: [ERASE],
   },
   earlier: {
@@ -24,7 +25,7 @@ const QUESTIONS = {
   },
 };
 
-const TROUBLES = { offline: 'Offline', server: 'Server trouble' };
+const TROUBLES = { offline: 'Offline', server: 'Server trouble', phone: 'Trouble on this phone' };
 
 function waitingWords({ changes, uploads, sends }) {
   const counts = Object.entries({ change: changes, upload: uploads, email: sends }).filter(
@@ -43,20 +44,32 @@ function Notice({ onPress, ...tip }) {
   );
 }
 
+function AllClear({ words }) {
+  const troubled = useEmailTroubleCount();
+  return troubled > 0 ? (
+    <Tip icon="mail-unread" lines={[`${countOf(troubled, 'email')} to look at, on Today`]} />
+  ) : (
+    <Tip tone="good" icon="cloud-done" lines={[words]} />
+  );
+}
+
 /** What has not reached the server, and why. When all has, it shows `whenClear` or nothing. */
 export function SyncBanner({ whenClear }) {
   const navigation = useNavigation();
   const standing = useSession((session) => session.standing);
-  const { trouble } = useSyncStatus();
+  const { trouble, causes } = useSyncStatus();
   const backlog = useBacklog();
   const [asking, setAsking] = useState(false);
   const waiting = waitingWords(backlog);
+  const lasting = [...new Set(Object.values(causes).filter(Boolean))];
+  const isHeldUp = Boolean(trouble || waiting) || lasting.length > 0;
   const question = QUESTIONS[standing];
   const logged = [
     backlog.unreadConflicts > 0 &&
-      `${countOf(backlog.unreadConflicts, 'edit')} replaced by another phone`,
+      `${backlog.unreadConflicts} new ${backlog.unreadConflicts === 1 ? 'entry' : 'entries'} in the conflict log`,
     backlog.refused > 0 && `${countOf(backlog.refused, 'change')} refused by the server`,
   ].filter(Boolean);
+  const isClear = standing === 'good' && !isHeldUp && logged.length === 0 && !backlog.unreadable;
 
   return (
     <>
@@ -75,15 +88,25 @@ export function SyncBanner({ whenClear }) {
           onPress={() => navigation.navigate('SignInAgain')}
         />
       )}
-      {standing === 'good' && (trouble || waiting) && (
+      {standing === 'good' && isHeldUp && (
         <Notice
-          icon={trouble ? 'cloud-offline' : 'cloud-upload'}
-          lines={[joinWithDots(TROUBLES[trouble], waiting)]}
+          icon={trouble || lasting.length > 0 ? 'cloud-offline' : 'cloud-upload'}
+          lines={[
+            joinWithDots(lasting.length > 0 ? 'Sync is held up' : TROUBLES[trouble], waiting),
+            ...lasting,
+          ]}
           onPress={syncNow}
         />
       )}
-      {whenClear && standing === 'good' && !trouble && !waiting && logged.length === 0 && (
-        <Tip tone="good" icon="cloud-done" lines={[whenClear]} />
+      {whenClear && isClear && <AllClear words={whenClear} />}
+      {backlog.unreadable > 0 && (
+        <Tip
+          icon="arrow-up-circle"
+          lines={[
+            'Update the app to see this',
+            `${countOf(backlog.unreadable, 'record')} came from a newer version.`,
+          ]}
+        />
       )}
       {logged.length > 0 && (
         <Notice

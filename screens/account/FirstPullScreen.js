@@ -7,7 +7,7 @@ import { useSyncStatus } from '../../store/sync';
 export function FirstPullScreen() {
   const { progress, trouble } = useSyncStatus();
   const message = trouble
-    ? 'This carries on by itself when the server can be reached.'
+    ? 'This carries on by itself as soon as it can.'
     : `${Math.floor(progress * 100)}% done`;
   return (
     <Page title="Welcome" actions={<SignOutButton />}>

@@ -44,7 +44,7 @@ export function SignInScreen({ navigation }) {
           <AppText>
             {sent.printed
               ? `The code for ${sent.email} is printed where the server is running.`
-              : `We sent a code to ${sent.email}.`}
+              : `If ${sent.email} is allowed on this server, a code is on its way there. If none comes, check spam, then ask whoever runs the server.`}
           </AppText>
           <TextField
             key="code"
@@ -68,7 +68,7 @@ export function SignInScreen({ navigation }) {
             label="Email"
             autoComplete="email"
             readOnly={Boolean(knownEmail)}
-            hint={!knownEmail && 'No password. Your first sign-in makes the account.'}
+            hint={!knownEmail && 'No password. You sign in with a code from your email.'}
             onSubmitEditing={sendCode}
             {...email}
           />

@@ -6,6 +6,7 @@ import { onForeground } from './foreground';
 NetInfo.configure({
   reachabilityUrl: `${BACKEND_URL}/health`,
   reachabilityTest: async (response) => response.ok,
+  reachabilityShouldRun: () => Boolean(BACKEND_URL),
   useNativeReachability: false,
 });
 

@@ -1,4 +1,5 @@
 import { drawPicture } from '../support/pictures.js';
+import { SMALL_PHONE } from '../support/browser.js';
 import { customer, editOf, job } from '../support/records.js';
 import { newEmail } from '../support/server.js';
 import { until } from '../support/waiting.js';
@@ -39,12 +40,12 @@ test('an edit that lost to another phone is announced, and can be read in the lo
     ),
   ]);
   await phone.setOffline(false);
-  await phone.open('1 edit replaced by another phone');
+  await phone.open('1 new entry in the conflict log');
   expect(await phone.role('group', 'Estimate 1 for Harbor Boatyard').innerText()).toMatch(
     /Kept: Call first\s+Replaced: Gate code 4411/,
   );
   await phone.tap('Back');
-  await phone.seesNo('replaced by another phone');
+  await phone.seesNo('in the conflict log');
 });
 
 test('a revoked sign-in keeps working, and syncs after "Sign in to sync"', async () => {
@@ -119,4 +120,79 @@ test('a second tab says so, and carries on when the first is closed', async () =
   await first.page.close();
   await second.openJob('Harbor Boatyard');
   expect(await until(() => second.role('group', 'Total').innerText())).toContain('$681.98');
+});
+
+test('ask for a sign-in code and reopen the app: the code box is there', async () => {
+  const phone = await world.openPhone(null, { viewport: SMALL_PHONE });
+  const email = newEmail();
+  await phone.type('Email', email);
+  const code = await world.server.codeAfter(email, () => phone.tap('Email me a code'));
+  await phone.sees('Send a new code');
+  await phone.page.reload();
+  await phone.sees(email);
+
+  // Asking again too soon is refused, and the first code can still be typed.
+  await phone.tap('Change email');
+  await phone.tap('Email me a code');
+  await phone.sees('You can ask for another');
+  expect(await phone.faults()).toEqual([]);
+  await phone.type('8-digit code', code);
+  await phone.tap('Sign in');
+  await phone.sees('Business setup');
+});
+
+test('Delete account on a slow signal shows a busy screen, and a failure says so', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)], { viewport: SMALL_PHONE });
+  const held = [];
+  await phone.page.route('**/account', (route) => held.push(route));
+  const askToDelete = async () => {
+    await phone.tab('Settings');
+    await phone.tap('Delete account');
+    await phone.answer('Delete everything');
+    await phone.sees('Deleting your account.');
+    return until(() => held.pop());
+  };
+  const first = await askToDelete();
+  expect(await phone.page.getByRole('button').count()).toBe(0);
+  expect(await phone.faults()).toEqual([]);
+  await first.abort();
+  await phone.sees('The server cannot be reached.');
+
+  await (await askToDelete()).continue();
+  await phone.sees('Email me a code');
+});
+
+test('the banner names a full server, and records from a newer version', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)], { viewport: SMALL_PHONE });
+  const error = "The server's disk is full. Ask whoever runs it to free some space.";
+  await phone.page.route('**/sync', (route) => route.fulfill({ status: 507, json: { error } }));
+  await phone.tab('Settings');
+  await phone.tap('Sync now');
+  await phone.sees(error);
+  expect(await phone.faults()).toEqual([]);
+
+  await phone.page.unrouteAll();
+  await phone.page.route('**/sync', async (route) => {
+    const json = await (await route.fetch()).json();
+    json.changes.push({ ...job(harbor), number: 2, payload: { madeBy: 'a later release' } });
+    await route.fulfill({ json });
+  });
+  await phone.tap('Sync now');
+  await phone.sees('Update the app to see this');
+  await phone.seesNo(/disk is full|Everything is synced/);
+  expect(await phone.faults()).toEqual([]);
+  await phone.page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
+test('a save on a full disk says that the storage is full', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)]);
+  await phone.openJob('Harbor Boatyard');
+  const browser = await phone.page.context().newCDPSession(phone.page);
+  const origin = world.server.url;
+  await browser.send('Storage.overrideQuotaForOrigin', { origin, quotaSize: 1 });
+  await phone.tap('Mark as sent');
+  await phone.sees("This phone's storage is full.");
+  await browser.send('Storage.overrideQuotaForOrigin', { origin });
+  await phone.tap('Mark as sent');
+  await until(async () => (await phone.account.records('job'))[0].payload.sentDate);
 });

@@ -3,6 +3,7 @@ import { readdirSync, renameSync, rmSync } from 'node:fs';
 import { addDays, atHour, dayOf } from '../../rules/text/days';
 import { scratchFolder } from '../support/folders';
 import { hourlyPeriods, startForecastSource } from '../support/forecastSource';
+import { app, launch, signInAs } from '../support/launch';
 import { acceptedJob, customer, job, pricedBusiness, TINY_PNG } from '../support/records';
 import { startServer } from '../support/server';
 import { newDevice } from '../support/standIns/device';
@@ -12,35 +13,9 @@ const harbor = customer();
 const draft = job(harbor);
 const tomorrow = addDays(dayOf(Date.now()), 1);
 
-let source, server, device, account, app;
+let source, server, device, account;
 
-/** Loads the app's modules afresh, as a launch does. */
-async function launch() {
-  jest.resetModules();
-  app = Object.assign(
-    {},
-    ...[
-      'services/session',
-      'store/session',
-      'store/jobs',
-      'store/settings',
-      'store/sync',
-      'db/rows',
-      'db/forecasts',
-    ].map((name) => require(`../../${name}`)),
-  );
-  await app.resumeSession();
-}
-
-async function signIn(email) {
-  await app.signInWithCode(email, await server.codeAfter(email, () => app.requestCode(email)));
-  await until(
-    () =>
-      app.session.getState().standing !== 'good' ||
-      ['setup', 'ready'].includes(app.useReadiness.getState().readiness),
-  );
-}
-
+const signIn = (email) => signInAs(server, email);
 const standingIs = (standing) => until(() => app.session.getState().standing === standing);
 const stored = () => JSON.parse(device.storage.get('session'));
 const notesOnServer = async (owner = account) => (await owner.records('job'))[0]?.payload.notes;
