@@ -1,19 +1,24 @@
 import path from 'node:path';
 import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
+import { closePromptly } from './closing.js';
+import { createEraser } from './eraser.js';
 import { answerError } from './errors.js';
 import { createMailer } from './mailer.js';
 import { createForecastSource } from './nws.js';
 import { accountRoutes } from './routes/account.js';
 import { authRoutes } from './routes/auth.js';
+import { addHealthRoute } from './routes/health.js';
 import { photoRoutes } from './routes/photos.js';
 import { sendPdfRoutes } from './routes/sendPdf.js';
 import { syncRoutes } from './routes/sync.js';
 import { weatherRoutes } from './routes/weather.js';
 import { createSessions } from './sessions.js';
 import { openStore } from './sql/store.js';
+import { createStorageLimit } from './storageLimit.js';
 
 const SMALL_BODY_BYTES = 16 * 1024;
+const LONGEST_CALL_MS = 300_000;
 
 export function buildServer(config, { now = Date.now, print = console.log } = {}) {
   const app = Fastify({
@@ -25,28 +30,39 @@ export function buildServer(config, { now = Date.now, print = console.log } = {}
     },
     trustProxy: config.trustProxy,
     bodyLimit: SMALL_BODY_BYTES,
-    requestTimeout: 300_000,
+    requestTimeout: LONGEST_CALL_MS,
     // A body that names a wrong type is refused, not quietly converted.
     ajv: { customOptions: { coerceTypes: false } },
   });
   const store = openStore(config.dataDir);
   const sessions = createSessions(store, now);
-  const parts = { config, store, sessions, now, print, mailer: createMailer(config) };
+  const mailer = createMailer(config);
+  const eraser = createEraser(store, app.log);
+  const storageLimit = createStorageLimit(store, config.storageLimitGb);
+  const parts = { config, store, sessions, mailer, eraser, storageLimit, now, print };
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ error: 'There is no such route.' }),
   );
-  app.addHook('onClose', () => store.close());
+  closePromptly(app, LONGEST_CALL_MS);
+  app.addHook('onReady', async () => eraser.run());
+  app.addHook('onClose', async () => {
+    eraser.stop();
+    store.close();
+  });
 
-  app.get('/health', { logLevel: 'warn' }, () => ({ ok: true }));
+  addHealthRoute(app, parts);
   app.register(authRoutes, parts);
   app.register(async (signedIn) => {
     signedIn.decorateRequest('device', null);
     signedIn.addHook('onRequest', async (request) => {
       request.device = sessions.deviceOf(request.headers.authorization);
     });
-    signedIn.register(syncRoutes, parts);
+    signedIn.register(async (syncing) => {
+      syncing.addHook('preHandler', storageLimit.checkChanges);
+      syncing.register(syncRoutes, parts);
+    });
     signedIn.register(photoRoutes, parts);
     signedIn.register(sendPdfRoutes, parts);
     signedIn.register(accountRoutes, parts);

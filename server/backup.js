@@ -2,15 +2,19 @@ import { dataDirOf } from './config.js';
 import { restoreBackup, saveBackup } from './sql/backups.js';
 
 const [command, file] = process.argv.slice(2);
-const run = new Map([
-  ['save', saveBackup],
-  ['restore', restoreBackup],
-]).get(command);
+const dataDir = dataDirOf(process.env);
 
 try {
-  if (!run || !file) throw new Error('Usage: node server/backup.js save|restore FILE');
-  await run(dataDirOf(process.env), file);
-  console.log(command === 'save' ? `Saved to ${file}` : `Restored from ${file}`);
+  if (command === 'save' && file) {
+    saveBackup(dataDir, file);
+    console.log(`Saved to ${file}`);
+  } else if (command === 'restore' && file) {
+    const aside = restoreBackup(dataDir, file);
+    console.log(`Restored from ${file}`);
+    if (aside) console.log(`The old database is now ${aside}. Delete it once all is well.`);
+  } else {
+    throw new Error('Usage: node server/backup.js save|restore FILE');
+  }
 } catch (error) {
   console.error(error.message);
   process.exit(1);

@@ -12,8 +12,19 @@ export function demand(condition, statusCode, message) {
 
 export const accountGone = () => new HttpError(410, 'This account was deleted.');
 
+// SQLite reports a quota, or a limit on a file's size, as a failed write.
+const NO_ROOM = ['SQLITE_FULL', 'SQLITE_IOERR_WRITE', 'SQLITE_IOERR_SHMSIZE', 'ENOSPC', 'EDQUOT'];
+
+export const isDiskFull = (error) => NO_ROOM.includes(error.code);
+
+export const diskFull = (cause) =>
+  new HttpError(507, "The server's disk is full, or refuses writes. It needs more room.", {
+    cause,
+  });
+
 function explain(error, request) {
   if (error instanceof HttpError) return error;
+  if (isDiskFull(error)) return diskFull(error);
   // The account went while this call was on its way in.
   if (error.code === 'SQLITE_CONSTRAINT_FOREIGNKEY') return accountGone();
   if (error.code === 'FST_ERR_CTP_BODY_TOO_LARGE') {

@@ -22,10 +22,11 @@ export function createSessions({ accounts, transaction }, now) {
   }
 
   return {
-    open: transaction((email) => {
+    open: transaction(({ email, network }) => {
       const ownerId = accounts.ownerIdOf(email);
       const deviceId = randomUUID();
       accounts.addDevice(deviceId, ownerId);
+      accounts.addNetwork(ownerId, network);
       return {
         token: issue('session', deviceId, SESSION_MS),
         refreshToken: issue('refresh', deviceId, REFRESH_IDLE_MS),

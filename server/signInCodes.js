@@ -1,5 +1,8 @@
+// Each network that asks gets a code of its own, mailed to the same inbox. A stranger's asking and
+// guessing then use up the stranger's code and limits, and leave the owner's alone.
 import { randomInt } from 'node:crypto';
 import { demand, HttpError } from './errors.js';
+import { THIS_COMPUTER } from './network.js';
 import { hashOf, newSecret } from './secrets.js';
 
 const MINUTE_MS = 60_000;
@@ -10,57 +13,93 @@ export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const RESEND_WAIT_MS = MINUTE_MS;
 
-const QUOTAS = {
-  emailCodes: [5, HOUR_MS, 'Too many codes for this email. Try again in an hour.'],
-  emailFailures: [20, DAY_MS, 'Too many wrong codes for this email. Try again tomorrow.'],
-  addressCodes: [30, HOUR_MS, 'Too many codes from this network. Try again in an hour.'],
-  addressFailures: [60, HOUR_MS, 'Too many wrong codes from this network. Try again in an hour.'],
-};
+const quota = (kind, per, most, windowMs, message) => ({ kind, per, most, windowMs, message });
 
-/** One-time codes. A caller is `{ email, ip }`, where a null ip has no quota. */
-export function createSignInCodes({ codes, transaction }, now) {
-  function checkQuota(quota, subject) {
-    const [most, windowMs, message] = QUOTAS[quota];
-    demand(
-      subject === null || codes.countAttempts(quota, subject, now() - windowMs) < most,
-      429,
-      message,
-    );
-  }
+const NETWORK_CODES = quota(
+  'ask',
+  'network',
+  30,
+  HOUR_MS,
+  'Too many codes from this network. Try again in an hour.',
+);
+const NETWORK_MISSES = quota(
+  'miss',
+  'network',
+  60,
+  HOUR_MS,
+  'Too many wrong codes from this network. Try again in an hour.',
+);
+const HOURLY_CODES = quota(
+  'ask',
+  'caller',
+  5,
+  HOUR_MS,
+  'Too many codes for this email. Try again in an hour.',
+);
+const DAILY_CODES = quota(
+  'ask',
+  'caller',
+  10,
+  DAY_MS,
+  'Too many codes for this email. Try again tomorrow, or from another network.',
+);
+// This bounds the mail and the guesses that many networks can make together.
+const EMAIL_CODES = quota(
+  'ask',
+  'email',
+  100,
+  DAY_MS,
+  'Too many codes for this email. Try again tomorrow, or where you signed in before.',
+);
+// A phone may leave Wi-Fi between asking and typing, so until these run out a code works anywhere.
+const ROAMING_MISSES = quota('miss', 'email', 20, DAY_MS);
 
-  const spendQuota = (quota, subject) =>
-    subject === null || codes.addAttempt(quota, subject, now());
+/** One-time codes. A caller is `{ email, network }`. */
+export function createSignInCodes({ accounts, codes, transaction }, now) {
+  const isWithin = ({ kind, per, most, windowMs }, caller) =>
+    codes.countAttempts(kind, per, caller, now() - windowMs) < most;
+  const check = (limit, caller) => demand(isWithin(limit, caller), 429, limit.message);
 
-  function liveCode(email) {
-    const code = codes.find(email);
-    return code && code.tries < TRIES_PER_CODE && now() < code.issuedAt + CODE_MINUTES * MINUTE_MS
-      ? code
-      : null;
+  const liveCodes = ({ email }) =>
+    codes
+      .allFor(email)
+      .filter(
+        ({ tries, issuedAt }) =>
+          tries < TRIES_PER_CODE && now() < issuedAt + CODE_MINUTES * MINUTE_MS,
+      );
+
+  function codesOpenTo(caller) {
+    const mayRoam = isWithin(ROAMING_MISSES, caller);
+    return liveCodes(caller).filter(({ network }) => mayRoam || network === caller.network);
   }
 
   // Returns its verdict rather than throwing it, which would roll back the count of failures.
-  const tryCode = transaction(({ email, ip }, typed) => {
-    checkQuota('addressFailures', ip);
-    checkQuota('emailFailures', email);
-    const code = liveCode(email);
-    if (code?.hash === hashOf(`${code?.salt}${typed.replace(/[\s-]/g, '')}`)) {
-      codes.drop(email);
+  const tryCode = transaction((caller, typed, mayEnter) => {
+    if (caller.network !== THIS_COMPUTER) check(NETWORK_MISSES, caller);
+    const digits = typed.replace(/[\s-]/g, '');
+    const code = codesOpenTo(caller).find(({ salt, hash }) => hash === hashOf(salt + digits));
+    if (code && mayEnter) {
+      codes.drop(code);
       return null;
     }
-    codes.countTry(email);
-    spendQuota('addressFailures', ip);
-    spendQuota('emailFailures', email);
-    return liveCode(email)
+    codes.countTry(caller);
+    codes.addAttempt('miss', caller, now());
+    return codesOpenTo(caller).length > 0
       ? 'That code is not right. Check it and try again.'
       : 'That code no longer works. Ask for a new one.';
   });
 
   return {
-    issue: transaction(({ email, ip }) => {
+    issue: transaction((caller) => {
       codes.prune(now() - DAY_MS);
-      checkQuota('addressCodes', ip);
-      checkQuota('emailCodes', email);
-      const waitMs = (liveCode(email)?.issuedAt ?? -Infinity) + RESEND_WAIT_MS - now();
+      if (caller.network !== THIS_COMPUTER) {
+        check(NETWORK_CODES, caller);
+        check(DAILY_CODES, caller);
+        if (!accounts.knowsNetwork(caller)) check(EMAIL_CODES, caller);
+      }
+      check(HOURLY_CODES, caller);
+      const last = liveCodes(caller).find(({ network }) => network === caller.network);
+      const waitMs = last ? last.issuedAt + RESEND_WAIT_MS - now() : 0;
       demand(
         waitMs <= 0,
         429,
@@ -68,20 +107,20 @@ export function createSignInCodes({ codes, transaction }, now) {
       );
       const code = String(randomInt(100_000_000)).padStart(8, '0');
       const salt = newSecret();
-      codes.put({ email, salt, hash: hashOf(`${salt}${code}`), issuedAt: now() });
-      spendQuota('addressCodes', ip);
-      spendQuota('emailCodes', email);
+      codes.put({ ...caller, salt, hash: hashOf(salt + code), issuedAt: now() });
+      codes.addAttempt('ask', caller, now());
       return code;
     }),
 
     /** A code that was never mailed must not hold up, or count against, the next one. */
-    withdraw: transaction(({ email }) => {
-      codes.drop(email);
-      codes.dropLastAttempt('emailCodes', email);
+    withdraw: transaction((caller) => {
+      codes.drop(caller);
+      codes.forgiveLastAttempt('ask', caller);
     }),
 
-    redeem(caller, typed) {
-      const problem = tryCode(caller, typed);
+    /** For an email that may not sign in, every code is wrong. */
+    redeem(caller, typed, mayEnter) {
+      const problem = tryCode(caller, typed, mayEnter);
       if (problem) throw new HttpError(401, problem);
     },
   };

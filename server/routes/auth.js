@@ -1,8 +1,8 @@
 import { requiredEmail } from '../../rules/form/fieldReaders.js';
+import { createCodeMail } from '../codeMail.js';
 import { demand } from '../errors.js';
-import { CODE_MINUTES, createSignInCodes } from '../signInCodes.js';
-
-const LOOPBACK = /^(?:(?:::ffff:)?127\.|::1$)/;
+import { networkOf } from '../network.js';
+import { createSignInCodes } from '../signInCodes.js';
 
 const takesStrings = (...names) => ({
   schema: {
@@ -18,22 +18,25 @@ const takesStrings = (...names) => ({
 
 export async function authRoutes(app, { config, store, sessions, mailer, now, print }) {
   const codes = createSignInCodes(store, now);
+  const codeMail = createCodeMail(config, mailer, app.log);
 
-  function callerOf({ body, ip }) {
+  const isOpenToAll = () => config.signup === 'open' || store.accounts.isUnclaimed();
+  const mayEnter = ({ email }) =>
+    isOpenToAll() || config.signup.includes(email) || store.accounts.isOwner(email);
+
+  function callerOf({ body, ip = '' }) {
     const { value: email, error } = requiredEmail(body.email);
     demand(email, 400, error);
-    return { email, ip: config.local && LOOPBACK.test(ip) ? null : ip };
+    return { email, network: networkOf(ip, config.local) };
   }
 
   app.post('/auth/code', takesStrings('email'), async (request) => {
     const caller = callerOf(request);
+    // A stranger's code is made and counted like any other, so that later answers match too.
     const code = codes.issue(caller);
     try {
-      await mailer.send(caller.email, {
-        to: caller.email,
-        subject: 'Your sign-in code',
-        text: `Your Sandblasting Job Estimating code is ${code}\n\nIt works once, for ${CODE_MINUTES} minutes. If you did not ask for it, ignore this email.\n`,
-      });
+      if (isOpenToAll()) await codeMail.send(caller.email, code);
+      else await codeMail.sendDiscreetly(caller.email, code, mayEnter(caller));
     } catch (error) {
       // Under --local the printed code is enough to sign in with.
       if (!config.local) {
@@ -47,8 +50,8 @@ export async function authRoutes(app, { config, store, sessions, mailer, now, pr
 
   app.post('/auth/verify', takesStrings('email', 'code'), (request) => {
     const caller = callerOf(request);
-    codes.redeem(caller, request.body.code);
-    return sessions.open(caller.email);
+    codes.redeem(caller, request.body.code, mayEnter(caller));
+    return sessions.open(caller);
   });
 
   app.post('/auth/refresh', takesStrings('refreshToken'), ({ body }) =>

@@ -14,7 +14,7 @@ function typeOf(bytes) {
   return Object.keys(SIGNATURES).find((type) => head?.startsWith(SIGNATURES[type]));
 }
 
-export async function photoRoutes(app, { store: { files, records } }) {
+export async function photoRoutes(app, { store: { files, records }, storageLimit }) {
   app.removeAllContentTypeParsers();
   app.addContentTypeParser('*', { parseAs: 'buffer' }, (_request, bytes, done) =>
     done(null, bytes),
@@ -27,7 +27,10 @@ export async function photoRoutes(app, { store: { files, records } }) {
       const type = typeOf(body);
       demand(type, 415, 'Send the raw bytes of a JPEG or a PNG.');
       const removed = records.find(device.ownerId, { entity: 'photo', id })?.deleted;
-      if (!removed) files.put(device.ownerId, id, type, body);
+      if (!removed) {
+        storageLimit.checkPhoto(device.ownerId, body.length);
+        files.put(device.ownerId, id, type, body);
+      }
       return { remoteKey: id };
     },
   );

@@ -1,3 +1,5 @@
+import { hashOf } from '../secrets.js';
+
 const NEW_ID = 'lower(hex(randomblob(16)))';
 
 export const RENEW_EPOCHS = `UPDATE owner SET epoch = ${NEW_ID}`;
@@ -7,7 +9,19 @@ export function accountQueries(db) {
     `INSERT INTO owner (id, email, epoch) VALUES (${NEW_ID}, ?, ${NEW_ID}) ON CONFLICT DO NOTHING`,
   );
   const ownerIdByEmail = db.prepare('SELECT id FROM owner WHERE email = ?').pluck();
-  const findOwner = db.prepare('SELECT id, epoch, cursor, mark FROM owner WHERE id = ?');
+  const findOwner = db.prepare(
+    'SELECT id, epoch, cursor, mark FROM owner WHERE id = ? AND NOT closed',
+  );
+  const storedBytes = db
+    .prepare('SELECT storedBytes FROM owner WHERE id = ? AND NOT closed')
+    .pluck();
+  const anyOwner = db.prepare('SELECT 1 FROM owner WHERE NOT closed');
+  const lastOwner = db.prepare('SELECT emailHash FROM lastOwner').pluck();
+  const forgetLastOwner = db.prepare('DELETE FROM lastOwner');
+  const addNetwork = db.prepare('INSERT INTO knownNetwork VALUES (?, ?) ON CONFLICT DO NOTHING');
+  const knowsNetwork = db.prepare(
+    'SELECT 1 FROM knownNetwork JOIN owner ON id = ownerId WHERE email = @email AND network = @network',
+  );
   const saveProgress = db.prepare('UPDATE owner SET cursor = @cursor, mark = @mark WHERE id = @id');
   const newEpoch = db.prepare(`${RENEW_EPOCHS} WHERE id = ? RETURNING epoch`).pluck();
   const addDevice = db.prepare('INSERT INTO device (id, ownerId) VALUES (?, ?)');
@@ -22,19 +36,21 @@ export function accountQueries(db) {
     SELECT deviceId, ownerId, email FROM token
     JOIN device ON device.id = deviceId JOIN owner ON owner.id = ownerId
     WHERE hash = ? AND kind = ? AND expiresAt > ?`);
-  const erasures = [
-    'INSERT INTO goneToken SELECT hash FROM token JOIN device ON device.id = deviceId WHERE ownerId = @ownerId',
-    'DELETE FROM owner WHERE id = @ownerId',
-    'DELETE FROM code WHERE email = @email',
-    'DELETE FROM attempt WHERE subject = @email',
-  ].map((sql) => db.prepare(sql));
 
   return {
     /** The first sign-in makes the account. */
     ownerIdOf(email) {
       addOwner.run(email);
+      forgetLastOwner.run();
       return ownerIdByEmail.get(email);
     },
+    /** Deleting the only account does not hand the server to the next stranger. */
+    isUnclaimed: () => !anyOwner.get() && !lastOwner.get(),
+    /** Whether this email has an account, or had the last one. */
+    isOwner: (email) => lastOwner.get() === hashOf(email) || Boolean(ownerIdByEmail.get(email)),
+    storedBytes: (id) => storedBytes.get(id),
+    addNetwork: (ownerId, network) => addNetwork.run(ownerId, network),
+    knowsNetwork: (caller) => Boolean(knowsNetwork.get(caller)),
     findOwner: (id) => findOwner.get(id),
     saveProgress: (owner) => saveProgress.run(owner),
     newEpoch: (id) => newEpoch.get(id),
@@ -45,10 +61,5 @@ export function accountQueries(db) {
     dropDeviceByToken: (hash) => dropDevice.run(hash),
     deviceByToken: (hash, kind, now) => deviceByToken.get(hash, kind, now),
     isGone: (hash) => Boolean(isGone.get(hash)),
-    erase(account) {
-      db.transaction(() => erasures.forEach((erasure) => erasure.run(account)))();
-      // The write-ahead log still holds the old pages.
-      db.pragma('wal_checkpoint(TRUNCATE)');
-    },
   };
 }

@@ -1,28 +1,36 @@
 export function codeQueries(db) {
-  const find = db.prepare('SELECT * FROM code WHERE email = ?');
-  const put = db.prepare(
-    'REPLACE INTO code (email, salt, hash, issuedAt) VALUES (@email, @salt, @hash, @issuedAt)',
+  const allFor = db.prepare('SELECT * FROM code WHERE email = ?');
+  const put = db.prepare(`
+    REPLACE INTO code (email, network, salt, hash, issuedAt)
+    VALUES (@email, @network, @salt, @hash, @issuedAt)`);
+  const drop = db.prepare('DELETE FROM code WHERE email = @email AND network = @network');
+  const countTry = db.prepare(
+    'UPDATE code SET tries = tries + 1 WHERE email = @email AND network = @network',
   );
-  const drop = db.prepare('DELETE FROM code WHERE email = ?');
-  const countTry = db.prepare('UPDATE code SET tries = tries + 1 WHERE email = ?');
-  const addAttempt = db.prepare('INSERT INTO attempt VALUES (?, ?, ?)');
-  const countAttempts = db
-    .prepare('SELECT count(*) FROM attempt WHERE quota = ? AND subject = ? AND madeAt > ?')
-    .pluck();
-  const dropLastAttempt = db.prepare(
-    'DELETE FROM attempt WHERE rowid = (SELECT max(rowid) FROM attempt WHERE quota = ? AND subject = ?)',
-  );
+  const addAttempt = db.prepare('INSERT INTO attempt VALUES (?, @email, @network, ?)');
+  const counter = (where) =>
+    db.prepare(`SELECT count(*) FROM attempt WHERE kind = ? AND ${where} AND madeAt > ?`).pluck();
+  const counters = {
+    email: counter('email = @email'),
+    network: counter('network = @network'),
+    caller: counter('email = @email AND network = @network'),
+  };
+  const forgiveLastAttempt = db.prepare(`
+    UPDATE attempt SET email = NULL WHERE rowid =
+      (SELECT max(rowid) FROM attempt WHERE kind = ? AND email = @email AND network = @network)`);
   const pruneCodes = db.prepare('DELETE FROM code WHERE issuedAt < ?');
   const pruneAttempts = db.prepare('DELETE FROM attempt WHERE madeAt < ?');
 
   return {
-    find: (email) => find.get(email),
+    allFor: (email) => allFor.all(email),
     put: (code) => put.run(code),
-    drop: (email) => drop.run(email),
-    countTry: (email) => countTry.run(email),
-    addAttempt: (quota, subject, madeAt) => addAttempt.run(quota, subject, madeAt),
-    countAttempts: (quota, subject, since) => countAttempts.get(quota, subject, since),
-    dropLastAttempt: (quota, subject) => dropLastAttempt.run(quota, subject),
+    drop: (caller) => drop.run(caller),
+    countTry: (caller) => countTry.run(caller),
+    addAttempt: (kind, caller, madeAt) => addAttempt.run(kind, caller, madeAt),
+    /** `per` is 'email', 'network', or 'caller' for the two together. */
+    countAttempts: (kind, per, caller, since) => counters[per].get(kind, caller, since),
+    /** It still counts against its network. */
+    forgiveLastAttempt: (kind, caller) => forgiveLastAttempt.run(kind, caller),
     prune(before) {
       pruneCodes.run(before);
       pruneAttempts.run(before);

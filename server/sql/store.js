@@ -4,6 +4,7 @@ import Database from 'better-sqlite3';
 import { IN_MEMORY } from '../config.js';
 import { accountQueries } from './accounts.js';
 import { codeQueries } from './codes.js';
+import { erasureQueries } from './erasures.js';
 import { fileQueries } from './files.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { recordQueries } from './records.js';
@@ -15,11 +16,23 @@ export function databaseFile(dataDir) {
   return path.join(dataDir, 'server.db');
 }
 
+export function formatOf(db) {
+  const format = db.pragma('user_version', { simple: true });
+  if (format > MIGRATIONS.length) throw new Error('The database is from a newer release.');
+  return format;
+}
+
 function migrate(db) {
-  const version = db.pragma('user_version', { simple: true });
-  if (version > MIGRATIONS.length) throw new Error('The database is from a newer release.');
-  for (const migration of MIGRATIONS.slice(version)) db.exec(migration);
-  db.pragma(`user_version = ${MIGRATIONS.length}`);
+  const due = MIGRATIONS.slice(formatOf(db));
+  // With nothing due there is no write, so the server can start on a full disk and say so.
+  if (due.length === 0) return;
+  // The file shrinks as rows go. One that was made without this has to be rewritten once.
+  if (db.pragma('auto_vacuum', { simple: true }) === 0)
+    db.exec('PRAGMA auto_vacuum = FULL; VACUUM');
+  db.transaction(() => {
+    for (const migration of due) db.exec(migration);
+    db.pragma(`user_version = ${MIGRATIONS.length}`);
+  })();
 }
 
 /** Everything the server keeps, pictures too, so that one file is a whole backup. */
@@ -31,14 +44,17 @@ export function openStore(dataDir) {
   db.pragma('foreign_keys = ON');
   // A deleted account leaves no trace in freed pages.
   db.pragma('secure_delete = ON');
-  db.transaction(migrate)(db);
+  migrate(db);
+  const countWrites = db.prepare('SELECT total_changes()').pluck();
   return {
     accounts: accountQueries(db),
     codes: codeQueries(db),
+    erasures: erasureQueries(db),
     records: recordQueries(db),
     files: fileQueries(db),
     sends: sendQueries(db),
     transaction: (work) => db.transaction(work),
+    countWrites: () => countWrites.get(),
     close: () => void db.close(),
   };
 }

@@ -1,6 +1,5 @@
-import { readdirSync, readFileSync } from 'node:fs';
 import { request } from 'node:http';
-import path from 'node:path';
+import { tracesIn } from '../support/dataFolder.js';
 import { scratchFolder } from '../support/folders.js';
 import { customer, editOf, job, TINY_PNG } from '../support/records.js';
 import { startServer } from '../support/server.js';
@@ -61,13 +60,8 @@ test('deleting an account leaves no trace on disk, and its tokens get 410', asyn
   await owner.push([theirs]);
   await owner.send('PUT', '/photos/a', Buffer.concat([TINY_PNG, Buffer.from('Traceable photo')]));
   await sendPdf(owner, theirs.id);
-  const traces = () => {
-    const files = readdirSync(DATA_DIR, { recursive: true }).filter((name) => name !== 'mail');
-    const bytes = Buffer.concat(files.map((name) => readFileSync(path.join(DATA_DIR, name))));
-    return ['Traceable note', 'Traceable photo', owner.email, owner.token].filter((trace) =>
-      bytes.includes(trace),
-    );
-  };
+  const traces = () =>
+    tracesIn(DATA_DIR, ['Traceable note', 'Traceable photo', owner.email, owner.token]);
   expect(traces()).toEqual(['Traceable note', 'Traceable photo', owner.email]);
 
   expect((await owner.send('DELETE', '/account')).status).toBe(200);

@@ -55,11 +55,64 @@ test('five guesses kill a code', async () => {
   expect((await verify(await guessFiveTimes())).status).toBe(401);
 });
 
-test('twenty guesses shut the email out for a day', async () => {
-  for (let round = 0; round < 4; round += 1) await guessFiveTimes();
-  expect((await verify(await server.codeFor(email))).status).toBe(429);
-  server.clock.now += DAY;
-  expect((await verify(await server.codeFor(email))).status).toBe(200);
+describe('a stranger', () => {
+  const from = (address) => ({ headers: { 'X-Forwarded-For': address } });
+  const [home, truck] = [from('198.51.100.1'), from('198.51.100.2')];
+  const stranger = (n) => from(`203.0.113.${n}`);
+  const verifyFrom = async (where, code) =>
+    (await server.post('/auth/verify', { email, code }, where)).status;
+
+  test('who makes twenty wrong guesses does not shut out the owner, even on one network', async () => {
+    for (let round = 0; round < 4; round += 1) await guessFiveTimes();
+    expect((await verify(await server.codeFor(email))).status).toBe(200);
+  });
+
+  test("cannot spend the owner's code, and has twenty guesses at it from all networks together", async () => {
+    const code = await server.codeFor(email, home);
+    for (let n = 0; n < 20; n += 1) await verifyFrom(stranger(n), otherThan(code));
+    expect(await verifyFrom(stranger(20), code)).toBe(401);
+    expect(await verifyFrom(home, code)).toBe(200);
+  });
+
+  test("who asks for codes neither replaces the owner's nor uses up the owner's turns", async () => {
+    const code = await server.codeFor(email, home);
+    const given = [];
+    for (let round = 0; round < 7; round += 1) {
+      given.push(Boolean(await server.codeFor(email, stranger(1))));
+      server.clock.now += MINUTE;
+    }
+    expect(given).toEqual([true, true, true, true, true, false, false]);
+    expect(await verifyFrom(home, code)).toBe(200);
+    expect(await verifyFrom(truck, await server.codeFor(email, truck))).toBe(200);
+  });
+
+  test('on one network, IPv6 too, gets ten codes a day', async () => {
+    let given = 0;
+    for (let n = 0; n < 24; n += 1) {
+      given += Boolean(await server.codeFor(email, from(`2001:db8:0:${n}::${n}`)));
+      server.clock.now += 30 * MINUTE;
+    }
+    expect(given).toBe(10);
+    expect(await server.codeFor(email, from('2001:db8:1::1'))).toBeTruthy();
+  });
+
+  test('with many networks gets a hundred codes a day, and the owner still signs in at home', async () => {
+    await verifyFrom(home, await server.codeFor(email, home));
+    server.clock.now += DAY;
+    let given = 0;
+    for (let n = 0; n < 120; n += 1) given += Boolean(await server.codeFor(email, stranger(n)));
+    expect(given).toBe(100);
+    expect(await verifyFrom(home, await server.codeFor(email, home))).toBe(200);
+  });
+
+  test('is stopped after sixty wrong codes in an hour', async () => {
+    for (let n = 0; n < 60; n += 1) expect(await verifyFrom(stranger(1), '00000000')).toBe(401);
+    expect(await verifyFrom(stranger(1), '00000000')).toBe(429);
+  });
+
+  test('is not assumed when the phone changes network between asking and typing', async () => {
+    expect(await verifyFrom(truck, await server.codeFor(email, home))).toBe(200);
+  });
 });
 
 test('a new code waits a minute, five an hour', async () => {

@@ -1,3 +1,6 @@
+import { connect } from 'node:net';
+import { parseConnectionUrl } from 'nodemailer/lib/shared';
+import { readConfig } from '../../server/config.js';
 import { scratchFolder } from '../support/folders.js';
 import { startMailServer } from '../support/mailServer.js';
 import { customer } from '../support/records.js';
@@ -7,6 +10,9 @@ import { until } from '../support/waiting.js';
 test.each([
   [{}, [], 'SMTP_URL'],
   [{ SMTP_URL: 'mail.example.com' }, [], 'SMTP_URL'],
+  [{ SMTP_URL: 'smtp://pat:pw@127.0.0.1:port' }, [], 'a valid port'],
+  [{ SIGNUP: 'pat@example.com, everyone' }, ['--local'], '"everyone" is not an email'],
+  [{ STORAGE_LIMIT_GB: 'lots' }, ['--local'], 'STORAGE_LIMIT_GB'],
   [{ PORT: 'eighty' }, ['--local'], 'PORT'],
   [{ NWS_URL: 'weather' }, ['--local'], 'NWS_URL'],
   [{ MAIL_FROM: 'Blasting' }, ['--local'], 'MAIL_FROM'],
@@ -14,6 +20,56 @@ test.each([
   const started = spawnServer(env, args);
   expect(await started.exited).toBe(1);
   expect(started.output).toContain(setting);
+});
+
+test.each([
+  ['sec#ret', '#', '%23'],
+  ['25#secret', '#', '%23'],
+  ['sec/ret', '/', '%2F'],
+  ['s@c?ret', '?', '%3F'],
+  ['s@cret%', '%', '%25'],
+])(
+  'the password %s in SMTP_URL names its %s, and is not repeated',
+  (password, character, escaped) => {
+    expect(() => readConfig({ SMTP_URL: `smtp://pat:${password}@127.0.0.1:25` }, [])).toThrow(
+      new Error(
+        `SMTP_URL has a ${character} in its password or user name. Write it as ${escaped}.`,
+      ),
+    );
+  },
+);
+
+test.each([
+  ['sec%23ret', 'sec#ret'],
+  ['s@c:r t$', 's@c:r t$'],
+  ['100%sure', '100%sure'],
+])('the password %s in SMTP_URL is read as %s', (typed, pass) => {
+  const { smtpUrl } = readConfig({ SMTP_URL: `smtp://pat@example.com:${typed}@127.0.0.1:25` }, []);
+  expect(parseConnectionUrl(smtpUrl).auth).toEqual({ user: 'pat@example.com', pass });
+});
+
+test('SIGTERM finishes the call in flight, and does not wait for connections left open', async () => {
+  const mail = Object.assign(await startMailServer(), { delayMs: 700 });
+  const server = await startServer({ SMTP_URL: mail.url });
+  const { port } = new URL(server.url);
+  // Neither of these ever hangs up, and the first never speaks.
+  const [silent, caller] = [connect(port, '127.0.0.1'), connect(port, '127.0.0.1')];
+  const body = JSON.stringify({ email: 'pat@example.com' });
+  let answer = '';
+  caller.on('data', (text) => (answer += text));
+  caller.write(
+    `POST /auth/code HTTP/1.1\r\nHost: x\r\nContent-Type: application/json\r\nExpect: 100-continue\r\nContent-Length: ${body.length}\r\n\r\n`,
+  );
+  await until(() => answer.includes('100 Continue'));
+  const exited = server.stop();
+  caller.write(body);
+  try {
+    await until(() => silent.resume().destroyed && caller.destroyed);
+    expect([await exited, mail.messages.length]).toEqual([0, 1]);
+    expect(answer).toContain('{"ok":true');
+  } finally {
+    await Promise.all([server.stop('SIGKILL'), mail.stop()]);
+  }
 });
 
 test('--local listens on loopback', async () => {

@@ -3,15 +3,15 @@ import { buildServer } from '../../server/app.js';
 import { readConfig } from '../../server/config.js';
 import { call, NO_FORECASTS } from './server.js';
 
-export async function startClockedServer(env) {
+export async function startClockedServer(env, args = ['--local']) {
   const clock = { now: Date.now() };
   let printed = '';
-  const config = readConfig({ DATA_DIR: ':memory:', NWS_URL: NO_FORECASTS, ...env }, ['--local']);
+  const config = readConfig({ DATA_DIR: ':memory:', NWS_URL: NO_FORECASTS, ...env }, args);
   const app = buildServer(config, { now: () => clock.now, print: (line) => (printed = line) });
   const url = await app.listen({ host: '127.0.0.1', port: 0 });
   const post = (route, body, more) => call(url, 'POST', route, { body, ...more });
-  const codeFor = async (email) =>
-    (await post('/auth/code', { email })).status === 200 && printed.slice(-8);
+  const codeFor = async (email, more) =>
+    (await post('/auth/code', { email }, more)).status === 200 && printed.slice(-8);
   return {
     url,
     clock,
