@@ -43,7 +43,11 @@ export function chargesOf({ work, total }) {
       details: surfaces.map(surfaceInWords),
     },
     ...extras.map((extra) => extraLine(extra, work)),
-    topUp > 0 && { label: 'Minimum charge', amount: formatMoney(topUp), details: [] },
+    topUp > 0 && {
+      label: 'Minimum charge',
+      amount: formatMoney(topUp),
+      details: ['Brings the job up to our minimum'],
+    },
     ...notIncluded.map((item) => ({ label: leadName(item), amount: 'Not included', details: [] })),
   ].filter(Boolean);
 }

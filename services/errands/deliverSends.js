@@ -45,11 +45,16 @@ const recordsOf = ({ document, job, invoice, payments }) =>
 // The next sync brings the number, and gives the server the figures to check and to put in the email.
 const awaitsSync = (found) => recordsOf(found).some(({ syncState }) => syncState === 'pending');
 
-async function post(account, { sendId, jobId, recipient }, found, signal) {
+async function post(account, { sendId, jobId, recipient, posted }, found, signal) {
   const { db } = account;
   const { document } = found;
   if (recordsOf(found).some(({ syncState }) => syncState === 'conflict'))
-    return db.write(settleSend, sendId, 'failed', 'The server refused a change to this job.');
+    return db.write(
+      settleSend,
+      sendId,
+      posted ? 'unknown' : 'failed',
+      'The server refused a change to this job.',
+    );
   await fetchLogo(account, document.business.logoId, signal);
   const pdf = await pdfOf(account, document, signal);
   if (!(await db.write(markPosted, sendId, document))) return;
@@ -69,9 +74,9 @@ async function recordFailure(db, send, error) {
   const reason =
     reasonOf(error) ??
     (status ? `The server answered with error ${status}.` : 'This phone could not make the PDF.');
-  // Only our own server's answer to the email itself shows that it did not go. A proxy's does not.
+  // Once it has been posted, only our own server can say that it did not go. A proxy cannot.
   const isInDoubt =
-    fault === 'unknown' || send.state === 'stopping' || (status >= 500 && !reasonOf(error));
+    fault === 'unknown' || send.state === 'stopping' || (send.posted && !reasonOf(error));
   const ending = isInDoubt ? 'unknown' : fault === 'address' ? 'refused' : 'failed';
   if (FINAL_STATUSES.includes(status)) await db.write(settleSend, send.sendId, ending, reason);
   else await db.write(postponeSend, send, reason, ending);

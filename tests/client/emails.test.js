@@ -139,6 +139,21 @@ test('a note typed on another phone while the email waits leaves one email', asy
   expect(pdfs()).toHaveLength(1);
 });
 
+test('a price that another phone replaced under a queued email is the one that goes, once', async () => {
+  await queue();
+  await office.edit(
+    'job',
+    draft.id,
+    pick(repriced(draft, { setPrice: 1000 }).payload, PRICE_FIELDS),
+  );
+  await office.db.write(stepJob, draft.id, 'send');
+  await goOnline();
+  await goOnline();
+  expect(await truck.find('job', draft.id)).toMatchObject({ total: 1082.5 });
+  expect(pdfs()).toEqual([expect.stringContaining('$1,082.50')]);
+  expect(mail.to(to)[0].text).toContain('$1,082.50');
+});
+
 test('work added while an estimate waits is on it, and it goes once', async () => {
   await truck.db.write(sendDocument, done.id, 'estimate', to);
   const { payload } = repriced(done, { extras: [extra('Primer', 1, 400, { added: true })] });

@@ -58,7 +58,7 @@ test.each([
   ],
   [
     'minimum',
-    'Abrasive blasting $96.00 10 sq ft · Crushed glass Minimum charge $254.00 Subtotal $350.00 Tax 8.25% $28.88 Total $378.88',
+    'Abrasive blasting $96.00 10 sq ft · Crushed glass Minimum charge $254.00 Brings the job up to our minimum Subtotal $350.00 Tax 8.25% $28.88 Total $378.88',
   ],
 ])('the %s estimate says this and no more', (name, words) => {
   expect(workOn(jobs[name])).toBe(words);
