@@ -1,10 +1,7 @@
-import { bodyOf, http } from './http';
-
-// The server says nothing while it waits for the mail server, which it does for up to 100 s.
-const MAIL_TIMEOUT_MS = 120_000;
+import { bodyOf, http, LONG_TIMEOUT_MS } from './http';
 
 export const postPdf = (jobId, send, signal) =>
-  http.post(`/jobs/${jobId}/send-pdf`, send, { signal, timeout: MAIL_TIMEOUT_MS }).then(bodyOf);
+  http.post(`/jobs/${jobId}/send-pdf`, send, { signal, timeout: LONG_TIMEOUT_MS }).then(bodyOf);
 
 /** Answers as the send itself would have if it is too late, and otherwise with `{ stopped: true }`. */
 export const stopPdf = (jobId, sendId, signal) => postPdf(jobId, { sendId, stop: true }, signal);

@@ -81,7 +81,10 @@ export async function sendPdfRoutes(app, { store: { records, sends }, mailer, no
     const document = documentOf(kind, {
       job,
       invoice,
-      payments: sends.paymentsOf(ownerId, jobId).map(fieldsOf),
+      payments: records
+        .ofJob(ownerId, jobId)
+        .filter(({ entity, deleted }) => entity === 'payment' && !deleted)
+        .map(fieldsOf),
       parties: {
         business: find('business', BUSINESS_ID),
         customer: find('customer', job.customerId),

@@ -9,9 +9,6 @@ export function sendQueries(db) {
     .prepare('SELECT count(*) FROM sendTry WHERE sender = ? AND triedAt > ?')
     .pluck();
   const pruneTries = db.prepare('DELETE FROM sendTry WHERE triedAt <= ?');
-  const paymentsOf = db.prepare(`
-    SELECT entity, id, payload FROM record
-    WHERE ownerId = ? AND entity = 'payment' AND NOT deleted AND payload ->> 'jobId' = ?`);
 
   return {
     find: (ownerId, sendId) => find.get(ownerId, sendId),
@@ -22,7 +19,5 @@ export function sendQueries(db) {
     end: (send, outcome) => put.run({ ...send, outcome, tries: 0 }),
     triesSince: (sender, since) => countTries.get(sender, since),
     pruneTries: (before) => pruneTries.run(before),
-    paymentsOf: (ownerId, jobId) =>
-      paymentsOf.all(ownerId, jobId).map((row) => ({ ...row, payload: JSON.parse(row.payload) })),
   };
 }

@@ -8,6 +8,7 @@ import { figuresOf, RETRY_WAITS_MS } from '../../rules/document/sends';
 import { fileNameOf } from '../../rules/pictures';
 import { renderPdf } from '../device/print';
 import { sharePdf } from '../device/share';
+import { lastingCauseOf } from '../failures';
 import { download } from './transferPictures';
 
 const AT_ONCE = 4;
@@ -73,6 +74,7 @@ async function recordFailure(db, send, error) {
   const fault = faultOf(error);
   const reason =
     reasonOf(error) ??
+    lastingCauseOf(error) ??
     (status ? `The server answered with error ${status}.` : 'This phone could not make the PDF.');
   // Once it has been posted, only our own server can say that it did not go. A proxy cannot.
   const isInDoubt =
