@@ -1,7 +1,8 @@
+import { invoiceIdOf } from '../rules/job/invoice';
 import { stageOf } from '../rules/job/steps';
 import { readCrew } from './crew';
 import { customerOf, findJob } from './jobs';
-import { recordsOfJob } from './rows';
+import { isUnreadable, recordsOfJob } from './rows';
 import { sendsOfJob } from './sends';
 
 export const THREAD_TOPICS = [
@@ -18,14 +19,15 @@ export const THREAD_TOPICS = [
 const oldestFirst = (records, field) =>
   records.sort((a, b) => Date.parse(a[field]) - Date.parse(b[field]));
 
-/** All that a job's screen shows, or null if the job is gone. */
+/** All that a job's screen shows, or null if the job is gone. A newer release's job only `needsUpdate`. */
 export async function readThread(sql, jobId) {
   const found = await findJob(sql, jobId);
-  if (!found) return null;
+  if (!found) return (await isUnreadable(sql, 'job', jobId)) ? { needsUpdate: true } : null;
   const { job, invoice } = found;
   return {
     ...found,
     customer: await customerOf(sql, job),
+    invoiceNeedsUpdate: await isUnreadable(sql, 'invoice', invoiceIdOf(jobId)),
     stage: stageOf(job, invoice),
     crew: await readCrew(sql),
     timeEntries: oldestFirst(await recordsOfJob(sql, 'timeEntry', jobId), 'start'),

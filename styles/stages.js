@@ -9,6 +9,7 @@ export const STAGES = {
   completed: { label: 'Completed', tone: 'good' },
   invoiced: { label: 'Unpaid', tone: 'caution' },
   overdue: { label: 'Overdue', tone: 'bad' },
+  unreadable: { label: 'Update the app', tone: 'plain' },
   paid: { label: 'Paid', tone: 'good' },
 };
 
