@@ -1,5 +1,7 @@
+import { HAS_JOBS } from '../rules/job/steps';
 import { refuseUnless } from '../rules/refusal';
-import { searchWords } from '../rules/text/search';
+import { dialable, phoneDigits } from '../rules/text/phone';
+import { searchText, searchWords } from '../rules/text/search';
 import { editRecord } from './records';
 import { findRecord } from './rows';
 
@@ -23,6 +25,16 @@ export function searchCustomers(sql, text, limit) {
   );
 }
 
+/** A customer with this name, email or phone, if there is one. */
+export const findSameCustomer = (sql, name, email, phone) =>
+  sql.first(
+    `SELECT id, name, contact FROM customerList
+     WHERE NOT deleted AND (plainName = ? OR email = ? OR phone = ?) LIMIT 1`,
+    searchText(name.trim().replace(/\s+/g, ' ')),
+    email.trim().toLowerCase(),
+    phoneDigits(dialable(phone)) || null,
+  );
+
 export async function lastJobOf(sql, customerId) {
   const row = await sql.first(
     'SELECT id FROM jobList WHERE customerId = ? ORDER BY createdAt DESC LIMIT 1',
@@ -32,6 +44,6 @@ export async function lastJobOf(sql, customerId) {
 }
 
 export async function removeCustomer(sql, id) {
-  refuseUnless(!(await lastJobOf(sql, id)), 'This customer has jobs, so cannot be deleted.');
+  refuseUnless(!(await sql.first('SELECT 1 FROM jobList WHERE customerId = ?', id)), HAS_JOBS);
   await editRecord(sql, 'customer', id, { deleted: true });
 }

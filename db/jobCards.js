@@ -1,6 +1,5 @@
-import { idBehindLabel } from '../rules/document/name';
 import { mapValues } from '../rules/objects';
-import { searchWords } from '../rules/text/search';
+import { readDocumentQuery, searchWords } from '../rules/text/search';
 import { JOB_FILTERS } from '../rules/job/steps';
 import { OPEN_STAGES } from '../rules/job/today';
 import { UNKNOWN_CUSTOMER } from './customers';
@@ -26,6 +25,11 @@ async function selectCards(sql, clause, params) {
 export const openJobCards = (sql) =>
   selectCards(sql, `WHERE stage IN (${placeholders(OPEN_STAGES)})`, OPEN_STAGES);
 
+function namedClauses({ kinds, number, idStart }) {
+  if (idStart) return [['id BETWEEN ? AND ?', idStart, `${idStart}~`]];
+  return kinds.map((kind) => [`${kind === 'invoice' ? 'invoiceNumber' : 'number'} = ?`, number]);
+}
+
 /** Newest first, after the job whose number or label is what was typed. */
 export async function searchJobCards(sql, text, filter, limit) {
   const words = searchWords(text);
@@ -39,15 +43,21 @@ export async function searchJobCards(sql, text, filter, limit) {
     `${byAge} WHERE ${inStage} ${words.map(() => hasWord).join(' ')} ORDER BY createdAt DESC LIMIT ?`,
     [...stages, ...words.flatMap((word) => [word, word]), limit],
   );
-  const idStart = idBehindLabel(text);
-  const number = /^\d{1,9}$/.test(words.join(' ')) && Number(words[0]);
-  if (!idStart && !number) return matches;
-  const [isNamed, ...names] = idStart
-    ? ['id BETWEEN ? AND ?', idStart, `${idStart}~`]
-    : ['number = ?', number];
-  const exact = await selectCards(sql, `WHERE ${inStage} AND ${isNamed}`, [...stages, ...names]);
-  return [...exact, ...matches.filter((match) => !exact.some(({ id }) => id === match.id))];
+  const named = readDocumentQuery(text);
+  if (!named) return matches;
+  const exact = [];
+  for (const [isNamed, ...names] of namedClauses(named))
+    exact.push(
+      ...(await selectCards(sql, `WHERE ${inStage} AND ${isNamed}`, [...stages, ...names])),
+    );
+  return [...new Map([...exact, ...matches].map((card) => [card.id, card])).values()];
 }
+
+export const jobCardsOfCustomer = (sql, customerId, limit) =>
+  selectCards(sql, 'WHERE customerId = ? ORDER BY createdAt DESC LIMIT ?', [customerId, limit]);
+
+export const countAwaitingAnswer = async (sql) =>
+  (await sql.first("SELECT count(*) AS count FROM jobList WHERE stage = 'sent'")).count;
 
 /** How many jobs each of the Jobs tab's filters holds. */
 export async function countJobs(sql) {

@@ -1,5 +1,6 @@
 import { NEEDS_UPDATE } from '../../rules/records/logEntries';
-import { phoneDigits, searchText } from '../../rules/text/search';
+import { dialable, phoneDigits } from '../../rules/text/phone';
+import { searchText } from '../../rules/text/search';
 import { upsertRows } from '../rows';
 
 const rowOf = ({ id, name, phone = null, email = null, deleted }) => ({
@@ -10,7 +11,7 @@ const rowOf = ({ id, name, phone = null, email = null, deleted }) => ({
   // The name leads, so this also sorts the list.
   search: searchText(name, email, phone && phoneDigits(phone)),
   plainName: searchText(name),
-  phone: phone && phoneDigits(phone),
+  phone: phone && phoneDigits(dialable(phone)),
   email,
 });
 
