@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import { readConflictLog } from '../db/conflicts';
 import { readCrew } from '../db/crew';
-import { searchCustomers } from '../db/customers';
-import { readDocument } from '../db/documents';
+import { findSameCustomer, searchCustomers } from '../db/customers';
 import { readForecasts } from '../db/forecasts';
-import { CARD_TOPICS, countJobs, searchJobCards } from '../db/jobCards';
+import { CARD_TOPICS, countJobs, jobCardsOfCustomer, searchJobCards } from '../db/jobCards';
 import { findRecord } from '../db/rows';
 import { readThread, THREAD_TOPICS } from '../db/thread';
 import { useLive } from './useLive';
@@ -17,12 +16,19 @@ function usePaged(topics, query, ...args) {
   const [grown, setGrown] = useState(null);
   const limit = grown?.search === search ? grown.limit : PAGE_ROWS;
   const rows = useLive(topics, query, ...args, limit);
-  return { rows, loadMore: () => rows?.length >= limit && setGrown({ search, limit: limit * 2 }) };
+  const hasMore = rows?.length >= limit;
+  return { rows, hasMore, loadMore: () => hasMore && setGrown({ search, limit: limit * 2 }) };
 }
 
 export const useJobSearch = (text, filter) => usePaged(CARD_TOPICS, searchJobCards, text, filter);
 
 export const useCustomerSearch = (text) => usePaged(CARD_TOPICS, searchCustomers, text);
+
+export const useJobsOfCustomer = (customerId) =>
+  usePaged(CARD_TOPICS, jobCardsOfCustomer, customerId);
+
+export const useSameCustomer = ({ name, email, phone }) =>
+  useLive(['customer'], findSameCustomer, name, email, phone);
 
 export const useConflictLog = () => usePaged(['record'], readConflictLog);
 
@@ -33,9 +39,6 @@ export const useCrew = () => useLive(['crew'], readCrew);
 export const useForecasts = () => useLive(['forecast'], readForecasts);
 
 export const useThread = (jobId) => useLive(THREAD_TOPICS, readThread, jobId);
-
-export const useDocument = (jobId, kind) =>
-  useLive([...CARD_TOPICS, 'business'], readDocument, jobId, kind);
 
 /** Null if there is no such record. */
 export const useRecord = (entity, id) => useLive([entity], findRecord, entity, id);

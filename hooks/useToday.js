@@ -1,8 +1,9 @@
 import { useMemo } from 'react';
 import { readCrew } from '../db/crew';
-import { CARD_TOPICS, hasJobs, openJobCards } from '../db/jobCards';
+import { CARD_TOPICS, countAwaitingAnswer, hasJobs, openJobCards } from '../db/jobCards';
+import { runningTimers } from '../db/timers';
 import { dayOf } from '../rules/text/days';
-import { todaySections } from '../rules/job/today';
+import { emptyWords, todaySections } from '../rules/job/today';
 import { useForecasts } from './queries';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
@@ -13,11 +14,13 @@ const readWork = async (sql) => ({
   cards: await openJobCards(sql),
   crew: await readCrew(sql),
   hasJobs: await hasJobs(sql),
+  timers: await runningTimers(sql),
+  awaiting: await countAwaitingAnswer(sql),
 });
 
 /** Today's sections for one worker, or for all. Undefined until they are read. */
 export function useToday(chosenId) {
-  const work = useLive([...CARD_TOPICS, 'crew'], readWork);
+  const work = useLive([...CARD_TOPICS, 'crew', 'timeEntry'], readWork);
   const forecasts = useForecasts() ?? NO_FORECASTS;
   const now = useNow();
 
@@ -27,6 +30,15 @@ export function useToday(chosenId) {
     // A worker deactivated while chosen has no chip left to switch off.
     const workerId = workers.some(({ id }) => id === chosenId) ? chosenId : null;
     const sections = todaySections({ ...work, forecasts, workerId, today: dayOf(now), now });
-    return { sections, workers, workerId, hasJobs: work.hasJobs };
+    return {
+      sections,
+      workers,
+      workerId,
+      now,
+      crew: work.crew,
+      timers: work.timers.filter(({ crewId }) => !workerId || crewId === workerId),
+      awaiting: workerId ? 0 : work.awaiting,
+      empty: sections.length === 0 && emptyWords({ ...work, workerId }),
+    };
   }, [work, forecasts, chosenId, now]);
 }

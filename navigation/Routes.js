@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
+import { ScreenBoundary } from '../components/common/ScreenBoundary';
 import { hideRefusal } from '../components/common/Toasts';
 import { FirstPullScreen } from '../screens/account/FirstPullScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
@@ -9,15 +10,20 @@ import { CustomerScreen } from '../screens/customers/CustomerScreen';
 import { EstimateScreen } from '../screens/estimate/EstimateScreen';
 import { MeasureScreen } from '../screens/estimate/MeasureScreen';
 import { PickCustomerScreen } from '../screens/estimate/PickCustomerScreen';
+import { AddWorkScreen } from '../screens/jobs/AddWorkScreen';
 import { CameraScreen } from '../screens/jobs/CameraScreen';
+import { CorrectInvoiceScreen } from '../screens/jobs/CorrectInvoiceScreen';
 import { JobScreen } from '../screens/jobs/JobScreen';
+import { PaymentScreen } from '../screens/jobs/PaymentScreen';
 import { PhotoScreen } from '../screens/jobs/PhotoScreen';
 import { PreviewScreen } from '../screens/jobs/PreviewScreen';
+import { TimeEntryScreen } from '../screens/jobs/TimeEntryScreen';
 import { BusinessScreen } from '../screens/settings/BusinessScreen';
 import { ConflictLogScreen } from '../screens/settings/ConflictLogScreen';
 import { CrewMemberScreen } from '../screens/settings/CrewMemberScreen';
 import { CrewScreen } from '../screens/settings/CrewScreen';
 import { MediaPricesScreen } from '../screens/settings/MediaPricesScreen';
+import { NumbersScreen } from '../screens/settings/NumbersScreen';
 import { PresetsScreen } from '../screens/settings/PresetsScreen';
 import { RateTablesScreen } from '../screens/settings/RateTablesScreen';
 import { useSession } from '../store/session';
@@ -44,6 +50,10 @@ const SCREENS = {
     Measure: MeasureScreen,
     PickCustomer: PickCustomerScreen,
     Job: JobScreen,
+    AddWork: AddWorkScreen,
+    TimeEntry: TimeEntryScreen,
+    Payment: PaymentScreen,
+    CorrectInvoice: CorrectInvoiceScreen,
     Preview: PreviewScreen,
     Camera: CameraScreen,
     Photo: PhotoScreen,
@@ -52,6 +62,7 @@ const SCREENS = {
     MediaPrices: MediaPricesScreen,
     RateTables: RateTablesScreen,
     Presets: PresetsScreen,
+    Numbers: NumbersScreen,
     Crew: CrewScreen,
     CrewMember: CrewMemberScreen,
     ...SYNC_BANNER_SCREENS,
@@ -72,7 +83,7 @@ export function Routes() {
       onReady={SplashScreen.hide}
       onStateChange={hideRefusal}
     >
-      <Navigator screenOptions={{ headerShown: false }}>
+      <Navigator screenLayout={ScreenBoundary} screenOptions={{ headerShown: false }}>
         {Object.entries(SCREENS[point]).map(([name, component]) => (
           <Screen key={name} name={name} component={component} />
         ))}

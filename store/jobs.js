@@ -1,12 +1,12 @@
 // What the owner can do to a job. Each action refuses, with a reason, where the rules forbid it.
+import * as addedWork from '../db/addedWork';
+import * as conflicts from '../db/conflicts';
 import * as customers from '../db/customers';
-import * as documents from '../db/documents';
 import * as invoices from '../db/invoices';
 import * as jobs from '../db/jobs';
+import * as payments from '../db/payments';
 import * as photos from '../db/photos';
-import * as sends from '../db/sends';
 import * as timers from '../db/timers';
-import * as outgoing from '../services/errands/deliverSends';
 import { locate } from '../services/device/location';
 import { keepPicture, pickPicture } from '../services/device/pictures';
 import { action, currentAccount } from './session';
@@ -19,16 +19,18 @@ export const stopTimer = action(timers.stopTimer);
 export const completeJob = action(timers.completeJob);
 export const createInvoice = action(invoices.createInvoice);
 export const setDueDate = action(invoices.setDueDate);
-export const markPaid = action(invoices.markPaid);
 export const markUnpaid = action(invoices.markUnpaid);
-export const sendDocument = action(documents.sendDocument);
-export const cancelSend = action(sends.dropSend);
+export const withdrawInvoice = action(invoices.withdrawInvoice);
+export const removePayment = action(payments.removePayment);
+export const removeAddedWork = action(addedWork.removeAddedWork);
+export const removeTimeEntry = action(timers.removeTimeEntry);
+export const dismissConflict = action(conflicts.dismissConflict);
 export const removePhoto = action(photos.removePhoto);
 export const removeCustomer = action(customers.removeCustomer);
 
-export const locateJob = async (jobId) => editJob(jobId, await locate());
+export { callPhone, showOnMap, textPhone } from '../services/device/contact';
 
-export const shareDocument = (document) => outgoing.shareDocument(currentAccount(), document);
+export const locateJob = async (jobId) => editJob(jobId, await locate({ canType: false }));
 
 export async function addPhoto(jobId, phase, uri) {
   const { db, files } = currentAccount();

@@ -1,15 +1,29 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { create } from 'zustand';
 import { paint, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
 import { Icon } from './Icon';
 import { PressTarget } from './PressTarget';
 import { AppText } from './AppText';
 
-// One button often takes another's place, so all rest briefly or a double tap would press two.
+// A double tap must press neither the same button twice, nor the one that takes its place. So a
+// button rests briefly after it is pressed, and when it appears just after another was.
 const REST_MS = 350;
-const useResting = create(() => false);
+let lastPressedAt = -Infinity;
+
+function useRest() {
+  const [resting, setResting] = useState(() => performance.now() - lastPressedAt < REST_MS);
+  useEffect(() => {
+    if (!resting) return undefined;
+    const timer = setTimeout(() => setResting(false), lastPressedAt + REST_MS - performance.now());
+    return () => clearTimeout(timer);
+  }, [resting]);
+  function rest() {
+    lastPressedAt = performance.now();
+    setResting(true);
+  }
+  return [resting, rest];
+}
 
 const LOOKS = {
   main: { ink: paint.paper, ground: paint.navy, edge: paint.navy },
@@ -21,16 +35,27 @@ const LOOKS = {
   off: { ink: tone.plain.ink, ground: tone.plain.tint, edge: tone.plain.tint },
 };
 
-/** `grow` shares a wrapping row with its neighbours. `label` replaces the title for a screen reader. */
-export function Button({ title, label = title, icon, look = 'outline', grow, disabled, onPress }) {
-  const resting = useResting();
+/**
+ * `grow` shares a wrapping row with its neighbours. `label` replaces the title for a screen reader.
+ * A `paused` button ignores presses without looking disabled.
+ */
+export function Button({
+  title,
+  label = title,
+  icon,
+  look = 'outline',
+  grow,
+  disabled,
+  paused,
+  onPress,
+}) {
+  const [resting, rest] = useRest();
   const [busy, setBusy] = useState(false);
   const { ink, ground, edge } = LOOKS[disabled ? 'off' : look];
   const isMain = look === 'main' && !disabled;
 
   function press() {
-    useResting.setState(true);
-    setTimeout(() => useResting.setState(false), REST_MS);
+    rest();
     const result = onPress();
     if (!result?.then) return result;
     const slow = setTimeout(() => setBusy(true), REST_MS);
@@ -44,7 +69,7 @@ export function Button({ title, label = title, icon, look = 'outline', grow, dis
     <PressTarget
       label={label}
       aria-busy={busy}
-      disabled={disabled || resting}
+      disabled={disabled || paused || resting}
       onPress={press}
       style={[
         styles.face,

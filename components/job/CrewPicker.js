@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { namesById } from '../../rules/job/crew';
 import { assignCrew } from '../../store/jobs';
 import { Button, IconButton } from '../common/Button';
 import { SelectField } from '../common/fields/SelectField';
 import { Icon } from '../common/Icon';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { Fill, Row } from '../common/layout';
+import { Badge } from '../common/Pills';
 import { AppText } from '../common/AppText';
-
-export const namesById = (members) => Object.fromEntries(members.map(({ id, name }) => [id, name]));
 
 export function CrewPicker({ job, crew }) {
   const navigation = useNavigation();
@@ -15,12 +15,13 @@ export function CrewPicker({ job, crew }) {
   const free = crew.filter((member) => member.active && !assigned.includes(member));
   return (
     <FieldFrame label="Crew">
-      {assigned.map(({ id, name }) => (
+      {assigned.map(({ id, name, active }) => (
         <Row key={id}>
           <Icon name="person-outline" />
           <Fill>
             <AppText>{name}</AppText>
           </Fill>
+          {!active && job.jobStatus !== 'completed' && <Badge tone="caution" label="Inactive" />}
           <IconButton
             icon="close"
             label={`Take ${name} off this job`}
@@ -39,11 +40,11 @@ export function CrewPicker({ job, crew }) {
           onChange={(id) => assignCrew(job.id, id, true)}
         />
       )}
-      {free.length + assigned.length === 0 && (
+      {free.length === 0 && (
         <Button
           icon="person-add-outline"
           title="Add crew member"
-          onPress={() => navigation.navigate('CrewMember', {})}
+          onPress={() => navigation.navigate('CrewMember', { jobId: job.id })}
         />
       )}
     </FieldFrame>

@@ -9,7 +9,9 @@ import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { Tip } from '../common/Tip';
 import { SavedEstimate } from '../estimate/SavedEstimate';
+import { AddedWork } from './AddedWork';
 import { SendStatus } from './SendStatus';
+import { StepButton } from './StepButton';
 
 function Steps({ job, invoice, payments }) {
   const navigation = useNavigation();
@@ -30,7 +32,7 @@ function Steps({ job, invoice, payments }) {
             title="Edit"
             onPress={() => navigation.navigate('Estimate', { editId: job.id })}
           />
-          <Button grow title="Mark as sent" onPress={step('send')} />
+          <StepButton grow title="Mark as sent" onPress={step('send')} />
         </Row>
       </>
     );
@@ -38,7 +40,7 @@ function Steps({ job, invoice, payments }) {
   if (job.estimateStatus === 'sent') {
     return (
       <>
-        <Button
+        <StepButton
           look="main"
           icon="checkmark-circle"
           title="Mark accepted"
@@ -46,8 +48,9 @@ function Steps({ job, invoice, payments }) {
         />
         <Row wrap>
           <Button grow {...sendPdf} />
-          <Button grow title="Mark declined" onPress={step('decline')} />
-          <AskingButton
+          <StepButton grow title="Mark declined" onPress={step('decline')} />
+          <StepButton
+            as={AskingButton}
             grow
             title="Back to Draft"
             question={`Start revision ${job.revision + 1}?`}
@@ -63,7 +66,12 @@ function Steps({ job, invoice, payments }) {
     <Row wrap>
       {job.estimateStatus === 'accepted' && <Button grow {...sendPdf} />}
       {canUnaccept({ job, invoice, payments }) && (
-        <Button grow icon="arrow-undo-outline" title="Back to Sent" onPress={step('backToSent')} />
+        <StepButton
+          grow
+          icon="arrow-undo-outline"
+          title="Back to Sent"
+          onPress={step('backToSent')}
+        />
       )}
     </Row>
   );
@@ -77,8 +85,8 @@ export function EstimatePanel({ job, invoice, payments, sends }) {
   const hasLooseEnd =
     canUnaccept({ job, invoice, payments }) ||
     sends.some(
-      ({ document, state }) =>
-        document.kind === 'estimate' && ['queued', 'refused'].includes(state),
+      ({ document, state, dismissed }) =>
+        document.kind === 'estimate' && !dismissed && !['emailed', 'saved'].includes(state),
     );
   return (
     <Panel
@@ -100,10 +108,11 @@ export function EstimatePanel({ job, invoice, payments, sends }) {
       )}
       {(open || hasLooseEnd) && (
         <>
-          <SendStatus sends={sends} kind="estimate" revision={job.revision} />
+          <SendStatus sends={sends} kind="estimate" revision={job.revision} job={job} />
           <Steps key={job.estimateStatus} job={job} invoice={invoice} payments={payments} />
         </>
       )}
+      <AddedWork job={job} invoice={invoice} />
     </Panel>
   );
 }

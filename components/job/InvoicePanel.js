@@ -1,106 +1,161 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { formatDay } from '../../rules/text/days';
+import { useMarkPaidForm } from '../../hooks/jobForms';
 import { labelOf } from '../../rules/document/name';
-import { formatDuration, formatHours, formatMoney } from '../../rules/text/format';
-import { shownStage } from '../../rules/job/invoice';
-import { refuseUnless } from '../../rules/refusal';
+import { paidInWords, shownStage } from '../../rules/job/invoice';
 import { trackedTime } from '../../rules/job/timers';
-import { PAYMENT_METHODS } from '../../rules/trade';
-import { createInvoice, markPaid, markUnpaid, setDueDate } from '../../store/jobs';
+import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { formatDay } from '../../rules/text/days';
+import { formatDuration, formatHours, formatMoney } from '../../rules/text/format';
+import { createInvoice, markUnpaid, setDueDate, withdrawInvoice } from '../../store/jobs';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { SelectField } from '../common/fields/SelectField';
+import { AskingButton } from '../common/Dialog';
 import { DayField } from '../common/fields/DayField';
-import { Separator } from '../common/layout';
+import { Row, Separator } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
 import { Tip } from '../common/Tip';
-import { AppText } from '../common/AppText';
+import { PaidFields } from './PaidFields';
+import { Payments } from './Payments';
 import { SendStatus } from './SendStatus';
+import { StepButton } from './StepButton';
 
-function Payment({ jobId, today }) {
-  const [method, setMethod] = useState(null);
-  const [day, setDay] = useState(null);
-
-  function pay() {
-    refuseUnless(method, 'Choose how it was paid first.');
-    return markPaid(jobId, { method, paidDate: day ?? today });
-  }
-
+function TrackedTime({ job, timeEntries, now }) {
   return (
-    <>
-      <Separator />
-      <SelectField
-        label="Paid by"
-        placeholder="Choose a method"
-        options={PAYMENT_METHODS}
-        value={method}
-        onChange={setMethod}
-      />
-      <DayField label="Paid on" value={day ?? today} today={today} onChange={setDay} />
-      <Button look="main" icon="cash" title="Mark paid" onPress={pay} />
-    </>
-  );
-}
-
-function paidLine({ method, paidDate }) {
-  return [
-    'Paid',
-    method && `by ${PAYMENT_METHODS[method]}`,
-    paidDate && `on ${formatDay(paidDate)}`,
-  ]
-    .filter(Boolean)
-    .join(' ');
-}
-
-export function InvoicePanel({ job, invoice, stage, timeEntries, sends, today, now }) {
-  const navigation = useNavigation();
-  const completed = stage === 'completed';
-  const hours = (
     <LineItem
       label="Time tracked"
       amount={formatDuration(trackedTime(timeEntries, now))}
       working={`Estimated ${formatHours(job.laborHours)}. The price does not change.`}
     />
   );
+}
 
-  if (!invoice) {
-    return (
-      <Panel
-        icon="receipt"
-        title="Invoice"
-        aside={!completed && <AppText quiet>Once completed</AppText>}
-      >
-        {completed && hours}
-        {job.estimateStatus === 'accepted' && (
-          <Button
+function AddPaymentButton({ jobId }) {
+  const navigation = useNavigation();
+  return (
+    <Button
+      icon="cash-outline"
+      title="Add payment"
+      onPress={() => navigation.navigate('Payment', { jobId })}
+    />
+  );
+}
+
+function NoInvoice(thread) {
+  const { job, stage, sends } = thread;
+  const completed = stage === 'completed';
+  return (
+    <Panel
+      icon="receipt"
+      title="Invoice"
+      aside={!completed && <AppText quiet>Once completed</AppText>}
+    >
+      {completed && <TrackedTime {...thread} />}
+      <Payments {...thread} />
+      <SendStatus sends={sends.filter(({ state }) => state !== 'emailed')} kind="invoice" />
+      {job.estimateStatus === 'accepted' && (
+        <>
+          <StepButton
             look="main"
             title="Create invoice"
             disabled={!completed}
             onPress={() => createInvoice(job.id)}
           />
-        )}
+          <AddPaymentButton jobId={job.id} />
+        </>
+      )}
+    </Panel>
+  );
+}
+
+function Unpaid({ job, invoice, today }) {
+  const navigation = useNavigation();
+  const form = useMarkPaidForm(job.id, today);
+  if (!form) return null;
+  return (
+    <>
+      <Separator />
+      <PaidFields field={form.field} today={today} />
+      <StepButton look="main" icon="cash" title="Mark paid" onPress={form.save} />
+      <AddPaymentButton jobId={job.id} />
+      <Row wrap>
+        <Button
+          grow
+          title="Correct"
+          label="Correct invoice"
+          onPress={() => navigation.navigate('CorrectInvoice', { jobId: job.id })}
+        />
+        <StepButton
+          as={AskingButton}
+          grow
+          title="Withdraw"
+          label="Withdraw invoice"
+          question={`Withdraw invoice ${labelOf(invoice)}?`}
+          message="The job goes back to Ready to invoice, and keeps this number and its payments. If the customer has the invoice, tell them."
+          answer="Withdraw it"
+          onPress={() => withdrawInvoice(job.id)}
+        />
+      </Row>
+    </>
+  );
+}
+
+function Paid({ job, invoice }) {
+  // Its payments are what made it paid, and each has its own way to be removed.
+  if (invoice.coveredByPayments) return null;
+  return (
+    <>
+      {job.total !== invoice.total && (
+        <Tip
+          lines={[
+            `The job now comes to ${formatMoney(job.total)}.`,
+            'Its work changed on another phone as this was paid. To bill the difference, mark it unpaid and add what was paid as a payment.',
+          ]}
+        />
+      )}
+      <StepButton
+        as={AskingButton}
+        icon="arrow-undo-outline"
+        title="Mark unpaid"
+        question="Mark this invoice unpaid?"
+        message={`This erases “${paidInWords(invoice)}”.`}
+        answer="Mark it unpaid"
+        onPress={() => markUnpaid(job.id)}
+      />
+    </>
+  );
+}
+
+export function InvoicePanel(thread) {
+  const navigation = useNavigation();
+  const { job, invoice, payments, sends, today } = thread;
+  if (thread.invoiceNeedsUpdate) {
+    return (
+      <Panel icon="receipt" title="Invoice">
+        <Tip>{NEEDS_UPDATE}</Tip>
       </Panel>
     );
   }
+  if (!invoice) return <NoInvoice {...thread} />;
   const paid = invoice.status === 'paid';
   return (
     <Panel
       icon="receipt"
       title={`Invoice ${labelOf(invoice)}`}
-      aside={<StageBadge stage={shownStage({ stage, invoice }, today)} />}
+      aside={<StageBadge stage={shownStage(thread, today)} />}
     >
       <LineItem
-        large
+        large={payments.length === 0}
         label="Amount"
         amount={formatMoney(invoice.total)}
         working={`Issued ${formatDay(invoice.issueDate)}`}
       />
-      {hours}
+      <Payments {...thread} />
+      <TrackedTime {...thread} />
       {paid ? (
         <Tip tone="good" icon="checkmark-circle">
-          {paidLine(invoice)}
+          {paidInWords(invoice)}
         </Tip>
       ) : (
         <DayField
@@ -110,17 +165,13 @@ export function InvoicePanel({ job, invoice, stage, timeEntries, sends, today, n
           onChange={(day) => setDueDate(job.id, day)}
         />
       )}
-      <SendStatus sends={sends} kind="invoice" />
+      <SendStatus sends={sends} kind="invoice" job={job} />
       <Button
         icon="paper-plane-outline"
         title="Send PDF"
         onPress={() => navigation.navigate('Preview', { jobId: job.id, kind: 'invoice' })}
       />
-      {paid ? (
-        <Button icon="arrow-undo-outline" title="Mark unpaid" onPress={() => markUnpaid(job.id)} />
-      ) : (
-        <Payment jobId={job.id} today={today} />
-      )}
+      {paid ? <Paid {...thread} /> : <Unpaid {...thread} />}
     </Panel>
   );
 }

@@ -1,62 +1,84 @@
-import { Fragment, useState } from 'react';
-import { formatMoment, formatClock } from '../../rules/text/days';
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { crewIdOf, OWNER, workerChoices, workerName } from '../../rules/job/crew';
+import { formatSpan, lengthOf, runsLong, trackedTime } from '../../rules/job/timers';
 import { formatDuration } from '../../rules/text/format';
-import { lengthOf, runsLong, trackedTime } from '../../rules/job/timers';
 import { startTimer, stopTimer } from '../../store/jobs';
-import { Button } from '../common/Button';
+import { Button, IconButton } from '../common/Button';
 import { SelectField } from '../common/fields/SelectField';
+import { Fill, Row } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Tip } from '../common/Tip';
-import { namesById } from './CrewPicker';
 
-const OWNER = 'owner';
+function TimeEntry({ entry, name, now }) {
+  const navigation = useNavigation();
+  const edit = () => navigation.navigate('TimeEntry', { jobId: entry.jobId, entryId: entry.id });
+  return (
+    <>
+      <Row>
+        <Fill>
+          <LineItem
+            label={name}
+            amount={formatDuration(lengthOf(entry, now))}
+            working={formatSpan(entry)}
+          />
+        </Fill>
+        <IconButton
+          icon="create-outline"
+          label={`Edit time for ${name}, ${formatSpan(entry)}`}
+          onPress={edit}
+        />
+      </Row>
+      {runsLong(entry, now) && (
+        <>
+          <Tip icon="warning">This timer has run for over 12 hours. When did work stop?</Tip>
+          <Button look="tinted" icon="time" title="Say when work stopped" onPress={edit} />
+        </>
+      )}
+      {!entry.end && (
+        <Button
+          look="danger"
+          icon="stop"
+          title="Stop"
+          label={`Stop timer for ${name}`}
+          onPress={() => stopTimer(entry.jobId, entry.crewId)}
+        />
+      )}
+    </>
+  );
+}
 
 export function Timers({ job, crew, entries, now }) {
+  const navigation = useNavigation();
   const [picked, setPicked] = useState(null);
-  const names = { [OWNER]: 'Me', ...namesById(crew) };
-  const workers = { [OWNER]: names[OWNER], ...namesById(crew.filter(({ active }) => active)) };
+  const workers = workerChoices(crew);
   const worker = [picked, ...job.crewIds, OWNER].find((id) => id in workers);
+  const isOpen = job.jobStatus !== 'completed';
 
   return (
     <>
-      {job.jobStatus !== 'completed' && (
-        <>
-          {Object.keys(workers).length > 1 && (
-            <SelectField label="Timer for" options={workers} value={worker} onChange={setPicked} />
-          )}
+      {isOpen && Object.keys(workers).length > 1 && (
+        <SelectField label="Timer for" options={workers} value={worker} onChange={setPicked} />
+      )}
+      <Row wrap>
+        {isOpen && (
           <Button
+            grow
             look="tinted"
             icon="play"
             title="Start timer"
-            onPress={() => startTimer(job.id, worker === OWNER ? null : worker)}
+            onPress={() => startTimer(job.id, crewIdOf(worker))}
           />
-        </>
-      )}
-      {entries.map((entry) => {
-        const name = names[entry.crewId ?? OWNER] ?? 'Crew member';
-        const until = entry.end ? `to ${formatClock(entry.end)}` : 'and still running';
-        return (
-          <Fragment key={entry.id}>
-            <LineItem
-              label={name}
-              amount={formatDuration(lengthOf(entry, now))}
-              working={`${formatMoment(entry.start)} ${until}`}
-            />
-            {runsLong(entry, now) && (
-              <Tip icon="warning">This timer has run for over 12 hours. Was it left on?</Tip>
-            )}
-            {!entry.end && (
-              <Button
-                look="danger"
-                icon="stop"
-                title="Stop"
-                label={`Stop timer for ${name}`}
-                onPress={() => stopTimer(job.id, entry.crewId)}
-              />
-            )}
-          </Fragment>
-        );
-      })}
+        )}
+        <Button
+          grow
+          title="Add time"
+          onPress={() => navigation.navigate('TimeEntry', { jobId: job.id })}
+        />
+      </Row>
+      {entries.map((entry) => (
+        <TimeEntry key={entry.id} entry={entry} name={workerName(crew, entry.crewId)} now={now} />
+      ))}
       {entries.length > 1 && (
         <LineItem label="Time tracked" amount={formatDuration(trackedTime(entries, now))} />
       )}

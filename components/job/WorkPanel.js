@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { statusBeforeCompleted } from '../../rules/job/steps';
 import { placeOf } from '../../rules/job/weather';
 import { completeJob, locateJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
@@ -12,7 +13,14 @@ import { CrewPicker } from './CrewPicker';
 import { Forecast } from './Forecast';
 import { Notes } from './Notes';
 import { Photos } from './Photos';
+import { StepButton } from './StepButton';
 import { Timers } from './Timers';
+
+const UNDO_TITLES = {
+  none: 'Back to Accepted',
+  scheduled: 'Back to Scheduled',
+  in_progress: 'Back to In progress',
+};
 
 function Locate({ job }) {
   const place = placeOf(job);
@@ -43,9 +51,11 @@ function Schedule({ job, stage, today, now }) {
       {isOpen && (
         <Row wrap>
           {job.scheduledDate !== today && (
-            <Button grow title="Set to today" onPress={() => schedule(today)} />
+            <StepButton grow title="Set to today" onPress={() => schedule(today)} />
           )}
-          {job.scheduledDate && <Button grow title="Clear date" onPress={() => schedule(null)} />}
+          {job.scheduledDate && (
+            <StepButton grow title="Clear date" onPress={() => schedule(null)} />
+          )}
         </Row>
       )}
       <Forecast job={job} stage={stage} today={today} now={now} />
@@ -74,7 +84,7 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
       <Notes job={job} />
       <Photos job={job} photos={photos} />
       {accepted && job.jobStatus !== 'completed' && (
-        <Button
+        <StepButton
           look="main"
           icon="checkmark-done"
           title="Complete"
@@ -82,9 +92,9 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
         />
       )}
       {stage === 'completed' && (
-        <Button
+        <StepButton
           icon="arrow-undo-outline"
-          title="Back to In progress"
+          title={UNDO_TITLES[statusBeforeCompleted(job, timeEntries)]}
           onPress={() => stepJob(job.id, 'reopen')}
         />
       )}

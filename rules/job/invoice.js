@@ -2,6 +2,7 @@ import { UNPAID } from '../records/kinds/invoice.js';
 import { addDays, formatDay } from '../text/days.js';
 import { workOf } from '../document/content.js';
 import { refuseUnless } from '../refusal.js';
+import { PAYMENT_METHODS } from '../trade.js';
 
 const DAYS_TO_PAY = 14;
 
@@ -37,3 +38,9 @@ export const isPastDue = ({ status, dueDate }, today) => status === 'unpaid' && 
 /** A job's stage as its badge names it, where an unpaid invoice past its date stands out. */
 export const shownStage = ({ stage, invoice }, today) =>
   invoice && isPastDue(invoice, today) ? 'overdue' : stage;
+
+/** "Paid by Check on Mar 2, 2027" */
+export const paidInWords = ({ method, paidDate }) =>
+  ['Paid', method && `by ${PAYMENT_METHODS[method]}`, paidDate && `on ${formatDay(paidDate)}`]
+    .filter(Boolean)
+    .join(' ');

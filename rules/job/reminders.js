@@ -20,7 +20,7 @@ function reminderFor(card) {
   return {
     localId: `invoice-${card.id}`,
     at: atHour(addDays(card.invoice.dueDate, 1), OVERDUE_HOUR).getTime(),
-    text: `Invoice ${card.invoice.label} is overdue: ${card.customerName}, ${formatMoney(card.total)}`,
+    text: `Invoice ${card.invoice.label} is overdue: ${card.customerName}, ${formatMoney(card.balance)}`,
   };
 }
 

@@ -24,6 +24,8 @@ export const canUnaccept = ({ job, invoice, payments }) =>
 export const statusBeforeCompleted = (job, timeEntries) =>
   job.wasStarted || timeEntries.length > 0 ? 'in_progress' : statusBeforeWork(job.scheduledDate);
 
+export const HAS_JOBS = 'This customer has jobs, so cannot be deleted.';
+
 /** Why this job cannot be deleted, or null. */
 export function whyKept({ invoice, payments }) {
   if (invoice?.status === 'paid') return 'A job with a paid invoice cannot be deleted.';

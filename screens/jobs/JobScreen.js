@@ -1,22 +1,41 @@
+import { useEffect } from 'react';
+import { AppText, Figure } from '../../components/common/AppText';
 import { Button } from '../../components/common/Button';
-import { AskingButton } from '../../components/common/Dialog';
-import { NavyBand } from '../../components/common/NavyBand';
+import { DeleteButton } from '../../components/common/DeleteButton';
 import { EmptyList } from '../../components/common/EmptyList';
+import { NavyBand } from '../../components/common/NavyBand';
 import { Page } from '../../components/common/Page';
 import { StageBadge } from '../../components/common/Pills';
-import { Figure, AppText } from '../../components/common/AppText';
 import { EstimatePanel } from '../../components/job/EstimatePanel';
 import { InvoicePanel } from '../../components/job/InvoicePanel';
+import { ReachCustomer } from '../../components/job/ReachCustomer';
+import { StepGuard } from '../../components/job/StepButton';
 import { WorkPanel } from '../../components/job/WorkPanel';
 import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
-import { dayOf } from '../../rules/text/days';
 import { labelOf } from '../../rules/document/name';
-import { joinWithDots, formatMoney } from '../../rules/text/format';
-import { shownStage } from '../../rules/job/invoice';
 import { workInWords } from '../../rules/job/card';
+import { shownStage } from '../../rules/job/invoice';
+import { whyKept } from '../../rules/job/steps';
+import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { dayOf } from '../../rules/text/days';
+import { formatMoney, joinWithDots } from '../../rules/text/format';
 import { stepJob } from '../../store/jobs';
+import { pullSoon } from '../../store/session';
 import { paint } from '../../styles/theme';
+
+const DELETED = {
+  icon: 'trash-outline',
+  title: 'This job was deleted',
+  message: 'Go back to see your other jobs.',
+};
+
+const FROM_NEWER_APP = {
+  icon: 'cloud-download-outline',
+  title: NEEDS_UPDATE,
+  message:
+    'A newer version of the app saved this job. It is safe, and this phone leaves it as it is.',
+};
 
 /** One job's whole thread: estimate, job and invoice. */
 export function JobScreen({ navigation, route }) {
@@ -25,16 +44,13 @@ export function JobScreen({ navigation, route }) {
   const now = useNow();
   const today = dayOf(now);
 
-  if (!thread) {
+  // Another phone may have moved this job on, and the owner is about to act on it.
+  useEffect(() => void pullSoon(), [jobId]);
+
+  if (!thread?.job) {
     return (
       <Page title="Estimate">
-        {thread === null && (
-          <EmptyList
-            icon="trash-outline"
-            title="This job was deleted"
-            message="Go back to see your other jobs."
-          />
-        )}
+        {thread !== undefined && <EmptyList {...(thread ? FROM_NEWER_APP : DELETED)} />}
       </Page>
     );
   }
@@ -53,21 +69,22 @@ export function JobScreen({ navigation, route }) {
         <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
         <AppText ink={paint.paper}>{joinWithDots(workInWords(job), job.siteAddress)}</AppText>
       </NavyBand>
-      <EstimatePanel {...panel} />
-      <WorkPanel {...panel} />
-      <InvoicePanel {...panel} />
+      <ReachCustomer job={job} customer={customer} />
+      <StepGuard stage={thread.stage}>
+        <EstimatePanel {...panel} />
+        <WorkPanel {...panel} />
+        <InvoicePanel {...panel} />
+      </StepGuard>
       <Button
         icon="copy-outline"
         title="Duplicate at today's rates"
         onPress={() => navigation.navigate('Estimate', { copyId: jobId })}
       />
-      <AskingButton
-        look="danger"
-        icon="trash-outline"
+      <DeleteButton
         title="Delete job"
+        whyNot={whyKept(thread)}
         question="Delete this job?"
-        message="Its estimate, notes, photos, time and any unpaid invoice go with it. This cannot be undone."
-        answer="Delete"
+        message="Its estimate, notes, photos, time and any unpaid invoice go with it, from every phone. This cannot be undone."
         onPress={() => stepJob(jobId, 'remove').then(() => navigation.goBack())}
       />
     </Page>

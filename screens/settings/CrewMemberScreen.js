@@ -2,14 +2,12 @@ import { TextField } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { Toggle } from '../../components/common/fields/Toggle';
-import { useRecordForm } from '../../hooks/useRecordForm';
-import { CREW_FORM } from '../../rules/form/plainForms';
+import { useCrewForm } from '../../hooks/jobForms';
 
-const BLANK = { active: true };
-
+/** Params: `crewId` to edit one, or `jobId` to put the new one on that job. */
 export function CrewMemberScreen({ route }) {
-  const { crewId } = route.params;
-  const form = useRecordForm('crew', crewId, CREW_FORM, BLANK);
+  const { crewId, jobId } = route.params;
+  const form = useCrewForm(crewId, jobId);
   return (
     <FormPage title={crewId ? 'Edit crew member' : 'New crew member'} form={form}>
       {(field) => (

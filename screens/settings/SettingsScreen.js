@@ -1,5 +1,6 @@
 import { Button } from '../../components/common/Button';
 import { AskingButton } from '../../components/common/Dialog';
+import { Row } from '../../components/common/layout';
 import { ListCard } from '../../components/common/ListCard';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
@@ -7,6 +8,7 @@ import { Toggle } from '../../components/common/fields/Toggle';
 import { AppText } from '../../components/common/AppText';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';
+import { exportCsv } from '../../store/exports';
 import { destroyAccount, syncNow, useSession } from '../../store/session';
 import { switchReminders, useReminderSwitch } from '../../store/settings';
 
@@ -16,7 +18,8 @@ const PAGES = [
   ['RateTables', 'speedometer', 'Rate tables', 'Consumption and production'],
   ['Presets', 'hammer', 'Presets', 'What each job type starts with'],
   ['Crew', 'people', 'Crew', 'Who you assign to jobs'],
-  ['ConflictLog', 'git-compare', 'Conflict log', 'Edits that another phone replaced'],
+  ['Numbers', 'list', 'Numbering', 'Where estimates and invoices start'],
+  ['ConflictLog', 'git-compare', 'Conflict log', 'Where two phones disagreed'],
 ];
 
 export function SettingsScreen({ navigation }) {
@@ -40,6 +43,22 @@ export function SettingsScreen({ navigation }) {
           value={on}
           onChange={switchReminders}
         />
+      </Panel>
+      <Panel icon="download" title="Export as CSV">
+        <Row wrap>
+          <Button
+            grow
+            title="Invoices"
+            label="Export invoices"
+            onPress={() => exportCsv('invoices')}
+          />
+          <Button
+            grow
+            title="Payments"
+            label="Export payments"
+            onPress={() => exportCsv('payments')}
+          />
+        </Row>
       </Panel>
       <Panel icon="person-circle" title="Account">
         <AppText>{email}</AppText>

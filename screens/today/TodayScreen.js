@@ -8,6 +8,8 @@ import { FilterPills } from '../../components/common/Pills';
 import { AppText } from '../../components/common/AppText';
 import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { WeatherBadge } from '../../components/job/Forecast';
+import { EmailTrouble } from '../../components/today/EmailTrouble';
+import { LooseEnds } from '../../components/today/LooseEnds';
 import { SyncBanner } from '../../components/today/SyncBanner';
 import { useToday } from '../../hooks/useToday';
 import { formatMoney } from '../../rules/text/format';
@@ -32,17 +34,6 @@ const rowsOf = (sections) =>
     })),
   ]);
 
-function emptyWords({ workerId, hasJobs }) {
-  if (workerId)
-    return { title: 'Nothing for this worker', message: 'Assign them to a job and it shows here.' };
-  if (hasJobs)
-    return {
-      title: 'Nothing due',
-      message: 'Your estimates, and accepted jobs that need a date, are under Jobs.',
-    };
-  return { title: 'No work yet', message: 'Pick a job type, type the area, and you have a price.' };
-}
-
 export function TodayScreen({ navigation }) {
   const [chosenId, setChosenId] = useState(null);
   const feed = useToday(chosenId);
@@ -56,13 +47,13 @@ export function TodayScreen({ navigation }) {
         </AppText>
       );
     }
-    const { lines, total, outlook } = section.describe(card);
+    const { lines, amount, outlook } = section.describe(card);
     return (
       <ListCard
         tone={SECTION_TONES[section.key]}
         title={card.customerName}
         lines={lines}
-        amount={total !== undefined && formatMoney(total)}
+        amount={amount !== undefined && formatMoney(amount)}
         badge={outlook && <WeatherBadge outlook={outlook} />}
         onPress={() => navigation.navigate('Job', { jobId: card.id })}
       />
@@ -72,6 +63,7 @@ export function TodayScreen({ navigation }) {
   const header = (
     <>
       <SyncBanner />
+      <EmailTrouble />
       {feed?.workers.length > 0 && (
         <FilterPills
           label="Worker"
@@ -83,6 +75,7 @@ export function TodayScreen({ navigation }) {
           onChange={setChosenId}
         />
       )}
+      {feed && <LooseEnds {...feed} />}
     </>
   );
 
@@ -92,7 +85,7 @@ export function TodayScreen({ navigation }) {
         rows={rows}
         renderRow={renderRow}
         header={header}
-        empty={feed && <EmptyList icon="sunny-outline" {...emptyWords(feed)} />}
+        empty={feed?.empty && <EmptyList icon="sunny-outline" {...feed.empty} />}
       />
     </Page>
   );

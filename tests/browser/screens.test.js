@@ -13,6 +13,7 @@ import {
   editOf,
   invoice,
   job,
+  payment,
   pricedBusiness,
 } from '../support/records.js';
 import { newEmail } from '../support/server.js';
@@ -30,7 +31,7 @@ const LARGEST = {
   taxPct: 25,
 };
 
-const long = customer(LONG_NAME, { email: `${LONG_NAME}@example.com` });
+const long = customer(LONG_NAME, { email: `${LONG_NAME}@example.com`, phone: '251-555-0142' });
 const [sam, lee] = [crew(LONG_NAME), crew('Lee')];
 const huge = (jobStatus, fields) => acceptedJob(long, jobStatus, { ...LARGEST, ...fields });
 const late = huge('completed');
@@ -51,11 +52,13 @@ const RECORDS = [
   lee,
   late,
   invoice(late),
+  payment(late, 99_999_999.99),
   working,
   timer,
   huge('scheduled', { scheduledDate: '2027-03-05' }),
   huge('completed'),
   job(long, LARGEST),
+  job(long, { estimateStatus: 'sent' }),
 ];
 
 test('the audit finds each kind of fault', async () => {
@@ -118,13 +121,16 @@ test.each([PHONE, SMALL_PHONE])(
     await check('Waiting', 'another tab');
 
     world.forecasts.periods = hourlyPeriods(time, () => ({ rh: 95 }));
-    const rivals = [1, 2].map((n) => editOf(lee, { phone: `555-010${n}` }));
-    phone = await world.ownerWith([...RECORDS, ...rivals], {
+    phone = await world.ownerWith([...RECORDS, editOf(lee, { phone: '555-0101' })], {
       viewport,
       time,
       permissions: ['camera'],
       settings: pricedBusiness({ name: LONG_NAME }),
     });
+    await (
+      await world.server.signIn(phone.account.email)
+    ).push([editOf(lee, { phone: '555-0102' })]);
+    await phone.page.reload();
     await phone.page.setViewportSize({ ...viewport, height: 2400 });
     await check('Tabs', 'Weather alerts');
     await phone.page.setViewportSize(viewport);
@@ -173,7 +179,15 @@ test.each([PHONE, SMALL_PHONE])(
     await phone.answer('Cancel');
     await phone.tap('Back');
     await phone.pick('Unpaid');
-    await visit('Estimate 1', 'Job', 'Mark paid');
+    await phone.open('Estimate 1');
+    await visit('Add work', 'AddWork', 'Discount');
+    await visit('Correct invoice', 'CorrectInvoice', 'Work description');
+    await phone.tap('Add payment');
+    await phone.tap('Save');
+    await check('Payment', 'Choose how it was paid.');
+    await phone.tap('Back');
+    await check('Job', 'Balance due');
+    await phone.tap('Back');
     await phone.pick('Booked');
     await phone.open('Estimate 2');
     await phone.tap('Take photo');
@@ -183,6 +197,7 @@ test.each([PHONE, SMALL_PHONE])(
       await drawPicture(phone.page, { width: 800, height: 600 }),
     );
     await visit('Before photo 1', 'Photo', 'Remove photo');
+    await visit('Say when work stopped', 'TimeEntry', 'Remove this time');
     await phone.tap('Start timer');
     await check('Job', 'already has a timer');
     await phone.tap('Back');
@@ -196,6 +211,7 @@ test.each([PHONE, SMALL_PHONE])(
     await visit('Media prices', 'MediaPrices', 'Walnut shell');
     await visit('Rate tables', 'RateTables', 'Intricate');
     await visit('Presets', 'Presets', 'Industrial');
+    await visit('Numbering', 'Numbers', 'Next invoice number');
     await visit('Conflict log', 'ConflictLog', 'Replaced: 555');
     await phone.open(/^Crew/);
     await check('Crew', 'Add crew member');

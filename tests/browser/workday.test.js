@@ -55,7 +55,7 @@ test('a timer runs through midnight, a clock change and a restart, and warns aft
   await phone.tap('Stop timer for Me');
   await phone.seesNo('still running');
   expect(await phone.role('group', 'Me').innerText()).toMatch(
-    /12 h 30 min\s+Mar 13, 8:00 PM to 9:30 AM/,
+    /12 h 30 min\s+Mar 13, 8:00 PM to Mar 14, 9:30 AM/,
   );
 });
 

@@ -1,5 +1,5 @@
 import { plannedReminders } from '../../rules/job/reminders.js';
-import { todaySections } from '../../rules/job/today.js';
+import { emptyWords, todaySections } from '../../rules/job/today.js';
 
 const today = '2027-03-01';
 const card = (id, stage, fields) => ({
@@ -10,6 +10,7 @@ const card = (id, stage, fields) => ({
   crewIds: [],
   scheduledDate: null,
   total: 100,
+  balance: 100,
   invoice: null,
   ...fields,
 });
@@ -30,7 +31,7 @@ const cards = [
 const sectionsFor = (workerId) =>
   todaySections({
     cards,
-    crew: [{ id: 'sam', name: 'Sam' }],
+    crew: [{ id: 'sam', name: 'Sam', active: false }],
     forecasts: {},
     workerId,
     today,
@@ -57,6 +58,25 @@ test('the worker filter applies to every section', () => {
 
 test('a job whose date has passed is marked', () => {
   expect(sectionsFor(null)[1].describe(cards[4]).lines).toContain('Unfinished since Fri, Feb 26');
+});
+
+test("a job started before its booked day is under Today's jobs", () => {
+  const early = card('early', 'in_progress', { scheduledDate: '2027-03-08' });
+  const sections = todaySections({ cards: [early], crew: [], forecasts: {}, today, now: 0 });
+  expect(sections.map(({ title }) => title)).toEqual(["Today's jobs"]);
+});
+
+test('an inactive worker is marked on a future job', () => {
+  expect(sectionsFor(null)[2].describe(cards[2]).lines[0]).toBe('Mon, Mar 15 · Sam (inactive)');
+});
+
+test('a chip whose work is weeks off says when it is', () => {
+  const far = card('far', 'scheduled', { scheduledDate: '2027-03-29', crewIds: ['sam'] });
+  const messageFor = (workerId) => emptyWords({ cards: [far], workerId, hasJobs: true }).message;
+  expect(['sam', 'lee'].map(messageFor)).toEqual([
+    'Their next job is on Mon, Mar 29.',
+    'They are on no booked job.',
+  ]);
 });
 
 test('reminders are for the morning of a job and the day after an invoice is due, never the past', () => {

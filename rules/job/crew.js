@@ -1,0 +1,15 @@
+// A time entry with no crewId is the owner's own. A picker needs a key for that.
+export const OWNER = 'owner';
+
+export const namesById = (members) => Object.fromEntries(members.map(({ id, name }) => [id, name]));
+
+export const workerName = (crew, crewId) =>
+  crewId ? (crew.find(({ id }) => id === crewId)?.name ?? 'Crew member') : 'Me';
+
+/** Whose time can be tracked, by key: the owner's, the active crew's, and that of `keptId` if it is neither. */
+export const workerChoices = (crew, keptId) => ({
+  [OWNER]: workerName(crew, null),
+  ...namesById(crew.filter(({ id, active }) => active || id === keptId)),
+});
+
+export const crewIdOf = (worker) => (worker === OWNER ? null : worker);

@@ -1,0 +1,64 @@
+// Invoices and payments for a spreadsheet or an accountant.
+import Papa from 'papaparse';
+import { labelOf } from '../document/name.js';
+import { priceBeforeTax } from '../pricing/priceJob.js';
+import { PAYMENT_METHODS } from '../trade.js';
+import { accountOf, amountPaid } from './payments.js';
+
+// Papa's own pattern misses a formula that runs over several lines.
+const FORMULA = /^(?:\s*[=+\-@]|[\t\r])/;
+
+// Excel reads a file as UTF-8 only if it starts with a byte order mark.
+const toCsv = (fields, data) =>
+  `\uFEFF${Papa.unparse({ fields, data }, { escapeFormulae: FORMULA })}`;
+
+const byNumber = (a, b) => (a.invoice.number ?? Infinity) - (b.invoice.number ?? Infinity) || 0;
+
+function invoicesCsv(accounts) {
+  const rows = accounts
+    .filter(({ invoice }) => invoice)
+    .sort(byNumber)
+    .map((account) => {
+      const { job, invoice, customerName } = account;
+      const { received, balance } = accountOf(account);
+      const { total, issueDate, dueDate, status, paidDate, method, issuedAs } = invoice;
+      const { taxAmt, siteAddress } = issuedAs?.work ?? job;
+      return [
+        labelOf(invoice),
+        labelOf(job),
+        issuedAs?.customer.name ?? customerName,
+        siteAddress,
+        issueDate,
+        dueDate,
+        priceBeforeTax({ total, taxAmt }),
+        taxAmt,
+        total,
+        amountPaid(received),
+        balance,
+        status === 'paid' ? 'Paid' : 'Unpaid',
+        paidDate,
+        PAYMENT_METHODS[method],
+      ];
+    });
+  const columns =
+    'Invoice,Estimate,Customer,Site,Issued,Due,Before tax,Tax,Total,Paid,Balance,Status,Paid on,Paid by';
+  return toCsv(columns.split(','), rows);
+}
+
+function paymentsCsv(accounts) {
+  const rows = accounts.flatMap((account) =>
+    accountOf(account).received.map(({ paidDate, amount, method }) => [
+      paidDate ?? '',
+      amount,
+      PAYMENT_METHODS[method],
+      account.invoice?.issuedAs?.customer.name ?? account.customerName,
+      account.invoice && labelOf(account.invoice),
+      labelOf(account.job),
+    ]),
+  );
+  rows.sort(([a], [b]) => Number(a > b) - Number(a < b));
+  return toCsv(['Date', 'Amount', 'Paid by', 'Customer', 'Invoice', 'Estimate'], rows);
+}
+
+/** Each takes the jobs that have money on them, as `{ job, invoice, payments, customerName }`. */
+export const CSV_EXPORTS = { invoices: invoicesCsv, payments: paymentsCsv };

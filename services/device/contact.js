@@ -1,0 +1,17 @@
+// The phone's own call, text and map apps.
+import { Linking, Platform } from 'react-native';
+import { Refusal } from '../../rules/refusal';
+import { dialable } from '../../rules/text/phone';
+
+const open = (url, app) =>
+  Linking.openURL(url).catch(() => {
+    throw new Refusal(`This phone has no app for ${app}.`);
+  });
+
+export const callPhone = (phone) => open(`tel:${dialable(phone)}`, 'calls');
+
+export const textPhone = (phone) => open(`sms:${dialable(phone)}`, 'texts');
+
+/** `place` is an address, or "lat,lon". */
+export const showOnMap = (place) =>
+  open(`${Platform.OS === 'ios' ? 'maps:' : 'geo:0,0'}?q=${encodeURIComponent(place)}`, 'maps');
