@@ -1,8 +1,8 @@
 // A deleted account is closed at once, and its rows then go a small batch at a time.
 import { hashOf } from '../secrets.js';
 
-const BATCH_ROWS = 500;
-const BATCH_BYTES = 2_000_000;
+const BATCH_ROWS = 200;
+const BATCH_BYTES = 1_000_000;
 
 export function erasureQueries(db) {
   const closings = [
