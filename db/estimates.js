@@ -1,7 +1,16 @@
-import { editedFields } from '../rules/form/readEstimate';
+import { editedFields, refuseIfTooLarge } from '../rules/form/readEstimate';
 import { refuseUnless } from '../rules/refusal';
+import { lastJobOf } from './customers';
 import { editRecord } from './records';
 import { findRecord } from './rows';
+
+/** A customer with their last job, or null for one who is deleted. A customer with jobs stays. */
+export async function findCustomerToQuote(sql, id) {
+  const customer = await findRecord(sql, 'customer', id);
+  const lastJob = await lastJobOf(sql, id);
+  if (!lastJob && (!customer || customer.deleted)) return null;
+  return { id, name: customer?.name, taxExempt: Boolean(customer?.taxExempt), lastJob };
+}
 
 /** The id comes from the form, so a second Save finds the first one's Draft. */
 export async function saveEstimate(sql, { jobId, before, fields, newCustomer }) {
@@ -10,7 +19,12 @@ export async function saveEstimate(sql, { jobId, before, fields, newCustomer }) 
     !job || job.estimateStatus === 'draft',
     `This estimate was marked ${job?.estimateStatus} on another phone. Put it back to Draft to save these changes.`,
   );
+  refuseIfTooLarge(fields);
   if (newCustomer) await editRecord(sql, 'customer', fields.customerId, newCustomer);
+  refuseUnless(
+    await findCustomerToQuote(sql, fields.customerId),
+    'This customer was deleted. Choose another.',
+  );
   const opening = {
     estimateStatus: 'draft',
     jobStatus: 'none',

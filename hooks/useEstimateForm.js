@@ -1,28 +1,67 @@
-import { useShallow } from 'zustand/react/shallow';
-import { pick } from '../rules/objects';
-import { readEstimate } from '../rules/form/readEstimate';
-import { useEstimate } from '../store/estimate';
-import { useSettings } from '../store/settings';
-
 // Each part of the form selects only what it draws, so a keystroke redraws little but the price.
+import { useDeferredValue, useEffect } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { findCustomerToQuote } from '../db/estimates';
+import { findItem } from '../rules/form/listChanges';
+import { quote } from '../rules/form/quote';
+import { readEstimate } from '../rules/form/readEstimate';
+import { pick } from '../rules/objects';
+import { findDraft, draftKey } from '../store/drafts';
+import { estimateDraftName, followCustomer, useEstimate } from '../store/estimate';
+import { useSettings } from '../store/settings';
+import { useLive } from './useLive';
 
-let last = {};
+const NOTHING = {};
 
-function readingOf(form, settings) {
-  if (last.form !== form || last.settings !== settings)
-    last = { form, settings, reading: readEstimate(form, settings) };
-  return last.reading;
-}
-
-export const useFormFields = (...keys) => useEstimate(useShallow(({ form }) => pick(form, keys)));
-
-export function useFormErrors(...keys) {
+/**
+ * `select(form, settings)` may give a fresh object or array, so long as what it holds is the same.
+ * One that throws over an item just removed is run again by React, and only if that is still drawn.
+ */
+export function useForm(select) {
   const settings = useSettings();
-  return useEstimate(useShallow(({ form }) => pick(readingOf(form, settings).errors, keys)));
+  return useEstimate(useShallow(({ draft }) => select(draft.form, settings)));
 }
 
-/** `{ errors, job, price }`, priced once for all who ask. */
+export const useFormFields = (...keys) => useForm((form) => pick(form, keys));
+
+export const useFormErrors = (...keys) =>
+  useForm((form, settings) => pick(readEstimate(form, settings).errors, keys));
+
+export const useSurface = (id) => useForm((form) => findItem(form, 'surfaces', id));
+
+export const useSurfaceFields = (id, ...keys) =>
+  useForm((form) => pick(findItem(form, 'surfaces', id), keys));
+
+/** The errors of one surface or extra. */
+export const useItemErrors = (id, ...keys) =>
+  useForm((form, settings) => pick(quote(form, settings).items[id]?.errors ?? NOTHING, keys));
+
 export function useQuote() {
   const settings = useSettings();
-  return useEstimate(({ form }) => readingOf(form, settings).priced);
+  return useEstimate(({ draft }) => quote(draft.form, settings));
+}
+
+/** The form and its quote a moment behind the typing, for all that can wait until the total is painted. */
+export function useSettledQuote() {
+  const settings = useSettings();
+  const form = useDeferredValue(useEstimate(({ draft }) => draft.form));
+  return { form, settings, ...quote(form, settings) };
+}
+
+const readChosen = async (sql, id) => ({ id, customer: await findCustomerToQuote(sql, id) });
+
+/** The stored customer that the form is for. The form follows them, should another phone change them. */
+export function useChosenCustomer(customerId) {
+  const read = useLive(['customer'], readChosen, customerId);
+  const customer = read?.id === customerId ? read.customer : undefined;
+  useEffect(() => {
+    if (customer !== undefined) followCustomer(customer);
+  }, [customer]);
+  return customer;
+}
+
+/** Whether typing waits for `{ editId }` or `{ copyId }`. */
+export function useHasTyping(purpose) {
+  const name = estimateDraftName(purpose);
+  return Boolean(useLive([draftKey(name)], findDraft, name));
 }

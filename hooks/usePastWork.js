@@ -1,5 +1,13 @@
-import { searchPastLines } from '../db/pastWork';
+import { dequal } from 'dequal';
+import { readLikeJobs, searchPastLines } from '../db/pastWork';
 import { useLive } from './useLive';
 
 /** `kind` is 'extra' or 'surface'. */
 export const usePastLines = (kind, text) => useLive(['job'], searchPastLines, kind, text) ?? [];
+
+/** The finished jobs behind each rate for a surface's choices, or null until they are read. */
+export function useLikeJobs(choices) {
+  const { mediaTypeId, condition, complexity } = choices;
+  const read = useLive(['job', 'customer'], readLikeJobs, mediaTypeId, condition, complexity);
+  return dequal(read?.choices, { mediaTypeId, condition, complexity }) ? read.jobs : null;
+}

@@ -1,5 +1,3 @@
-import { Big } from 'big.js';
-
 // Declared once for the forms, the pricing and the server.
 export const LIMITS = {
   areaSqft: { min: 1, max: 1_000_000, decimals: 2, range: '1 to 1,000,000 sq ft' },
@@ -48,12 +46,14 @@ export const MAX_CREW_ON_JOB = 50;
 export const MAX_CHANGES_PER_SYNC = 500;
 export const MAX_SYNC_BYTES = 8 * 1024 * 1024;
 export const MAX_PAYLOAD_CHARS = 100_000;
+// A job's price leaves the rest of its payload for notes, added work and the copy that was sent.
+export const MAX_PRICE_CHARS = 55_000;
 export const MAX_PAYLOAD_DEPTH = 32;
 
 /** Why `value` is not allowed for `key`, in the owner's words, or null when it is. */
 export function limitProblem(key, value) {
   const { min, max, decimals, range } = LIMITS[key];
   if (!Number.isFinite(value) || value < min || value > max) return `Enter ${range}.`;
-  if (Big(value).round(decimals).eq(value)) return null;
+  if (Number(value.toFixed(decimals)) === value) return null;
   return decimals === 0 ? 'Enter a whole number.' : `Use ${decimals} decimals at most.`;
 }

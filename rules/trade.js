@@ -64,6 +64,8 @@ export const BAG_LB = 50;
 /** How media is bought. A price is always stored by the pound. */
 export const MEDIA_UNITS = { lb: 'Pound', bag: '50 lb bag', ton: 'Ton' };
 
+export const POUNDS_IN = { lb: 1, bag: BAG_LB, ton: 2000 };
+
 /** What a lead job must either price or leave out in so many words. */
 export const LEAD_ITEMS = { containment: 'Containment', disposal: 'Disposal' };
 

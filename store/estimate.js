@@ -1,130 +1,207 @@
 // The estimate being typed. Its screen, Measure and the customer picker all work on this one.
-import { dequal } from 'dequal';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
-import { lastJobOf } from '../db/customers';
-import { saveEstimate as saveJob } from '../db/estimates';
-import { findRecord } from '../db/rows';
+import { findCustomerToQuote, saveEstimate as saveJob } from '../db/estimates';
 import { editRecords } from '../db/records';
-import {
-  blankForm,
-  formCopying,
-  formEditing,
-  formResuming,
-  setCustomer,
-  standAtSite,
-} from '../rules/form/estimateChanges';
-import { asksMediaPrice, readEstimate, readMediaPrice } from '../rules/form/readEstimate';
+import { findRecord } from '../db/rows';
+import * as forms from '../rules/form/estimateChanges';
+import { priceLeadItem as withLeadItem } from '../rules/form/leadChanges';
+import { changeItem, findItem, withFields } from '../rules/form/listChanges';
+import { readTypedPrice } from '../rules/form/mediaPrice';
+import { rateInUse, resetRate } from '../rules/form/rateChanges';
+import { readEstimate } from '../rules/form/readEstimate';
+import * as sites from '../rules/form/siteChanges';
+import { memoize } from '../rules/memoize';
+import { isEmpty, omit } from '../rules/objects';
+import { keptRateOf, nameOfMedia } from '../rules/pricing/settings';
 import { locate } from '../services/device/location';
-import { keepDraft, readDraft, saveOverDraft } from './drafts';
+import { createDraftStore, keepDraft } from './drafts';
 import { currentAccount } from './session';
-import { saveMediaPrice, useSettings } from './settings';
+import { editSettings, useSettings } from './settings';
 
-// `before` is the Draft as it stood when editing began. `closed` is set once there is nothing to keep.
-const CLOSED = {
-  purpose: null,
-  jobId: null,
-  before: null,
-  form: null,
-  resumed: false,
-  attempts: 0,
-  closed: true,
+const uneditedForm = memoize(forms.formEditing);
+
+const isUneditedDraft = ({ before, form }) =>
+  Boolean(before) && forms.isSameTyping(form, uneditedForm(before, useSettings.getState()));
+
+/** Its draft is `{ jobId, before, form }`, where `before` is the job as it stood when editing began. */
+export const useEstimate = createDraftStore(isUneditedDraft);
+
+const FOLDED = {
+  openSurfaceId: null,
+  openExtraId: null,
+  showsRates: false,
+  showsSurfaceRates: false,
 };
 
-export const useEstimate = create(() => CLOSED);
+/** What is unfolded, and what the form was opened for. Its `purpose` is null once there is nothing to keep. */
+export const useEstimateView = create(() => ({ ...FOLDED, purpose: null }));
 
-const draftNameOf = ({ editId, copyId }) =>
+export const currentForm = () => useEstimate.getState().draft.form;
+
+export const currentSurface = (id) => findItem(currentForm(), 'surfaces', id);
+
+const isOpen = () => useEstimateView.getState().purpose !== null;
+
+export const estimateDraftName = ({ editId, copyId }) =>
   `estimate:${editId ? `edit:${editId}` : (copyId ?? 'new')}`;
 
-async function freshStart({ editId, copyId }) {
-  const source =
-    (editId ?? copyId) && (await currentAccount().db.read(findRecord, 'job', editId ?? copyId));
-  if (editId) return { jobId: editId, before: source, form: formEditing(source) };
-  return { jobId: randomUUID(), before: null, form: source ? formCopying(source) : blankForm() };
+async function freshDraft({ editId, copyId }, settings) {
+  const sourceId = editId ?? copyId;
+  const source = sourceId && (await currentAccount().db.read(findRecord, 'job', sourceId));
+  if (editId) return { jobId: editId, before: source, form: forms.formEditing(source, settings) };
+  const form = source ? forms.formCopying(source, settings) : forms.blankForm();
+  return { jobId: randomUUID(), before: null, form };
 }
 
 /** `purpose` is `{}` for a new estimate, `{ editId }` or `{ copyId }`. Says whether it began blank. */
 export async function openEstimate(purpose) {
-  const draft = await readDraft(draftNameOf(purpose));
-  const start = draft
-    ? { ...draft, form: formResuming(draft.form, useSettings.getState()) }
-    : await freshStart(purpose);
-  useEstimate.setState({ ...CLOSED, ...start, purpose, resumed: Boolean(draft), closed: false });
-  return !draft && !purpose.editId && !purpose.copyId;
+  await useEstimate.open(estimateDraftName(purpose), async (kept) => {
+    const settings = useSettings.getState();
+    const draft = kept
+      ? { ...kept, form: forms.formResuming(kept.form, settings) }
+      : await freshDraft(purpose, settings);
+    const customer = await currentAccount().db.read(findCustomerToQuote, draft.form.customerId);
+    return { ...draft, form: sites.followCustomer(draft.form, customer) };
+  });
+  const { adjusted, surfaces } = currentForm();
+  const hiddenRates = {
+    ...omit(adjusted, ['markupPct']),
+    ...(surfaces.length === 1 && surfaces[0].adjusted),
+  };
+  useEstimateView.setState({
+    ...FOLDED,
+    purpose,
+    openSurfaceId: surfaces.at(-1).id,
+    showsRates: !isEmpty(hiddenRates),
+  });
+  return !useEstimate.getState().resumed && !purpose.editId && !purpose.copyId;
 }
 
+export const discardTyping = (purpose) => keepDraft(estimateDraftName(purpose), null);
+
 export function discardEstimate() {
-  keepDraft(draftNameOf(useEstimate.getState().purpose), null);
-  useEstimate.setState({ closed: true });
+  discardTyping(useEstimateView.getState().purpose);
+  useEstimateView.setState({ purpose: null });
 }
 
 export function startOver() {
+  const { purpose } = useEstimateView.getState();
   discardEstimate();
-  return openEstimate(useEstimate.getState().purpose);
+  return openEstimate(purpose);
 }
 
 /** True while a saved Draft has changes that are not on it. */
-export const hasUnsavedEdit = ({ before, form, closed }) =>
-  !closed && Boolean(before) && !dequal(form, formEditing(before));
+export const hasUnsavedEdit = ({ draft }) => Boolean(draft?.before) && !isUneditedDraft(draft);
 
-/** Applies one of the changes in rules/form/estimateChanges.js. */
+/** Applies one of the changes in rules/form/ to the form. */
 export function changeForm(change, ...args) {
-  const { purpose, jobId, before, form: current, closed } = useEstimate.getState();
-  if (closed) return;
-  const form = change(current, ...args);
-  useEstimate.setState({ form });
-  keepDraft(draftNameOf(purpose), { jobId, before, form });
+  if (!isOpen()) return;
+  const { draft } = useEstimate.getState();
+  const form = change(draft.form, ...args);
+  if (form !== draft.form) useEstimate.change({ ...draft, form });
 }
 
-export const setFields = (fields) => changeForm((form) => ({ ...form, ...fields }));
+/** A change that is not the owner's typing, and so is no reason to keep a draft. */
+function refreshForm(change, ...args) {
+  const { draft } = useEstimate.getState();
+  const form = change(draft.form, ...args);
+  if (form !== draft.form) useEstimate.setState({ draft: { ...draft, form } });
+}
+
+export const setFields = (fields) => changeForm(withFields, fields);
+
+export const changeSurface = (id, change, ...args) =>
+  changeForm(changeItem, 'surfaces', id, change, ...args);
+
+export const setExtraFields = (id, fields) =>
+  changeForm(changeItem, 'extras', id, withFields, fields);
+
+export const openSurface = (openSurfaceId) =>
+  useEstimateView.setState({ openSurfaceId, openExtraId: null });
+
+export const openExtra = (openExtraId) => useEstimateView.setState({ openExtraId });
+
+export function addSurface() {
+  const id = randomUUID();
+  changeForm(forms.addSurface, id);
+  openSurface(id);
+}
+
+export function addExtra() {
+  const id = randomUUID();
+  changeForm(forms.addExtra, id);
+  openExtra(id);
+}
+
+export function priceLeadItem(item) {
+  changeForm(withLeadItem, item, randomUUID());
+  openExtra(currentForm().extras.find(({ leadItem }) => leadItem === item).id);
+}
 
 export async function chooseCustomer(customerId) {
-  const lastJob = await currentAccount().db.read(lastJobOf, customerId);
-  changeForm(setCustomer, { customerId, newCustomer: null }, lastJob);
+  const customer = await currentAccount().db.read(findCustomerToQuote, customerId);
+  if (customer) changeForm(sites.chooseCustomer, customer, customer.lastJob);
 }
 
-export function addCustomer(name) {
-  changeForm(
-    setCustomer,
-    { customerId: randomUUID(), newCustomer: { name, email: '', phone: '', notes: '' } },
-    null,
-  );
-}
+export const addCustomer = (search) => changeForm(sites.startCustomer, randomUUID(), search);
+
+export const followCustomer = (customer) => refreshForm(sites.followCustomer, customer);
 
 /** A fix can take many seconds, and belongs only to the estimate that asked for it. */
 export async function takeLocation({ unasked = false } = {}) {
-  const { jobId } = useEstimate.getState();
+  const { jobId } = useEstimate.getState().draft;
   const place = await locate();
-  const { jobId: openId, form } = useEstimate.getState();
-  if (openId !== jobId || (unasked && form.siteSource === 'past')) return;
-  if (unasked) useEstimate.setState({ form: standAtSite(form, place) });
-  else changeForm(standAtSite, place);
+  if (useEstimate.getState().draft.jobId !== jobId) return;
+  if (unasked) refreshForm(sites.standNearSite, place);
+  else changeForm(sites.standAtSite, place);
 }
 
-function typedMediaPrice(form) {
-  return asksMediaPrice(form, useSettings.getState()) ? readMediaPrice(form).value : undefined;
+/** With Use my location on, a form with no coordinates takes the phone's. */
+export async function locateIfUsual() {
+  const isUsual = useSettings.getState().business.locationMode === 'gps';
+  if (isUsual && currentForm().lat === null) await takeLocation({ unasked: true });
 }
 
-/** A price typed in place goes to Media prices, even if this estimate is never saved. */
-export async function keepMediaPrice() {
-  const { form, closed } = useEstimate.getState();
-  const pricePerLb = !closed && typedMediaPrice(form);
-  if (pricePerLb) await saveMediaPrice(form.mediaTypeId, pricePerLb);
+const mediaRecord = (surface, typed) => ({
+  [surface.mediaTypeId]: {
+    name: nameOfMedia(useSettings.getState(), surface),
+    pricePerLb: readTypedPrice(typed).value ?? 0,
+    boughtBy: typed.boughtBy,
+  },
+});
+
+/** Media prices follows each keystroke, so that it never holds a price that the owner has corrected. */
+export function typeMediaPrice(surface, typed) {
+  changeForm(forms.typeMediaPrice, surface.mediaTypeId, typed);
+  return currentAccount().db.write(editRecords, 'mediaType', mediaRecord(surface, typed));
+}
+
+/** Makes a surface's adjusted rate the usual one for its choices. */
+export async function keepRate(surfaceId, key) {
+  const surface = currentSurface(surfaceId);
+  const { value } = rateInUse(surface, key, useSettings.getState());
+  await editSettings('keptRate', keptRateOf(key, surface, value));
+  changeSurface(surfaceId, resetRate, key);
 }
 
 /** Resolves to the job's id, or to null after showing each field's error. */
 export async function saveEstimate() {
-  const { purpose, jobId, before, form, attempts } = useEstimate.getState();
+  const { jobId, before, form } = useEstimate.getState().draft;
   const { fields, newCustomer } = readEstimate(form, useSettings.getState());
   if (!fields) {
-    useEstimate.setState({ attempts: attempts + 1 });
+    useEstimate.showErrors();
     return null;
   }
-  const pricePerLb = typedMediaPrice(form);
-  await saveOverDraft(draftNameOf(purpose), async (sql) => {
-    if (pricePerLb) await editRecords(sql, 'mediaType', { [form.mediaTypeId]: { pricePerLb } });
+  await useEstimate.save(async (sql) => {
+    // A draft from release 1.0 may hold a price that never reached Media prices.
+    for (const surface of form.surfaces) {
+      const typed = form.mediaPrices[surface.mediaTypeId];
+      if (typed?.isKept === false && readTypedPrice(typed).value)
+        await editRecords(sql, 'mediaType', mediaRecord(surface, typed));
+    }
     await saveJob(sql, { jobId, before, fields, newCustomer });
   });
-  useEstimate.setState({ closed: true });
+  useEstimateView.setState({ purpose: null });
   return jobId;
 }

@@ -4,7 +4,7 @@ import { readPosition } from '../db/outbox';
 import { queuePictures } from '../db/pictures';
 import { editRecords } from '../db/records';
 import { findRecord } from '../db/rows';
-import { readSettings } from '../db/settings';
+import * as settings from '../db/settings';
 import { refuseUnless } from '../rules/refusal';
 import { BUSINESS_ID, SETTINGS_ENTITIES } from '../rules/pricing/settings';
 import { allowReminders } from '../services/device/notifications';
@@ -15,7 +15,7 @@ import { action, currentAccount, mirror } from './session';
 export const useSettings = mirror(
   create(() => ({ business: null })),
   SETTINGS_ENTITIES,
-  readSettings,
+  settings.readSettings,
 );
 
 /**
@@ -40,8 +40,16 @@ export const useReminderSwitch = mirror(
   }),
 );
 
-export const saveMediaPrice = (id, pricePerLb) =>
-  action(editRecords)('mediaType', { [id]: { pricePerLb } });
+/** Resolves once `useSettings` has the change, so that what follows is never drawn without it. */
+export async function editSettings(entity, changes) {
+  const { db } = currentAccount();
+  await db.write(editRecords, entity, changes);
+  useSettings.setState(await db.read(settings.readSettings));
+}
+
+export const removeKeptRate = (id) => editSettings('keptRate', { [id]: { deleted: true } });
+
+export const removeMedia = action(settings.removeMedia);
 
 export async function switchReminders(on) {
   refuseUnless(

@@ -12,12 +12,12 @@ export function IconTile({ name }) {
   );
 }
 
-/** A section of a screen. `aside` sits at the right of its title. */
-export function Panel({ icon, title, aside, children }) {
+/** A section of a screen. `aside` sits at the right of its title, and `tight` takes back the room around a link there. */
+export function Panel({ icon, title, aside, tight, children }) {
   return (
     <View role={title && 'group'} aria-label={title} style={styles.sheet}>
       {Boolean(title) && (
-        <Row wrap spread>
+        <Row wrap spread style={tight && styles.tight}>
           <Row style={styles.named}>
             <IconTile name={icon} />
             <AppText as="heading" role="heading">
@@ -34,6 +34,7 @@ export function Panel({ icon, title, aside, children }) {
 
 const styles = StyleSheet.create({
   sheet: { ...surface, padding: space.step, gap: space.step },
+  tight: { marginVertical: -space.gap },
   named: { flexShrink: 1 },
   tile: {
     width: 34,

@@ -1,57 +1,123 @@
-import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { RATES } from '../../rules/pricing/priceJob';
-import { adjustRate, resetRate, stepMarkup } from '../../rules/form/estimateChanges';
+import {
+  useForm,
+  useFormErrors,
+  useFormFields,
+  useItemErrors,
+  useSurfaceFields,
+} from '../../hooks/useEstimateForm';
 import { asTyped } from '../../rules/form/fieldReaders';
-import { formatRate, RATE_LABELS } from '../../rules/pricing/rateLabels';
-import { ratesFor } from '../../rules/pricing/settings';
-import { changeForm } from '../../store/estimate';
+import { adjustRate, canKeepRate, resetRate, stepMarkup } from '../../rules/form/rateChanges';
+import { isTaxExempt } from '../../rules/form/siteChanges';
+import { CHOICES } from '../../rules/form/surfaceChanges';
+import { JOB_RATES, SURFACE_RATES } from '../../rules/pricing/priceJob';
+import {
+  formatCombination,
+  formatRate,
+  RATE_LABELS,
+  RATE_SOURCES,
+} from '../../rules/pricing/rateLabels';
+import {
+  combinationOf,
+  jobRates,
+  nameOfMedia,
+  surfaceRates,
+  TABLE_OF_RATE,
+  usualRate,
+} from '../../rules/pricing/settings';
+import { changeForm, changeSurface, keepRate, useEstimateView } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { Button, IconButton } from '../common/Button';
 import { RateField } from '../common/fields/TextField';
 
 /** Markup has its own stepper, always in sight. */
-export const ADJUSTABLE = RATES.filter((rate) => rate !== 'markupPct');
+export const FOLDED_JOB_RATES = JOB_RATES.filter((rate) => rate !== 'markupPct');
 
-function useAdjustment(rate) {
-  const form = useFormFields('adjusted', 'mediaTypeId', 'condition', 'complexity');
-  const usual = ratesFor(useSettings(), form)[rate];
-  const isAdjusted = rate in form.adjusted;
-  return {
-    usual,
-    isAdjusted,
-    field: {
-      rate,
-      value: form.adjusted[rate] ?? asTyped(usual),
-      error: useFormErrors(rate)[rate],
-      hint: isAdjusted && usual !== undefined && `Usually ${formatRate(rate, usual)}.`,
-      onChange: (text) => changeForm(adjustRate, rate, text),
-    },
-  };
-}
-
-export function RateAdjustment({ rate }) {
-  const { field, isAdjusted } = useAdjustment(rate);
+/** A rate of the form or of a surface, to which `change` applies a change. */
+function Adjustment({ rate, usual, source, adjusted, change, ...props }) {
+  const isAdjusted = rate in adjusted;
+  const hint = isAdjusted
+    ? usual !== undefined && `${RATE_SOURCES.adjusted}. Usually ${formatRate(rate, usual)}.`
+    : source && `${RATE_SOURCES[source]}.`;
   const label = `Reset ${RATE_LABELS[rate].label.toLowerCase()}`;
   return (
     <RateField
-      {...field}
+      rate={rate}
+      value={adjusted[rate] ?? asTyped(usual)}
+      hint={hint}
+      onChange={(text) => change(adjustRate, rate, text)}
       after={
-        isAdjusted && (
-          <Button title="Reset" label={label} onPress={() => changeForm(resetRate, rate)} />
-        )
+        isAdjusted && <Button title="Reset" label={label} onPress={() => change(resetRate, rate)} />
       }
+      {...props}
     />
   );
 }
 
+function useJobRate(rate) {
+  const usual = useForm((form, settings) => jobRates(settings, isTaxExempt(form))[rate]);
+  const { adjusted } = useFormFields('adjusted');
+  return { rate, usual, adjusted, error: useFormErrors(rate)[rate], change: changeForm };
+}
+
+export function JobRate({ rate }) {
+  return <Adjustment {...useJobRate(rate)} />;
+}
+
 export function MarkupStepper() {
-  const { field, usual } = useAdjustment('markupPct');
-  const step = (direction) => () => changeForm(stepMarkup, usual, direction);
+  const markup = useJobRate('markupPct');
+  const step = (direction) => () => changeForm(stepMarkup, markup.usual, direction);
   return (
-    <RateField
-      {...field}
+    <Adjustment
+      {...markup}
       before={<IconButton boxed icon="remove" label="Less markup" onPress={step(-1)} />}
       after={<IconButton boxed icon="add" label="More markup" onPress={step(1)} />}
+    />
+  );
+}
+
+export function KeepRateButton({ id, rate }) {
+  const settings = useSettings();
+  const surface = useSurfaceFields(id, ...CHOICES, 'mediaName', 'adjusted');
+  if (!canKeepRate(surface, rate, settings)) return null;
+  const { kind } = TABLE_OF_RATE[rate];
+  const like = formatCombination(nameOfMedia(settings, surface), combinationOf(kind, surface));
+  return (
+    <Button
+      look="tinted"
+      icon="bookmark-outline"
+      title={`Keep this ${kind} for ${like.toLowerCase()}`}
+      onPress={() => keepRate(id, rate)}
+    />
+  );
+}
+
+export function SurfaceRates({ id }) {
+  const settings = useSettings();
+  const surface = useSurfaceFields(id, ...CHOICES, 'adjusted');
+  const errors = useItemErrors(id, ...SURFACE_RATES);
+  const usual = surfaceRates(settings, surface);
+  return SURFACE_RATES.flatMap((rate) => [
+    <Adjustment
+      key={rate}
+      rate={rate}
+      usual={usual[rate]}
+      source={rate in TABLE_OF_RATE && usualRate(settings, rate, surface).source}
+      adjusted={surface.adjusted}
+      error={errors[rate]}
+      change={(...change) => changeSurface(id, ...change)}
+    />,
+    rate in TABLE_OF_RATE && <KeepRateButton key={`keep ${rate}`} id={id} rate={rate} />,
+  ]);
+}
+
+/** Folds and unfolds rates by a `setting` of the view. A rate that is wrong is never put out of sight. */
+export function RatesButton({ of, setting, hasError }) {
+  const shown = useEstimateView((view) => view[setting]) || hasError;
+  return (
+    <Button
+      look="link"
+      title={[shown ? 'Hide' : 'Adjust', of, 'rates'].filter(Boolean).join(' ')}
+      onPress={() => useEstimateView.setState({ [setting]: !shown || hasError })}
     />
   );
 }

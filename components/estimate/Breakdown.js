@@ -1,21 +1,27 @@
+import { Fragment, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { breakdownOf } from '../../rules/pricing/breakdown';
+import { space } from '../../styles/theme';
 import { Separator } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 
+const Line = memo(LineItem);
+
 /** The same lines on the form and on the job. */
-export function Breakdown({ job, price }) {
-  const { media, labor, travel, subtotal, markup, tax, total } = breakdownOf(job, price);
+export const Breakdown = memo(function Breakdown({ job, price }) {
+  const lines = breakdownOf(job, price);
   return (
-    <>
-      <LineItem {...media} />
-      <LineItem {...labor} />
-      <LineItem {...travel} />
-      <Separator />
-      <LineItem {...subtotal} />
-      <LineItem {...markup} />
-      <LineItem {...tax} />
-      <Separator />
-      <LineItem large {...total} />
-    </>
+    <View style={styles.lines}>
+      {lines.map(({ startsPart, ...line }, index) => (
+        <Fragment key={index - lines.length}>
+          {startsPart && <Separator />}
+          <Line large={index === lines.length - 1} {...line} />
+        </Fragment>
+      ))}
+    </View>
   );
-}
+});
+
+const styles = StyleSheet.create({
+  lines: { gap: space.gap },
+});

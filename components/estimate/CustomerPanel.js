@@ -1,40 +1,47 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRecord } from '../../hooks/queries';
-import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { useChosenCustomer, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { joinWithDots } from '../../rules/text/format';
 import { setFields } from '../../store/estimate';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { PickerButton } from '../common/fields/PickerButton';
+import { Toggle } from '../common/fields/Toggle';
 import { Panel } from '../common/Panel';
 import { ContactFields } from '../customers/ContactFields';
 
 export function CustomerPanel() {
   const navigation = useNavigation();
-  const { customerId, newCustomer, siteAddress } = useFormFields(
+  const { customerId, newCustomer, siteAddress, taxExempt } = useFormFields(
     'customerId',
     'newCustomer',
     'siteAddress',
+    'taxExempt',
   );
   const errors = useFormErrors('customerId', 'name', 'email', 'phone');
-  const customer = useRecord('customer', customerId);
+  const customer = useChosenCustomer(customerId);
   const field = (key) => ({
     value: newCustomer[key],
     error: errors[key],
-    onChange: (text) => setFields({ newCustomer: { ...newCustomer, [key]: text } }),
+    onChange: (value) => setFields({ newCustomer: { ...newCustomer, [key]: value } }),
   });
 
   return (
-    <Panel>
+    <>
       <FieldFrame error={errors.customerId}>
         <PickerButton
           label="Customer"
           icon={newCustomer ? 'person-add-outline' : 'person-outline'}
           value={newCustomer ? 'New customer' : customer?.name}
           placeholder={customerId ? '' : 'Choose a customer'}
-          detail={customerId && siteAddress}
+          detail={customerId && joinWithDots(siteAddress, taxExempt && 'Tax exempt')}
           onPress={() => navigation.navigate('PickCustomer')}
         />
       </FieldFrame>
-      {newCustomer && <ContactFields field={field} />}
-    </Panel>
+      {newCustomer && (
+        <Panel>
+          <ContactFields field={field} />
+          <Toggle label="Tax exempt" {...field('taxExempt')} />
+        </Panel>
+      )}
+    </>
   );
 }

@@ -6,13 +6,16 @@ import { TextField } from '../common/fields/TextField';
 import { Toggle } from '../common/fields/Toggle';
 import { UsedBefore } from './UsedBefore';
 
+// A long unit would leave no room for the price.
+const perUnit = (unit) => (unit && unit !== 'each' && unit.length <= 6 ? `per ${unit}` : 'each');
+
 const describe = ({ description, unitPrice, unit }) => [
   description,
   `${formatMoney(unitPrice)}${unit ? `/${unit}` : ''}`,
 ];
 
 /** The fields of EXTRA_FORM in rules/form/extraForm.js, which `field(key)` supplies. */
-export function ExtraFields({ field, autoFocus }) {
+export function ExtraFields({ field, autoFocus, focusOn = autoFocus && 'description' }) {
   const isDiscount = field('discount').value;
 
   // The quantity belongs to this job, so it stays as typed.
@@ -23,7 +26,11 @@ export function ExtraFields({ field, autoFocus }) {
 
   return (
     <>
-      <TextField label="Description" autoFocus={autoFocus} {...field('description')} />
+      <TextField
+        label="Description"
+        autoFocus={focusOn === 'description'}
+        {...field('description')}
+      />
       {!field('unitPrice').value && (
         <UsedBefore
           kind="extra"
@@ -40,7 +47,8 @@ export function ExtraFields({ field, autoFocus }) {
         kind="number"
         label="Price"
         prefix={isDiscount ? '−$' : '$'}
-        unit="each"
+        unit={perUnit(field('unit').value.trim())}
+        autoFocus={focusOn === 'unitPrice'}
         {...field('unitPrice')}
       />
       <Toggle label="Discount" {...field('discount')} />

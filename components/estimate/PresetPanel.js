@@ -1,12 +1,16 @@
-import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { applyPreset } from '../../rules/form/estimateChanges';
+import { useState } from 'react';
+import { useForm, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { withFields } from '../../rules/form/listChanges';
+import { applyPreset, presetEffects, presetPart } from '../../rules/form/presetChanges';
 import { JOB_TYPES } from '../../rules/trade';
-import { changeForm } from '../../store/estimate';
+import { changeForm, changeSurface, currentForm } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
+import { Button } from '../common/Button';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
+import { Offer } from './Offer';
 
 const OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({
   key,
@@ -14,13 +18,38 @@ const OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({
   icon: JOB_TYPE_ICONS[key],
 }));
 
+/** Says what a change of job type replaced, until the owner chooses anything else on that surface. */
+function PresetEffects({ jobType, before, after }) {
+  const lines = presetEffects(before, after, useSettings());
+  const stands = useForm(({ surfaces: [surface] }) =>
+    Object.entries(presetPart(after)).every(([key, value]) => surface[key] === value),
+  );
+  if (!stands || lines.length === 0) return null;
+  return (
+    <Offer
+      label="What the job type changed"
+      tone="caution"
+      lines={[`${JOB_TYPES[jobType]} changed:`, ...lines]}
+    >
+      <Button
+        grow
+        title="Keep my choices"
+        onPress={() => changeSurface(before.id, withFields, presetPart(before))}
+      />
+    </Offer>
+  );
+}
+
 export function PresetPanel({ onPicked }) {
   const presets = useSettings(({ preset }) => preset);
   const { jobType } = useFormFields('jobType');
   const errors = useFormErrors('jobType');
+  const [effects, setEffects] = useState(null);
 
   function pickPreset(key) {
+    const [before] = currentForm().surfaces;
     changeForm(applyPreset, presets[key]);
+    if (key !== jobType) setEffects({ before, after: currentForm().surfaces[0] });
     onPicked();
   }
 
@@ -29,6 +58,7 @@ export function PresetPanel({ onPicked }) {
       <FieldFrame error={errors.jobType}>
         <OptionCards label="Presets" options={OPTIONS} value={jobType} onChange={pickPreset} />
       </FieldFrame>
+      {effects && <PresetEffects jobType={jobType} {...effects} />}
     </Panel>
   );
 }

@@ -1,48 +1,53 @@
-import { memo, useDeferredValue, useState } from 'react';
-import { useFormErrors, useFormFields, useQuote } from '../../hooks/useEstimateForm';
-import { Button } from '../common/Button';
-import { Separator } from '../common/layout';
-import { Panel } from '../common/Panel';
+import {
+  useForm,
+  useFormErrors,
+  useItemErrors,
+  useSettledQuote,
+} from '../../hooks/useEstimateForm';
+import { SURFACE_RATES } from '../../rules/pricing/priceJob';
+import { useEstimateView } from '../../store/estimate';
 import { AppText } from '../common/AppText';
-import { ADJUSTABLE, MarkupStepper, RateAdjustment } from './Adjustments';
+import { FieldFrame } from '../common/fields/FieldFrame';
+import { Panel } from '../common/Panel';
+import { FOLDED_JOB_RATES, JobRate, MarkupStepper, RatesButton, SurfaceRates } from './Adjustments';
 import { Breakdown } from './Breakdown';
-
-const Lines = memo(Breakdown);
+import { SetPrice } from './SetPrice';
 
 function LiveBreakdown() {
-  const quote = useQuote();
-  // The total bar paints first, and the lines follow in the next frame.
-  const { job, price } = useDeferredValue(quote);
-  return quote.price && price ? (
-    <Lines job={job} price={price} />
-  ) : (
-    <AppText quiet>Each line and its working will show here.</AppText>
+  const { job, price, errors } = useSettledQuote();
+  if (price) return <Breakdown job={job} price={price} />;
+  return (
+    <FieldFrame eager error={errors.discount}>
+      <AppText quiet>Each line and its working will show here.</AppText>
+    </FieldFrame>
   );
 }
 
 export function PricePanel() {
-  const { adjusted } = useFormFields('adjusted');
-  const [open, setOpen] = useState(() => ADJUSTABLE.some((rate) => rate in adjusted));
-  // A rate that is wrong must not be out of sight.
-  const hasError = Object.values(useFormErrors(...ADJUSTABLE)).some(Boolean);
+  const loneId = useForm(({ surfaces }) => (surfaces.length === 1 ? surfaces[0].id : null));
+  const errors = {
+    ...useFormErrors(...FOLDED_JOB_RATES),
+    ...useItemErrors(loneId, ...SURFACE_RATES),
+  };
+  const hasError = Object.values(errors).some(Boolean);
+  const showsRates = useEstimateView((view) => view.showsRates) || hasError;
+  // A set price takes the place of markup, but a markup that is wrong must still be seen.
+  const markupError = useFormErrors('markupPct').markupPct;
+  const showsMarkup = useForm(({ setPrice }) => setPrice === null) || Boolean(markupError);
 
   // The fields come first, so that lines which come and go never move the one being typed in.
   return (
     <Panel
+      tight
       icon="pricetag"
       title="Price"
-      aside={
-        <Button
-          look="link"
-          title={open ? 'Hide rates' : 'Adjust rates'}
-          onPress={() => setOpen(!open || hasError)}
-        />
-      }
+      aside={<RatesButton setting="showsRates" hasError={hasError} />}
     >
-      {open && <AppText quiet>Changes here are for this estimate only.</AppText>}
-      {open && ADJUSTABLE.map((rate) => <RateAdjustment key={rate} rate={rate} />)}
-      <MarkupStepper />
-      <Separator />
+      {showsRates && <AppText quiet>Changes here are for this estimate only.</AppText>}
+      {showsRates && loneId && <SurfaceRates id={loneId} />}
+      {showsRates && FOLDED_JOB_RATES.map((rate) => <JobRate key={rate} rate={rate} />)}
+      <SetPrice />
+      {showsMarkup && <MarkupStepper />}
       <LiveBreakdown />
     </Panel>
   );

@@ -1,17 +1,21 @@
+import { Fragment } from 'react';
+import { surfaceTitle } from '../../rules/form/surfaceChanges';
 import { measure, SHAPES } from '../../rules/pricing/measure';
-import { linesOf } from '../../rules/pricing/storedPrice';
-import { formatArea, joinWithDots } from '../../rules/text/format';
-import { COMPLEXITIES, CONDITIONS } from '../../rules/trade';
+import { formatCombination } from '../../rules/pricing/rateLabels';
+import { linesOf, surfacesOf } from '../../rules/pricing/storedPrice';
+import { formatArea, formatNumber, joinWithDots } from '../../rules/text/format';
+import { mediaName } from '../../rules/trade';
 import { AppText } from '../common/AppText';
 import { Separator } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Breakdown } from './Breakdown';
 
-function Measurements({ job }) {
-  const { parts, areaSqft } = measure(job.shapes);
-  if (areaSqft !== job.areaSqft) return null;
-  return job.shapes.map(({ kind, takeAway }, index) => (
+function Measurements({ surface }) {
+  const { parts, areaSqft } = measure(surface.shapes);
+  if (areaSqft !== surface.areaSqft) return null;
+  return surface.shapes.map(({ kind, takeAway }, index) => (
     <LineItem
+      minor
       key={index}
       label={SHAPES[kind].label}
       amount={`${takeAway ? '−' : ''}${formatArea(parts[index].areaSqft)}`}
@@ -22,18 +26,27 @@ function Measurements({ job }) {
 
 /** A saved job's work and its stored lines. */
 export function SavedEstimate({ job }) {
+  const surfaces = surfacesOf(job);
+  const price = linesOf(job);
+  const isAlone = surfaces.length === 1;
   return (
     <>
       {Boolean(job.description) && <AppText>{job.description}</AppText>}
-      <AppText quiet>
-        {joinWithDots(
-          `${CONDITIONS[job.condition]} coating`,
-          `${COMPLEXITIES[job.complexity]} surface`,
-        )}
-      </AppText>
-      <Measurements job={job} />
-      <Separator />
-      <Breakdown job={job} price={linesOf(job)} />
+      {surfaces.map((surface, index) => (
+        <Fragment key={surface.id}>
+          <LineItem
+            label={isAlone ? (surface.name ?? 'Surface') : surfaceTitle(surface, index)}
+            amount={formatArea(surface.areaSqft)}
+            working={joinWithDots(
+              formatCombination(mediaName(surface.mediaTypeId, surface.mediaName), surface),
+              !isAlone && `${formatNumber(price.surfaces[index].hours)} h`,
+            )}
+          />
+          <Measurements surface={surface} />
+        </Fragment>
+      ))}
+      {surfaces.length > 0 && <Separator />}
+      <Breakdown job={job} price={price} />
     </>
   );
 }

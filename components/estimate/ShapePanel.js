@@ -1,39 +1,49 @@
-import { formatArea } from '../../rules/text/format';
 import { TEXT_LIMITS } from '../../rules/limits';
-import { SHAPES, sizesOf } from '../../rules/pricing/measure';
-import { IconButton } from '../common/Button';
-import { TextField } from '../common/fields/TextField';
-import { LineItem } from '../common/LineItem';
+import { inchesKey, SHAPES, sizesOf } from '../../rules/pricing/measure';
+import { formatArea } from '../../rules/text/format';
+import { FieldFrame } from '../common/fields/FieldFrame';
+import { FieldPair } from '../common/fields/FieldPair';
 import { OptionCards } from '../common/fields/OptionCards';
-import { Panel } from '../common/Panel';
+import { TextField } from '../common/fields/TextField';
 import { Toggle } from '../common/fields/Toggle';
+import { LineItem } from '../common/LineItem';
+import { Panel } from '../common/Panel';
+import { RemoveButton } from '../common/RemovableList';
 
 const ENDS = ['No ends', '1 end', '2 ends'].map((title, key) => ({ key, title }));
 
 /** `part` is what `measure` made of this shape. */
 export function ShapePanel({ shape, part, position, isNew, onChange, onRemove }) {
-  const title = `${position}. ${SHAPES[shape.kind].label}`;
+  const box = (key) => ({
+    kind: 'number',
+    value: shape.sizes[key] ?? '',
+    maxLength: TEXT_LIMITS.number,
+    onChange: (text) => onChange({ sizes: { ...shape.sizes, [key]: text } }),
+  });
+
+  function sizeField([key, { label, unit, limit }], index) {
+    const first = { ...box(key), label, unit, autoFocus: isNew && index === 0 };
+    const error = part.errors[key];
+    if (limit !== 'feet') return <TextField key={key} error={error} {...first} />;
+    // "0" is on the way to "0 ft 6 in", so only text that cannot be a size is pointed out at once.
+    const isStarted = /[^\s0.,]/.test(first.value + box(inchesKey(key)).value);
+    return (
+      <FieldFrame key={key} label={label} error={error} eager={isStarted}>
+        <FieldPair narrow>
+          <TextField bare {...first} />
+          <TextField bare label={`${label}, inches`} unit="in" {...box(inchesKey(key))} />
+        </FieldPair>
+      </FieldFrame>
+    );
+  }
+
   return (
     <Panel
       icon="shapes"
-      title={title}
-      aside={
-        <IconButton icon="trash-outline" label={`Remove shape ${position}`} onPress={onRemove} />
-      }
+      title={`${position}. ${SHAPES[shape.kind].label}`}
+      aside={<RemoveButton iconOnly name={`shape ${position}`} onPress={onRemove} />}
     >
-      {Object.entries(sizesOf(shape.kind)).map(([key, { label, unit }], index) => (
-        <TextField
-          key={key}
-          kind="number"
-          label={label}
-          unit={unit}
-          autoFocus={isNew && index === 0}
-          value={shape.sizes[key] ?? ''}
-          error={part.errors[key]}
-          maxLength={TEXT_LIMITS.number}
-          onChange={(text) => onChange({ sizes: { ...shape.sizes, [key]: text } })}
-        />
-      ))}
+      {Object.entries(sizesOf(shape.kind)).map(sizeField)}
       {shape.kind === 'tank' && (
         <OptionCards
           label="Ends"

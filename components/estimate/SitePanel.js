@@ -1,66 +1,74 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { choose, clearLocation, typeSiteAddress } from '../../rules/form/estimateChanges';
-import { JOB_TYPES } from '../../rules/trade';
+import { clearLocation, isLocationInDoubt, keepLocation } from '../../rules/form/siteChanges';
 import { placeOf } from '../../rules/job/weather';
 import { changeForm, setFields, takeLocation } from '../../store/estimate';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { SelectField } from '../common/fields/SelectField';
+import { FieldFrame } from '../common/fields/FieldFrame';
 import { TextField } from '../common/fields/TextField';
+import { Toggle } from '../common/fields/Toggle';
 import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
-import { Toggle } from '../common/fields/Toggle';
-import { AppText } from '../common/AppText';
+import { Offer } from './Offer';
+
+function Location() {
+  const form = useFormFields('siteAddress', 'locatedAddress', 'lat', 'lon');
+  const errors = useFormErrors('location');
+  const place = placeOf(form);
+  if (!place) return null;
+  const remove = { label: 'Remove GPS location', onPress: () => changeForm(clearLocation) };
+  if (!isLocationInDoubt(form)) {
+    return (
+      <Row wrap spread>
+        <AppText quiet>GPS {place}</AppText>
+        <Button look="link" title="Remove" {...remove} />
+      </Row>
+    );
+  }
+  return (
+    <FieldFrame error={errors.location}>
+      <Offer
+        label="GPS location"
+        tone="caution"
+        lines={['Is this the same place?', `The GPS location is for ${form.locatedAddress}.`]}
+      >
+        <Button
+          grow
+          title="Keep GPS"
+          label="Keep GPS location"
+          onPress={() => changeForm(keepLocation)}
+        />
+        <Button grow title="Remove GPS" {...remove} />
+      </Offer>
+    </FieldFrame>
+  );
+}
 
 export function SitePanel() {
-  const form = useFormFields('siteAddress', 'lat', 'lon', 'outdoor', 'description', 'jobType');
+  const form = useFormFields('siteAddress', 'outdoor', 'description');
   const errors = useFormErrors('siteAddress', 'description');
-  const place = placeOf(form);
+  const field = (key) => ({
+    value: form[key],
+    error: errors[key],
+    onChange: (value) => setFields({ [key]: value }),
+  });
   return (
-    <Panel icon="location" title="Site and work">
-      <TextField
-        label="Site address"
-        kind="name"
-        value={form.siteAddress}
-        error={errors.siteAddress}
-        onChange={(text) => changeForm(typeSiteAddress, text)}
-      />
-      {place && (
-        <Row wrap spread>
-          <AppText quiet>GPS {place}</AppText>
-          <Button
-            look="link"
-            title="Remove"
-            label="Remove GPS location"
-            onPress={() => changeForm(clearLocation)}
-          />
-        </Row>
-      )}
+    <Panel>
+      <TextField label="Site address" kind="name" {...field('siteAddress')} />
+      <Location />
       <Button
         look="tinted"
         icon="locate"
         title="I'm at the site: use GPS"
         onPress={() => takeLocation()}
       />
-      <Toggle
-        label="Outdoor"
-        hint="Watch for flash rust weather"
-        value={form.outdoor}
-        onChange={(outdoor) => setFields({ outdoor })}
-      />
-      <SelectField
-        label="Kind of job"
-        hint="Changes the name only, not the price."
-        options={JOB_TYPES}
-        value={form.jobType}
-        onChange={(jobType) => changeForm(choose, { jobType })}
-      />
+      <Toggle label="Outdoor" hint="Watch for flash rust weather" {...field('outdoor')} />
       <TextField
         multiline
+        short
         label="Work description"
-        hint="The customer sees this."
-        value={form.description}
-        error={errors.description}
-        onChange={(description) => setFields({ description })}
+        placeholder="The customer sees this."
+        {...field('description')}
       />
     </Panel>
   );

@@ -5,9 +5,10 @@ import { followPictures } from '../pictures';
 import { IN_LIST, selectRows, sortRows } from '../rows';
 import { customerList } from './customerList';
 import { jobList } from './jobList';
+import { likeJobs } from './likeJobs';
 import { pastLines } from './pastLines';
 
-const LISTS = [customerList, jobList, pastLines];
+const LISTS = [customerList, jobList, pastLines, likeJobs];
 
 // Raise this when a list's contents change, or when this release can read records that the last
 // could not. A change to a table's SQL is noticed without it.

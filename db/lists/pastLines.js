@@ -2,7 +2,7 @@
 import { pick } from '../../rules/objects';
 import { surfacesOf } from '../../rules/pricing/storedPrice';
 import { searchText } from '../../rules/text/search';
-import { IN_LIST, upsertRows } from '../rows';
+import { replaceRowsOfJobs } from './rowsOfJobs';
 
 const EXTRA_FIELDS = ['description', 'quantity', 'unit', 'unitPrice', 'taxable'];
 
@@ -36,13 +36,6 @@ export const pastLines = {
       CREATE INDEX pastLineByName ON pastLine (kind, name, usedAt);`,
   },
 
-  async update(sql, { job: jobs = [] }) {
-    if (jobs.length === 0) return;
-    await sql.run(
-      `DELETE FROM pastLine WHERE jobId ${IN_LIST}`,
-      JSON.stringify(jobs.map(({ id }) => id)),
-    );
-    const rows = jobs.filter(({ deleted }) => !deleted).flatMap(rowsOf);
-    await upsertRows(sql, 'pastLine', 'jobId, kind, name', rows);
-  },
+  update: (sql, { job = [] }) =>
+    replaceRowsOfJobs(sql, 'pastLine', 'jobId, kind, name', job, rowsOf),
 };

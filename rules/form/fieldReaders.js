@@ -18,8 +18,9 @@ export const optionalText = (limit) => (text) => {
   };
 };
 
-export const requiredName = (error) => (text) =>
-  text.trim() ? optionalText('name')(text.replace(/\s+/g, ' ')) : { error };
+export const optionalName = (text) => optionalText('name')(text.replace(/\s+/g, ' '));
+
+export const requiredName = (error) => (text) => (text.trim() ? optionalName(text) : { error });
 
 export function requiredEmail(text) {
   const value = readEmail(text);

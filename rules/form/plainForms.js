@@ -8,10 +8,20 @@ import {
   requiredName,
   requiredNumber,
 } from './fieldReaders.js';
-import { RATE_LIMIT } from '../limits.js';
-import { SEEDS } from '../pricing/settings.js';
+import { formatNumber } from '../text/format.js';
+import { readLimited } from '../text/numbers.js';
 
-export const BUSINESS_FORM = {
+const firstNumber =
+  (least = 1) =>
+  (text) => {
+    const read = readLimited('firstNumber', text.trim() || String(least));
+    return read.value < least
+      ? { error: `Enter ${formatNumber(least)} or more. Numbers only move up.` }
+      : read;
+  };
+
+/** `saved` is the business as it stands, or null before Setup. */
+export const businessForm = (saved) => ({
   name: requiredName('Enter the business name.'),
   logoId: (logoId) => ({ value: logoId || null }),
   phone: optionalText('phone'),
@@ -20,9 +30,14 @@ export const BUSINESS_FORM = {
   travelFee: numberOrZero('travelFee'),
   markupPct: numberOrZero('markupPct'),
   taxPct: numberOrZero('taxPct'),
+  setupHours: numberOrZero('setupHours'),
+  minimumCharge: numberOrZero('minimumCharge'),
   terms: optionalText('page'),
+  invoiceTerms: optionalText('page'),
+  firstEstimateNumber: firstNumber(saved?.firstEstimateNumber),
+  firstInvoiceNumber: firstNumber(saved?.firstInvoiceNumber),
   locationMode: asChosen,
-};
+});
 
 export const CUSTOMER_FORM = {
   name: requiredName("Enter the customer's name."),
@@ -40,41 +55,3 @@ export const CREW_FORM = {
   phone: optionalText('phone'),
   active: asChosen,
 };
-
-/** A form over every record of a seeded entity. Its fields are named `id.field`. */
-function tableForm(entity, readersOf) {
-  const spread = (records, fieldsOf) =>
-    Object.fromEntries(
-      Object.entries(records).flatMap(([id, record]) =>
-        Object.entries(fieldsOf(record)).map(([field, value]) => [`${id}.${field}`, value]),
-      ),
-    );
-  return {
-    name: entity,
-    entity,
-    readers: spread(SEEDS[entity], readersOf),
-    storedIn: (settings) => spread(settings[entity], (record) => record),
-    toChanges(values) {
-      const changes = {};
-      for (const [name, value] of Object.entries(values)) {
-        const [id, field] = name.split('.');
-        changes[id] = { ...changes[id], [field]: value };
-      }
-      return changes;
-    },
-  };
-}
-
-export const MEDIA_PRICES_FORM = tableForm('mediaType', () => ({
-  pricePerLb: numberOrZero('pricePerLb'),
-}));
-
-export const RATE_TABLES_FORM = tableForm('rateTable', ({ kind }) => ({
-  value: requiredNumber(RATE_LIMIT[kind]),
-}));
-
-export const PRESETS_FORM = tableForm('preset', () => ({
-  mediaTypeId: asChosen,
-  condition: asChosen,
-  complexity: asChosen,
-}));

@@ -1,45 +1,141 @@
+// The owner's view of a price: each line with its working.
+import { Big } from 'big.js';
+import { countOf, formatMoney, formatNumber, joinWithDots } from '../text/format.js';
+import { BAG_LB, LEAD_ITEMS, mediaName } from '../trade.js';
+import { sum, toCents } from './money.js';
 import { bagsToLoad, pricePerSqft } from './priceJob.js';
-import { countOf, joinWithDots, formatMoney, formatNumber } from '../text/format.js';
 import { formatRate } from './rateLabels.js';
-import { BAG_LB, mediaName } from '../trade.js';
+import { surfacesOf, totalArea } from './storedPrice.js';
 
-export const formatLoad = (price) =>
-  `${formatNumber(price.mediaLb)} lb · ${formatNumber(price.laborHours)} h`;
+/** What goes above the live total. A set price must be said, since a new area will not move it. */
+export function totalCaption({ setPrice }, { surfaces, mediaLb, laborHours }) {
+  if (setPrice !== null) return `Price set at ${formatMoney(setPrice)}`;
+  if (surfaces.length === 0) return 'Extras alone';
+  return `${formatNumber(mediaLb)} lb · ${formatNumber(laborHours)} h`;
+}
 
-/** The owner's view of a price: each line with its working. `job` gives the area and the rates. */
-export function breakdownOf(job, price) {
-  const adjusted = (...keys) => keys.some((key) => job.adjustedRates.includes(key)) && 'adjusted';
-  const line = (label, amount, ...working) => ({
-    label,
-    amount: formatMoney(amount),
-    working: joinWithDots(...working),
+const line = (label, amount, ...working) => ({
+  label,
+  amount: formatMoney(amount),
+  working: joinWithDots(...working),
+});
+
+const adjustedIn = (holders, ...keys) =>
+  holders.some(({ adjustedRates }) => keys.some((key) => adjustedRates.includes(key))) &&
+  'adjusted';
+
+/** One line for each media, with what to load for all the surfaces that use it. */
+function mediaLines(surfaces, price) {
+  const loads = surfaces.map((surface, index) => ({ ...surface, ...price.surfaces[index] }));
+  return [...new Set(loads.map(({ mediaTypeId }) => mediaTypeId))].map((id) => {
+    const using = loads.filter(({ mediaTypeId }) => mediaTypeId === id);
+    const [{ pricePerLb, mediaName: savedName }] = using;
+    const pounds = sum(using.map(({ mediaLb }) => mediaLb));
+    const isOnePrice = using.every((load) => load.pricePerLb === pricePerLb);
+    return line(
+      mediaName(id, savedName),
+      sum(using.map(({ mediaCost }) => mediaCost)),
+      `${formatNumber(pounds)} lb${isOnePrice ? ` × ${formatMoney(pricePerLb)}` : ''}`,
+      `${countOf(bagsToLoad(pounds), 'bag')} of ${BAG_LB} lb`,
+      adjustedIn(using, 'pricePerLb', 'consumptionRate'),
+    );
   });
-  return {
-    media: line(
-      mediaName(job.mediaTypeId),
-      price.mediaCost,
-      `${formatNumber(price.mediaLb)} lb × ${formatMoney(job.pricePerLb)}`,
-      `${countOf(bagsToLoad(price.mediaLb), 'bag')} of ${BAG_LB} lb`,
-      adjusted('pricePerLb', 'consumptionRate'),
+}
+
+/** The percent of the costs that a set price leaves over, or null where nothing costs anything. */
+const markupLeft = ({ markupAmt, subtotal }) =>
+  subtotal > 0
+    ? Big(markupAmt).times(100).div(subtotal).round(1, Big.roundHalfUp).toNumber()
+    : null;
+
+const formatPercent = (percent) => `${percent < 0 ? '−' : ''}${formatNumber(Math.abs(percent))}%`;
+
+function markupLine(job, price) {
+  if (job.setPrice === null) {
+    const label = `Markup ${formatPercent(job.markupPct)}`;
+    return line(label, price.markupAmt, adjustedIn([job], 'markupPct'));
+  }
+  const left = markupLeft(price);
+  const label = left === null ? 'Markup' : `Markup ${formatPercent(left)}`;
+  return line(label, price.markupAmt, 'what the set price leaves');
+}
+
+export const extraWorking = ({ quantity, unit, unitPrice, taxable, added }) =>
+  joinWithDots(
+    (quantity !== 1 || unit) &&
+      `${formatNumber(quantity)}${unit ? ` ${unit}` : ''} × ${formatMoney(unitPrice)}`,
+    !taxable && 'not taxed',
+    added && 'added work',
+  );
+
+/** What the customer is charged for, which a plain estimate need not spell out. */
+function chargedLines(job, price) {
+  const others = [
+    ...job.extras.map((extra, index) =>
+      line(extra.description ?? 'Extra', price.extraAmounts[index], extraWorking(extra)),
     ),
-    labor: line(
+    ...job.notIncluded.map((item) => ({
+      label: LEAD_ITEMS[item],
+      amount: 'Not included',
+      working: '',
+    })),
+    ...(price.topUp > 0
+      ? [line('Minimum charge', price.topUp, `brings the job to ${formatMoney(job.minimumCharge)}`)]
+      : []),
+  ];
+  const isSet = job.setPrice !== null;
+  if (others.length === 0 && !isSet) return [];
+  const label = price.surfaces.length > 0 ? 'Blasting price' : 'Setup and travel';
+  return [{ ...line(label, price.blasting, isSet && 'set by you'), startsPart: true }, ...others];
+}
+
+/** Each line is `{ label, amount, working }`. The last is the total, and `startsPart` asks for a rule above. */
+export function breakdownOf(job, price) {
+  const surfaces = surfacesOf(job);
+  const area = totalArea(job);
+  const isAllArea = area > 0 && job.extras.length === 0;
+  return [
+    ...mediaLines(surfaces, price),
+    line(
       'Labor',
       price.laborCost,
       `${formatNumber(price.laborHours)} h × ${formatMoney(job.laborRate)}`,
-      adjusted('laborRate', 'productionRate'),
+      job.setupHours > 0 && `with ${formatNumber(job.setupHours)} h of setup`,
+      adjustedIn([job, ...surfaces], 'laborRate', 'productionRate', 'setupHours'),
     ),
-    travel: line('Travel', price.travelFee, adjusted('travelFee')),
-    subtotal: line('Subtotal', price.subtotal),
-    markup: line(
-      `Markup ${formatRate('markupPct', job.markupPct)}`,
-      price.markupAmt,
-      adjusted('markupPct'),
+    line('Travel', price.travelFee, adjustedIn([job], 'travelFee')),
+    { ...line('Subtotal', price.subtotal), startsPart: true },
+    markupLine(job, price),
+    ...chargedLines(job, price),
+    job.taxExempt && job.taxPct === 0
+      ? line('Tax exempt', 0)
+      : line(`Tax ${formatRate('taxPct', job.taxPct)}`, price.taxAmt, adjustedIn([job], 'taxPct')),
+    {
+      ...line(
+        'Total',
+        price.total,
+        isAllArea && `${formatMoney(pricePerSqft(price, area))} per sq ft before tax`,
+      ),
+      startsPart: true,
+    },
+  ];
+}
+
+/** What a set price works out to, and a warning where it is under cost. */
+export function setPriceWorking(job, price) {
+  const { blasting, mediaCost, travelFee, laborHours, markupAmt, subtotal } = price;
+  const per = (amount, units) => formatMoney(toCents(Big(amount).div(units)));
+  const area = totalArea(job);
+  const left = markupLeft(price);
+  const forLabor = Big(blasting).minus(mediaCost).minus(travelFee);
+  return {
+    working: joinWithDots(
+      area > 0 && `${per(blasting, area)} per sq ft`,
+      laborHours > 0 && forLabor.gt(0) && `${per(forLabor, laborHours)}/h after media and travel`,
+      markupAmt >= 0 && left !== null && `leaves ${formatPercent(left)} markup`,
     ),
-    tax: line(`Tax ${formatRate('taxPct', job.taxPct)}`, price.taxAmt, adjusted('taxPct')),
-    total: line(
-      'Total',
-      price.total,
-      `${formatMoney(pricePerSqft(price, job.areaSqft))} per sq ft before tax`,
-    ),
+    warning:
+      markupAmt < 0 &&
+      `That is ${formatMoney(-markupAmt)} under your cost of ${formatMoney(subtotal)}.`,
   };
 }

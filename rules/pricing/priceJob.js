@@ -18,8 +18,6 @@ export const JOB_RATES = [
   'minimumCharge',
 ];
 
-export const RATES = [...SURFACE_RATES, ...JOB_RATES.slice(0, 4)];
-
 // An odd cent would show as a markup where the owner asked for none, so a cost takes it instead.
 const SMALLEST_MARKUP_TO_TAKE_ODD_CENTS = 0.05;
 

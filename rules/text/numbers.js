@@ -5,7 +5,10 @@ import { formatNumber } from './format.js';
 const AREA = String.raw`(?:sq(?:uare)?\.? ?f(?:ee|oo)?t\.?|sf|ft[²2])`;
 const PER = String.raw`(?:(?:/|per |an? ) ?(?:h(?:ou)?r?|lb|${AREA}))`;
 const UNITS = new RegExp(String.raw`^\$ ?| ?(?:%|\$|(?:${AREA}|lbs?)? ?${PER}?)$`, 'gi');
-const LENGTH_UNITS = {
+const HOURS = / ?h(?:(?:ou)?rs?)?\.?\s*$/i;
+const OWN_UNITS = {
+  setupHours: HOURS,
+  blastHours: HOURS,
   feet: / ?(?:f(?:ee|oo)?t\.?|['’′])\s*$/i,
   inches: / ?(?:in(?:ch(?:es)?)?\.?|["”″])\s*$/i,
 };
@@ -44,13 +47,33 @@ function whyUnreadable(key, text) {
     return 'Enter one number. For length × height, use Measure.';
   }
   if (/^\s*[-−]/.test(text) || !text.trim()) return limitProblem(key, NaN);
-  if (key in LENGTH_UNITS) return `Enter one number of ${key}, such as 12.5.`;
+  if (key === 'feet' || key === 'inches') return `Enter one number of ${key}, such as 12.5.`;
   return 'Enter one number, such as 12.5.';
 }
 
 /** Reads a field that is held to LIMITS[key]. Gives `{ value }` or `{ error }`. */
 export function readLimited(key, text) {
-  const value = readNumber(key in LENGTH_UNITS ? text.replace(LENGTH_UNITS[key], '') : text);
+  const value = readNumber(key in OWN_UNITS ? text.replace(OWN_UNITS[key], '') : text);
   const error = value === null ? whyUnreadable(key, text) : limitProblem(key, value);
   return error ? { error } : { value };
+}
+
+const BOTH_IN_ONE =
+  /^(?:(.+?(?:f(?:ee|oo)?t\.?|['’′]))[\s-]*(\d.*)|(.*\d ?(?:in(?:ch(?:es)?)?\.?|["”″])))\s*$/i;
+
+/**
+ * Reads a length from its box of feet and its box of inches, as `{ value: { feet, inches } }` or
+ * `{ error }`. Either may be blank, and the first may hold both, as in 12' 6".
+ */
+export function readTape(feetText, inchesText) {
+  const both = !inchesText.trim() && BOTH_IN_ONE.exec(feetText);
+  const texts = both ? [both[1] ?? '', both[2] ?? both[3]] : [feetText, inchesText];
+  const [feet, inches] = ['feet', 'inches'].map((key, index) =>
+    !texts[index].trim() || readNumber(texts[index].replace(OWN_UNITS[key], '')) === 0
+      ? { value: 0 }
+      : readLimited(key, texts[index]),
+  );
+  const isNothing = feet.value === 0 && inches.value === 0;
+  const error = feet.error ?? inches.error ?? (isNothing && limitProblem('feet', 0));
+  return error ? { error } : { value: { feet: feet.value, inches: inches.value } };
 }

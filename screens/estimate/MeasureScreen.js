@@ -1,72 +1,102 @@
+import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Button } from '../../components/common/Button';
+import { FieldFrame } from '../../components/common/fields/FieldFrame';
 import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
+import { RemovableList } from '../../components/common/RemovableList';
+import { Offer } from '../../components/estimate/Offer';
 import { ShapePanel } from '../../components/estimate/ShapePanel';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
-import { useFormFields } from '../../hooks/useEstimateForm';
-import { setShapes } from '../../rules/form/estimateChanges';
-import { countOf, formatArea } from '../../rules/text/format';
-import { MAX_SHAPES } from '../../rules/limits';
+import { useSurface } from '../../hooks/useEstimateForm';
+import {
+  changeItem,
+  findItem,
+  insertItem,
+  removeItem,
+  withFields,
+} from '../../rules/form/listChanges';
+import { followShapes, isTyped } from '../../rules/form/surfaceChanges';
 import { measure, newShape, SHAPES } from '../../rules/pricing/measure';
-import { refuseUnless } from '../../rules/refusal';
-import { changeForm } from '../../store/estimate';
+import { countOf, formatArea } from '../../rules/text/format';
+import { changeSurface } from '../../store/estimate';
 
-function waitingFor(shapes, areaSqft) {
+function waitingFor(shapes, { isFinished, soFar }) {
   if (shapes.length === 0) return 'Add a shape';
-  return areaSqft === null ? 'Enter each size' : 'More is taken away than added';
+  if (!isFinished) return 'Enter each size';
+  return soFar < 0 ? 'More is taken away than added' : 'Check the sizes';
 }
 
-export function MeasureScreen({ navigation }) {
-  const { shapes } = useFormFields('shapes');
+/** Params: `surfaceId`, of the estimate being typed. */
+export function MeasureScreen({ navigation, route }) {
+  const { surfaceId } = route.params;
+  const surface = useSurface(surfaceId);
   const [attempts, setAttempts] = useState(0);
-  const [addedAt, setAddedAt] = useState(null);
-  const { parts, areaSqft } = measure(shapes);
-  const update = (next) => changeForm(setShapes, next);
+  const [addedId, setAddedId] = useState(null);
+  const { shapes, area } = surface;
+  const measured = measure(shapes);
+  const { parts, areaSqft, problem, isFinished } = measured;
+  const change = (how, ...args) => changeSurface(surfaceId, how, 'shapes', ...args);
 
   function add(kind) {
-    refuseUnless(
-      shapes.length < MAX_SHAPES,
-      `An estimate holds ${MAX_SHAPES} shapes at most. Use Quantity for repeats.`,
-    );
-    setAddedAt(shapes.length);
+    const id = randomUUID();
+    change(insertItem, newShape(kind, id));
+    setAddedId(id);
     setAttempts(0);
-    update([...shapes, newShape(kind)]);
   }
 
-  function finish() {
-    if (shapes.length > 0 && areaSqft === null) return setAttempts(attempts + 1);
-    update(shapes);
-    return navigation.goBack();
+  function remove(id) {
+    change(removeItem, id);
+    return findItem(surface, 'shapes', id);
   }
 
   const footer = (
-    <TotalBar actionTitle="Done" onAction={finish}>
+    <TotalBar
+      actionTitle="Done"
+      onAction={() => (problem ? setAttempts(attempts + 1) : navigation.goBack())}
+    >
       <Reading
         label="Measured area"
         caption={countOf(shapes.length, 'shape')}
-        figure={areaSqft > 0 && formatArea(areaSqft)}
-        waitingFor={waitingFor(shapes, areaSqft)}
+        figure={areaSqft && formatArea(areaSqft)}
+        waitingFor={waitingFor(shapes, measured)}
       />
     </TotalBar>
   );
 
   return (
     <Page title="Measure" attempts={attempts} footer={footer}>
-      {shapes.map((shape, index) => (
-        <ShapePanel
-          key={index}
-          shape={shape}
-          part={parts[index]}
-          position={index + 1}
-          isNew={index === addedAt}
-          onChange={(changes) =>
-            update(shapes.map((other) => (other === shape ? { ...shape, ...changes } : other)))
-          }
-          onRemove={() => update(shapes.filter((other) => other !== shape))}
-        />
-      ))}
+      <RemovableList
+        ids={shapes.map(({ id }) => id)}
+        nameOf={(shape, index) => `shape ${index + 1}, ${SHAPES[shape.kind].label}`}
+        onRemove={remove}
+        onPutBack={(shape, index) => change(insertItem, shape, index)}
+      >
+        {(id, index, onRemove) => (
+          <ShapePanel
+            shape={shapes[index]}
+            part={parts[index]}
+            position={index + 1}
+            isNew={id === addedId}
+            onChange={(fields) => change(changeItem, id, withFields, fields)}
+            onRemove={onRemove}
+          />
+        )}
+      </RemovableList>
+      {isFinished && problem && <FieldFrame eager error={problem} />}
+      {areaSqft && isTyped(surface) && area !== String(areaSqft) && (
+        <Offer
+          label="Typed area"
+          lines={['The area was typed by hand.', 'It stays until you change a shape.']}
+        >
+          <Button
+            grow
+            title={`Use ${formatArea(areaSqft)}`}
+            onPress={() => changeSurface(surfaceId, followShapes)}
+          />
+        </Offer>
+      )}
       <Panel icon="add" title="Add a shape">
         <Row wrap>
           {Object.entries(SHAPES).map(([kind, { label }]) => (

@@ -13,7 +13,7 @@ export function PickCustomerScreen({ navigation }) {
   }
 
   function add() {
-    addCustomer(search.trim());
+    addCustomer(search);
     navigation.goBack();
   }
 

@@ -1,3 +1,4 @@
+import { AppText } from '../../components/common/AppText';
 import { TextField, RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { FieldFrame } from '../../components/common/fields/FieldFrame';
@@ -6,9 +7,10 @@ import { Panel } from '../../components/common/Panel';
 import { LogoField } from '../../components/settings/LogoField';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { BUSINESS_FORM } from '../../rules/form/plainForms';
+import { businessForm } from '../../rules/form/plainForms';
 import { BUSINESS_ID } from '../../rules/pricing/settings';
 import { LOCATION_MODES } from '../../rules/trade';
+import { useSettings } from '../../store/settings';
 
 const BLANK = { locationMode: 'address' };
 const MODES = Object.entries(LOCATION_MODES).map(([key, title]) => ({ key, title }));
@@ -19,7 +21,7 @@ const EDIT = { title: 'Business', afterSave: BACK_TO_TODAY };
 
 export function BusinessScreen({ route }) {
   const isSetup = route.name === 'Setup';
-  const form = useRecordForm('business', BUSINESS_ID, BUSINESS_FORM, BLANK);
+  const form = useRecordForm('business', BUSINESS_ID, businessForm(useSettings().business), BLANK);
   return (
     <FormPage form={form} {...(isSetup ? SETUP : EDIT)}>
       {(field) => (
@@ -47,15 +49,48 @@ export function BusinessScreen({ route }) {
               {...field('markupPct')}
             />
             <RateField rate="taxPct" placeholder="0" {...field('taxPct')} />
+            <RateField
+              rate="setupHours"
+              placeholder="0"
+              hint="Rigging, masking and clean-up on each job, billed as labor."
+              {...field('setupHours')}
+            />
+            <RateField
+              rate="minimumCharge"
+              placeholder="0"
+              hint="The least that a job costs, before discounts and tax."
+              {...field('minimumCharge')}
+            />
           </Panel>
           <Panel icon="document-text" title="On your PDFs">
             <TextField label="Phone" kind="phone" {...field('phone')} />
             <TextField multiline label="Address" kind="name" {...field('address')} />
             <TextField
               multiline
-              label="Terms"
-              hint="Printed under the total of each estimate and invoice."
+              label="Estimate terms"
+              hint="Printed under the total of each estimate."
               {...field('terms')}
+            />
+            <TextField
+              multiline
+              label="Invoice terms"
+              hint="Printed under the total of each invoice."
+              {...field('invoiceTerms')}
+            />
+          </Panel>
+          <Panel icon="list" title="Where numbers start">
+            <AppText quiet>To carry on from another tool. Numbers only move up.</AppText>
+            <TextField
+              kind="number"
+              label="First estimate number"
+              placeholder="1"
+              {...field('firstEstimateNumber')}
+            />
+            <TextField
+              kind="number"
+              label="First invoice number"
+              placeholder="1"
+              {...field('firstInvoiceNumber')}
             />
           </Panel>
           <Panel icon="location" title="Job site location">

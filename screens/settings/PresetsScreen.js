@@ -2,18 +2,21 @@ import { SelectField } from '../../components/common/fields/SelectField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { useTableForm } from '../../hooks/useTableForm';
-import { PRESETS_FORM } from '../../rules/form/plainForms';
-import { COMPLEXITIES, CONDITIONS, JOB_TYPES, MEDIA } from '../../rules/trade';
+import { presetsForm } from '../../rules/form/tableForms';
+import { mapValues } from '../../rules/objects';
+import { COMPLEXITIES, CONDITIONS, JOB_TYPES } from '../../rules/trade';
+import { useSettings } from '../../store/settings';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
 
 export function PresetsScreen() {
-  const form = useTableForm(PRESETS_FORM);
+  const form = useTableForm(presetsForm);
+  const media = mapValues(useSettings().mediaType, ({ name }) => name);
   return (
     <FormPage title="Presets" form={form} afterSave={BACK_TO_TODAY}>
       {(field) =>
         Object.entries(JOB_TYPES).map(([id, name]) => (
           <Panel key={id} icon={JOB_TYPE_ICONS[id]} title={name}>
-            <SelectField label="Media" options={MEDIA} {...field(`${id}.mediaTypeId`)} />
+            <SelectField label="Media" options={media} {...field(`${id}.mediaTypeId`)} />
             <SelectField
               label="Coating condition"
               options={CONDITIONS}

@@ -2,8 +2,9 @@ import { RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { AppText } from '../../components/common/AppText';
+import { KeptRates } from '../../components/settings/KeptRates';
 import { useTableForm } from '../../hooks/useTableForm';
-import { RATE_TABLES_FORM } from '../../rules/form/plainForms';
+import { rateTablesForm } from '../../rules/form/tableForms';
 import { RATE_LIMIT } from '../../rules/limits';
 import { rateId } from '../../rules/pricing/settings';
 import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';
@@ -26,25 +27,28 @@ const TABLES = [
 ];
 
 export function RateTablesScreen() {
-  const form = useTableForm(RATE_TABLES_FORM);
+  const form = useTableForm(rateTablesForm);
   return (
     <FormPage title="Rate tables" form={form} afterSave={BACK_TO_TODAY}>
-      {(field) =>
-        TABLES.map(({ kind, icon, title, names, about }) => (
-          <Panel key={kind} icon={icon} title={title}>
-            <AppText quiet>{about}</AppText>
-            {Object.entries(names).map(([key, name]) => (
-              <RateField
-                key={key}
-                rate={RATE_LIMIT[kind]}
-                label={name}
-                hint={LOOKS_LIKE[key]}
-                {...field(`${rateId(kind, key)}.value`)}
-              />
-            ))}
-          </Panel>
-        ))
-      }
+      {(field) => (
+        <>
+          {TABLES.map(({ kind, icon, title, names, about }) => (
+            <Panel key={kind} icon={icon} title={title}>
+              <AppText quiet>{about}</AppText>
+              {Object.entries(names).map(([key, name]) => (
+                <RateField
+                  key={key}
+                  rate={RATE_LIMIT[kind]}
+                  label={name}
+                  hint={LOOKS_LIKE[key]}
+                  {...field(`${rateId(kind, key)}.value`)}
+                />
+              ))}
+            </Panel>
+          ))}
+          <KeptRates field={field} />
+        </>
+      )}
     </FormPage>
   );
 }

@@ -62,7 +62,7 @@ test('bad input gets a message at its field, shows no total, and loses nothing',
     ['Markup', '201', 'Enter 0 to 200%.', '20%'],
   ]) {
     await phone.type(label, bad);
-    expect(await phone.screenText()).not.toMatch(/\$681|NaN|Infinity/);
+    await phone.seesNo(/\$681|NaN|Infinity/);
     await phone.sees(message);
     expect(await phone.typed(label)).toBe(bad);
     await phone.type(label, good);

@@ -1,4 +1,5 @@
 import * as fc from 'fast-check';
+import { tryPrice } from '../../rules/form/quote.js';
 import { bagsToLoad, priceJob, pricePerSqft } from '../../rules/pricing/priceJob.js';
 import cases from '../cases/estimates.json';
 import jobs from '../cases/jobs.json';
@@ -110,4 +111,48 @@ test('the total is never off by a cent, and the lines always add up to it', () =
     expect(lines.some((line) => line < 0n)).toBe(false);
   };
   fc.assert(fc.property(inputs, holds), { seed: 2027, numRuns: 5000 });
+});
+
+test("the customer's lines add up to the total, and the owner's to the blasting line", () => {
+  const hundredths = (min, max) => fc.integer({ min, max }).map((units) => units / 100);
+  const anyJob = fc.record({
+    surfaces: fc.array(
+      fc.record({
+        areaSqft: hundredths(100, 500_000),
+        consumptionRate: hundredths(0, 1200),
+        pricePerLb: hundredths(0, 300),
+        productionRate: hundredths(100, 30_000),
+      }),
+      { maxLength: 5 },
+    ),
+    extras: fc.array(
+      fc.record({
+        quantity: hundredths(1, 2000),
+        unitPrice: hundredths(-500, 50_000),
+        taxable: fc.boolean(),
+        added: fc.boolean(),
+      }),
+      { maxLength: 5 },
+    ),
+    setupHours: hundredths(0, 400),
+    laborRate: hundredths(0, 30_000),
+    travelFee: hundredths(0, 20_000),
+    markupPct: hundredths(0, 20_000),
+    taxPct: hundredths(0, 2500),
+    minimumCharge: hundredths(0, 300_000),
+    setPrice: fc.option(hundredths(0, 900_000), { freq: 2 }),
+  });
+  const added = (amounts) => amounts.reduce((sum, amount) => sum + cents(amount), 0n);
+  const holds = (input) => {
+    const { price } = tryPrice(input);
+    fc.pre(Boolean(price));
+    expect(added([price.blasting, price.topUp, ...price.extraAmounts, price.taxAmt])).toBe(
+      cents(price.total),
+    );
+    expect(added([price.mediaCost, price.laborCost, price.travelFee, price.markupAmt])).toBe(
+      cents(price.blasting),
+    );
+    expect(added(price.surfaces.map(({ mediaCost }) => mediaCost))).toBe(cents(price.mediaCost));
+  };
+  fc.assert(fc.property(anyJob, holds), { seed: 2027, numRuns: 2000 });
 });

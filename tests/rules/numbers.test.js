@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 import { readEmail } from '../../rules/text/email.js';
 import { formatMoney, formatNumber } from '../../rules/text/format.js';
-import { readLimited, readNumber } from '../../rules/text/numbers.js';
+import { commaReading, readLimited, readNumber } from '../../rules/text/numbers.js';
 import cases from '../cases/typed-numbers.json';
 
 test.each([
@@ -62,6 +62,19 @@ test.each([
   ['quantity', '1.5', 'Enter a whole number.'],
 ])('%s typed as %p says why', (key, text, error) => {
   expect(readLimited(key, text)).toEqual({ error });
+});
+
+test.each([
+  ['80,50', 'Read as 80.5.'],
+  ['$0,235/lb', 'Read as 0.235.'],
+  ['1.200,50', 'Read as 1,200.5.'],
+  ['1,20', 'Read as 1.2.'],
+  ['1,200', null],
+  ['12,000.5', null],
+  ['1,2000', null],
+  ['1.5', null],
+])('%p shows how it was read: %p', (text, words) => {
+  expect(commaReading(text)).toBe(words);
 });
 
 test('a length may carry its own unit', () => {

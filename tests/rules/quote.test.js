@@ -1,157 +1,477 @@
-import * as forms from '../../rules/form/estimateChanges.js';
-import { editedFields, quote, rateChanges, readEstimate } from '../../rules/form/readEstimate.js';
-import { business, mediaPrice, pricedBusiness, settingsOf } from '../support/records.js';
+import * as fc from 'fast-check';
+import {
+  addExtra,
+  addSurface,
+  blankForm,
+  formCopying,
+  formEditing,
+  formResuming,
+  typeMediaPrice,
+} from '../../rules/form/estimateChanges.js';
+import { leaveOutLeadItem, priceLeadItem } from '../../rules/form/leadChanges.js';
+import { changeItem, insertItem, removeItem, withFields } from '../../rules/form/listChanges.js';
+import { applyPreset, presetEffects } from '../../rules/form/presetChanges.js';
+import { quote } from '../../rules/form/quote.js';
+import { adjustRate, stepMarkup, waiveMedia } from '../../rules/form/rateChanges.js';
+import { rateNotice } from '../../rules/form/rateNotice.js';
+import { editedFields, readEstimate, refuseIfTooLarge } from '../../rules/form/readEstimate.js';
+import { choose, typeArea } from '../../rules/form/surfaceChanges.js';
+import { upgradeDraft } from '../../rules/form/upgradeDraft.js';
+import { omit } from '../../rules/objects.js';
+import { breakdownOf, setPriceWorking } from '../../rules/pricing/breakdown.js';
+import { newShape } from '../../rules/pricing/measure.js';
+import { estimateOf, linesOf, storedPrice } from '../../rules/pricing/storedPrice.js';
+import { recordProblem } from '../../rules/records/validate.js';
+import {
+  boat,
+  onSurface,
+  savedJob,
+  settings,
+  settingsWith,
+  typedJob,
+  withExtra,
+  withSurface,
+} from '../support/estimateForms.js';
+import { business, job, mediaPrice, pricedBusiness } from '../support/records.js';
 
-const settings = settingsOf(pricedBusiness());
-const unpriced = settingsOf([business()]);
-const boat = {
-  ...forms.applyPreset(forms.blankForm(), settings.preset.marine),
-  area: '255',
-  customerId: 'harbor',
-};
-const saved = (form) => readEstimate(form, settings).fields;
+const unpriced = settingsWith([business()]);
+const totalOf = (form, under = settings) => quote(form, under).price?.total;
+const errorsOf = (form, id, under = settings) => quote(form, under).items[id].errors;
+const shown = (saved) =>
+  breakdownOf(saved, linesOf(saved)).map(({ label, amount, working }) => [label, amount, working]);
+const glassAt = (form, text, boughtBy = 'lb') =>
+  typeMediaPrice(form, 'crushed-glass', { text, boughtBy });
 
 test('a preset and an area are enough for a price', () => {
-  expect(quote({ ...boat, customerId: null }, settings).price.total).toBe(681.98);
+  expect(totalOf({ ...boat, customerId: null })).toBe(681.98);
+  expect(savedJob(boat)).toMatchObject({ areaSqft: 255, pricePerLb: 0.2, surfaces: null });
+});
+
+test('an area of 1,2000 gets a message, and no total', () => {
+  expect(quote(typedJob('marine', '1,2000'), settings)).toMatchObject({
+    price: null,
+    needed: 'Check the area',
+    items: { first: { errors: { area: 'Enter one number, such as 12.5.' } } },
+  });
 });
 
 describe('media with no price', () => {
-  test.each([undefined, '', '0', '0.00'])(
-    'gives no total when its price is typed as %p',
-    (text) => {
-      const { price, errors } = quote(
-        text === undefined ? boat : forms.typeMediaPrice(boat, text),
-        unpriced,
-      );
-      expect(price).toBeNull();
-      expect(errors).toEqual({
-        mediaPrice: 'Enter what crushed glass costs, or choose No charge for media.',
-      });
-    },
-  );
+  test.each([undefined, '', '0', '0.00'])('gives no total when typed as %p', (text) => {
+    const form = text === undefined ? boat : glassAt(boat, text);
+    expect(totalOf(form, unpriced)).toBeUndefined();
+    expect(errorsOf(form, 'first', unpriced)).toEqual({
+      mediaPrice: 'Enter what crushed glass costs, or choose No charge for media.',
+    });
+  });
 
   test('takes a price typed in place, for that media alone', () => {
-    const typed = forms.typeMediaPrice(boat, '$.20');
+    const typed = glassAt(boat, '10', 'bag');
     expect(quote(typed, unpriced).job).toMatchObject({ total: 681.98, adjustedRates: [] });
-    expect(quote(forms.choose(typed, { mediaTypeId: 'garnet' }), unpriced).price).toBeNull();
+    expect(totalOf(onSurface(typed, choose, { mediaTypeId: 'garnet' }), unpriced)).toBeUndefined();
   });
 
   test('is free only by choice, and that choice does not follow another media', () => {
-    const free = forms.waiveMedia(boat, true);
+    const free = onSurface(boat, waiveMedia, true);
     expect(quote(free, unpriced).job).toMatchObject({
-      pricePerLb: 0,
       adjustedRates: ['pricePerLb'],
       total: 350.73,
     });
-    expect(quote(forms.choose(free, { mediaTypeId: 'garnet' }), unpriced).price).toBeNull();
+    expect(totalOf(onSurface(free, choose, { mediaTypeId: 'garnet' }), unpriced)).toBeUndefined();
+  });
+
+  test('a price typed last week gives way to one changed since in Settings', () => {
+    const left = glassAt(boat, '0.10');
+    expect(quote(formResuming(left, settings), settings).job.pricePerLb).toBe(0.2);
+    expect(quote(formResuming(left, unpriced), unpriced).job.pricePerLb).toBe(0.1);
   });
 });
 
-test('another choice drops the adjustment of its own rate, and no other', () => {
-  const adjusted = {
-    ...boat,
-    adjusted: { consumptionRate: '6', productionRate: '90', laborRate: '95' },
-  };
-  expect(forms.choose(adjusted, { condition: 'medium' }).adjusted).toEqual(adjusted.adjusted);
-  expect(forms.choose(adjusted, { condition: 'heavy' }).adjusted).toEqual({
-    productionRate: '90',
-    laborRate: '95',
+describe('the job type', () => {
+  const tuned = onSurface(boat, withFields, {
+    condition: 'heavy',
+    adjusted: { consumptionRate: '6', productionRate: '90' },
   });
-  expect(forms.applyPreset(adjusted, settings.preset.auto).adjusted).toEqual({
-    consumptionRate: '6',
-    laborRate: '95',
+
+  test('tapping the one that is already chosen changes nothing', () => {
+    expect(applyPreset(tuned, settings.preset.marine)).toBe(tuned);
+  });
+
+  test('another says what it changed, and drops only the rates of those choices', () => {
+    const [after] = applyPreset(tuned, settings.preset.industrial).surfaces;
+    expect(after.adjusted).toEqual(tuned.surfaces[0].adjusted);
+    const [auto] = applyPreset(tuned, settings.preset.auto).surfaces;
+    expect(presetEffects(tuned.surfaces[0], auto, settings)).toEqual([
+      'Condition: Heavy is now Medium. Your consumption was reset.',
+      'Complexity: Moderate is now Complex. Your production was reset.',
+    ]);
+    expect(auto.adjusted).toEqual({});
+  });
+
+  test('leaves what was chosen before it, and the choices of several surfaces', () => {
+    const early = onSurface(blankForm(), choose, { condition: 'heavy' });
+    expect(applyPreset(early, settings.preset.auto).surfaces).toMatchObject([
+      { condition: 'heavy', complexity: 'complex' },
+    ]);
+    const several = withSurface(tuned, '10');
+    expect(applyPreset(several, settings.preset.auto)).toEqual({ ...several, jobType: 'auto' });
   });
 });
 
 test('markup steps by five, within its limits, and back to unadjusted', () => {
   const step = (from, direction) =>
-    forms.stepMarkup(forms.adjustRate(boat, 'markupPct', from), 20, direction).adjusted;
+    stepMarkup(adjustRate(boat, 'markupPct', from), 20, direction).adjusted.markupPct;
   expect([step('12.3', 1), step('3', -1), step('198', 1), step('25', -1), step('x', 1)]).toEqual([
-    { markupPct: '17.3' },
-    { markupPct: '0' },
-    { markupPct: '200' },
-    {},
-    { markupPct: '25' },
+    '17.3',
+    '0',
+    '200',
+    undefined,
+    '25',
   ]);
 });
 
-describe('editing a Draft after Settings changed', () => {
-  const draft = saved(forms.adjustRate(boat, 'travelFee', '75'));
-  const later = settingsOf([
-    business({ laborRate: 90, travelFee: 10 }),
-    mediaPrice('crushed-glass', 0.2),
+describe('surfaces and extras', () => {
+  test("a new surface starts from the last one's choices and rates, and media is summed for each", () => {
+    const heavy = onSurface(
+      onSurface(boat, choose, { condition: 'heavy' }),
+      adjustRate,
+      'productionRate',
+      '50',
+    );
+    const two = withSurface(heavy, '45');
+    expect(two.surfaces[1]).toMatchObject({
+      condition: 'heavy',
+      adjusted: { productionRate: '50' },
+    });
+    const three = withSurface(two, '100', { mediaTypeId: 'coal-slag' });
+    expect(shown(savedJob(three)).slice(0, 3)).toEqual([
+      ['Crushed glass', '$420.00', '2,100 lb × $0.20 · 42 bags of 50 lb'],
+      ['Coal slag', '$105.00', '700 lb × $0.15 · 14 bags of 50 lb'],
+      ['Labor', '$660.00', '8.25 h × $80.00 · adjusted'],
+    ]);
+  });
+
+  test('a blank area is left out beside work, but not beside a discount or another surface', () => {
+    const blank = typedJob('auto', '');
+    expect(savedJob(withExtra(blank, 'Wheels', '60', { quantity: '4' }))).toMatchObject({
+      surfaces: [],
+      total: 324.75,
+    });
+    expect(quote(withExtra(blank, 'Off', '5', { discount: true }), settings).needed).toBe(
+      'Enter the area',
+    );
+    expect(quote(withExtra(addSurface(boat, 'b'), 'Wheels', '60'), settings).needed).toBe(
+      'Finish surface 2',
+    );
+  });
+
+  test('an untouched extra is left out, one with no price stops the total, and one with no words stops Save', () => {
+    expect(savedJob(addExtra(boat, 'a')).extras).toEqual([]);
+    expect(quote(withExtra(boat, 'Primer', ''), settings).needed).toBe('Finish the extra');
+    const nameless = withExtra(boat, '', '100');
+    expect([totalOf(nameless), readEstimate(nameless, settings).fields]).toEqual([790.23, null]);
+  });
+
+  test.each([
+    ['50', true],
+    ['-50', false],
+    ['−$50', true],
+    ['$-50', false],
+  ])('a price of %p with Discount %p takes $50 off', (text, discount) => {
+    expect(totalOf(withExtra(boat, 'Neighbor', text, { discount }))).toBe(627.85);
+  });
+
+  test('a discount over the price is refused in words', () => {
+    const form = withExtra(boat, 'Neighbor', '700', { discount: true });
+    expect(readEstimate(form, settings)).toMatchObject({
+      fields: null,
+      errors: { discount: 'The discount is more than the price.' },
+    });
+  });
+
+  test('removing twice takes one, and it goes back where it was', () => {
+    const form = withExtra(withExtra(boat, 'A', '1'), 'B', '2');
+    const without = removeItem(removeItem(form, 'extras', 'extra-0'), 'extras', 'extra-0');
+    const putBack = (from) => insertItem(from, 'extras', form.extras[0], 0);
+    expect(without.extras).toHaveLength(1);
+    expect(putBack(putBack(without))).toEqual(form);
+  });
+
+  test('the largest estimate fits a record with all else that a job holds, or says why not', () => {
+    const long = 'x'.repeat(120);
+    let form = onSurface(boat, withFields, { name: long });
+    while (form.surfaces.length < 20) form = withSurface(form, '999999.99', { name: long });
+    while (form.extras.length < 50)
+      form = withExtra(form, long, '999999.9999', { unit: 'y'.repeat(20) });
+    expect(() => addSurface(form, 'more')).toThrow('20 surfaces at most');
+    expect(() => addExtra(form, 'more')).toThrow('50 extras at most');
+    const shape = {
+      ...newShape('wall'),
+      sizes: { length: '12', lengthIn: '6', height: '8', quantity: '1' },
+    };
+    const withShapes = (count) =>
+      savedJob({
+        ...form,
+        surfaces: form.surfaces.map((each) => ({ ...each, shapes: Array(count).fill(shape) })),
+      });
+    expect(() => refuseIfTooLarge(withShapes(50))).toThrow('too many shapes');
+    const fitting = withShapes(10);
+    refuseIfTooLarge(fitting);
+    const page = 'z'.repeat(10_000);
+    const sentAs = { business: { name: long, terms: page }, customer: { name: long } };
+    expect(
+      recordProblem({ entity: 'job', id: 'a', payload: { ...fitting, notes: page, sentAs } }),
+    ).toBeNull();
+  });
+});
+
+describe('a set price', () => {
+  const setAt = (setPrice) => quote({ ...boat, setPrice }, settings);
+
+  test('says what it works out to, and does not move with the area', () => {
+    const { job: priced, price } = setAt('1,200');
+    expect(setPriceWorking(priced, price)).toEqual({
+      working: '$4.71 per sq ft · $325.45/h after media and travel · leaves 128.6% markup',
+      warning: false,
+    });
+    expect(totalOf({ ...typedJob('marine', '900'), setPrice: '1200' })).toBe(1299);
+  });
+
+  test('warns under cost', () => {
+    const { job: priced, price } = setAt('500');
+    expect(setPriceWorking(priced, price).warning).toBe(
+      'That is $25.00 under your cost of $525.00.',
+    );
+    expect(shown(priced)).toContainEqual(['Markup −4.8%', '−$25.00', 'what the set price leaves']);
+  });
+});
+
+describe('lead paint', () => {
+  const lead = onSurface(typedJob('industrial', '1000'), choose, { condition: 'lead_paint' });
+  const priceAt = (form, item, unitPrice) =>
+    changeItem(priceLeadItem(form, item, item), 'extras', item, withFields, { unitPrice });
+  const answered = leaveOutLeadItem(priceAt(lead, 'disposal', '400'), 'containment');
+
+  test('has a total, but is not saved until each item is priced or left out', () => {
+    expect(totalOf(lead)).toBe(2662.95);
+    expect(Object.keys(readEstimate(lead, settings).errors)).toEqual(['containment', 'disposal']);
+    expect(readEstimate(priceLeadItem(answered, 'containment', 'c'), settings).fields).toBeNull();
+    expect(savedJob(answered)).toMatchObject({
+      notIncluded: ['containment'],
+      extras: [{ description: 'Disposal', quantity: 4, unit: 'ton', leadItem: 'disposal' }],
+    });
+  });
+
+  test('its tons follow the lead surfaces, on an edit too, until the owner types them', () => {
+    const tonsAt = (form) => savedJob(onSurface(form, typeArea, '1500')).extras[0].quantity;
+    expect(tonsAt(formEditing(savedJob(answered), settings))).toBe(6);
+    expect(tonsAt(withSurface(answered, '1', { condition: 'light' }))).toBe(4);
+    expect(tonsAt(changeItem(answered, 'extras', 'disposal', withFields, { quantity: '5' }))).toBe(
+      5,
+    );
+  });
+
+  test('an item left out keeps its typed price, and nothing is said of lead once there is none', () => {
+    const leftOut = leaveOutLeadItem(answered, 'disposal');
+    expect(savedJob(leftOut).extras).toEqual([]);
+    expect(priceLeadItem(leftOut, 'disposal', 'other')).toEqual(answered);
+    expect(savedJob(onSurface(leftOut, choose, { condition: 'heavy' })).notIncluded).toEqual([]);
+  });
+});
+
+describe('tax exempt', () => {
+  const exempt = { ...boat, taxExempt: true };
+
+  test('starts at 0%, which is stored as adjusted so that an older phone keeps it', () => {
+    const saved = savedJob(exempt);
+    expect(saved).toMatchObject({
+      total: 630,
+      taxExempt: true,
+      adjustedRates: ['taxPct'],
+      areaSqft: 255,
+    });
+    expect(shown(saved)).toContainEqual(['Tax exempt', '$0.00', '']);
+  });
+
+  test('ends with a tax typed on the estimate, or with the exemption', () => {
+    expect(savedJob(adjustRate(exempt, 'taxPct', '5'))).toMatchObject({
+      taxExempt: false,
+      total: 661.5,
+    });
+    const saved = savedJob(exempt);
+    const taxed = { ...formEditing(saved, settings), taxExempt: false };
+    expect(rateNotice(saved, taxed, settings)).toEqual([
+      'Tax: 0% is now 8.25%.',
+      'The total moves from $630.00 to $681.98.',
+    ]);
+  });
+});
+
+describe('a saved job', () => {
+  const whole = withExtra(
+    withExtra(
+      withSurface(
+        onSurface(adjustRate(boat, 'setupHours', '1.5'), withFields, { name: 'Hull' }),
+        '40',
+        {
+          adjusted: { consumptionRate: '9' },
+        },
+      ),
+      'Primer',
+      '1.125',
+      { quantity: '295', unit: 'sq ft', taxable: false },
+    ),
+    'Neighbor',
+    '50',
+    { discount: true },
+  );
+  const later = settingsWith([
+    business({ laborRate: 90, setupHours: 2, minimumCharge: 2000 }),
+    mediaPrice('crushed-glass', 0.25),
   ]);
 
-  test('re-reads the rates that were not adjusted, and says what moved', () => {
-    expect(quote(forms.formEditing(draft), later).job).toMatchObject({
-      laborRate: 90,
-      travelFee: 75,
-      total: 750.17,
-    });
-    expect(rateChanges(draft, later)).toEqual([
-      'Labor rate: $80.00/h is now $90.00/h.',
-      'The total moves from $714.45 to $750.17.',
+  test('shows each line with its own amount', () => {
+    expect(shown(savedJob(adjustRate(whole, 'minimumCharge', '1500')))).toEqual([
+      ['Crushed glass', '$327.00', '1,635 lb × $0.20 · 33 bags of 50 lb · adjusted'],
+      ['Labor', '$380.00', '4.75 h × $80.00 · with 1.5 h of setup · adjusted'],
+      ['Travel', '$50.00', ''],
+      ['Subtotal', '$757.00', ''],
+      ['Markup 20%', '$151.40', ''],
+      ['Blasting price', '$908.40', ''],
+      ['Primer', '$331.88', '295 sq ft × $1.125 · not taxed'],
+      ['Neighbor', '−$50.00', ''],
+      ['Minimum charge', '$259.72', 'brings the job to $1,500.00'],
+      ['Tax 8.25%', '$92.24', ''],
+      ['Total', '$1,542.24', ''],
     ]);
-    expect(rateChanges(draft, settings)).toBeNull();
+  });
+
+  test('opens for editing with nothing changed, whatever it holds', () => {
+    const anyForm = fc
+      .record({
+        areas: fc.array(fc.integer({ min: 1, max: 5000 }), { maxLength: 3 }),
+        prices: fc.array(fc.integer({ min: -10, max: 900 }), { maxLength: 3 }),
+        setPrice: fc.constantFrom(null, '1200'),
+        taxExempt: fc.boolean(),
+        adjusted: fc.constantFrom({}, { minimumCharge: '900' }, { taxPct: '5', setupHours: '1' }),
+      })
+      .map(({ areas, prices, ...terms }) =>
+        prices.reduce(
+          (form, price) => withExtra(form, 'Work', String(price)),
+          areas.reduce((form, area) => withSurface(form, String(area)), { ...boat, ...terms }),
+        ),
+      );
+    const holds = (form) => {
+      const saved = savedJob(form);
+      expect(
+        editedFields(saved, readEstimate(formEditing(saved, settings), settings).fields),
+      ).toEqual({});
+    };
+    fc.assert(fc.property(anyForm, holds), { seed: 10, numRuns: 200 });
+  });
+
+  test('re-reads the rates that were not adjusted, and says what moved', () => {
+    const saved = savedJob(whole);
+    expect(rateNotice(saved, formEditing(saved, settings), settings)).toBeNull();
+    expect(rateNotice(saved, formEditing(saved, later), later)).toEqual([
+      'Media price, Hull: $0.20/lb is now $0.25/lb.',
+      'Media price, Surface 2: $0.20/lb is now $0.25/lb.',
+      'Labor rate: $80.00/h is now $90.00/h.',
+      'Minimum charge: $0.00 is now $2,000.00.',
+      'The total moves from $1,261.10 to $2,083.49.',
+    ]);
+  });
+
+  test('the notice of changed rates stays true as the area changes, or goes', () => {
+    const dearer = settingsWith(pricedBusiness({ laborRate: 90 }));
+    const saved = savedJob(boat);
+    const notice = (form) => rateNotice(saved, form, dearer);
+    const editing = formEditing(saved, dearer);
+    expect(notice(onSurface(editing, typeArea, '300')).at(-1)).toBe(
+      'The total moves from $766.41 to $805.38.',
+    );
+    expect(notice(onSurface(editing, typeArea, '')).join()).not.toMatch(/moves/);
+    expect(notice(adjustRate(editing, 'laborRate', '80'))).toBeNull();
   });
 
   test('asks again for a media that has lost its price', () => {
-    expect(quote(forms.formEditing(draft), unpriced).errors).toHaveProperty('mediaPrice');
-  });
-
-  test("a duplicate takes today's rates throughout", () => {
-    expect(quote(forms.formCopying(draft), later).job).toMatchObject({
-      laborRate: 90,
-      travelFee: 10,
-      adjustedRates: [],
-    });
-  });
-});
-
-test('an edit saves only what it changed, but a price always whole', () => {
-  const before = saved(boat);
-  expect(editedFields(before, saved({ ...boat, description: 'Hull' }))).toEqual({
-    description: 'Hull',
-  });
-  const repriced = editedFields(before, saved({ ...boat, area: '300' }));
-  expect(repriced).toMatchObject({ areaSqft: 300, laborRate: 80, total: 766.41 });
-  expect(repriced).not.toHaveProperty('siteAddress');
-});
-
-describe('the site', () => {
-  const dock = { siteAddress: '12 Dock Road', lat: 33.2, lon: -87.5 };
-  const returning = forms.setCustomer(forms.blankForm(), { customerId: 'harbor' }, dock);
-
-  test('a past site brings its coordinates, and loses them when its address is edited', () => {
-    expect(returning).toMatchObject(dock);
-    expect(forms.typeSiteAddress(returning, '14 Mill Lane')).toMatchObject({
-      lat: null,
-      lon: null,
-    });
-  });
-
-  test("one customer's site never passes to another", () => {
-    expect(forms.setCustomer(returning, { customerId: 'ridge' }, null)).toMatchObject({
-      siteAddress: '',
-      lat: null,
-    });
-  });
-
-  test('a fix taken here outlasts typing the address and choosing the customer', () => {
-    const here = forms.typeSiteAddress(
-      forms.standAtSite(forms.blankForm(), { lat: 1, lon: 2 }),
-      'Back lot',
+    expect(errorsOf(formEditing(savedJob(boat), unpriced), 'first', unpriced)).toHaveProperty(
+      'mediaPrice',
     );
-    expect(forms.setCustomer(here, { customerId: 'harbor' }, dock)).toMatchObject({
-      siteAddress: 'Back lot',
-      lat: 1,
-      lon: 2,
+  });
+
+  test("a duplicate keeps the work, takes today's rates throughout, and makes added work ordinary", () => {
+    const saved = savedJob({ ...whole, setPrice: '900' });
+    const extras = saved.extras.map((extra) => ({ ...extra, added: true }));
+    const done = { ...saved, ...storedPrice({ ...estimateOf(saved), extras }) };
+    expect(shown(done)).toContainEqual(['Neighbor', '−$50.00', 'added work']);
+    expect(savedJob(formCopying(done, later), later)).toMatchObject({
+      laborRate: 90,
+      setupHours: 2,
+      setPrice: null,
+      adjustedRates: [],
+      surfaces: [{ name: 'Hull' }, { consumptionRate: 5, pricePerLb: 0.25 }],
+      extras: [
+        { added: false, taxable: false, unit: 'sq ft' },
+        { added: false, unitPrice: -50 },
+      ],
     });
+  });
+
+  test('an edit saves only what it changed, but a price always whole', () => {
+    const before = { ...savedJob(boat), lines: null };
+    const edit = (form) => editedFields(before, readEstimate(form, settings).fields);
+    expect(edit({ ...boat, description: 'Hull' })).toEqual({ description: 'Hull' });
+    expect(edit(typedJob('marine', '300'))).toMatchObject({
+      areaSqft: 300,
+      laborRate: 80,
+      total: 766.41,
+    });
+    expect(edit(typedJob('marine', '300'))).not.toHaveProperty('siteAddress');
   });
 });
 
-test('a price typed in place last week gives way to the one now in Settings', () => {
-  const left = forms.typeMediaPrice(boat, '0.10');
-  expect(quote(forms.formResuming(left, settings), settings).job.pricePerLb).toBe(0.2);
-  expect(quote(forms.formResuming(left, unpriced), unpriced).job.pricePerLb).toBe(0.1);
+describe('a draft that release 1.0 left', () => {
+  const before = {
+    ...job({ id: 'harbor' }, { lat: 33, lon: -87, adjustedRates: [] }).payload,
+    id: 'boat',
+  };
+  const form = {
+    customerId: 'harbor',
+    newCustomer: null,
+    siteAddress: '12 Dock Road',
+    lat: 33,
+    lon: -87,
+    siteSource: null,
+    outdoor: false,
+    description: 'Hull to ba',
+    jobType: 'marine',
+    mediaTypeId: 'garnet',
+    condition: 'heavy',
+    complexity: 'flat',
+    area: '700',
+    shapes: [
+      { ...omit(newShape('wall'), ['id']), sizes: { length: '60', height: '10', quantity: '1' } },
+    ],
+    adjusted: { productionRate: '70', laborRate: '95' },
+    mediaPrices: { garnet: '0.50' },
+  };
+
+  test('opens whole, with a corrected media price that Settings never got', () => {
+    const stale = settingsWith([business(), mediaPrice('garnet', 5)]);
+    const draft = upgradeDraft('estimate:edit:boat', { jobId: 'boat', before, form });
+    const resumed = formResuming(draft.form, stale);
+    expect(savedJob(resumed, stale)).toMatchObject({
+      ...omit(form, ['newCustomer', 'siteSource', 'area', 'adjusted', 'mediaPrices']),
+      areaSqft: 700,
+      pricePerLb: 0.5,
+      productionRate: 70,
+      laborRate: 95,
+    });
+    expect(draft.before).toMatchObject({ id: 'boat', total: 681.98, extras: [], setPrice: null });
+    expect(upgradeDraft('estimate:edit:boat', draft)).toBe(draft);
+  });
+
+  test('notes that were too long to save are still there', () => {
+    expect(upgradeDraft('notes:boat', 'Gate code')).toEqual({ notes: 'Gate code' });
+  });
 });

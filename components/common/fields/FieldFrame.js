@@ -6,8 +6,8 @@ import { Icon } from '../Icon';
 import { Row } from '../layout';
 import { AppText } from '../AppText';
 
-/** A control's label above it, and its hint or error below. An error waits for `eager` or for Save. */
-export function FieldFrame({ ref, label, hint, error, eager, submitted, children }) {
+/** A control's label and `note` above it, and its hint or error below. An error waits for `eager` or for Save. */
+export function FieldFrame({ ref, label, note, hint, error, eager, submitted, children }) {
   const { submitted: pageSubmitted, track } = useContext(FormContext);
   const ownFrame = useRef(null);
   const frame = ref ?? ownFrame;
@@ -18,7 +18,12 @@ export function FieldFrame({ ref, label, hint, error, eager, submitted, children
 
   return (
     <View ref={frame} collapsable={false} style={styles.stack}>
-      {Boolean(label) && <AppText as="strong">{label}</AppText>}
+      {Boolean(label) && (
+        <Row wrap spread style={styles.ends}>
+          <AppText as="strong">{label}</AppText>
+          {Boolean(note) && <AppText quiet>{note}</AppText>}
+        </Row>
+      )}
       {children}
       {showsError ? (
         <Row role="alert" style={styles.problem}>
@@ -34,5 +39,6 @@ export function FieldFrame({ ref, label, hint, error, eager, submitted, children
 
 const styles = StyleSheet.create({
   stack: { gap: 6 },
+  ends: { rowGap: 0 },
   problem: { alignItems: 'flex-start', gap: space.tight },
 });

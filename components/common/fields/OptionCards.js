@@ -21,7 +21,7 @@ export function OptionCards({ label, options, value, onChange, pairs }) {
             onPress={() => onChange(key)}
             style={[styles.option, pairs && styles.half, chosen && styles.chosen]}
           >
-            {icon && <Icon name={icon} ink={ink} size={26} />}
+            {icon && <Icon name={icon} ink={ink} size={24} />}
             <AppText as="strong" ink={ink} centered>
               {title}
             </AppText>
@@ -50,9 +50,9 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: 6,
-    paddingVertical: space.gap,
+    paddingVertical: space.tight,
   },
-  half: { flexBasis: '45%', justifyContent: 'flex-start' },
+  half: { flexBasis: '45%' },
   chosen: {
     borderColor: paint.action,
     backgroundColor: paint.actionTint,

@@ -31,6 +31,7 @@ const KEYBOARDS = {
 export function TextField({
   ref,
   label,
+  note,
   bare,
   value,
   onChange,
@@ -44,6 +45,7 @@ export function TextField({
   unit,
   large,
   multiline,
+  short,
   before,
   after,
   ...props
@@ -73,7 +75,8 @@ export function TextField({
     <FieldFrame
       ref={frame}
       label={!bare && label}
-      hint={(kind === 'number' && !error && commaReading(value)) || hint}
+      note={note}
+      hint={[kind === 'number' && commaReading(value), hint].filter(Boolean).join(' ')}
       error={error}
       eager={eager}
     >
@@ -103,7 +106,12 @@ export function TextField({
               // On iOS this also puts a Done key above the number pad, which has none.
               enterKeyHint={multiline ? undefined : 'done'}
               placeholderTextColor={paint.quietInk}
-              style={[styles.typing, large && styles.large, multiline && styles.paragraph]}
+              style={[
+                styles.typing,
+                large && styles.large,
+                multiline && styles.paragraph,
+                short && styles.short,
+              ]}
               onChangeText={(text) => {
                 setTyped(true);
                 onChange(text)?.catch?.(showFailure);
@@ -161,4 +169,5 @@ const styles = StyleSheet.create({
   },
   large: { fontSize: 26, fontWeight: '800' },
   paragraph: { minHeight: 112, paddingVertical: space.step, textAlignVertical: 'top' },
+  short: { minHeight: 68 },
 });

@@ -1,0 +1,74 @@
+import { memo, useState } from 'react';
+import { useForm, useItemErrors } from '../../hooks/useEstimateForm';
+import { EXTRA_FORM } from '../../rules/form/extraForm';
+import { includedExtras } from '../../rules/form/leadChanges';
+import { findItem, insertItem, removeItem } from '../../rules/form/listChanges';
+import { extraAsShown, extraSummary, extraTitle } from '../../rules/form/summaries';
+import {
+  changeForm,
+  currentForm,
+  openExtra,
+  setExtraFields,
+  useEstimateView,
+} from '../../store/estimate';
+import { Button } from '../common/Button';
+import { Panel } from '../common/Panel';
+import { RemovableList, RemoveButton } from '../common/RemovableList';
+import { ExtraFields } from './ExtraFields';
+import { FoldedItem } from './FoldedItem';
+
+const FoldedExtra = memo(function FoldedExtra({ id, index }) {
+  const { detail, ...summary } = useForm((form, settings) =>
+    extraSummary(form, settings, id, index),
+  );
+  return <FoldedItem {...summary} lines={[detail]} onPress={() => openExtra(id)} />;
+});
+
+function ExtraPanel({ id, index, onRemove }) {
+  const extra = useForm((form, settings) => extraAsShown(form, settings, id));
+  const errors = useItemErrors(id, ...Object.keys(EXTRA_FORM));
+  const [firstBlank] = useState(() => ['description', 'unitPrice'].find((key) => !extra[key]));
+  const field = (key) => ({
+    value: extra[key],
+    error: errors[key],
+    onChange: (value) => setExtraFields(id, { [key]: value }),
+  });
+  return (
+    <Panel
+      tight
+      icon="add-circle"
+      title={`Extra ${index + 1}`}
+      aside={<RemoveButton name={`extra ${index + 1}`} onPress={onRemove} />}
+    >
+      <ExtraFields field={field} focusOn={firstBlank} />
+      <Button look="tinted" icon="checkmark" title="Done" onPress={() => openExtra(null)} />
+    </Panel>
+  );
+}
+
+function remove(id) {
+  const extra = findItem(currentForm(), 'extras', id);
+  changeForm(removeItem, 'extras', id);
+  return extra;
+}
+
+export function Extras() {
+  const ids = useForm((form) => includedExtras(form).map(({ id }) => id));
+  const openId = useEstimateView(({ openExtraId }) => openExtraId);
+  return (
+    <RemovableList
+      ids={ids}
+      nameOf={extraTitle}
+      onRemove={remove}
+      onPutBack={(extra, index) => changeForm(insertItem, 'extras', extra, index)}
+    >
+      {(id, index, onRemove) =>
+        id === openId ? (
+          <ExtraPanel {...{ id, index, onRemove }} />
+        ) : (
+          <FoldedExtra id={id} index={index} />
+        )
+      }
+    </RemovableList>
+  );
+}

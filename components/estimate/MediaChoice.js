@@ -1,0 +1,69 @@
+import { useFormFields, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
+import { asksMediaPrice } from '../../rules/form/mediaPrice';
+import { waiveMedia, waivesMedia } from '../../rules/form/rateChanges';
+import { choose } from '../../rules/form/surfaceChanges';
+import { mapValues } from '../../rules/objects';
+import { formatRate } from '../../rules/pricing/rateLabels';
+import { nameOfMedia } from '../../rules/pricing/settings';
+import { joinWithDots } from '../../rules/text/format';
+import { changeSurface, typeMediaPrice } from '../../store/estimate';
+import { useSettings } from '../../store/settings';
+import { MediaPriceField } from '../common/fields/MediaPriceField';
+import { SelectField } from '../common/fields/SelectField';
+import { Toggle } from '../common/fields/Toggle';
+
+const withPrice = ({ name, pricePerLb }) =>
+  joinWithDots(name, pricePerLb > 0 && formatRate('pricePerLb', pricePerLb));
+
+export function MediaChoice({ id, priceRef }) {
+  const settings = useSettings();
+  const surface = useSurfaceFields(id, 'mediaTypeId', 'mediaName', 'adjusted');
+  const { mediaPrices } = useFormFields('mediaPrices');
+  const errors = useItemErrors(id, 'mediaPrice');
+  const { mediaTypeId, adjusted } = surface;
+  const name = nameOfMedia(settings, surface);
+  const asks = asksMediaPrice(mediaTypeId, mediaPrices, settings);
+  const waived = waivesMedia(surface);
+  const typed = mediaPrices[mediaTypeId] ?? {
+    text: '',
+    boughtBy: settings.mediaType[mediaTypeId]?.boughtBy ?? 'lb',
+  };
+  const options = mapValues(settings.mediaType, withPrice);
+  // A media that was removed stays on offer to the surface that has it.
+  if (mediaTypeId) options[mediaTypeId] ??= name;
+
+  return (
+    <>
+      <SelectField
+        bare
+        label="Blast media"
+        placeholder="Choose a media"
+        options={options}
+        value={mediaTypeId}
+        onChange={(picked) => changeSurface(id, choose, { mediaTypeId: picked })}
+      />
+      {asks && !('pricePerLb' in adjusted) && (
+        <MediaPriceField
+          ref={priceRef}
+          label={`Price of ${name.toLowerCase()}`}
+          hint="Asked once, and kept in Media prices."
+          value={typed.text}
+          error={errors.mediaPrice}
+          onChange={(text) => typeMediaPrice(surface, { ...typed, text })}
+          unit={{
+            value: typed.boughtBy,
+            onChange: (boughtBy) => typeMediaPrice(surface, { ...typed, boughtBy }),
+          }}
+        />
+      )}
+      {(asks || waived) && (
+        <Toggle
+          label="No charge for media"
+          hint="On this estimate only"
+          value={waived}
+          onChange={(on) => changeSurface(id, waiveMedia, on)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { memo } from 'react';
+import { useForm } from '../../hooks/useEstimateForm';
+import { findItem, insertItem, removeItem } from '../../rules/form/listChanges';
+import { surfaceSummary } from '../../rules/form/summaries';
+import { surfaceTitle } from '../../rules/form/surfaceChanges';
+import { changeForm, currentForm, openSurface, useEstimateView } from '../../store/estimate';
+import { RemovableList } from '../common/RemovableList';
+import { FoldedItem } from './FoldedItem';
+import { SurfacePanel } from './SurfacePanel';
+
+const FoldedSurface = memo(function FoldedSurface({ id, index }) {
+  const { detail, ...summary } = useForm((form, settings) =>
+    surfaceSummary(form, settings, id, index),
+  );
+  return <FoldedItem {...summary} lines={[detail]} onPress={() => openSurface(id)} />;
+});
+
+function remove(id) {
+  const surface = findItem(currentForm(), 'surfaces', id);
+  if (currentForm().surfaces.length === 1) return null;
+  changeForm(removeItem, 'surfaces', id);
+  return surface;
+}
+
+function putBack(surface, index) {
+  changeForm(insertItem, 'surfaces', surface, index);
+  openSurface(surface.id);
+}
+
+/** One surface is open at a time, and the rest fold to a row each. */
+export function Surfaces({ areaRef }) {
+  const ids = useForm(({ surfaces }) => surfaces.map(({ id }) => id));
+  const openId = useEstimateView(({ openSurfaceId }) => openSurfaceId);
+  const isAlone = ids.length === 1;
+  return (
+    <RemovableList ids={ids} nameOf={surfaceTitle} onRemove={remove} onPutBack={putBack}>
+      {(id, index, onRemove) =>
+        isAlone || id === openId ? (
+          <SurfacePanel {...{ id, index, isAlone, areaRef, onRemove }} />
+        ) : (
+          <FoldedSurface id={id} index={index} />
+        )
+      }
+    </RemovableList>
+  );
+}

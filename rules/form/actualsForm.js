@@ -1,0 +1,68 @@
+// "How did it go?": the two figures that a finished job may record.
+import { Big } from 'big.js';
+import { limitProblem } from '../limits.js';
+import { estimatedFigures } from '../pricing/actuals.js';
+import { totalArea } from '../pricing/storedPrice.js';
+import { LEARNED_RATES, toRate } from '../pricing/suggestRates.js';
+import { formatRate } from '../pricing/rateLabels.js';
+import { formatArea } from '../text/format.js';
+import { readLimited } from '../text/numbers.js';
+import { BAG_LB } from '../trade.js';
+import { asChosen, optionalNumber } from './fieldReaders.js';
+
+// Rigs differ from the tables by a few times. This far over or under is a slip of the thumb.
+const ABSURD_TIMES = 25;
+
+const SPELLED_UNIT = /\s*(?:(bags?)|lbs?|pounds?)\.?\s*$/i;
+
+function readMediaUsed(text, { usedIn }) {
+  if (!text.trim()) return { value: null };
+  const spelled = SPELLED_UNIT.exec(text);
+  const figure = text.replace(SPELLED_UNIT, '');
+  if (!(spelled ? spelled[1] : usedIn === 'bag')) return readLimited('mediaUsedLb', figure);
+  const { value, error } = readLimited('bagsUsed', figure);
+  return error ? { error } : { value: Big(value).times(BAG_LB).toNumber() };
+}
+
+export const ACTUALS_FORM = {
+  blastHours: optionalNumber('blastHours'),
+  mediaUsed: readMediaUsed,
+  usedIn: asChosen,
+};
+
+/** Media is shown in bags wherever it came to whole ones. */
+export function typedActuals({ blastHours, mediaUsedLb }) {
+  const isBags = !mediaUsedLb || mediaUsedLb % BAG_LB === 0;
+  return {
+    blastHours,
+    mediaUsed: mediaUsedLb && (isBags ? mediaUsedLb / BAG_LB : mediaUsedLb),
+    usedIn: isBags ? 'bag' : 'lb',
+  };
+}
+
+/** Errors by field, for figures that no job of this size could have. */
+export function absurdActuals(job, { blastHours, mediaUsed }) {
+  const areaSqft = totalArea(job);
+  if (areaSqft === 0) return {};
+  const estimated = estimatedFigures(job);
+  const figures = { areaSqft, blastHours, mediaUsedLb: mediaUsed };
+
+  function problem(key, fewest) {
+    const { figure, of } = LEARNED_RATES[key];
+    if (!figures[figure]) return null;
+    const rate = toRate(of(figures));
+    const times = estimated[figure] > 0 ? figures[figure] / estimated[figure] : 1;
+    const isAbsurd =
+      rate === 0 || limitProblem(key, rate) || times > ABSURD_TIMES || times < fewest;
+    return (
+      isAbsurd && `On ${formatArea(areaSqft)} that is ${formatRate(key, rate)}. Check the figure.`
+    );
+  }
+
+  // Media that is swept up and used again can truly come to a sliver of the estimate.
+  const errors = {
+    blastHours: problem('productionRate', 1 / ABSURD_TIMES),
+    mediaUsed: problem('consumptionRate', 0),
+  };
+  return Object.fromEntries(Object.entries(errors).filter(([, error]) => error));
+}

@@ -1,0 +1,51 @@
+// Lead paint must be contained and disposed of. Each of those is an extra, or is said to be left out.
+import { Big } from 'big.js';
+import { LIMITS } from '../limits.js';
+import { sum } from '../pricing/money.js';
+import { LEAD_ITEMS, POUNDS_IN } from '../trade.js';
+import { BLANK_EXTRA } from './extraForm.js';
+import { insertItem } from './listChanges.js';
+
+const isLead = ({ condition }) => condition === 'lead_paint';
+
+export const hasLead = (surfaces) => surfaces.some(isLead);
+
+/** The tons of media that these priced surfaces leave to dispose of, rounded up. */
+export function tonsOfWaste(surfaces) {
+  const blasted = hasLead(surfaces) ? surfaces.filter(isLead) : surfaces;
+  const pounds = sum(
+    blasted.map((surface) => Big(surface.areaSqft).times(surface.consumptionRate)),
+  );
+  const tons = pounds.div(POUNDS_IN.ton).round(2, Big.roundUp).toNumber();
+  return Math.max(tons, LIMITS.extraQuantity.min);
+}
+
+/** An item marked as not included keeps its typing, out of sight, in case it is priced after all. */
+export const includedExtras = ({ extras, notIncluded }) =>
+  extras.filter(({ leadItem }) => !notIncluded.includes(leadItem));
+
+/** 'priced', 'notIncluded', or null while the owner has not said. */
+export function leadAnswer({ extras, notIncluded }, item) {
+  if (notIncluded.includes(item)) return 'notIncluded';
+  return extras.some(({ leadItem }) => leadItem === item) ? 'priced' : null;
+}
+
+export const leaveOutLeadItem = (form, item) => ({
+  ...form,
+  notIncluded: Object.keys(LEAD_ITEMS).filter(
+    (key) => key === item || form.notIncluded.includes(key),
+  ),
+});
+
+export function priceLeadItem(form, item, id) {
+  const included = { ...form, notIncluded: form.notIncluded.filter((key) => key !== item) };
+  if (leadAnswer(included, item)) return included;
+  return insertItem(included, 'extras', {
+    ...BLANK_EXTRA,
+    id,
+    description: LEAD_ITEMS[item],
+    leadItem: item,
+    // A quantity of null follows the tons of media until the owner types one.
+    ...(item === 'disposal' && { quantity: null, unit: 'ton' }),
+  });
+}

@@ -1,0 +1,178 @@
+// From a typed estimate to its price. Each surface and extra is read once, until it changes.
+import { memoize } from '../memoize.js';
+import { isEmpty, mapValues, omit, pick } from '../objects.js';
+import { measure } from '../pricing/measure.js';
+import { JOB_RATES, priceJob, SURFACE_RATES, Unpriceable } from '../pricing/priceJob.js';
+import { RATE_LABELS } from '../pricing/rateLabels.js';
+import { jobRates, nameOfMedia, surfaceRates } from '../pricing/settings.js';
+import { storedPrice } from '../pricing/storedPrice.js';
+import { readLimited } from '../text/numbers.js';
+import { MEDIA } from '../trade.js';
+import { EXTRA_FORM, extraFrom } from './extraForm.js';
+import { asTyped, optionalName, readFields } from './fieldReaders.js';
+import { hasLead, includedExtras, tonsOfWaste } from './leadChanges.js';
+import { asksMediaPrice, readTypedPrice } from './mediaPrice.js';
+import { isTaxExempt } from './siteChanges.js';
+import { areaOf, isBlankSurface, isTyped } from './surfaceChanges.js';
+
+// These stop Save, but not the total.
+const WORDS = ['name', 'description', 'unit'];
+
+/** The `usual` rates, with those that were adjusted read over them. */
+function readRates(keys, usual, adjusted) {
+  const adjustedRates = keys.filter((key) => key in adjusted);
+  const readers = mapValues(pick({}, adjustedRates), (_, key) => (text) => readLimited(key, text));
+  const { values, errors } = readFields(readers, adjusted);
+  return { values: { ...usual, ...values, adjustedRates }, errors };
+}
+
+function readArea(surface) {
+  const problem = !isTyped(surface) && measure(surface.shapes).problem;
+  return problem ? { error: problem } : readLimited('areaSqft', areaOf(surface));
+}
+
+// Zero is not a price: that takes "No charge for media".
+function readMediaPrice(typed, name) {
+  const read = typed ? readTypedPrice(typed) : { value: 0 };
+  if (read.value !== 0) return read;
+  return { error: `Enter what ${name.toLowerCase()} costs, or choose No charge for media.` };
+}
+
+const readSurface = memoize((surface, mediaPrices, settings) => {
+  const { mediaTypeId, adjusted } = surface;
+  const mediaName = nameOfMedia(settings, surface);
+  const asks = asksMediaPrice(mediaTypeId, mediaPrices, settings) && !('pricePerLb' in adjusted);
+  const typed = readFields(
+    {
+      area: () => readArea(surface),
+      name: optionalName,
+      ...(asks && { mediaPrice: () => readMediaPrice(mediaPrices[mediaTypeId], mediaName) }),
+    },
+    surface,
+  );
+  const rates = readRates(SURFACE_RATES, surfaceRates(settings, surface), adjusted);
+  return {
+    errors: { ...typed.errors, ...rates.errors },
+    value: {
+      ...pick(surface, ['id', 'mediaTypeId', 'condition', 'complexity']),
+      name: typed.values.name,
+      areaSqft: typed.values.area,
+      shapes: surface.shapes.map((shape) => omit(shape, ['id'])),
+      mediaName: mediaTypeId in MEDIA ? null : mediaName,
+      ...rates.values,
+      ...(asks && { pricePerLb: typed.values.mediaPrice }),
+    },
+  };
+});
+
+const readExtra = memoize((extra, quantity) => {
+  const { values, errors } = readFields(EXTRA_FORM, { ...extra, quantity });
+  return {
+    errors,
+    value: { id: extra.id, ...extraFrom(values), added: false, leadItem: extra.leadItem },
+  };
+});
+
+const isBlankExtra = ({ description, unitPrice, leadItem }) =>
+  !leadItem && !description.trim() && !unitPrice.trim();
+
+/** The surfaces and extras that count. A lone blank surface does not, beside an extra that is work. */
+export function partsOf(form) {
+  const extras = includedExtras(form).filter((extra) => !isBlankExtra(extra));
+  const isExtrasAlone =
+    form.surfaces.length === 1 &&
+    isBlankSurface(form.surfaces[0]) &&
+    extras.some(({ discount, leadItem }) => !discount && !leadItem);
+  return { surfaces: isExtrasAlone ? [] : form.surfaces, extras };
+}
+
+const firstFigureIn = (errors) => Object.keys(errors).find((field) => !WORDS.includes(field));
+
+function surfaceNeeds({ errors }, surface, index, count) {
+  const field = firstFigureIn(errors);
+  if (!field) return null;
+  if (count > 1) return `Finish surface ${index + 1}`;
+  if (field === 'area')
+    return isBlankSurface({ ...surface, name: '' }) ? 'Enter the area' : 'Check the area';
+  return field === 'mediaPrice' ? 'Enter the media price' : checkRate(field);
+}
+
+const checkRate = (key) => `Check the ${RATE_LABELS[key].label.toLowerCase()}`;
+
+function readTerms(form, settings) {
+  const isExempt = isTaxExempt(form);
+  const rates = readRates(JOB_RATES, jobRates(settings, isExempt), form.adjusted);
+  const setPrice =
+    form.setPrice === null ? { value: null } : readLimited('setPrice', form.setPrice);
+  const taxExempt = isExempt && rates.values.taxPct === 0;
+  return {
+    errors: { ...rates.errors, ...(setPrice.error && { setPrice: setPrice.error }) },
+    values: {
+      ...rates.values,
+      setPrice: setPrice.value,
+      taxExempt,
+      // Marked as adjusted, the 0% outlasts an edit on a phone that knows nothing of exemption.
+      adjustedRates: JOB_RATES.filter(
+        (key) => key in form.adjusted || (taxExempt && key === 'taxPct'),
+      ),
+    },
+  };
+}
+
+/**
+ * - `errors` are the form's own by field, and `items` has each surface's and extra's `{ value, errors }` by id.
+ * - `estimate` is what was priced, `price` its lines, and `job` the fields to store.
+ * - Those three are null while something is `needed`, which says what in a few words.
+ */
+export const quote = memoize((form, settings) => {
+  const parts = partsOf(form);
+  const surfaces = parts.surfaces.map((each) => readSurface(each, form.mediaPrices, settings));
+  const surfaceNeed = form.jobType
+    ? surfaces
+        .map((read, index) => surfaceNeeds(read, parts.surfaces[index], index, surfaces.length))
+        .find(Boolean)
+    : 'Pick a job type';
+  const valuesOf = (reads) => reads.map(({ value }) => value);
+  const followsTons = parts.extras.some(({ quantity }) => quantity === null);
+  const tons =
+    (followsTons || hasLead(parts.surfaces)) && !surfaceNeed
+      ? asTyped(tonsOfWaste(valuesOf(surfaces)))
+      : '';
+  const extras = parts.extras.map((extra) => readExtra(extra, extra.quantity ?? tons));
+  const terms = readTerms(form, settings);
+
+  const unpriced = {
+    errors: { ...(!form.jobType && { jobType: 'Pick a job type.' }), ...terms.errors },
+    items: Object.fromEntries([...surfaces, ...extras].map((read) => [read.value.id, read])),
+    tons,
+    estimate: null,
+    price: null,
+    job: null,
+  };
+  const needed =
+    surfaceNeed ??
+    (extras.some(({ errors }) => firstFigureIn(errors)) ? 'Finish the extra' : null) ??
+    (isEmpty(terms.errors) ? null : checkRate(firstFigureIn(terms.errors)));
+  if (needed) return { ...unpriced, needed };
+
+  const estimate = {
+    jobType: form.jobType,
+    surfaces: valuesOf(surfaces),
+    extras: valuesOf(extras),
+    notIncluded: hasLead(parts.surfaces) ? form.notIncluded : [],
+    ...terms.values,
+  };
+  const { price, problem } = tryPrice(estimate);
+  if (problem) return { ...unpriced, errors: { discount: problem }, needed: 'Check the discount' };
+  return { ...unpriced, estimate, price, job: storedPrice(estimate, price), needed: null };
+});
+
+/** `{ price }`, or the `problem` with an estimate whose figures are each within their limits. */
+export function tryPrice(estimate) {
+  try {
+    return { price: priceJob(estimate) };
+  } catch (error) {
+    if (error instanceof Unpriceable) return { problem: error.message };
+    throw error;
+  }
+}

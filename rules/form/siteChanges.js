@@ -1,0 +1,107 @@
+// Whom an estimate is for, and where.
+import { omit, pick } from '../objects.js';
+import { readEmail } from '../text/email.js';
+import { isPhoneNumber, searchText } from '../text/search.js';
+import { asTyped } from './fieldReaders.js';
+
+export const NO_CUSTOMER = {
+  customerId: null,
+  // The stored customer's switch. One who is being typed in has their own.
+  taxExempt: false,
+  newCustomer: null,
+  // A half-typed customer waits here while a stored one is chosen.
+  setAsideCustomer: null,
+};
+
+const NO_LOCATION = {
+  lat: null,
+  lon: null,
+  // 'asked' or 'unasked' for a fix taken by this form, and null for an earlier job's.
+  fix: null,
+  // The address that the coordinates go with. A blank one goes with whatever is typed.
+  locatedAddress: '',
+};
+
+// `pastAddress` is the address as an earlier job gave it, which belongs to that job's customer.
+export const NO_SITE = { siteAddress: '', pastAddress: '', ...NO_LOCATION };
+
+export function siteOf(job) {
+  const address = asTyped(job.siteAddress);
+  return {
+    ...NO_SITE,
+    ...pick(job, ['lat', 'lon']),
+    siteAddress: address,
+    pastAddress: address,
+    locatedAddress: address,
+  };
+}
+
+/** "12 Dock Road, Unit 2" is still at 12 Dock Road. */
+const isAt = (address, place) => searchText(address.trim()).startsWith(searchText(place.trim()));
+
+/** True where the address has become another, so that the owner must say if the coordinates hold. */
+export const isLocationInDoubt = ({ lat, siteAddress, locatedAddress }) =>
+  lat !== null && !isAt(siteAddress, locatedAddress);
+
+export const keepLocation = (form) => ({ ...form, locatedAddress: '' });
+
+export const clearLocation = (form) => ({ ...form, ...NO_LOCATION });
+
+export const standAtSite = (form, { lat, lon }) => ({
+  ...clearLocation(form),
+  lat,
+  lon,
+  fix: 'asked',
+});
+
+const hasPastSite = ({ pastAddress, siteAddress }) =>
+  Boolean(pastAddress) && isAt(siteAddress, pastAddress);
+
+/** A fix that the owner did not ask for only fills a gap. */
+export const standNearSite = (form, place) =>
+  form.lat !== null || hasPastSite(form) ? form : { ...standAtSite(form, place), fix: 'unasked' };
+
+/** An address typed here stays, as does a fix that was asked for. The rest follows the customer. */
+function siteForCustomer(form, lastJob) {
+  if (form.siteAddress.trim() && !hasPastSite(form)) return {};
+  const hasLastSite = Boolean(lastJob?.siteAddress) || Number.isFinite(lastJob?.lat);
+  if (hasLastSite && form.fix !== 'asked') return siteOf(lastJob);
+  return form.fix ? omit(NO_SITE, Object.keys(NO_LOCATION)) : NO_SITE;
+}
+
+export function chooseCustomer(form, customer, lastJob) {
+  if (customer.id === form.customerId) return form;
+  return {
+    ...form,
+    ...siteForCustomer(form, lastJob),
+    customerId: customer.id,
+    taxExempt: customer.taxExempt,
+    newCustomer: null,
+    setAsideCustomer: form.newCustomer ?? form.setAsideCustomer,
+    adjusted: customer.taxExempt ? omit(form.adjusted, ['taxPct']) : form.adjusted,
+  };
+}
+
+function fieldFor(search) {
+  if (isPhoneNumber(search)) return 'phone';
+  return readEmail(search) ? 'email' : 'name';
+}
+
+/** Goes on with any half-typed customer. What was searched for fills its field, if that is blank. */
+export function startCustomer(form, id, search) {
+  const typed = form.newCustomer ?? form.setAsideCustomer ?? { name: '', email: '', phone: '' };
+  const field = fieldFor(search);
+  const newCustomer = { ...typed, [field]: typed[field] || search.trim() };
+  if (form.newCustomer) return { ...form, newCustomer };
+  return { ...form, ...siteForCustomer(form, null), ...NO_CUSTOMER, customerId: id, newCustomer };
+}
+
+/** Brings the form up to date with its stored customer, who is null once deleted. */
+export function followCustomer(form, customer) {
+  if (form.newCustomer || !form.customerId) return form;
+  if (!customer) return { ...form, customerId: null, taxExempt: false };
+  return customer.taxExempt === form.taxExempt ? form : { ...form, taxExempt: customer.taxExempt };
+}
+
+export const isTaxExempt = ({ newCustomer, taxExempt }) =>
+  Boolean(newCustomer ? newCustomer.taxExempt : taxExempt);
