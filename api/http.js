@@ -5,6 +5,9 @@ import { sendUntilStalled } from './stalls';
 /** A `timeout` is how long a call may go with no progress. */
 export const http = create({ baseURL: BACKEND_URL, timeout: 30_000, adapter: sendUntilStalled });
 
+/** For calls that the server cannot answer until a mail server has. */
+export const LONG_TIMEOUT_MS = 120_000;
+
 let keeper = null;
 
 /** The session service hands over `{ token(), renew(), gone() }` for each sign-in. */
