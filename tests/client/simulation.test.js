@@ -71,6 +71,7 @@ async function simulate(seed, account) {
     });
     const changed = (await phone.rows()).filter((row) => before.get(keyOf(row)) !== row.changeId);
     if (changed.length === 0) return;
+    step.phone = phone;
     step.seen = new Set([...phone.knows.values()].flat());
     steps.push(step);
     for (const key of changed.map(keyOf))
@@ -179,27 +180,6 @@ test.each(SEEDS)(
   'seed %i: all agree, each merge rule holds, and numbers run unbroken',
   async (seed) => {
     const { steps, held, breaches, wasRestored, stored } = await simulate(seed, account);
-    if (process.env.TRACE)
-      require('node:fs').writeFileSync(
-        '/tmp/trace.json',
-        JSON.stringify(
-          {
-            steps: steps.map((s, i) => ({
-              i,
-              ...s,
-              seen: [...s.seen]
-                .map((o) => steps.indexOf(o))
-                .sort((a, b) => a - b)
-                .join(),
-            })),
-            stored,
-          },
-          null,
-          0,
-        )
-          .replaceAll('{"i"', '\n{"i"')
-          .replaceAll('{"entity"', '\n{"entity"'),
-      );
     expect(steps.length).toBeGreaterThan(20);
     for (const rows of held) {
       expect(rows.filter(({ syncState }) => syncState !== 'synced')).toEqual([]);
@@ -212,11 +192,14 @@ test.each(SEEDS)(
         ...workStands(steps, stored),
       ]),
     ]).toEqual([]);
-    for (const numbered of wasRestored ? [] : ['job', 'invoice']) {
+    for (const numbered of ['job', 'invoice']) {
       const numbers = stored
         .filter(({ entity, number }) => entity === numbered && number)
         .map(({ number }) => number);
-      expect(numbers.sort((a, b) => a - b)).toEqual(numbers.map((_, index) => index + 1));
+      // A restore can skip the number of a job that was deleted, but never gives one twice.
+      expect(new Set(numbers).size).toBe(numbers.length);
+      if (!wasRestored)
+        expect(numbers.sort((a, b) => a - b)).toEqual(numbers.map((_, index) => index + 1));
     }
   },
 );

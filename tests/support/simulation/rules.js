@@ -49,9 +49,15 @@ export function partsStand(steps, records, { wasRestored }) {
           .map(({ sentAt }) => sentAt),
       );
     const isContested = writes.some((a) => writes.some((b) => areRivals(a, b)));
+    // A restore forgets who wrote what, so a phone's own earlier write can come back as a rival.
+    const isOwnEarlier = (value) =>
+      writes.some(({ seen, phone }) =>
+        [...seen].some((write) => write.value === value && write.phone === phone),
+      );
     return breaches(name, {
       'rule 3, a write with no rival stands': latest.length > 1 || winner,
-      'rule 3, nothing is logged without a rival': isContested || lost.length === 0,
+      'rule 3, nothing is logged without a rival':
+        isContested || lost.every((value) => wasRestored && isOwnEarlier(value)),
       'rule 4, the later write wins':
         wasRestored || latest.every((write) => !winner || write.sentAt <= timeOf(winner)),
       'rule 4, the loser is logged': latest.every(
