@@ -15,7 +15,7 @@ const ascending = (dayOfCard) => (a, b) => {
   return Number(first > second) - Number(first < second);
 };
 
-const partPaid = (total, balance) => balance !== total && `Balance of ${formatMoney(total)}`;
+const partPaid = (total, balance) => balance !== total && `Left to pay of ${formatMoney(total)}`;
 
 const cardsOf = (cards, workerId) =>
   workerId ? cards.filter(({ crewIds }) => crewIds.includes(workerId)) : cards;

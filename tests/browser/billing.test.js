@@ -70,7 +70,7 @@ test('a $640 deposit and $400 of added work bill $1,715.76 with $1,075.76 due, o
   await phone.page.clock.fastForward(15 * 86_400_000);
   await phone.sees('Overdue invoices');
   expect(await phone.role('button', /^=1\+1/).innerText()).toMatch(
-    /\$1,075\.76[^]*Balance of \$1,715\.76/,
+    /\$1,075\.76[^]*Left to pay of \$1,715\.76/,
   );
 
   await phone.setOffline(true);
