@@ -6,6 +6,8 @@ import { EmptyList } from '../../components/common/EmptyList';
 import { NavyBand } from '../../components/common/NavyBand';
 import { Page } from '../../components/common/Page';
 import { StageBadge } from '../../components/common/Pills';
+import { UnsavedTyping } from '../../components/estimate/UnsavedTyping';
+import { Actuals } from '../../components/job/Actuals';
 import { EstimatePanel } from '../../components/job/EstimatePanel';
 import { InvoicePanel } from '../../components/job/InvoicePanel';
 import { ReachCustomer } from '../../components/job/ReachCustomer';
@@ -69,12 +71,14 @@ export function JobScreen({ navigation, route }) {
         <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
         <AppText ink={paint.paper}>{joinWithDots(workInWords(job), job.siteAddress)}</AppText>
       </NavyBand>
+      <UnsavedTyping job={job} />
       <ReachCustomer job={job} customer={customer} />
       <StepGuard stage={thread.stage}>
         <EstimatePanel {...panel} />
         <WorkPanel {...panel} />
         <InvoicePanel {...panel} />
       </StepGuard>
+      {job.jobStatus === 'completed' && <Actuals {...panel} />}
       <Button
         icon="copy-outline"
         title="Duplicate at today's rates"
