@@ -1,20 +1,32 @@
-import { Fragment, useState } from 'react';
+import { createContext, Fragment, useContext, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, tone } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Row } from './layout';
 
-/** Buttons rest after a press, where an IconButton does not, so a double tap removes only one. */
+const ListLength = createContext(0);
+
+/** Any of these may slide under the finger, so each is made anew, and so rests, when the list changes. */
 export function RemoveButton({ name, iconOnly, onPress }) {
   return (
     <Button
+      key={useContext(ListLength)}
       look="link"
       icon="trash-outline"
       title={iconOnly ? '' : 'Remove'}
       label={`Remove ${name}`}
       onPress={onPress}
     />
+  );
+}
+
+function Removed({ name, onPutBack }) {
+  return (
+    <Row wrap spread role="status" style={styles.removed}>
+      <AppText ink={tone.plain.ink} style={styles.words}>{`Removed ${name}.`}</AppText>
+      <Button icon="arrow-undo-outline" title="Put back" onPress={onPutBack} />
+    </Row>
   );
 }
 
@@ -29,23 +41,19 @@ export function RemovableList({ ids, nameOf, onRemove, onPutBack, children }) {
       {children(id, index, () => setRemoved({ item: onRemove(id), index }))}
     </Fragment>
   ));
-  if (!removed?.item) return rows;
-
-  const { item, index } = removed;
-  function putBack() {
-    onPutBack(item, index);
-    setRemoved(null);
+  if (removed?.item) {
+    const { item, index } = removed;
+    const putBack = () => {
+      onPutBack(item, index);
+      setRemoved(null);
+    };
+    rows.splice(
+      index,
+      0,
+      <Removed key={`removed ${item.id}`} name={nameOf(item, index)} onPutBack={putBack} />,
+    );
   }
-  const undo = (
-    <Row key="removed" wrap spread role="status" style={styles.removed}>
-      <AppText
-        ink={tone.plain.ink}
-        style={styles.words}
-      >{`Removed ${nameOf(item, index)}.`}</AppText>
-      <Button icon="arrow-undo-outline" title="Put back" onPress={putBack} />
-    </Row>
-  );
-  return [...rows.slice(0, index), undo, ...rows.slice(index)];
+  return <ListLength value={ids.length}>{rows}</ListLength>;
 }
 
 const styles = StyleSheet.create({

@@ -99,7 +99,7 @@ export function SurfacePanel({ id, index, isAlone, areaRef, onRemove }) {
       <Button
         look="link"
         title="Name it"
-        label="Name it: this surface"
+
         onPress={() => setIsNaming(true)}
       />
     )

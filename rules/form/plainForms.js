@@ -8,20 +8,8 @@ import {
   requiredName,
   requiredNumber,
 } from './fieldReaders.js';
-import { formatNumber } from '../text/format.js';
-import { readLimited } from '../text/numbers.js';
 
-const firstNumber =
-  (least = 1) =>
-  (text) => {
-    const read = readLimited('firstNumber', text.trim() || String(least));
-    return read.value < least
-      ? { error: `Enter ${formatNumber(least)} or more. Numbers only move up.` }
-      : read;
-  };
-
-/** `saved` is the business as it stands, or null before Setup. */
-export const businessForm = (saved) => ({
+export const BUSINESS_FORM = {
   name: requiredName('Enter the business name.'),
   logoId: (logoId) => ({ value: logoId || null }),
   phone: optionalText('phone'),
@@ -34,10 +22,8 @@ export const businessForm = (saved) => ({
   minimumCharge: numberOrZero('minimumCharge'),
   terms: optionalText('page'),
   invoiceTerms: optionalText('page'),
-  firstEstimateNumber: firstNumber(saved?.firstEstimateNumber),
-  firstInvoiceNumber: firstNumber(saved?.firstInvoiceNumber),
   locationMode: asChosen,
-});
+};
 
 export const CUSTOMER_FORM = {
   name: requiredName("Enter the customer's name."),

@@ -1,4 +1,3 @@
-import { AppText } from '../../components/common/AppText';
 import { TextField, RateField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { FieldFrame } from '../../components/common/fields/FieldFrame';
@@ -7,10 +6,9 @@ import { Panel } from '../../components/common/Panel';
 import { LogoField } from '../../components/settings/LogoField';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { useRecordForm } from '../../hooks/useRecordForm';
-import { businessForm } from '../../rules/form/plainForms';
+import { BUSINESS_FORM } from '../../rules/form/plainForms';
 import { BUSINESS_ID } from '../../rules/pricing/settings';
 import { LOCATION_MODES } from '../../rules/trade';
-import { useSettings } from '../../store/settings';
 
 const BLANK = { locationMode: 'address' };
 const MODES = Object.entries(LOCATION_MODES).map(([key, title]) => ({ key, title }));
@@ -21,7 +19,7 @@ const EDIT = { title: 'Business', afterSave: BACK_TO_TODAY };
 
 export function BusinessScreen({ route }) {
   const isSetup = route.name === 'Setup';
-  const form = useRecordForm('business', BUSINESS_ID, businessForm(useSettings().business), BLANK);
+  const form = useRecordForm('business', BUSINESS_ID, BUSINESS_FORM, BLANK);
   return (
     <FormPage form={form} {...(isSetup ? SETUP : EDIT)}>
       {(field) => (
@@ -76,21 +74,6 @@ export function BusinessScreen({ route }) {
               label="Invoice terms"
               hint="Printed under the total of each invoice."
               {...field('invoiceTerms')}
-            />
-          </Panel>
-          <Panel icon="list" title="Where numbers start">
-            <AppText quiet>To carry on from another tool. Numbers only move up.</AppText>
-            <TextField
-              kind="number"
-              label="First estimate number"
-              placeholder="1"
-              {...field('firstEstimateNumber')}
-            />
-            <TextField
-              kind="number"
-              label="First invoice number"
-              placeholder="1"
-              {...field('firstInvoiceNumber')}
             />
           </Panel>
           <Panel icon="location" title="Job site location">

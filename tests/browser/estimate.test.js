@@ -2,7 +2,7 @@ import { chromium } from 'playwright-core';
 import { formatMoney } from '../../rules/text/format.js';
 import { RATE_LABELS } from '../../rules/pricing/rateLabels.js';
 import cases from '../cases/estimates.json';
-import { launchOptions, PHONE } from '../support/browser.js';
+import { launchOptions, PHONE, SMALL_PHONE } from '../support/browser.js';
 import { scratchFolder } from '../support/folders.js';
 import { business, customer, job, pricedBusiness } from '../support/records.js';
 import { until } from '../support/waiting.js';
@@ -20,9 +20,18 @@ test('every worked case is priced right with the network off', async () => {
     for (const [key, value] of Object.entries(input))
       await phone.type(RATE_LABELS[key]?.label ?? 'Area in sq ft', String(value));
     await phone.totalIs(formatMoney(expected.total));
-    expect(await phone.role('group', 'Labor').innerText()).toContain(
-      formatMoney(expected.laborCost),
-    );
+    for (const [label, key] of [
+      ['Crushed glass', 'mediaCost'],
+      ['Labor', 'laborCost'],
+      ['Subtotal', 'subtotal'],
+      [/^Markup /, 'markupAmt'],
+      [/^Tax /, 'taxAmt'],
+      ['Total', 'total'],
+    ])
+      await phone
+        .role('group', label)
+        .getByText(formatMoney(expected[key]), { exact: true })
+        .waitFor();
   }
 });
 
@@ -58,6 +67,7 @@ test('bad input gets a message at its field, shows no total, and loses nothing',
     ['Area in sq ft', '0', 'Enter 1 to 1,000,000 sq ft.', '255 sq ft'],
     ['Area in sq ft', '1,000,001', 'Enter 1 to 1,000,000 sq ft.', ' 255 '],
     ['Area in sq ft', '12x10', 'For length × height, use Measure.', '255'],
+    ['Area in sq ft', '1,2000', 'Enter one number, such as 12.5.', '255,0'],
     ['Production', '0', 'Enter 0.01 to 10,000 sq ft an hour.', '100'],
     ['Markup', '201', 'Enter 0 to 200%.', '20%'],
   ]) {
@@ -146,6 +156,89 @@ test('Measure fills the area, and its list stays with the estimate', async () =>
   await phone.sees('−36 sq ft');
 });
 
+test('Measure takes feet and inches, keeps a typed area, and loses no shape to a double tap', async () => {
+  const phone = await world.ownerWith([], { viewport: SMALL_PHONE });
+  async function addWall(position, sizes) {
+    await phone.tap('Wall, floor or panel');
+    const shape = phone.role('group', `${position}. Wall, floor or panel`);
+    for (const [label, text] of Object.entries(sizes)) await phone.type(label, text, shape);
+    return shape;
+  }
+  await phone.startEstimate('Residential', '');
+  await phone.tap('Measure');
+  await addWall(1, { Length: '12', 'Length, inches': '6', Height: '8' });
+  await phone.tap('Done');
+  expect(await phone.typed('Area in sq ft')).toBe('100');
+  await phone.type('Area in sq ft', '700');
+  await phone.tap('Measure');
+  await phone.role('button', 'Use 100 sq ft').waitFor();
+  expect(await phone.faults()).toEqual([]);
+  await phone.tap('Done');
+  expect(await phone.typed('Area in sq ft')).toBe('700');
+
+  await phone.tap('Measure');
+  await phone.role('switch', 'Take away', await addWall(2, { Length: '40', Height: '10' })).click();
+  await phone.tap('Done');
+  await phone.sees('More is taken away than was added.');
+  await phone.role('button', 'Remove shape 1').dblclick();
+  await phone.sees('1. Wall, floor or panel');
+  expect(await phone.faults()).toEqual([]);
+  await phone.tap('Put back');
+  await phone.role('button', 'Remove shape 2').dblclick();
+  await phone.sees('1 shape');
+  await phone.tap('Done');
+  expect(await phone.typed('Area in sq ft')).toBe('700');
+});
+
+test('another job type says what it changed, and can be taken as a name alone', async () => {
+  const phone = await world.ownerWith([], { viewport: SMALL_PHONE });
+  await phone.startEstimate('Marine', '255');
+  await phone.pick('Heavy');
+  await phone.pick('Marine');
+  await phone.totalIs('1,785 lb · 2.75 h');
+  await phone.pick('Auto');
+  await phone.sees('Condition: Heavy is now Medium.');
+  expect(await phone.faults()).toEqual([]);
+  await phone.tap('Keep my choices');
+  await phone.totalIs('1,785 lb · 2.75 h');
+  await phone.seesNo('Auto changed');
+});
+
+test('an edit or a Duplicate that was killed is pointed out on the job, and before its PDF is sent', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor, { lat: 33.2, lon: -87.5 })], {
+    viewport: SMALL_PHONE,
+  });
+  async function killAfterTyping(button, label, text) {
+    await phone.tap(button);
+    await phone.type(label, text);
+    // The picker's query waits behind the draft's write.
+    await phone.open(/^Customer:/);
+    await phone.role('button', /^Harbor Boatyard/).waitFor();
+    await phone.page.reload();
+    await phone.openJob('Harbor Boatyard');
+  }
+  await phone.openJob('Harbor Boatyard');
+  await killAfterTyping("Duplicate at today's rates", 'Site address', '4 Mill Lane');
+  await killAfterTyping('Edit', 'Area in sq ft', '300');
+  await phone.sees('An edit of this estimate is not saved.');
+  expect(await phone.faults()).toEqual([]);
+  await phone.tap('Send PDF');
+  await phone.tap('Open the edit');
+  await phone.totalIs('$766.41');
+  await phone.tap('Save');
+  await phone.seesNo('An edit of this estimate');
+  await phone.tap('Back');
+
+  await phone.tap('Open the duplicate');
+  await phone.tap('Save');
+  await phone.sees('Keep the GPS location, or remove it.');
+  expect(await phone.faults()).toEqual([]);
+  await phone.tap('Back');
+  await phone.tap('Discard the duplicate');
+  await phone.answer('Clear it');
+  await phone.seesNo('A duplicate of this job');
+});
+
 test('a revision re-reads Settings, says which rates changed, and keeps its own adjustments', async () => {
   const sent = job(harbor, {
     estimateStatus: 'sent',
@@ -162,6 +255,7 @@ test('a revision re-reads Settings, says which rates changed, and keeps its own 
   await phone.sees('Labor rate: $70.00/h is now $80.00/h.');
   await phone.sees('The total moves from $678.73 to $714.45.');
   await phone.type('Area in sq ft', '999');
+  await phone.sees('The total moves from $2,304.43 to $2,434.33.');
   await phone.tap('Back');
   await phone.answer('Discard changes');
   await phone.tap('Edit');

@@ -1,0 +1,267 @@
+// The estimate's store on the phone's real database, through kills and beside another phone.
+import { readDocument } from '../../db/documents';
+import { readLikeJobs, searchPastLines } from '../../db/pastWork';
+import { applyPreset } from '../../rules/form/presetChanges';
+import { quote } from '../../rules/form/quote';
+import { adjustRate } from '../../rules/form/rateChanges';
+import { suggestionsOn, takeSuggestions } from '../../rules/form/suggestions';
+import { choose, typeArea } from '../../rules/form/surfaceChanges';
+import { barePhone } from '../support/barePhone';
+import { app, launch, signInAs } from '../support/launch';
+import {
+  acceptedJob,
+  change,
+  customer,
+  extra,
+  job,
+  mediaPrice,
+  pricedBusiness,
+  repriced,
+  surface,
+} from '../support/records';
+import { startServer } from '../support/server';
+import { newDevice } from '../support/standIns/device';
+import { until } from '../support/waiting';
+
+const harbor = customer();
+const SODA = { mediaTypeId: 'baking-soda', condition: 'medium', complexity: 'moderate' };
+
+let server, device, account, estimate;
+
+async function start() {
+  await launch();
+  estimate = require('../../store/estimate');
+}
+
+async function signInWith(...records) {
+  device = newDevice(server.url);
+  account = await server.signIn();
+  await account.push([...pricedBusiness(), harbor, ...records]);
+  await start();
+  await signInAs(server, account.email);
+  await until(() => settings().business);
+}
+
+/** Only what had reached the disk is there when the app starts again. */
+async function kill() {
+  const session = device.storage.get('session');
+  await app.currentAccount().db.read(() => {});
+  const killed = { ...app };
+  await start();
+  await until(() => settings().business);
+  stopped.push(killed);
+  device.storage.set('session', session);
+}
+
+const stopped = [];
+const settings = () => app.useSettings.getState();
+const read = (...query) => app.currentAccount().db.read(...query);
+const quoted = () => quote(estimate.currentForm(), settings());
+const onSurface = (...how) => estimate.changeSurface('first', ...how);
+
+async function typeEstimate(area, choices = {}) {
+  await estimate.openEstimate({});
+  await estimate.startOver();
+  estimate.changeForm(applyPreset, settings().preset.marine);
+  onSurface(choose, choices);
+  onSurface(typeArea, area);
+}
+
+beforeAll(async () => (server = await startServer()));
+afterAll(() => server.stop());
+afterEach(async () => {
+  for (const each of [app, ...stopped.splice(0)]) await each.signOut();
+});
+
+test('a media price of 5, corrected to 0.50 and then killed, is 0.50 here and in later quotes', async () => {
+  await signInWith();
+  await typeEstimate('100', { mediaTypeId: 'garnet' });
+  for (const text of ['5', '', '0.50'])
+    await estimate.typeMediaPrice(estimate.currentSurface('first'), { text, boughtBy: 'lb' });
+  await kill();
+  expect(settings().mediaType.garnet.pricePerLb).toBe(0.5);
+  await estimate.openEstimate({});
+  expect(estimate.currentForm().mediaPrices.garnet.text).toBe('0.50');
+  expect(quoted().job).toMatchObject({ pricePerLb: 0.5, total: 493.62 });
+});
+
+test('every new field survives a kill', async () => {
+  await signInWith();
+  await typeEstimate('100', { condition: 'lead_paint' });
+  estimate.addSurface();
+  estimate.addExtra();
+  estimate.priceLeadItem('disposal');
+  estimate.changeForm(adjustRate, 'setupHours', '1,');
+  estimate.setFields({ setPrice: '12', notIncluded: ['containment'] });
+  const typed = estimate.currentForm();
+  await kill();
+  await estimate.openEstimate({});
+  expect(estimate.currentForm()).toEqual(typed);
+});
+
+test('an estimate whose customer has since been deleted asks for one, and does not bring them back', async () => {
+  await signInWith();
+  await typeEstimate('255');
+  await estimate.chooseCustomer(harbor.id);
+  await app.removeCustomer(harbor.id);
+  await expect(estimate.saveEstimate()).rejects.toThrow('This customer was deleted.');
+  await estimate.openEstimate({});
+  expect(estimate.currentForm().customerId).toBeNull();
+  expect(await estimate.saveEstimate()).toBeNull();
+  expect((await read(app.findRecord, 'customer', harbor.id)).deleted).toBe(true);
+});
+
+test('Edit and Duplicate take the exemption that the customer has now', async () => {
+  const county = customer('County', { taxExempt: true });
+  const taxed = job(county);
+  await signInWith(county, taxed);
+  for (const purpose of [{ editId: taxed.id }, { copyId: taxed.id }]) {
+    await estimate.openEstimate(purpose);
+    expect(quoted().job).toMatchObject({ taxExempt: true, total: 630 });
+    expect(estimate.hasUnsavedEdit(estimate.useEstimate.getState())).toBe(false);
+  }
+});
+
+test('each extra and named surface is offered once, as it was last used, unless its job was deleted', async () => {
+  const used = (year, lines, more) => ({
+    ...repriced(job(harbor, { createdAt: `${year}-01-01T00:00:00Z` }), lines),
+    ...more,
+  });
+  await signInWith(
+    used(2025, { extras: [extra('Primer', 1, 450)], surfaces: [surface({ name: '67 Mustang' })] }),
+    used(2024, { extras: [extra('primer', 1, 400), extra('Wheels', 4, 50)] }),
+    used(2026, { extras: [extra('Primer', 1, 9)] }, { deleted: true }),
+  );
+  expect(await read(searchPastLines, 'extra', '')).toMatchObject([
+    { description: 'Primer', unitPrice: 450 },
+    { description: 'Wheels' },
+  ]);
+  expect(await read(searchPastLines, 'surface', 'must')).toEqual([
+    { name: '67 Mustang', areaSqft: 255 },
+  ]);
+});
+
+describe("the owner's own rates", () => {
+  const done = (areaSqft, blastHours, mediaUsedLb, fields) =>
+    acceptedJob(harbor, 'completed', {
+      ...SODA,
+      areaSqft,
+      blastHours,
+      mediaUsedLb,
+      completedDate: '2026-05-01',
+      ...fields,
+    });
+  const SODA_JOBS = [
+    mediaPrice('baking-soda', 0.6),
+    done(442, 6.5, 900),
+    done(300, 5, 600),
+    done(255, 3, 600),
+  ];
+  const suggestions = async () =>
+    suggestionsOn(
+      estimate.currentSurface('first'),
+      (await read(readLikeJobs, ...Object.values(SODA))).jobs,
+      settings(),
+    );
+  const ratesInUse = () => [quoted().job.productionRate, quoted().job.consumptionRate];
+
+  test('an unconfirmed 46-hour timer teaches nothing, nor does a job of several surfaces, a deleted one or an unlike one', async () => {
+    const forgotten = done(100, null, null);
+    await signInWith(
+      ...SODA_JOBS,
+      forgotten,
+      change('timeEntry', {
+        jobId: forgotten.id,
+        start: '2026-04-28T08:00:00Z',
+        end: '2026-04-30T06:00:00Z',
+      }),
+      repriced(done(100, 20, 50), { surfaces: [surface(SODA), surface(SODA)] }),
+      { ...done(100, 20, 50), deleted: true },
+      done(100, 20, 50, { jobStatus: 'in_progress', completedDate: null }),
+      done(100, 20, 50, { condition: 'heavy' }),
+    );
+    await typeEstimate('340', SODA);
+    expect(await suggestions()).toMatchObject([
+      { value: 68, jobs: { length: 3 } },
+      { value: 2.04, jobs: { length: 3 } },
+    ]);
+  });
+
+  test('using a suggestion changes this estimate alone, and keeping it the next like one', async () => {
+    const saved = job(harbor, SODA);
+    await signInWith(...SODA_JOBS, saved);
+    await typeEstimate('340', SODA);
+    const offered = await suggestions();
+    onSurface(takeSuggestions, offered);
+    expect([ratesInUse(), await suggestions()]).toEqual([[68, 2.04], []]);
+    await typeEstimate('340', SODA);
+    expect(ratesInUse()).toEqual([100, 5]);
+
+    onSurface(takeSuggestions, offered);
+    for (const { key } of offered) await estimate.keepRate('first', key);
+    for (const [choices, rates] of [
+      [SODA, [68, 2.04]],
+      [{ ...SODA, complexity: 'flat' }, [150, 2.04]],
+      [{ ...SODA, condition: 'heavy' }, [100, 7]],
+      [{}, [100, 5]],
+    ]) {
+      await typeEstimate('340', choices);
+      expect(ratesInUse()).toEqual(rates);
+    }
+    expect((await read(app.findRecord, 'job', saved.id)).total).toBe(681.98);
+
+    await app.removeKeptRate('consumption-baking-soda-medium');
+    await typeEstimate('340', SODA);
+    expect(ratesInUse()).toEqual([68, 5]);
+  });
+
+  test('kept rates, added media and actual figures from two phones sync, and merge by parts', async () => {
+    const finished = done(255, null, null);
+    const cob = change('mediaType', { name: 'Corn cob', pricePerLb: 0.4 });
+    await signInWith(finished, cob);
+    const office = await barePhone(await server.signIn(account.email));
+    await office.sync();
+    await office.edit('job', finished.id, { blastHours: 3 });
+    await office.edit('mediaType', cob.id, { name: 'Cob grit' });
+
+    await typeEstimate('100', { mediaTypeId: cob.id });
+    onSurface(adjustRate, 'productionRate', '80');
+    await estimate.keepRate('first', 'productionRate');
+    await app.editJob(finished.id, { mediaUsedLb: 600 });
+    await app.editSettings('mediaType', { [cob.id]: { pricePerLb: 0.5 } });
+    await until(async () =>
+      (await account.records('mediaType')).some(({ payload }) => payload.pricePerLb === 0.5),
+    );
+    await office.sync();
+
+    expect(await office.find('job', finished.id)).toMatchObject({
+      blastHours: 3,
+      mediaUsedLb: 600,
+      total: 681.98,
+    });
+    expect(await office.find('mediaType', cob.id)).toMatchObject({
+      name: 'Cob grit',
+      pricePerLb: 0.5,
+    });
+    expect(await office.find('keptRate', `production-${cob.id}-medium-moderate`)).toMatchObject({
+      value: 80,
+    });
+    await office.db.close();
+  });
+
+  test("an added media's name is frozen on a sent document, and outlasts the media", async () => {
+    const cob = change('mediaType', { name: 'Corn cob', pricePerLb: 0.4 });
+    await signInWith(cob);
+    await typeEstimate('100', { mediaTypeId: cob.id });
+    await estimate.chooseCustomer(harbor.id);
+    const jobId = await estimate.saveEstimate();
+    await app.stepJob(jobId, 'send');
+    await app.editSettings('mediaType', { [cob.id]: { name: 'Cob grit' } });
+    expect((await read(readDocument, jobId, 'estimate')).document.work.mediaName).toBe('Corn cob');
+
+    await app.removeMedia(cob.id);
+    await until(() => !settings().mediaType[cob.id]);
+    await estimate.openEstimate({ copyId: jobId });
+    expect(quoted().items.first.errors.mediaPrice).toMatch(/^Enter what corn cob costs/);
+  });
+});
