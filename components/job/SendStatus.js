@@ -36,7 +36,7 @@ const isCurrent = ({ state, dismissed, document }, revision) =>
 /** What became of this phone's emails of one kind of document, and what can be done about each. */
 export function SendStatus({ sends, kind, revision, job }) {
   const shown = sends.filter((send) => send.document.kind === kind && isCurrent(send, revision));
-  const isOnOffer = !['draft', 'declined'].includes(job?.estimateStatus);
+  const isOnOffer = ['sent', 'accepted'].includes(job?.estimateStatus);
   return (
     <>
       {shown.map((send) => (

@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Dialog } from '../../components/common/Dialog';
 import { EmptyList } from '../../components/common/EmptyList';
@@ -9,6 +10,7 @@ import { LineItem } from '../../components/common/LineItem';
 import { Page } from '../../components/common/Page';
 import { SendQuestion } from '../../components/documents/SendQuestion';
 import { SheetView } from '../../components/documents/SheetView';
+import { UnsavedTyping } from '../../components/estimate/UnsavedTyping';
 import { usePreview, useSendForm } from '../../hooks/emails';
 import { useInlineLogo } from '../../hooks/usePicture';
 import { documentHtml } from '../../rules/document/html';
@@ -16,6 +18,7 @@ import { bottomLineOf } from '../../rules/document/lines';
 import { nextQuestion } from '../../rules/document/sends';
 import { shareDocument } from '../../store/emails';
 import { stepJob } from '../../store/jobs';
+import { space } from '../../styles/theme';
 
 export function PreviewScreen({ navigation, route }) {
   const { jobId, kind } = route.params;
@@ -80,6 +83,11 @@ export function PreviewScreen({ navigation, route }) {
 
   return (
     <Page fixed title="PDF preview" actions={actions}>
+      {kind === 'estimate' && (
+        <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
+          <UnsavedTyping job={job} />
+        </ScrollView>
+      )}
       <SheetView html={html} label="The customer's document" />
       {asking && (
         <SendQuestion
@@ -108,3 +116,9 @@ export function PreviewScreen({ navigation, route }) {
     </Page>
   );
 }
+
+const styles = StyleSheet.create({
+  // On a small phone the notices scroll, so that some of the document stays in sight.
+  notices: { flexGrow: 0, maxHeight: '80%' },
+  noticeList: { gap: space.gap, paddingHorizontal: space.step },
+});

@@ -1,8 +1,21 @@
 import { readFileSync } from 'node:fs';
+import { documentOf } from '../../rules/document/content.js';
 import { documentHtml } from '../../rules/document/html.js';
-import { firstPage, pdfInfo, pdfText, redBox } from '../support/pdf.js';
+import { readPayload } from '../../rules/records/validate.js';
+import { findFaults } from '../support/audit.js';
+import { SMALL_PHONE } from '../support/browser.js';
+import { firstPage, inkByPage, pdfInfo, pdfText, redBox } from '../support/pdf.js';
 import { drawPicture } from '../support/pictures.js';
-import { acceptedJob, customer, invoice, job, pricedBusiness } from '../support/records.js';
+import {
+  acceptedJob,
+  customer,
+  invoice,
+  job,
+  payment,
+  pricedBusiness,
+  repriced,
+} from '../support/records.js';
+import { sampleJobs } from '../support/sampleJobs.js';
 import { until } from '../support/waiting.js';
 import { sharedWorld } from '../support/world.js';
 
@@ -42,7 +55,9 @@ test('the customer sees the price, tax and total as on screen, names as typed, a
   await phone.openJob('José Nguyễn');
   await phone.tap('Send PDF');
   const text = pdfText(await previewed(phone)).normalize();
-  expect(text).toMatch(/Price +\$630\.00\s+Tax 8\.25% +\$51\.98\s+Total +\$681\.98/);
+  expect(text).toMatch(
+    /Abrasive blasting +\$630\.00\s+255 sq ft · Crushed glass\s+Tax 8\.25% +\$51\.98\s+Total +\$681\.98/,
+  );
   for (const typed of [
     'Peña & Sons <Yard>',
     'José Nguyễn',
@@ -66,43 +81,77 @@ test('a paid invoice shows its own number, dates and method', async () => {
   await phone.openJob('Estimate 2');
   await phone.tap('Send PDF', phone.role('group', 'Invoice 1'));
   expect(pdfText(await previewed(phone))).toMatch(
-    /Invoice 1[^]*Jan 1, 2020[^]*Jan 15, 2020[^]*\$681\.98[^]*Paid · Jan 9, 2020 · Venmo/,
+    /Invoice 1[^]*Jan 1, 2020[^]*Jan 15, 2020[^]*\$681\.98[^]*Paid · Jan 9, 2020 · Venmo[^]*Paid in full/,
   );
 });
 
-test('a usual estimate is one page, and 60 lines of terms run on whole', async () => {
-  const terms = (count) =>
-    Array.from(
-      { length: count },
-      (_, n) => `Term ${n + 1}. The site must be clear and have water.`,
-    ).join('\n');
-  const pdfWith = (count) =>
-    print(
-      documentHtml({
-        kind: 'estimate',
-        label: '12',
-        date: '2027-03-01',
-        business: {
-          name: 'Gulf Coast Blasting',
-          address: '4 Yard Road\nMobile, AL',
-          phone: '555-0100',
-          terms: terms(count),
-        },
-        customer: harbor.payload,
-        work: job(harbor, { description: 'Hull to bare metal.' }).payload,
-        total: 681.98,
-      }),
-    );
-  expect(pdfInfo(await pdfWith(6))).toEqual({ pages: 1, size: '612 x 792' });
-  const long = await pdfWith(60);
-  expect(pdfText(long).match(/Term \d+\. The site must be clear and have water\./g)).toHaveLength(
-    60,
+const PARAGRAPH = 'The site must be clear and have water. '.repeat(49).slice(0, 1900);
+const numbered = (count, words) => Array.from({ length: count }, (_, n) => words(n + 1)).join('\n');
+
+async function printedPages(quoted, terms) {
+  const business = { name: 'Gulf Coast Blasting', address: '4 Yard Road\nMobile, AL', terms };
+  const parties = { business, customer: harbor.payload };
+  const document = documentOf('estimate', {
+    job: { ...readPayload(quoted), number: 12 },
+    parties,
+    today: '2027-03-01',
+  });
+  const pdf = await print(documentHtml(document));
+  expect(pdfInfo(pdf).size).toBe('612 x 792');
+  return pdfText(pdf)
+    .split('\f')
+    .slice(0, -1)
+    .map((page) => page.trim());
+}
+
+test('printed, a usual estimate is one page, and no page ends on a heading or parts a line from its figures', async () => {
+  const { car, largest } = sampleJobs(harbor);
+  expect(await printedPages(car, 'Good for 30 days.\nHalf down to book.')).toHaveLength(1);
+
+  // Each count moves the foot of the page to another place among the sums and the terms.
+  for (let count = 5; count <= 14; count += 1) {
+    const extras = largest.payload.extras.slice(0, count);
+    const pages = await printedPages(repriced(job(harbor), { extras }), PARAGRAPH);
+    for (const page of pages) expect(page).not.toMatch(/TERMS$|^(?:Subtotal|Tax|Total|\d+ each|$)/);
+    expect(pages.join(' ').match(/water/g)).toHaveLength(48);
+  }
+
+  const long = await printedPages(
+    largest,
+    numbered(2000, (n) => `T${n % 100}`),
   );
-  expect(
-    pdfText(long)
-      .split('\f')
-      .filter((page) => page.trim()),
-  ).toHaveLength(pdfInfo(long).pages);
+  expect(long.join('\n').match(/Tank \d+ ·|Bracket \d+|^ *T\d+$/gm)).toHaveLength(2070);
+  expect(long).not.toContain('');
+});
+
+test('drawn in a browser, 2,000 short lines leave no page blank', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)], {
+    settings: pricedBusiness({ terms: numbered(2000, () => 'Mmm') }),
+  });
+  phone.page.setDefaultTimeout(90_000);
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Send PDF');
+  const ink = inkByPage((await sharedPdf(phone)).pdf);
+  const [, ...fullPages] = ink.slice(0, -1);
+  expect(ink).toHaveLength(Math.ceil((2000 - 21) / 44) + 1);
+  expect(Math.min(...ink)).toBeGreaterThan(0);
+  expect(Math.min(...fullPages) / Math.max(...fullPages)).toBeGreaterThan(0.95);
+});
+
+test('an invoice with a deposit shows its balance without scrolling, on a small phone too', async () => {
+  const { added } = sampleJobs(harbor);
+  const phone = await world.ownerWith([harbor, added, payment(added, 640), invoice(added)], {
+    viewport: SMALL_PHONE,
+  });
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Send PDF', phone.role('group', 'Invoice 1'));
+  expect(pdfText(await previewed(phone))).toMatch(
+    /Total +\$1,715\.76\s+Paid.*−\$640\.00\s+Balance due +\$1,075\.76/,
+  );
+  const { y, height } = await phone.text('$1,075.76').boundingBox();
+  expect(y + height).toBeLessThan(SMALL_PHONE.height);
+  expect(await phone.faults()).toEqual([]);
+  expect(await phone.page.frames()[1].evaluate(findFaults)).toEqual([]);
 });
 
 test('wide, tall, transparent and 12-megapixel logos keep their shape and fit the page', async () => {
@@ -176,6 +225,7 @@ test('sent offline, with a restart and a lost reply on the way, it is one email 
   await phone.sees('Enter one email address');
   await phone.type("Customer's email", 'Offline@example.com');
   await phone.tap('Send');
+  await phone.answer('Save it and send');
   await phone.sees('Will send when online');
   await phone.page.reload();
   await phone.sees('Offline · 2 changes, 1 email waiting');
@@ -199,27 +249,96 @@ test('sent offline, with a restart and a lost reply on the way, it is one email 
   ).toBe(true);
 });
 
-test('a refused address can be corrected, and a mail server that is down only delays the email', async () => {
+async function shows(phone, words) {
+  await phone.sees(words);
+  expect(await phone.faults()).toEqual([]);
+}
+
+test('a bounce is on Today until the address is corrected, and a mail server that is down gives its reason', async () => {
   const typo = customer('Ridge Farms', { email: 'nobody@example.com' });
-  const phone = await world.ownerWith([typo, job(typo)]);
+  const phone = await world.ownerWith([typo, job(typo)], { viewport: SMALL_PHONE });
   await phone.openJob('Ridge Farms');
   await phone.tap('Send PDF');
   await phone.tap('Send');
-  await phone.sees('Not sent to nobody@example.com');
+  await shows(phone, 'Not sent to nobody@example.com');
+  await phone.tap('Back');
+  await phone.tab('Settings');
+  await phone.sees('Sign out');
+  await phone.seesNo('Everything is synced');
+  await phone.tab('Today');
+  await shows(phone, 'Estimate 1 for Ridge Farms');
+  await phone.open(/^Not sent to|^Open job/);
 
   world.mail.down = true;
-  await phone.tap('Send PDF');
+  await phone.tap('Correct the address');
   await phone.type("Customer's email", 'ridge@example.com');
-  const [response] = await Promise.all([
-    phone.page.waitForResponse('**/send-pdf'),
-    phone.tap('Send'),
-  ]);
+  await phone.tap('Send');
+  await phone.answer('Save it and send');
+  await shows(phone, '421 Try later');
   world.mail.down = false;
-  expect(response.status()).toBe(503);
+  phone.page.setDefaultTimeout(60_000);
   await phone.sees(/^Emailed/);
+  await phone.tap('Back');
+  await phone.role('tab', 'Today').waitFor();
   await phone.seesNo('Not sent to');
   expect(world.mail.to('ridge@example.com')).toHaveLength(1);
   expect(await phone.account.records('customer')).toMatchObject([
     { payload: { email: 'ridge@example.com' } },
   ]);
+});
+
+test('offline: a typed address outlives the app, a trial copy asks first, and a cancelled one offers Draft', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)], { viewport: SMALL_PHONE });
+  const { email } = phone.account;
+  const address = async (typed) => {
+    await phone.type("Customer's email", typed);
+    await phone.tap('Send');
+  };
+  await phone.cutServer(true);
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Send PDF');
+  await address('Front Office office@example.com');
+  await shows(phone, 'Enter one email address');
+  await phone.page.reload();
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Send PDF');
+  expect(await phone.typed("Customer's email")).toBe('Front Office office@example.com');
+
+  await address(email);
+  await shows(phone, 'Is this the address of Harbor Boatyard?');
+  await phone.answer('Send without saving');
+  await phone.sees(`To ${email}`);
+  await phone.tap('Send PDF');
+  expect(await phone.typed("Customer's email")).toBe('');
+  expect(pdfText(await previewed(phone)).split(email)).toHaveLength(2);
+  await address('office@example.com');
+  await shows(phone, 'Which address stands?');
+  await phone.answer('Only the new address');
+  await phone.answer('Send without saving');
+  await phone.sees('To office@example.com');
+
+  await phone.tap('Cancel this email');
+  await shows(phone, 'Email to office@example.com cancelled');
+  await phone.tap('Make it a Draft again');
+  await shows(phone, 'needs no new revision');
+  await phone.answer('Make it a Draft');
+  await phone.sees('Mark as sent');
+  await phone.seesNo(/revision 2|cancelled/i);
+});
+
+test('the preview says when an edit was left half typed, and shows it once it is saved', async () => {
+  const phone = await world.ownerWith([harbor, job(harbor)], { viewport: SMALL_PHONE });
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Edit');
+  await phone.type('Area in sq ft', '510');
+  await phone.page.waitForTimeout(500);
+  await phone.page.reload();
+  await phone.openJob('Harbor Boatyard');
+  await phone.tap('Send PDF');
+  await phone.role('button', 'Share').waitFor();
+  await shows(phone, 'An edit of this estimate is not saved.');
+  await phone.tap('Open the edit');
+  await phone.tap('Save');
+  await phone.seesNo('is not saved');
+  await phone.sees('$1,273.02');
 });

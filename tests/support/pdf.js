@@ -16,6 +16,14 @@ export function pdfInfo(pdf) {
 /** The first page at 72 dots an inch, as a PPM image. */
 export const firstPage = (pdf) => poppler('pdftoppm', ['-r', '72', '-f', '1', '-l', '1', '-'], pdf);
 
+/** For each page, the share of its dots that have ink. It reads pages that are only pictures. */
+export const inkByPage = (pdf) =>
+  poppler('pdftoppm', ['-gray', '-r', '36', '-'], pdf)
+    .toString('latin1')
+    .split(/P5\s306\s396\s255\s/)
+    .slice(1)
+    .map((dots) => dots.replace(/[\xf0-\xff]/g, '').length / dots.length);
+
 /** The box, in points, around the pure red of a test logo. Null if the page has none. */
 export function redBox(pdf) {
   const image = firstPage(pdf);
