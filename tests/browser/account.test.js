@@ -25,24 +25,19 @@ test('a bad email or code gets a message at its field', async () => {
 });
 
 test('an edit that lost to another phone is announced, and can be read in the log', async () => {
-  const draft = job(harbor);
-  const phone = await world.ownerWith([harbor, draft]);
+  const phone = await world.ownerWith([harbor]);
   await phone.setOffline(true);
-  await phone.openJob('Harbor Boatyard');
-  await phone.type('Notes', 'Gate code 4411');
-  await phone.tap('Back');
+  await phone.tab('Customers');
+  await phone.open('Harbor Boatyard');
+  await phone.type('Billing address', '1 Pier Street');
+  await phone.tap('Save');
   await phone.tab('Today');
-  await phone.account.push([
-    editOf(
-      draft,
-      { notes: 'Call first' },
-      { updatedAt: new Date(Date.now() + 60_000).toISOString() },
-    ),
-  ]);
+  const updatedAt = new Date().toISOString();
+  await phone.account.push([editOf(harbor, { billingAddress: '9 Mill Lane' }, { updatedAt })]);
   await phone.setOffline(false);
   await phone.open('1 new entry in the conflict log');
-  expect(await phone.role('group', 'Estimate 1 for Harbor Boatyard').innerText()).toMatch(
-    /Kept: Call first\s+Replaced: Gate code 4411/,
+  expect(await phone.role('group', 'Customer Harbor Boatyard').innerText()).toMatch(
+    /Kept: 9 Mill Lane\s+Replaced: 1 Pier Street/,
   );
   await phone.tap('Back');
   await phone.seesNo('in the conflict log');

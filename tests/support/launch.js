@@ -8,6 +8,7 @@ const MODULES = [
   'services/session',
   'services/signInCode',
   'store/session',
+  'store/emails',
   'store/jobs',
   'store/settings',
   'store/sync',
