@@ -1,5 +1,5 @@
 // Each part of the form selects only what it draws, so a keystroke redraws little but the price.
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { findCustomerToQuote } from '../db/estimates';
 import { findItem } from '../rules/form/listChanges';
@@ -7,7 +7,7 @@ import { quote } from '../rules/form/quote';
 import { readEstimate } from '../rules/form/readEstimate';
 import { pick } from '../rules/objects';
 import { findDraft, draftKey } from '../store/drafts';
-import { estimateDraftName, followCustomer, useEstimate } from '../store/estimate';
+import { currentForm, estimateDraftName, followCustomer, useEstimate } from '../store/estimate';
 import { useSettings } from '../store/settings';
 import { useLive } from './useLive';
 
@@ -41,10 +41,18 @@ export function useQuote() {
   return useEstimate(({ draft }) => quote(draft.form, settings));
 }
 
-/** The form and its quote a moment behind the typing, for all that can wait until the total is painted. */
+/**
+ * The form and its quote a frame behind the typing, for all that can wait until the total is painted.
+ * useDeferredValue would not do, since it also draws its component once before that paint.
+ */
 export function useSettledQuote() {
   const settings = useSettings();
-  const form = useDeferredValue(useEstimate(({ draft }) => draft.form));
+  const [form, setForm] = useState(currentForm);
+  useEffect(() => {
+    const catchUp = () => setForm(currentForm());
+    catchUp();
+    return useEstimate.subscribe(() => requestAnimationFrame(() => setTimeout(catchUp)));
+  }, []);
   return { form, settings, ...quote(form, settings) };
 }
 

@@ -13,9 +13,12 @@ import { FOLDED_JOB_RATES, JobRate, MarkupStepper, RatesButton, SurfaceRates } f
 import { Breakdown } from './Breakdown';
 import { SetPrice } from './SetPrice';
 
+// The form lists each extra just above, so a long list is not said twice.
+const MOST_EXTRAS = 5;
+
 function LiveBreakdown() {
   const { job, price, errors } = useSettledQuote();
-  if (price) return <Breakdown job={job} price={price} />;
+  if (price) return <Breakdown job={job} price={price} mostExtras={MOST_EXTRAS} />;
   return (
     <FieldFrame eager error={errors.discount}>
       <AppText quiet>Each line and its working will show here.</AppText>

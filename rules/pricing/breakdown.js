@@ -68,12 +68,17 @@ export const extraWorking = ({ quantity, unit, unitPrice, taxable, added }) =>
     added && 'added work',
   );
 
+const extraLines = ({ extras }, { extraAmounts }, most) =>
+  extras.length > most
+    ? [line(countOf(extras.length, 'extra'), sum(extraAmounts))]
+    : extras.map((extra, index) =>
+        line(extra.description ?? 'Extra', extraAmounts[index], extraWorking(extra)),
+      );
+
 /** What the customer is charged for, which a plain estimate need not spell out. */
-function chargedLines(job, price) {
+function chargedLines(job, price, mostExtras) {
   const others = [
-    ...job.extras.map((extra, index) =>
-      line(extra.description ?? 'Extra', price.extraAmounts[index], extraWorking(extra)),
-    ),
+    ...extraLines(job, price, mostExtras),
     ...job.notIncluded.map((item) => ({
       label: LEAD_ITEMS[item],
       amount: 'Not included',
@@ -89,8 +94,11 @@ function chargedLines(job, price) {
   return [{ ...line(label, price.blasting, isSet && 'set by you'), startsPart: true }, ...others];
 }
 
-/** Each line is `{ label, amount, working }`. The last is the total, and `startsPart` asks for a rule above. */
-export function breakdownOf(job, price) {
+/**
+ * Each line is `{ label, amount, working }`. The last is the total, and `startsPart` asks for a
+ * separator above. More than `mostExtras` extras are summed on one line.
+ */
+export function breakdownOf(job, price, mostExtras = Infinity) {
   const surfaces = surfacesOf(job);
   const area = totalArea(job);
   const isAllArea = area > 0 && job.extras.length === 0;
@@ -106,7 +114,7 @@ export function breakdownOf(job, price) {
     line('Travel', price.travelFee, adjustedIn([job], 'travelFee')),
     { ...line('Subtotal', price.subtotal), startsPart: true },
     markupLine(job, price),
-    ...chargedLines(job, price),
+    ...chargedLines(job, price, mostExtras),
     job.taxExempt && job.taxPct === 0
       ? line('Tax exempt', 0)
       : line(`Tax ${formatRate('taxPct', job.taxPct)}`, price.taxAmt, adjustedIn([job], 'taxPct')),

@@ -345,6 +345,15 @@ describe('a saved job', () => {
     ]);
   });
 
+  test('can sum its extras on one line', () => {
+    const saved = savedJob(whole);
+    expect(breakdownOf(saved, saved.lines, 1)).toContainEqual({
+      label: '2 extras',
+      amount: '$281.88',
+      working: '',
+    });
+  });
+
   test('opens for editing with nothing changed, whatever it holds', () => {
     const anyForm = fc
       .record({
