@@ -53,11 +53,13 @@ function changesOf(row) {
   return [{ ...JSON.parse(row.base), number: row.number, resent: true }, changeOf(row)];
 }
 
+export const pageLimit = (share) => Math.ceil(MAX_CHANGES_PER_SYNC * share);
+
 /** A `share` under 1 asks for a smaller batch and a smaller page. */
 export async function nextRequest(sql, share = 1) {
   const { cursor, epoch, mark } = await readPosition(sql);
   const changes = (await nextBatch(sql, share)).flatMap(changesOf).slice(0, MAX_CHANGES_PER_SYNC);
-  return { cursor, epoch, mark, changes, limit: Math.ceil(MAX_CHANGES_PER_SYNC * share) };
+  return { cursor, epoch, mark, changes, limit: pageLimit(share) };
 }
 
 function rowAfter(row, { changeId, refused, record }) {

@@ -5,9 +5,10 @@ import { readPayload } from '../rules/records/validate';
 export function upsertRows(sql, table, key, rows) {
   if (rows.length === 0) return null;
   const columns = Object.keys(rows[0]);
+  // The OFFSET keeps SQLite from flattening the subquery, which would parse each row once per column.
   return sql.run(
-    `INSERT INTO ${table} (${columns}) SELECT ${columns.map((_, index) => `value ->> ${index}`)}
-     FROM json_each(?) WHERE true
+    `INSERT INTO ${table} (${columns}) SELECT ${columns.map((_, index) => `cells ->> ${index}`)}
+     FROM (SELECT jsonb(value) AS cells FROM json_each(?) LIMIT -1 OFFSET 0) WHERE true
      ON CONFLICT (${key}) DO UPDATE SET (${columns}) = (${columns.map((column) => `excluded.${column}`)})`,
     JSON.stringify(rows.map((row) => columns.map((column) => row[column]))),
   );
