@@ -2,7 +2,7 @@ import { setTimeout as pause } from 'node:timers/promises';
 import nodemailer from 'nodemailer';
 import { smtpOptions } from './mailer.js';
 import { explainMailError } from './mailErrors.js';
-import { CODE_MINUTES } from './signInCodes.js';
+import { CODE_MINUTES } from '../rules/signIn.js';
 
 // Longer than the work of starting a message, which a stopwatch could otherwise pick out.
 const ANSWER_AFTER_MS = 250;

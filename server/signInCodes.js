@@ -1,6 +1,7 @@
 // Each network that asks gets a code of its own, mailed to the same inbox. A stranger's asking and
 // guessing then use up the stranger's code and limits, and leave the owner's alone.
 import { randomInt } from 'node:crypto';
+import { CODE_MINUTES } from '../rules/signIn.js';
 import { demand, HttpError } from './errors.js';
 import { THIS_COMPUTER } from './network.js';
 import { hashOf, newSecret } from './secrets.js';
@@ -9,7 +10,6 @@ const MINUTE_MS = 60_000;
 const HOUR_MS = 60 * MINUTE_MS;
 const DAY_MS = 24 * HOUR_MS;
 
-export const CODE_MINUTES = 10;
 const TRIES_PER_CODE = 5;
 const RESEND_WAIT_MS = MINUTE_MS;
 

@@ -40,7 +40,8 @@ export async function authRoutes(app, { config, store, sessions, mailer, now, pr
     } catch (error) {
       // Under --local the printed code is enough to sign in with.
       if (!config.local) {
-        codes.withdraw(caller);
+        // A code that may have arrived must still work.
+        if (error.fault !== 'unknown') codes.withdraw(caller);
         throw error;
       }
     }

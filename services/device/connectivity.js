@@ -5,7 +5,8 @@ import { onForeground } from './foreground';
 // Before any listener, or iOS polls a Google host to see whether it is online.
 NetInfo.configure({
   reachabilityUrl: `${BACKEND_URL}/health`,
-  reachabilityTest: async (response) => response.ok,
+  // A server whose disk is full is still there to be reached.
+  reachabilityTest: async ({ ok, status }) => ok || status === 507,
   reachabilityShouldRun: () => Boolean(BACKEND_URL),
   useNativeReachability: false,
 });
