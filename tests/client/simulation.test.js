@@ -65,8 +65,10 @@ async function simulate(seed, account) {
 
   async function work(phone, { mayDelete = true } = {}) {
     const before = new Map((await phone.rows()).map((row) => [keyOf(row), row.changeId]));
-    const n = mayDelete ? steps.length * 3 + oneOf([3, 4]) : steps.length * 3 + 5;
-    const step = await phone.db.write(takeStep, oneOf, n).catch((error) => {
+    // Every fourth run has many deletions, which the others seldom race against a photo.
+    const deletions = mayDelete ? (seed % 4 === 0 ? 3 : oneOf([0, 1])) : 0;
+    const n = steps.length + 1;
+    const step = await phone.db.write(takeStep, { oneOf, n, deletions }).catch((error) => {
       if (!(error instanceof Refusal)) throw error;
     });
     const changed = (await phone.rows()).filter((row) => before.get(keyOf(row)) !== row.changeId);

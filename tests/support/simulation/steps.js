@@ -91,8 +91,8 @@ const PLAIN_FIELDS = [
   ['customer', 'harbor', 'name', (n) => `Harbor ${n}`],
 ];
 
-/** Takes one step, and gives what it did. `oneOf` is the run's dice. */
-export async function takeStep(sql, oneOf, n) {
+/** Takes one step, and gives what it did. `oneOf` is the run's dice, and `deletions` weighs how often a job is deleted. */
+export async function takeStep(sql, { oneOf, n, deletions }) {
   const jobs = await selectRecords(sql, "entity = 'job' AND NOT deleted ORDER BY id");
   const kind = oneOf(['field', 'field', 'job', 'job', 'job', 'job', 'job', 'job', 'job', 'job']);
   if (kind === 'field') {
@@ -105,7 +105,7 @@ export async function takeStep(sql, oneOf, n) {
     return { name: 'create', jobId: `job-${n}` };
   }
   const thread = await findJob(sql, oneOf(jobs).id);
-  const anyTime = `note photo${n % 3 === 0 ? ' remove' : ''}`;
+  const anyTime = `note photo${' remove photo'.repeat(deletions)}`;
   const name = oneOf(`${STEPS_AT[stageOf(thread.job, thread.invoice)]} ${anyTime}`.split(' '));
   return { name, jobId: thread.job.id, ...(await STEPS[name](sql, thread, n)) };
 }
