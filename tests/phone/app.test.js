@@ -174,9 +174,9 @@ test('a date is picked as a day, and a payment method from the picker', async ()
   await tap('Create invoice');
   await sees('Mark paid');
   await choose('Paid by', 'zelle');
-  await pickDay('Paid on', new Date(2027, 2, 2, 0, 10));
+  await pickDay('Paid on', new Date(2025, 2, 2, 0, 10));
   await tap('Mark paid');
-  await sees('Paid by Zelle on Mar 2, 2027');
+  await sees('Paid by Zelle on Mar 2, 2025');
   await onServer('job', [{ payload: { scheduledDate: '2027-03-01' } }]);
 });
 
@@ -198,7 +198,7 @@ test('each denied permission says what to do instead', async () => {
   device.deniesAll = true;
   await openJob(acceptedJob(harbor, 'none'));
   await tap('Use my location');
-  await sees(/Type the address instead/);
+  await sees(/Location is turned off for this app. Allow it/);
   await tap('Take photo');
   await sees('The camera is turned off for this app.');
   await tap('Open settings');
