@@ -14,6 +14,8 @@ export function Picture({ kind, id, label, fit = 'contain', style }) {
           source={{ uri }}
           accessibilityLabel={label}
           contentFit={fit}
+          // A copy in the disk cache would outlast Delete account.
+          cachePolicy="memory"
           style={StyleSheet.absoluteFill}
         />
       )}
