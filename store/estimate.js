@@ -13,7 +13,7 @@ import { readEstimate } from '../rules/form/readEstimate';
 import * as sites from '../rules/form/siteChanges';
 import { memoize } from '../rules/memoize';
 import { isEmpty, omit } from '../rules/objects';
-import { keptRateOf, nameOfMedia } from '../rules/pricing/settings';
+import { keptRateOf } from '../rules/pricing/settings';
 import { locate } from '../services/device/location';
 import { createDraftStore, keepDraft } from './drafts';
 import { currentAccount } from './session';
@@ -163,9 +163,9 @@ export async function locateIfUsual() {
   if (isUsual && currentForm().lat === null) await takeLocation({ unasked: true });
 }
 
+// Pricing a media that was removed brings it back.
 const mediaRecord = (surface, typed) => ({
   [surface.mediaTypeId]: {
-    name: nameOfMedia(useSettings.getState(), surface),
     pricePerLb: readTypedPrice(typed).value ?? 0,
     boughtBy: typed.boughtBy,
   },

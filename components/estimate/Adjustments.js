@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import {
   useForm,
   useFormErrors,
@@ -112,7 +113,10 @@ export function SurfaceRates({ id }) {
 
 /** Folds and unfolds rates by a `setting` of the view. A rate that is wrong is never put out of sight. */
 export function RatesButton({ of, setting, hasError }) {
-  const shown = useEstimateView((view) => view[setting]) || hasError;
+  const shown = useEstimateView((view) => view[setting]);
+  useEffect(() => {
+    if (hasError && !shown) useEstimateView.setState({ [setting]: true });
+  }, [hasError, shown, setting]);
   return (
     <Button
       look="link"

@@ -18,10 +18,8 @@ import { ExtraFields } from './ExtraFields';
 import { FoldedItem } from './FoldedItem';
 
 const FoldedExtra = memo(function FoldedExtra({ id, index }) {
-  const { detail, ...summary } = useForm((form, settings) =>
-    extraSummary(form, settings, id, index),
-  );
-  return <FoldedItem {...summary} lines={[detail]} onPress={() => openExtra(id)} />;
+  const summary = useForm((form, settings) => extraSummary(form, settings, id, index));
+  return <FoldedItem {...summary} onPress={() => openExtra(id)} />;
 });
 
 function ExtraPanel({ id, index, onRemove }) {

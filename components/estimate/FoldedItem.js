@@ -1,11 +1,46 @@
+import { StyleSheet } from 'react-native';
+import { controlBox, radius, space, tone } from '../../styles/theme';
+import { AppText } from '../common/AppText';
 import { FieldFrame } from '../common/fields/FieldFrame';
-import { ListCard } from '../common/ListCard';
+import { PressTarget } from '../common/PressTarget';
 
-/** A surface or an extra that is not being typed in. What is wrong with it stays in sight. */
-export function FoldedItem({ error, ...card }) {
-  return (
+/**
+ * A surface or an extra that is not being typed in. What is wrong with it stays in sight. It is as
+ * few views as can be, since a form may hold seventy and each adds to the cost of every frame.
+ */
+export function FoldedItem({ title, amount, detail, error, onPress }) {
+  const row = (
+    <PressTarget onPress={onPress} style={[styles.row, Boolean(error) && styles.wrong]}>
+      <AppText as="strong">{title}</AppText>
+      {Boolean(amount) && <AppText as="strong">{amount}</AppText>}
+      {Boolean(detail) && (
+        <AppText quiet style={styles.detail}>
+          {detail}
+        </AppText>
+      )}
+    </PressTarget>
+  );
+  return error ? (
     <FieldFrame eager error={error}>
-      <ListCard tone={error ? 'bad' : undefined} {...card} />
+      {row}
     </FieldFrame>
+  ) : (
+    row
   );
 }
+
+const styles = StyleSheet.create({
+  row: {
+    ...controlBox,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.gap,
+    paddingHorizontal: space.step,
+    paddingVertical: space.gap,
+    borderRadius: radius.panel,
+  },
+  wrong: { borderColor: tone.bad.edge },
+  detail: { width: '100%' },
+});

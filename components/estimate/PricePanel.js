@@ -33,7 +33,7 @@ export function PricePanel() {
     ...useItemErrors(loneId, ...SURFACE_RATES),
   };
   const hasError = Object.values(errors).some(Boolean);
-  const showsRates = useEstimateView((view) => view.showsRates) || hasError;
+  const showsRates = useEstimateView((view) => view.showsRates);
   // A set price takes the place of markup, but a markup that is wrong must still be seen.
   const markupError = useFormErrors('markupPct').markupPct;
   const showsMarkup = useForm(({ setPrice }) => setPrice === null) || Boolean(markupError);

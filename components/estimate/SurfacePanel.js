@@ -78,7 +78,7 @@ function OwnRates({ id }) {
   return (
     <>
       <RatesButton of="this surface's" setting="showsSurfaceRates" hasError={hasError} />
-      {(shown || hasError) && <SurfaceRates id={id} />}
+      {shown && <SurfaceRates id={id} />}
     </>
   );
 }

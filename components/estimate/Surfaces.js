@@ -9,10 +9,8 @@ import { FoldedItem } from './FoldedItem';
 import { SurfacePanel } from './SurfacePanel';
 
 const FoldedSurface = memo(function FoldedSurface({ id, index }) {
-  const { detail, ...summary } = useForm((form, settings) =>
-    surfaceSummary(form, settings, id, index),
-  );
-  return <FoldedItem {...summary} lines={[detail]} onPress={() => openSurface(id)} />;
+  const summary = useForm((form, settings) => surfaceSummary(form, settings, id, index));
+  return <FoldedItem {...summary} onPress={() => openSurface(id)} />;
 });
 
 function remove(id) {

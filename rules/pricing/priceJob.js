@@ -44,11 +44,14 @@ function checkLimits(job) {
   if (setPrice !== null) checkLimit('setPrice', setPrice);
 }
 
+// Its division stops at the whole number above, where Big's own would work out twenty decimals.
+const WholeUp = Object.assign(Big(), { DP: 0, RM: Big.roundUp });
+
 function loadOf({ areaSqft, consumptionRate, pricePerLb, productionRate }) {
   const mediaLb = Big(areaSqft).times(consumptionRate);
   return {
     mediaLb,
-    hours: Big(areaSqft).times(4).div(productionRate).round(0, Big.roundUp).times(0.25),
+    hours: Big(WholeUp(areaSqft).times(4).div(productionRate)).times(0.25),
     mediaCost: mediaLb.times(pricePerLb),
   };
 }
@@ -59,13 +62,14 @@ const amountOf = (extras) => sum(extras.map(({ amount }) => amount));
 
 /** Tax and total over these lines. The total is rounded once, and the blasting line takes the odd cent. */
 function totalUp(blasting, topUp, extras, taxPct) {
-  const beforeTax = sum([blasting, topUp, amountOf(extras)]);
-  const taxed = sum([blasting, topUp, amountOf(extras.filter(({ taxable = true }) => taxable))]);
+  const others = topUp.plus(amountOf(extras));
+  const beforeTax = blasting.plus(others);
+  const taxed = beforeTax.minus(amountOf(extras.filter(({ taxable = true }) => !taxable)));
   if (beforeTax.lt(0)) throw new Unpriceable('The discount is more than the price.');
   if (taxed.lt(0)) throw new Unpriceable('The discount is more than the taxed part of the price.');
   const tax = percentOf(taxed, taxPct);
   const [taxAmt, total] = [toCents(tax), toCents(beforeTax.plus(tax))];
-  return { blasting: total.minus(sum([taxAmt, topUp, amountOf(extras)])), topUp, taxAmt, total };
+  return { blasting: total.minus(taxAmt).minus(others), topUp, taxAmt, total };
 }
 
 function customerLines(blasting, extras, { minimumCharge, setPrice, taxPct }) {
@@ -111,7 +115,11 @@ export function priceJob(input) {
   checkLimits(job);
   const loads = job.surfaces.map(loadOf);
   const each = (key) => loads.map((load) => load[key]);
-  const extras = job.extras.map((extra) => ({ ...extra, amount: extraAmount(extra) }));
+  const extras = job.extras.map((extra) => ({
+    taxable: extra.taxable,
+    added: extra.added,
+    amount: extraAmount(extra),
+  }));
 
   const laborHours = sum([job.setupHours, ...each('hours')]);
   const costs = {
