@@ -5,11 +5,17 @@ import { asTyped, readFields } from '../rules/form/fieldReaders';
 import { isEmpty, mapValues, omit, pick } from '../rules/objects';
 import { createDraftStore } from '../store/drafts';
 
-function useOpenDraft(name) {
-  const store = useMemo(() => ({ name, ...createDraftStore(isEmpty) }), [name]);
+/** With `atOnce`, it takes typing before the kept draft has been read, and that typing then stands. */
+function useOpenDraft(name, atOnce) {
+  const store = useMemo(
+    () => createDraftStore(isEmpty, { name, draft: atOnce ? {} : null }),
+    [name, atOnce],
+  );
   useEffect(() => {
-    store.open(store.name, (kept) => kept ?? {}).catch((error) => console.error(error));
-  }, [store]);
+    store
+      .open(name, (kept) => ({ ...kept, ...store.getState().draft }))
+      .catch((error) => console.error(error));
+  }, [store, name]);
   return store;
 }
 
@@ -22,10 +28,11 @@ function useOpenDraft(name) {
  * - `check(values)` may give errors by field, once each field reads well by itself.
  * - `save(sql, values, edited)` runs in the transaction that drops the draft. `edited` holds only
  *   the values that were changed.
- * - With `savesAsTyped` there is no Save: each change that reads well is saved at once.
+ * - With `savesAsTyped` there is no Save: each change that reads well is saved at once. Such
+ *   a form does not wait for its draft, so that no first keystroke is lost.
  */
 export function useDraftForm({ name, readers, stored, check, save, savesAsTyped }) {
-  const store = useOpenDraft(name);
+  const store = useOpenDraft(name, savesAsTyped);
   const { draft, resumed, attempts } = useStore(store);
   // What was saved as it was typed. `stored` trails it, and anything else there is another phone's.
   const [trail, setTrail] = useState([]);

@@ -57,8 +57,8 @@ const UNOPENED = { name: null, draft: null, resumed: false, attempts: 0 };
  * A zustand store of one form: its `draft`, whether that was `resumed` from earlier typing, and the
  * `attempts` to save it that its errors stopped. `isUntouched(draft)` says there is nothing to keep.
  */
-export function createDraftStore(isUntouched) {
-  const store = create(() => UNOPENED);
+export function createDraftStore(isUntouched, initial) {
+  const store = create(() => ({ ...UNOPENED, ...initial }));
   const { getState, setState } = store;
   return Object.assign(store, {
     /** `start(kept)` gives the first draft, from the one that was kept or from null. */

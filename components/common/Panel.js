@@ -18,7 +18,7 @@ export function Panel({ icon, title, aside, tight, children }) {
     <View role={title && 'group'} aria-label={title} style={styles.sheet}>
       {Boolean(title) && (
         <Row wrap spread style={tight && styles.tight}>
-          <Row style={styles.named}>
+          <Row style={[styles.named, tight && styles.yielding]}>
             <IconTile name={icon} />
             <AppText as="heading" role="heading">
               {title}
@@ -35,6 +35,7 @@ export function Panel({ icon, title, aside, tight, children }) {
 const styles = StyleSheet.create({
   sheet: { ...surface, padding: space.step, gap: space.step },
   tight: { marginVertical: -space.gap },
+  yielding: { flexGrow: 1, flexBasis: 150 },
   named: { flexShrink: 1 },
   tile: {
     width: 34,

@@ -29,7 +29,7 @@ function PresetEffects({ jobType, before, after }) {
     <Offer
       label="What the job type changed"
       tone="caution"
-      lines={[`${JOB_TYPES[jobType]} changed:`, ...lines]}
+      lines={[`${JOB_TYPES[jobType]} changed your choices.`, ...lines]}
     >
       <Button
         grow

@@ -39,6 +39,7 @@ export function ShapePanel({ shape, part, position, isNew, onChange, onRemove })
 
   return (
     <Panel
+      tight
       icon="shapes"
       title={`${position}. ${SHAPES[shape.kind].label}`}
       aside={<RemoveButton iconOnly name={`shape ${position}`} onPress={onRemove} />}

@@ -4,9 +4,7 @@ import { Tip } from '../common/Tip';
 
 /** Saved on each keystroke. Text that is too long to save is kept as a draft until it is cut down. */
 export function Notes({ job }) {
-  const form = useNotesForm(job);
-  // The box is there at once, so that the thread does not jump when the draft has been read.
-  const { error, ...field } = form?.field('notes') ?? { value: job.notes ?? '', readOnly: true };
+  const { error, ...field } = useNotesForm(job).field('notes');
   return (
     <>
       <TextField
