@@ -1,9 +1,8 @@
 import { FORMAT_1 } from './format1';
 import { FORMAT_2 } from './format2';
-import { SENDS_2 } from './sends2';
 
 // Entry N takes the database from format N to N + 1. A released entry never changes.
-const MIGRATIONS = [FORMAT_1, FORMAT_2 + SENDS_2];
+const MIGRATIONS = [FORMAT_1, FORMAT_2];
 
 export async function migrate(sqlite) {
   const { user_version: version } = await sqlite.getFirstAsync('PRAGMA user_version');

@@ -19,7 +19,39 @@ const keepTotal = ([table, sizeOf]) => `
   CREATE TRIGGER ${table}Removed AFTER DELETE ON ${table}
     BEGIN ${add('old', `-(${sizeOf('old')})`)} END;`;
 
-export const ACCOUNTS_2 = `
+export const FORMAT_2 = `
+  -- Who last wrote a record, and when each of its parts was written.
+  ALTER TABLE record ADD COLUMN history TEXT;
+  ALTER TABLE record ADD COLUMN jobId TEXT;
+  UPDATE record SET jobId = payload ->> 'jobId'
+    WHERE entity IN ('timeEntry', 'photo', 'invoice') AND json_valid(payload);
+  DROP INDEX invoiceByJob;
+  CREATE INDEX recordByJob ON record (ownerId, jobId) WHERE jobId IS NOT NULL;
+  -- A stamp from the future would beat every later edit.
+  UPDATE record SET updatedAt = strftime('%Y-%m-%dT%H:%M:%fZ') WHERE unixepoch(updatedAt) > unixepoch();
+
+  -- A digest of each part of each past version, which shows what a change made on it has touched.
+  CREATE TABLE version (
+    ownerId TEXT NOT NULL REFERENCES owner ON DELETE CASCADE,
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    changeId TEXT NOT NULL,
+    seq INTEGER NOT NULL,
+    outline TEXT NOT NULL,
+    PRIMARY KEY (ownerId, entity, id, changeId)
+  ) WITHOUT ROWID;
+
+  -- 'emailed', 'saved' (no mail server), 'failed', 'stopped', or 'unknown' until a try has ended.
+  ALTER TABLE send ADD COLUMN outcome TEXT NOT NULL DEFAULT 'emailed';
+  ALTER TABLE send ADD COLUMN tries INTEGER NOT NULL DEFAULT 0;
+  UPDATE send SET outcome = 'saved' WHERE NOT delivered;
+  ALTER TABLE send DROP COLUMN delivered;
+  DROP INDEX sendByAge;
+
+  -- The last day's tries, under a hash of the owner's email so that they outlast the account.
+  CREATE TABLE sendTry (sender TEXT NOT NULL, triedAt INTEGER NOT NULL);
+  CREATE INDEX sendTryBySender ON sendTry (sender, triedAt);
+
   ALTER TABLE owner ADD COLUMN closed INTEGER NOT NULL DEFAULT 0;
   CREATE TABLE lastOwner (emailHash TEXT NOT NULL);
   CREATE TABLE knownNetwork (
