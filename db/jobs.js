@@ -47,11 +47,14 @@ export async function editJob(sql, jobId, fields) {
 export async function stepJob(sql, jobId, step, details) {
   const found = await withParties(sql, await needJob(sql, jobId));
   const timeEntries = await recordsOfJob(sql, 'timeEntry', jobId);
+  const recordIds = (await sql.all('SELECT id FROM record WHERE jobId = ?', jobId)).map(
+    ({ id }) => id,
+  );
   await editRecord(
     sql,
     'job',
     jobId,
-    JOB_STEPS[step](found.job, { ...found, timeEntries, ...details }),
+    JOB_STEPS[step](found.job, { ...found, timeEntries, recordIds, ...details }),
   );
 }
 

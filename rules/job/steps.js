@@ -97,7 +97,7 @@ export const JOB_STEPS = {
     job.jobStatus === 'in_progress' ? { jobStatus: statusBeforeWork(job.scheduledDate) } : {},
   remove(_job, thread) {
     refuseUnless(!whyKept(thread), whyKept(thread));
-    return { deleted: true };
+    return { deleted: true, deletedWith: thread.recordIds };
   },
 };
 

@@ -20,6 +20,12 @@ export const PROGRESS_PART = {
   isOvertaken: () => true,
 };
 
+export const DELETED_WITH_PART = {
+  combine: (a, b) => ({
+    deletedWith: [...new Set([a, b].flatMap(({ deletedWith }) => deletedWith ?? []))],
+  }),
+};
+
 const isAccepted = ({ fields }) => fields.estimateStatus === 'accepted';
 
 /** Work that is booked or under way keeps the acceptance that it was built on. */
@@ -44,7 +50,8 @@ function keepDocument({ stored, incoming, sideOf, differsIn, insist }) {
 function keepWork({ baseRanks, sideOf, differsIn, otherThan, insist }) {
   if (!baseRanks || !differsIn('deleted') || !sideOf('deleted').deleted) return;
   const working = otherThan(sideOf('deleted'));
-  if (working.changed.length > 0) insist('deleted', working, 'restored');
+  if (working.changed.length === 0) return;
+  for (const part of ['deleted', 'deletedWith']) insist(part, working, 'restored');
 }
 
 export function protectJobSteps(merge) {

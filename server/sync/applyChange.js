@@ -18,12 +18,10 @@ const recordOf = (change, { deviceId, now }) => ({
 function withWriter(history, change, deviceId, baseSeq = 0) {
   const { changeId, baseChangeId, deleted } = change;
   const stamp = Date.parse(change.updatedAt);
-  const noted = deleted
-    ? { ...history, deletedBy: { ...history.deletedBy, [deviceId]: stamp }, deletedWithJob: false }
-    : history;
-  if (change.resent) return { ...noted, resent: { changeId, stamp } };
-  const writer = { changeId, baseChangeId, baseSeq, stamp };
-  return { ...noted, writers: { ...history.writers, [deviceId]: writer } };
+  if (change.resent) return { ...history, resent: { changeId, stamp } };
+  const writers = { ...history.writers, [deviceId]: { changeId, baseChangeId, baseSeq, stamp } };
+  const deletedBy = { ...history.deletedBy, [deviceId]: stamp };
+  return { ...history, writers, ...(deleted && { deletedBy, deletedWithJob: false }) };
 }
 
 function create(ledger, numberFor, change, unreadable) {

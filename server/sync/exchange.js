@@ -42,10 +42,8 @@ function takeChanges(ledger, changes, cursor) {
     const addsWork = change.entity !== 'job' && !change.deleted && !change.resent;
     if (jobId) threads.set(jobId, threads.get(jobId) || addsWork);
   }
-  // A deletion that is sent again after a restore was made long before this cursor.
-  const seenUpTo = valid.some(({ change }) => change.resent) ? 0 : cursor;
   for (const [jobId, addsWork] of threads)
-    settleThread(ledger, numberFor, jobId, { addsWork, cursor: seenUpTo });
+    settleThread(ledger, numberFor, jobId, { addsWork, cursor });
 
   return entries.map(({ change, refused }) =>
     refused

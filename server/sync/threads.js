@@ -11,8 +11,11 @@ const holdsMoney = ({ entity, payload }) =>
 /** True if work was added to this deleted job by a phone that had not heard, in either order. */
 function hasUnheardWork(ledger, job, live, { addsWork, cursor }) {
   const deletedAt = historyOf(job, ledger.owner.epoch).deletedBy?.[ledger.deviceId];
-  if (deletedAt === undefined) return addsWork;
-  // With no cursor, nothing shows what the caller had seen, so the stamps must tell.
+  if (deletedAt === undefined && addsWork) return true;
+  const deletedWith = readPayload(job)?.deletedWith;
+  if (deletedWith) return live.some(({ id }) => !deletedWith.includes(id));
+  if (deletedAt === undefined) return false;
+  // A deletion that lists nothing has seen what its cursor covers. With no cursor, the stamps must tell.
   const isUnseen = ({ seq, updatedAt }) =>
     cursor > 0 ? seq > cursor : Date.parse(updatedAt) > deletedAt;
   return live.some((record) => record.deviceId !== ledger.deviceId && isUnseen(record));
@@ -23,7 +26,8 @@ function settleDeletion(ledger, numberFor, job, call) {
   const live = records.filter(({ deleted }) => !deleted);
   if (job.deleted && (live.some(holdsMoney) || hasUnheardWork(ledger, job, live, call))) {
     const number = job.number ?? numberFor({ ...job, deleted: false }, {});
-    ledger.log('restored', ledger.revise(job, { deleted: false, number }), job);
+    const fields = { deletedWith: null };
+    ledger.log('restored', ledger.revise(job, { deleted: false, number, fields }), job);
   }
   const { deleted } = ledger.find(job);
   return records.map((record) => {

@@ -59,6 +59,28 @@ test('with no known base the whole record counts as touched, but no step is undo
   });
 });
 
+test.each([
+  ['had pulled', true],
+  ['had not pulled', false],
+])(
+  "a deletion that lists nothing, by a caller that %s another's photo",
+  async (_name, hasPulled) => {
+    const draft = job(customer());
+    const before = await first.sync([draft]);
+    const photo = change('photo', {
+      jobId: draft.id,
+      phase: 'before',
+      takenAt: '2020-01-01T00:00:00Z',
+    });
+    const after = await second.sync([photo]);
+    await first.sync([editOf(draft, {}, { deleted: true })], {
+      cursor: (hasPulled ? after : before).cursor,
+    });
+    for (const entity of ['job', 'photo'])
+      expect(await first.records(entity)).toMatchObject([{ deleted: hasPulled }]);
+  },
+);
+
 test('an unknown field is a part by itself', async () => {
   const base = customer();
   await first.push([base, editOf(base, { loyalty: 'gold' })]);

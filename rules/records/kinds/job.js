@@ -20,7 +20,13 @@ import {
   orNull,
   parties,
 } from '../fieldSchemas.js';
-import { ESTIMATE_PART, mendJob, PROGRESS_PART, protectJobSteps } from '../jobSteps.js';
+import {
+  DELETED_WITH_PART,
+  ESTIMATE_PART,
+  mendJob,
+  PROGRESS_PART,
+  protectJobSteps,
+} from '../jobSteps.js';
 import { NOTES_PART } from '../notes.js';
 import { PRICE_ENTRIES, priceProblem } from '../priceSchema.js';
 
@@ -58,6 +64,8 @@ export const job = {
     wasStarted: flag(true),
     crewIds: listOf(id, MAX_CREW_ON_JOB),
     notes: optionalText('page'),
+    // The time, photos and invoice that its deleter knew of. Any other brings the job back.
+    deletedWith: orNull(v.array(id)),
     blastHours: orNull(limited('blastHours')),
     mediaUsedLb: orNull(limited('mediaUsedLb')),
   }),
@@ -70,6 +78,7 @@ export const job = {
     estimate: ESTIMATE_PART,
     progress: PROGRESS_PART,
     notes: NOTES_PART,
+    deletedWith: DELETED_WITH_PART,
     customerId: {},
     description: {},
     scheduledDate: {},

@@ -96,8 +96,8 @@ export function workStands(steps, records) {
       'rule 6, every note is kept': own.every(({ line }) => !line || job.notes?.includes(line)),
       'rule 8, unseen work keeps its job':
         !job.deleted ||
-        own.some(
-          ({ deletes, seen }) => deletes && own.every((step) => !step.addsWork || seen.has(step)),
+        own.every(
+          (step) => !step.addsWork || own.some(({ deletes, seen }) => deletes && seen.has(step)),
         ),
       'rule 8, a deletion that saw everything stands': !isAlone || !last.deletes || job.deleted,
     });
