@@ -4,6 +4,7 @@ import * as SplashScreen from 'expo-splash-screen';
 import { ScreenBoundary } from '../components/common/ScreenBoundary';
 import { hideRefusal } from '../components/common/Toasts';
 import { FirstPullScreen } from '../screens/account/FirstPullScreen';
+import { OutdatedScreen } from '../screens/account/OutdatedScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { WaitingScreen } from '../screens/account/WaitingScreen';
 import { CustomerScreen } from '../screens/customers/CustomerScreen';
@@ -43,6 +44,7 @@ const SCREENS = {
   waiting: { Waiting: WaitingScreen },
   signedOut: { SignIn: SignInScreen },
   fetching: { FirstPull: FirstPullScreen, ...SYNC_BANNER_SCREENS },
+  outdated: { Outdated: OutdatedScreen },
   setup: { Setup: BusinessScreen },
   ready: {
     Tabs,

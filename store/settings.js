@@ -3,7 +3,7 @@ import { readMemo, writeMemo } from '../db/memos';
 import { readPosition } from '../db/outbox';
 import { queuePictures } from '../db/pictures';
 import { editRecords } from '../db/records';
-import { findRecord } from '../db/rows';
+import { findRecord, isUnreadable } from '../db/rows';
 import * as settings from '../db/settings';
 import { refuseUnless } from '../rules/refusal';
 import { BUSINESS_ID, SETTINGS_ENTITIES } from '../rules/pricing/settings';
@@ -21,12 +21,14 @@ export const useSettings = mirror(
 /**
  * Where the open account stands: 'fetching' until its first pull has ended, since a price quoted
  * on half the settings would be wrong; then 'setup' until it has a business; then 'ready'.
+ * It is 'outdated' if only a newer release can read the business, since Setup would offer to replace it.
  */
 export const useReadiness = mirror(
   create(() => ({ readiness: null })),
   ['position', 'business'],
   async (sql) => {
     if (!(await readPosition(sql)).caughtUp) return { readiness: 'fetching' };
+    if (await isUnreadable(sql, 'business', BUSINESS_ID)) return { readiness: 'outdated' };
     const business = await findRecord(sql, 'business', BUSINESS_ID);
     return { readiness: business && !business.deleted ? 'ready' : 'setup' };
   },

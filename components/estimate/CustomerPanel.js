@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { useChosenCustomer, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { joinWithDots } from '../../rules/text/format';
-import { setFields } from '../../store/estimate';
+import { chooseCustomer, setFields } from '../../store/estimate';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { PickerButton } from '../common/fields/PickerButton';
 import { Toggle } from '../common/fields/Toggle';
 import { Panel } from '../common/Panel';
+import { AlreadyThere } from '../customers/AlreadyThere';
 import { ContactFields } from '../customers/ContactFields';
 
 export function CustomerPanel() {
@@ -39,6 +40,7 @@ export function CustomerPanel() {
       {newCustomer && (
         <Panel>
           <ContactFields field={field} />
+          <AlreadyThere field={field} action="Use" onPick={chooseCustomer} />
           <Toggle label="Tax exempt" {...field('taxExempt')} />
         </Panel>
       )}

@@ -21,6 +21,10 @@ const paragraphs = (style, ...texts) =>
     .map((line) => `<p class="${style}">${escapeHtml(line) || '&nbsp;'}</p>`)
     .join('');
 
+// A label such as D-4F09A2 would otherwise break at its hyphen.
+const titleOf = (kind, label) =>
+  documentTitle({ kind, label: `<span class="label">${escapeHtml(label)}</span>` });
+
 const headed = (title, body) => (body ? `<h2>${title}</h2>${body}` : '');
 
 const row = ({ label, amount }, style = '') =>
@@ -69,7 +73,7 @@ export function documentSheet(document, logoUri, { onPhone = false } = {}) {
     ${logoUri ? `<img alt="Logo" src="${escapeHtml(logoUri)}">` : ''}
     <h1>${escapeHtml(business.name)}</h1>${paragraphs('', business.address, business.phone, business.email)}
   </div>
-  <div><p class="title">${escapeHtml(documentTitle({ kind, label }))}</p>${facts(document)}</div>
+  <div><p class="title">${titleOf(kind, label)}</p>${facts(document)}</div>
 </div>
 <div class="columns">
   <div>${headed(kind === 'invoice' ? 'Bill to' : 'Prepared for', addressee)}</div>

@@ -15,6 +15,7 @@ export const DOCUMENT_CSS = `
 .sheet .columns > * { flex: 1 1 14em; min-width: 0; }
 .sheet .masthead { row-gap: 1em; padding-bottom: 1.2em; border-bottom: 4px solid #1E3A6E; }
 .sheet .masthead .business { flex-grow: 6; color: #475569; }
+.sheet .title .label { white-space: nowrap; }
 .sheet .title { font-size: 1.75em; font-weight: 700; line-height: 1.2; color: #1E3A6E; margin-bottom: 0.3em; }
 .sheet .name { font-size: 1.15em; font-weight: 700; }
 .sheet .row { display: flex; flex-wrap: wrap; column-gap: 1em; }

@@ -24,7 +24,9 @@ export const requiredName = (error) => (text) => (text.trim() ? optionalName(tex
 
 export function requiredEmail(text) {
   const value = readEmail(text);
-  return value ? { value } : { error: 'Enter one email address, such as name@example.com.' };
+  return value
+    ? { value }
+    : { error: 'Enter one email address and nothing else, such as name@example.com.' };
 }
 
 export const optionalEmail = (text) => (text.trim() ? requiredEmail(text) : { value: null });

@@ -7,6 +7,7 @@ import { hourlyPeriods } from '../support/forecastSource.js';
 import { drawPicture } from '../support/pictures.js';
 import {
   acceptedJob,
+  business,
   change,
   crew,
   customer,
@@ -119,6 +120,18 @@ test.each([PHONE, SMALL_PHONE])(
     await check('Setup', 'Enter the business name.');
     phone = await world.openPhone(null, { context: phone.page.context() });
     await check('Waiting', 'another tab');
+
+    phone = await world.ownerWith([], { viewport });
+    await phone.page.route(
+      '**/sync',
+      async (route) => {
+        const json = await (await route.fetch()).json();
+        await route.fulfill({ json: { ...json, changes: [business({ currency: 'CAD' })] } });
+      },
+      { times: 1 },
+    );
+    await phone.page.reload();
+    await check('Outdated', 'Update the app to see this');
 
     world.forecasts.periods = hourlyPeriods(time, () => ({ rh: 95 }));
     phone = await world.ownerWith([...RECORDS, editOf(lee, { phone: '555-0101' })], {

@@ -110,7 +110,10 @@ test("format 1 of the phone's records opens whole, with all that was waiting", a
     expect(Object.keys(await db.read(readForecasts))).toEqual(['33.2110,-87.5660']);
 
     await openEstimate({});
-    expect(useEstimate.getState().form).toMatchObject({ jobType: 'industrial', area: '1,20' });
+    expect(useEstimate.getState().draft.form).toMatchObject({
+      jobType: 'industrial',
+      surfaces: [{ area: '1,20' }],
+    });
     expect(await readDraft('customer:new')).toEqual({ name: 'Classic A' });
     expect(useReminderSwitch.getState().on).toBe(true);
   } finally {

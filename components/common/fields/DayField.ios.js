@@ -4,9 +4,9 @@ import { FieldFrame } from './FieldFrame';
 import { WheelPicker } from './WheelPicker';
 
 /** A YYYY-MM-DD day, on a wheel: the calendar's days are too small for gloves. */
-export function DayField({ label, value, today, onChange }) {
+export function DayField({ label, value, error, today, onChange }) {
   return (
-    <FieldFrame label={label}>
+    <FieldFrame eager label={label} error={error}>
       <WheelPicker
         label={label}
         icon="calendar-outline"

@@ -5,7 +5,7 @@ import { PickerButton } from './PickerButton';
 import { showFailure } from '../Toasts';
 
 /** A YYYY-MM-DD day, in Android's calendar dialog. Noon is a time that every day has. */
-export function DayField({ label, value, today, onChange }) {
+export function DayField({ label, value, error, today, onChange }) {
   const open = () =>
     DateTimePickerAndroid.open({
       mode: 'date',
@@ -13,7 +13,7 @@ export function DayField({ label, value, today, onChange }) {
       onValueChange: (_event, date) => onChange(dayOf(date))?.catch(showFailure),
     });
   return (
-    <FieldFrame label={label}>
+    <FieldFrame eager label={label} error={error}>
       <PickerButton
         label={label}
         icon="calendar-outline"

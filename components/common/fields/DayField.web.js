@@ -6,7 +6,7 @@ import { showFailure } from '../Toasts';
 const [EARLIEST, LATEST] = ['2000-01-01', '2999-12-31'];
 
 /** A YYYY-MM-DD day, in the browser's own control. */
-export function DayField({ label, value, onChange }) {
+export function DayField({ label, value, error, onChange }) {
   // The control reports each digit of a year as it is typed: 0002, 0020, 0202.
   const [typing, setTyping] = useState(null);
 
@@ -18,7 +18,7 @@ export function DayField({ label, value, onChange }) {
   }
 
   return (
-    <FieldFrame label={label}>
+    <FieldFrame eager label={label} error={error}>
       <input
         type="date"
         aria-label={label}
