@@ -17,7 +17,7 @@ export async function saveEstimate(sql, { jobId, before, fields, newCustomer }) 
   const job = await findRecord(sql, 'job', jobId);
   refuseUnless(
     !job || job.estimateStatus === 'draft',
-    `This estimate was marked ${job?.estimateStatus} on another phone. Put it back to Draft to save these changes.`,
+    `This estimate is now ${job?.estimateStatus}. Put it back to Draft to save these changes.`,
   );
   refuseIfTooLarge(fields);
   if (newCustomer) await editRecord(sql, 'customer', fields.customerId, newCustomer);

@@ -1,4 +1,5 @@
 // The estimate being typed. Its screen, Measure and the customer picker all work on this one.
+import { dequal } from 'dequal';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
 import { findCustomerToQuote, saveEstimate as saveJob } from '../db/estimates';
@@ -8,12 +9,15 @@ import * as forms from '../rules/form/estimateChanges';
 import { priceLeadItem as withLeadItem } from '../rules/form/leadChanges';
 import { changeItem, findItem, withFields } from '../rules/form/listChanges';
 import { readTypedPrice } from '../rules/form/mediaPrice';
+import { quote } from '../rules/form/quote';
 import { rateInUse, resetRate } from '../rules/form/rateChanges';
 import { readEstimate } from '../rules/form/readEstimate';
+import { rebaseForm } from '../rules/form/rebaseForm';
 import * as sites from '../rules/form/siteChanges';
 import { memoize } from '../rules/memoize';
 import { isEmpty, omit } from '../rules/objects';
 import { keptRateOf } from '../rules/pricing/settings';
+import { refuseUnless } from '../rules/refusal';
 import { locate } from '../services/device/location';
 import { createDraftStore, keepDraft } from './drafts';
 import { currentAccount } from './session';
@@ -54,12 +58,39 @@ async function freshDraft({ editId, copyId }, settings) {
   return { jobId: randomUUID(), before: null, form };
 }
 
+/** The draft of an edit, with whatever another phone has since changed on its job brought in. */
+async function caughtUp(draft) {
+  const { jobId, before, form } = draft;
+  const job = before && (await currentAccount().db.read(findRecord, 'job', jobId));
+  if (!job) return draft;
+  const [base, theirs] = [before, job].map((saved) =>
+    forms.formEditing(saved, useSettings.getState()),
+  );
+  return { jobId, before: job, form: rebaseForm(base, form, theirs) };
+}
+
+/** The owner must see a total before it is saved, so one that another phone has just moved stops Save once. */
+async function catchUpBeforeSaving() {
+  const { draft } = useEstimate.getState();
+  const current = await caughtUp(draft);
+  if (dequal(current.form, draft.form)) return current;
+  useEstimate.change(current);
+  const [shown, now] = [draft, current].map(
+    ({ form }) => quote(form, useSettings.getState()).price?.total,
+  );
+  refuseUnless(
+    shown === now,
+    'Another phone changed this estimate, and its changes are now here too. Check the total, then save.',
+  );
+  return current;
+}
+
 /** `purpose` is `{}` for a new estimate, `{ editId }` or `{ copyId }`. Says whether it began blank. */
 export async function openEstimate(purpose) {
   await useEstimate.open(estimateDraftName(purpose), async (kept) => {
     const settings = useSettings.getState();
     const draft = kept
-      ? { ...kept, form: forms.formResuming(kept.form, settings) }
+      ? await caughtUp({ ...kept, form: forms.formResuming(kept.form, settings) })
       : await freshDraft(purpose, settings);
     const customer = await currentAccount().db.read(findCustomerToQuote, draft.form.customerId);
     return { ...draft, form: sites.followCustomer(draft.form, customer) };
@@ -187,7 +218,7 @@ export async function keepRate(surfaceId, key) {
 
 /** Resolves to the job's id, or to null after showing each field's error. */
 export async function saveEstimate() {
-  const { jobId, before, form } = useEstimate.getState().draft;
+  const { jobId, before, form } = await catchUpBeforeSaving();
   const { fields, newCustomer } = readEstimate(form, useSettings.getState());
   if (!fields) {
     useEstimate.showErrors();

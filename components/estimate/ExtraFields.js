@@ -1,5 +1,4 @@
-import { typedExtra } from '../../rules/form/extraForm';
-import { omit } from '../../rules/objects';
+import { reusedExtra } from '../../rules/form/extraForm';
 import { formatMoney } from '../../rules/text/format';
 import { FieldPair } from '../common/fields/FieldPair';
 import { TextField } from '../common/fields/TextField';
@@ -18,9 +17,8 @@ const describe = ({ description, unitPrice, unit }) => [
 export function ExtraFields({ field, autoFocus, focusOn = autoFocus && 'description' }) {
   const isDiscount = field('discount').value;
 
-  // The quantity belongs to this job, so it stays as typed.
   function reuse(line) {
-    for (const [key, value] of Object.entries(omit(typedExtra(line), ['quantity'])))
+    for (const [key, value] of Object.entries(reusedExtra(line, field('unit').value)))
       field(key).onChange(value);
   }
 

@@ -1,7 +1,6 @@
 import { useForm, useFormErrors } from '../../hooks/useEstimateForm';
 import { hasLead, leadAnswer, leaveOutLeadItem } from '../../rules/form/leadChanges';
 import { leadWaste } from '../../rules/form/summaries';
-import { partsOf } from '../../rules/form/quote';
 import { LEAD_ITEMS } from '../../rules/trade';
 import { changeForm, priceLeadItem } from '../../store/estimate';
 import { AppText } from '../common/AppText';
@@ -33,7 +32,7 @@ function LeadItem({ item }) {
 }
 
 export function LeadPanel() {
-  const isLeadJob = useForm((form) => hasLead(partsOf(form).surfaces));
+  const isLeadJob = useForm((form) => hasLead(form.surfaces));
   if (!isLeadJob) return null;
   return (
     <Panel icon="warning" title="Lead work">

@@ -18,12 +18,13 @@ const OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({
   icon: JOB_TYPE_ICONS[key],
 }));
 
+const isAsLeft = (left, surface) =>
+  Object.entries(presetPart(left)).every(([key, value]) => surface[key] === value);
+
 /** Says what a change of job type replaced, until the owner chooses anything else on that surface. */
 function PresetEffects({ jobType, before, after }) {
   const lines = presetEffects(before, after, useSettings());
-  const stands = useForm(({ surfaces: [surface] }) =>
-    Object.entries(presetPart(after)).every(([key, value]) => surface[key] === value),
-  );
+  const stands = useForm(({ surfaces: [surface] }) => isAsLeft(after, surface));
   if (!stands || lines.length === 0) return null;
   return (
     <Offer
@@ -47,7 +48,10 @@ export function PresetPanel({ onPicked }) {
   const [effects, setEffects] = useState(null);
 
   function pickPreset(key) {
-    const [before] = currentForm().surfaces;
+    const [surface] = currentForm().surfaces;
+    // After trying several job types, the choices to go back to are still the owner's own.
+    const isTrying = effects?.before.condition && isAsLeft(effects.after, surface);
+    const before = isTrying ? effects.before : surface;
     changeForm(applyPreset, presets[key]);
     if (key !== jobType) setEffects({ before, after: currentForm().surfaces[0] });
     onPicked();

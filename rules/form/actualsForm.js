@@ -12,6 +12,8 @@ import { asChosen, optionalNumber } from './fieldReaders.js';
 
 // Rigs differ from the tables by a few times. This far over or under is a slip of the thumb.
 const ABSURD_TIMES = 25;
+// Pounds typed as bags come to 50 times too much, and must be caught on a thrifty rig too.
+const ABSURD_TIMES_THE_MEDIA = 8;
 
 const SPELLED_UNIT = /\s*(?:(bags?)|lbs?|pounds?)\.?\s*$/i;
 
@@ -47,22 +49,24 @@ export function absurdActuals(job, { blastHours, mediaUsed }) {
   const estimated = estimatedFigures(job);
   const figures = { areaSqft, blastHours, mediaUsedLb: mediaUsed };
 
-  function problem(key, fewest) {
+  function problem(key, fewest, most, advice = 'Check the figure.') {
     const { figure, of } = LEARNED_RATES[key];
     if (!figures[figure]) return null;
     const rate = toRate(of(figures));
     const times = estimated[figure] > 0 ? figures[figure] / estimated[figure] : 1;
-    const isAbsurd =
-      rate === 0 || limitProblem(key, rate) || times > ABSURD_TIMES || times < fewest;
-    return (
-      isAbsurd && `On ${formatArea(areaSqft)} that is ${formatRate(key, rate)}. Check the figure.`
-    );
+    const isAbsurd = rate === 0 || limitProblem(key, rate) || times > most || times < fewest;
+    return isAbsurd && `On ${formatArea(areaSqft)} that is ${formatRate(key, rate)}. ${advice}`;
   }
 
   // Media that is swept up and used again can truly come to a sliver of the estimate.
   const errors = {
-    blastHours: problem('productionRate', 1 / ABSURD_TIMES),
-    mediaUsed: problem('consumptionRate', 0),
+    blastHours: problem('productionRate', 1 / ABSURD_TIMES, ABSURD_TIMES),
+    mediaUsed: problem(
+      'consumptionRate',
+      0,
+      ABSURD_TIMES_THE_MEDIA,
+      'Check the figure, and whether it is bags or pounds.',
+    ),
   };
   return Object.fromEntries(Object.entries(errors).filter(([, error]) => error));
 }

@@ -23,6 +23,7 @@ export const blankForm = () => ({
   notIncluded: [],
   setPrice: null,
   adjusted: {},
+  setAsideTax: null,
   // Prices typed for media that had none, by id, as rules/form/mediaPrice.js reads them.
   mediaPrices: {},
 });
@@ -32,8 +33,9 @@ export function formEditing(job, settings) {
   const { surfaces, extras, adjustedRates } = estimateOf(job);
   const isExempt = job.taxExempt && job.taxPct === 0;
   const adjusted = mapValues(pick(job, adjustedRates), asTyped);
+  const isLeadJob = job.notIncluded.length > 0 || extras.some(({ leadItem }) => leadItem);
   const followsTons = ({ leadItem, quantity }) =>
-    leadItem === 'disposal' && quantity === tonsOfWaste(surfaces);
+    leadItem === 'disposal' && surfaces.length > 0 && quantity === tonsOfWaste(surfaces);
   return {
     ...blankForm(),
     ...pick(job, ['customerId', 'outdoor', 'jobType', 'notIncluded']),
@@ -43,7 +45,12 @@ export function formEditing(job, settings) {
     surfaces:
       surfaces.length > 0
         ? surfaces.map(typedSurface)
-        : [newSurface('first', settings.preset[job.jobType])],
+        : [
+            newSurface('first', {
+              ...settings.preset[job.jobType],
+              ...(isLeadJob && { condition: 'lead_paint' }),
+            }),
+          ],
     extras: extras.map((extra) => ({
       ...pick(extra, ['id', 'leadItem']),
       ...typedExtra(extra),

@@ -1,5 +1,5 @@
 // One extra as it is typed, on an estimate or as work added to a job.
-import { pick } from '../objects.js';
+import { omit, pick } from '../objects.js';
 import { readLimited } from '../text/numbers.js';
 import { asSwitched, asTyped, optionalText, requiredName, requiredNumber } from './fieldReaders.js';
 
@@ -44,3 +44,9 @@ export const typedExtra = ({ description, quantity, unit, unitPrice, taxable }) 
   discount: unitPrice < 0,
   taxable,
 });
+
+/** The fields that an earlier job's line fills in. The quantity stays as typed, unless it counted another `unit`. */
+export function reusedExtra(line, unit) {
+  const typed = typedExtra(line);
+  return unit.trim() && unit.trim() !== typed.unit ? typed : omit(typed, ['quantity']);
+}

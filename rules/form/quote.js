@@ -10,7 +10,7 @@ import { readLimited } from '../text/numbers.js';
 import { MEDIA } from '../trade.js';
 import { EXTRA_FORM, extraFrom } from './extraForm.js';
 import { asTyped, optionalName, readFields } from './fieldReaders.js';
-import { hasLead, includedExtras, tonsOfWaste } from './leadChanges.js';
+import { hasLead, includedExtras, leadAnswer, tonsOfWaste } from './leadChanges.js';
 import { asksMediaPrice, readTypedPrice } from './mediaPrice.js';
 import { isTaxExempt } from './siteChanges.js';
 import { areaOf, isBlankSurface, isTyped } from './surfaceChanges.js';
@@ -135,7 +135,7 @@ export const quote = memoize((form, settings) => {
   const valuesOf = (reads) => reads.map(({ value }) => value);
   const followsTons = parts.extras.some(({ quantity }) => quantity === null);
   const tons =
-    (followsTons || hasLead(parts.surfaces)) && !surfaceNeed
+    (followsTons || hasLead(parts.surfaces)) && !surfaceNeed && surfaces.length > 0
       ? asTyped(tonsOfWaste(valuesOf(surfaces)))
       : '';
   const extras = parts.extras.map((extra) => readExtra(extra, extra.quantity ?? tons));
@@ -159,7 +159,9 @@ export const quote = memoize((form, settings) => {
     jobType: form.jobType,
     surfaces: valuesOf(surfaces),
     extras: valuesOf(extras),
-    notIncluded: hasLead(parts.surfaces) ? form.notIncluded : [],
+    notIncluded: form.notIncluded.filter(
+      (item) => hasLead(form.surfaces) && leadAnswer(form, item) === 'notIncluded',
+    ),
     ...terms.values,
   };
   const { price, problem } = tryPrice(estimate);

@@ -9,7 +9,7 @@ import { LEAD_ITEMS } from '../trade.js';
 import { optionalText, readFields } from './fieldReaders.js';
 import { hasLead, leadAnswer } from './leadChanges.js';
 import { CUSTOMER_FORM } from './plainForms.js';
-import { partsOf, quote } from './quote.js';
+import { quote } from './quote.js';
 import { isLocationInDoubt } from './siteChanges.js';
 
 const WORDS = { siteAddress: optionalText('address'), description: optionalText('paragraph') };
@@ -25,7 +25,7 @@ const FIELD_GROUPS = [
 
 const unansweredLead = (form) =>
   Object.keys(LEAD_ITEMS)
-    .filter((item) => hasLead(partsOf(form).surfaces) && !leadAnswer(form, item))
+    .filter((item) => hasLead(form.surfaces) && !leadAnswer(form, item))
     .map((item) => [item, `Price ${item}, or mark it not included.`]);
 
 /** All that Save needs. `fields` is null while the form or any of its items has an error. */

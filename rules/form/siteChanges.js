@@ -36,8 +36,10 @@ export function siteOf(job) {
   };
 }
 
-/** "12 Dock Road, Unit 2" is still at 12 Dock Road. */
-const isAt = (address, place) => searchText(address.trim()).startsWith(searchText(place.trim()));
+const wordsOf = (address) => `${searchText(address.replace(/[\s,]+/g, ' ').trim())} `;
+
+/** "12 Dock Road, Unit 2" is still at 12 Dock Road, but Slip 14 is not at Slip 1. */
+const isAt = (address, place) => !place.trim() || wordsOf(address).startsWith(wordsOf(place));
 
 /** True where the address has become another, so that the owner must say if the coordinates hold. */
 export const isLocationInDoubt = ({ lat, siteAddress, locatedAddress }) =>
@@ -69,6 +71,13 @@ function siteForCustomer(form, lastJob) {
   return form.fix ? omit(NO_SITE, Object.keys(NO_LOCATION)) : NO_SITE;
 }
 
+/** A tax typed for this estimate waits while an exempt customer is chosen. */
+function taxFor({ adjusted, setAsideTax }, { taxExempt }) {
+  const taxPct = adjusted.taxPct ?? setAsideTax ?? null;
+  if (taxExempt) return { adjusted: omit(adjusted, ['taxPct']), setAsideTax: taxPct };
+  return { adjusted: taxPct === null ? adjusted : { ...adjusted, taxPct }, setAsideTax: null };
+}
+
 export function chooseCustomer(form, customer, lastJob) {
   if (customer.id === form.customerId) return form;
   return {
@@ -78,7 +87,7 @@ export function chooseCustomer(form, customer, lastJob) {
     taxExempt: customer.taxExempt,
     newCustomer: null,
     setAsideCustomer: form.newCustomer ?? form.setAsideCustomer,
-    adjusted: customer.taxExempt ? omit(form.adjusted, ['taxPct']) : form.adjusted,
+    ...taxFor(form, customer),
   };
 }
 

@@ -34,11 +34,18 @@ export const presetsForm = ({ preset }) => ({
   toChanges: (_values, edited) => ({ preset: gather(edited) }),
 });
 
+const readKeptRate = (key) => (text) => {
+  const read = requiredNumber(key)(text);
+  return read.value === 0 ? { error: 'Enter more than 0, or remove this rate.' } : read;
+};
+
 export function rateTablesForm({ rateTable, keptRate }) {
   const rates = { ...rateTable, ...keptRate };
   return {
     name: 'rateTable',
-    readers: spread(rates, ({ kind }) => ({ value: requiredNumber(RATE_LIMIT[kind]) })),
+    readers: spread(rates, ({ kind }, id) => ({
+      value: (id in keptRate ? readKeptRate : requiredNumber)(RATE_LIMIT[kind]),
+    })),
     stored: spread(rates, (record) => record),
     toChanges: (_values, edited) => ({
       rateTable: omit(gather(edited), Object.keys(keptRate)),

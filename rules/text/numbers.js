@@ -1,4 +1,4 @@
-import { limitProblem, TEXT_LIMITS } from '../limits.js';
+import { limitProblem, LIMITS, TEXT_LIMITS } from '../limits.js';
 import { formatNumber } from './format.js';
 
 // Only units that cannot change the value: "6 in" in a field of feet must not read as 6.
@@ -11,6 +11,31 @@ const OWN_UNITS = {
   blastHours: HOURS,
   feet: / ?(?:f(?:ee|oo)?t\.?|['’′])\s*$/i,
   inches: / ?(?:in(?:ch(?:es)?)?\.?|["”″])\s*$/i,
+};
+
+const only = (pattern) => new RegExp(`^(?:${pattern})$`, 'i');
+const per = (unit) => String.raw`(?:/|per |an? ) ?${unit}`;
+const HOUR = 'h(?:ou)?r?';
+const MONEY = only('[$]');
+
+// Which of those units each field is in: a discount of "10%" is not $10, nor "$3/sq ft" a price of $3.
+const FITTING_UNITS = {
+  areaSqft: only(AREA),
+  pricePerLb: only(`[$]|${per('lb')}`),
+  consumptionRate: only(`(?:lbs?)? ?(?:${per(AREA)})?`),
+  productionRate: only(`${AREA}? ?(?:${per(HOUR)})?`),
+  laborRate: only(`[$]|${per(HOUR)}`),
+  markupPct: only('%'),
+  taxPct: only('%'),
+  extraQuantity: only(`${AREA}|lbs?`),
+  mediaUsedLb: only('lbs?'),
+  travelFee: MONEY,
+  minimumCharge: MONEY,
+  setPrice: MONEY,
+  unitPrice: MONEY,
+  pricePerBag: MONEY,
+  pricePerTon: MONEY,
+  payment: MONEY,
 };
 
 // Tried in order, so "1,200" is twelve hundred and "1.200" is one and a fifth.
@@ -51,10 +76,22 @@ function whyUnreadable(key, text) {
   return 'Enter one number, such as 12.5.';
 }
 
+function wrongUnit(key, text) {
+  const typed = text.trim().replace(/\s+/g, ' ').match(UNITS) ?? [];
+  const wrong = typed
+    .map((unit) => unit.trim())
+    .find((unit) => unit && !FITTING_UNITS[key]?.test(unit));
+  return wrong ? `This field is not in “${wrong}”. Enter ${LIMITS[key].range}.` : null;
+}
+
 /** Reads a field that is held to LIMITS[key]. Gives `{ value }` or `{ error }`. */
 export function readLimited(key, text) {
-  const value = readNumber(key in OWN_UNITS ? text.replace(OWN_UNITS[key], '') : text);
-  const error = value === null ? whyUnreadable(key, text) : limitProblem(key, value);
+  const figure = key in OWN_UNITS ? text.replace(OWN_UNITS[key], '') : text;
+  const value = readNumber(figure);
+  const error =
+    value === null
+      ? whyUnreadable(key, text)
+      : (wrongUnit(key, figure) ?? limitProblem(key, value));
   return error ? { error } : { value };
 }
 

@@ -196,6 +196,7 @@ test('another job type says what it changed, and can be taken as a name alone', 
   await phone.pick('Heavy');
   await phone.pick('Marine');
   await phone.totalIs('1,785 lb · 2.75 h');
+  await phone.pick('Commercial');
   await phone.pick('Auto');
   await phone.sees('Condition: Heavy is now Medium.');
   expect(await phone.faults()).toEqual([]);

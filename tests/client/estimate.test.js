@@ -1,6 +1,7 @@
 // The estimate's store on the phone's real database, through kills and beside another phone.
 import { readDocument } from '../../db/documents';
 import { readLikeJobs, searchPastLines } from '../../db/pastWork';
+import { findRecord } from '../../db/rows';
 import { applyPreset } from '../../rules/form/presetChanges';
 import { quote } from '../../rules/form/quote';
 import { adjustRate } from '../../rules/form/rateChanges';
@@ -12,6 +13,7 @@ import {
   acceptedJob,
   change,
   customer,
+  editOf,
   extra,
   job,
   mediaPrice,
@@ -263,5 +265,36 @@ describe("the owner's own rates", () => {
     await until(() => !settings().mediaType[cob.id]);
     await estimate.openEstimate({ copyId: jobId });
     expect(quoted().items.first.errors.mediaPrice).toMatch(/^Enter what corn cob costs/);
+  });
+});
+
+describe('a Draft that another phone adds primer to while its area is being edited', () => {
+  const draft = job(harbor);
+  const storedJob = async () => (await account.records('job'))[0].payload;
+
+  beforeEach(async () => {
+    await signInWith(draft);
+    await estimate.openEstimate({ editId: draft.id });
+    onSurface(typeArea, '300');
+    await account.push([repriced(editOf(draft, {}), { extras: [extra('Primer', 1, 450)] })]);
+    app.syncNow();
+    await until(async () => (await read(findRecord, 'job', draft.id)).extras.length > 0);
+  });
+
+  test('shows the new total before it saves both', async () => {
+    await expect(estimate.saveEstimate()).rejects.toThrow('Another phone changed this estimate');
+    expect(quoted().price.total).toBe(1253.54);
+    await estimate.saveEstimate();
+    await until(async () => (await storedJob()).total === 1253.54);
+    expect(await storedJob()).toMatchObject({
+      surfaces: [{ areaSqft: 300 }],
+      extras: [{ description: 'Primer' }],
+    });
+  });
+
+  test('opens with both after a kill', async () => {
+    await kill();
+    await estimate.openEstimate({ editId: draft.id });
+    expect(quoted().price.total).toBe(1253.54);
   });
 });

@@ -1,7 +1,8 @@
 import { readConflictLog } from '../../db/conflicts';
 import { removeCustomer, searchCustomers } from '../../db/customers';
 import { readDocument, sendDocument } from '../../db/documents';
-import { createInvoice, markPaid, markUnpaid } from '../../db/invoices';
+import { createInvoice } from '../../db/invoices';
+import { markPaid, markUnpaid } from '../../db/payments';
 import { openJobCards, searchJobCards } from '../../db/jobCards';
 import { saveEstimate } from '../../db/estimates';
 import { stepJob } from '../../db/jobs';
@@ -126,9 +127,7 @@ test('a Draft that another phone sent meanwhile is not repriced', async () => {
     before,
     fields: { ...before, ...job(harbor, { areaSqft: 9 }).payload },
   };
-  await expect(truck.db.write(saveEstimate, repriced)).rejects.toThrow(
-    'was marked sent on another phone',
-  );
+  await expect(truck.db.write(saveEstimate, repriced)).rejects.toThrow('is now sent');
 });
 
 test('a double tap and two phones make one invoice, for the total of the estimate', async () => {

@@ -96,3 +96,18 @@ test.each([
 ])('reads the email %p as %p', (text, email) => {
   expect(readEmail(text)).toBe(email);
 });
+
+test.each([
+  ['unitPrice', '10%', undefined],
+  ['setPrice', '$3/sq ft', undefined],
+  ['markupPct', '$20', undefined],
+  ['areaSqft', '250 lb', undefined],
+  ['laborRate', '$80 an hour', 80],
+  ['productionRate', '60 sq ft/h', 60],
+  ['consumptionRate', '5 lbs per sq ft', 5],
+  ['pricePerLb', '$0.20/lb', 0.2],
+])('a unit in %s, as in %p, must be that of the field', (key, text, value) => {
+  expect(readLimited(key, text)).toEqual(
+    value ? { value } : { error: expect.stringContaining('This field is not in') },
+  );
+});

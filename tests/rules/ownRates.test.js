@@ -3,7 +3,7 @@ import { absurdActuals, ACTUALS_FORM } from '../../rules/form/actualsForm.js';
 import { asTyped, readFields } from '../../rules/form/fieldReaders.js';
 import { readTypedPrice } from '../../rules/form/mediaPrice.js';
 import { describeSuggestions } from '../../rules/form/suggestions.js';
-import { mediaPricesForm } from '../../rules/form/tableForms.js';
+import { mediaPricesForm, rateTablesForm } from '../../rules/form/tableForms.js';
 import { mapValues, pick } from '../../rules/objects.js';
 import { actualLines, timedBlastHours } from '../../rules/pricing/actuals.js';
 import { suggestionsFor, suggestRates } from '../../rules/pricing/suggestRates.js';
@@ -105,8 +105,15 @@ describe('how a job went', () => {
     [{ blastHours: '0' }, 'Enter 0.01 to 100,000 hours.'],
     [{ mediaUsed: '-2' }, 'Enter 0.01 to 2,000,000 bags.'],
     [{ blastHours: '300' }, 'On 255 sq ft that is 0.85 sq ft/h. Check the figure.'],
+    [
+      { mediaUsed: '255' },
+      'On 255 sq ft that is 50 lb/sq ft. Check the figure, and whether it is bags or pounds.',
+    ],
     [{ blastHours: '0.05' }, 'On 255 sq ft that is 5,100 sq ft/h. Check the figure.'],
-    [{ mediaUsed: '600' }, 'On 255 sq ft that is 117.65 lb/sq ft. Check the figure.'],
+    [
+      { mediaUsed: '600' },
+      'On 255 sq ft that is 117.65 lb/sq ft. Check the figure, and whether it is bags or pounds.',
+    ],
   ])('refuses %j', (typed, message) => expect(read(typed)).toBe(message));
 });
 
@@ -143,4 +150,10 @@ describe('media as it is bought', () => {
     expect(submit({ 'new.pricePerLb': '0.4' })).toBe("Enter the media's name.");
     expect(submit({ 'new.name': 'GARNET' })).toBe('There is a media of that name already.');
   });
+});
+
+test('a kept rate of zero gets a message', () => {
+  const keptRate = { kept: { kind: 'consumption', value: 2 } };
+  const { readers } = rateTablesForm({ rateTable: {}, keptRate });
+  expect(readers['kept.value']('0')).toEqual({ error: 'Enter more than 0, or remove this rate.' });
 });

@@ -8,6 +8,7 @@ import {
   formResuming,
   typeMediaPrice,
 } from '../../rules/form/estimateChanges.js';
+import { reusedExtra } from '../../rules/form/extraForm.js';
 import { leaveOutLeadItem, priceLeadItem } from '../../rules/form/leadChanges.js';
 import { changeItem, insertItem, removeItem, withFields } from '../../rules/form/listChanges.js';
 import { applyPreset, presetEffects } from '../../rules/form/presetChanges.js';
@@ -482,5 +483,40 @@ describe('a draft that release 1.0 left', () => {
 
   test('notes that were too long to save are still there', () => {
     expect(upgradeDraft('notes:boat', 'Gate code')).toEqual({ notes: 'Gate code' });
+  });
+});
+
+describe('lead is never silent, nor said two ways', () => {
+  const lead = (form) => onSurface(form, choose, { condition: 'lead_paint' });
+  const leftOut = (form) => ['containment', 'disposal'].reduce(leaveOutLeadItem, form);
+
+  test('an ordinary extra called Containment is the containment', () => {
+    const charged = withExtra(leftOut(lead(boat)), ' lead CONTAINMENT', '2500');
+    expect(savedJob(charged)).toMatchObject({
+      notIncluded: ['disposal'],
+      extras: [{ unitPrice: 2500 }],
+    });
+    expect(savedJob(leftOut(charged))).toMatchObject({
+      notIncluded: ['containment', 'disposal'],
+      extras: [],
+    });
+  });
+
+  test('extras alone are asked too, and an edit keeps the answer', () => {
+    const wheels = withExtra(lead(typedJob('auto', '')), 'Wheels', '240');
+    expect(Object.keys(readEstimate(wheels, settings).errors)).toEqual(['containment', 'disposal']);
+    expect(savedJob(formEditing(savedJob(leftOut(wheels)), settings)).notIncluded).toHaveLength(2);
+  });
+
+  test("a lump sum from an earlier job is not multiplied by this one's tons", () => {
+    const line = {
+      description: 'Disposal',
+      quantity: 1,
+      unit: null,
+      unitPrice: 1500,
+      taxable: true,
+    };
+    expect(reusedExtra(line, 'ton')).toMatchObject({ quantity: '1', unit: '' });
+    expect(reusedExtra({ ...line, unit: 'ton' }, 'ton')).not.toHaveProperty('quantity');
   });
 });

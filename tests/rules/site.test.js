@@ -92,10 +92,17 @@ test('tax follows the customer who is chosen or typed in', () => {
     null,
   );
   expect(savedJob(exempt).total).toBe(630);
-  expect(savedJob(sites.chooseCustomer(exempt, harbor, null)).total).toBe(681.98);
+  // The tax that was typed has waited.
+  expect(savedJob(sites.chooseCustomer(exempt, harbor, null)).total).toBe(667.8);
   const typed = sites.startCustomer(exempt, 'new', 'County');
   expect(savedJob(typed).total).toBe(681.98);
   expect(savedJob({ ...typed, newCustomer: { ...typed.newCustomer, taxExempt: true } }).total).toBe(
     630,
   );
+});
+
+test('Slip 14 is not at Slip 1', () => {
+  const slip = sites.chooseCustomer(blankForm(), harbor, { ...dock, siteAddress: 'Slip 1' });
+  const doubts = (siteAddress) => sites.isLocationInDoubt({ ...slip, siteAddress });
+  expect(['Slip 14, Kemah Marina', 'slip 1,north side'].map(doubts)).toEqual([true, false]);
 });
