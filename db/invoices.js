@@ -1,7 +1,4 @@
-import { dayOf } from '../rules/text/days';
 import { billOf, checkDueDate, invoiceIdOf, newInvoice } from '../rules/job/invoice';
-import { paidDateProblem } from '../rules/job/payments';
-import { UNPAID } from '../rules/records/kinds/invoice';
 import { invoiceFollowing } from '../rules/records/thread';
 import { refuseUnless } from '../rules/refusal';
 import { editJob, needJob, withParties } from './jobs';
@@ -50,14 +47,7 @@ export const setDueDate = (sql, jobId, dueDate) =>
     return { dueDate };
   });
 
-/** Settles whatever its payments have left. */
-export function markPaid(sql, jobId, { method, paidDate }) {
-  const problem = paidDateProblem(paidDate, dayOf(sql.now()));
-  refuseUnless(!problem, problem);
-  return editUnpaid(sql, jobId, () => ({ status: 'paid', method, paidDate }));
-}
-
-export const markUnpaid = (sql, jobId) => editInvoice(sql, jobId, () => UNPAID);
+export const setPaid = (sql, jobId, fields) => editInvoice(sql, jobId, () => fields);
 
 /** Issues it afresh under the same number and dates. `wording` corrects the job's own site and description. */
 export async function correctInvoice(sql, jobId, wording = {}) {

@@ -1,8 +1,8 @@
 // The forms on a job's thread. Each is null until it has been read.
 import { addWork } from '../db/addedWork';
-import { correctInvoice, markPaid } from '../db/invoices';
+import { correctInvoice } from '../db/invoices';
 import { assignCrew } from '../db/jobs';
-import { addPayment } from '../db/payments';
+import { addPayment, markPaid } from '../db/payments';
 import { saveTimeEntry } from '../db/timers';
 import { BLANK_EXTRA, EXTRA_FORM, extraFrom } from '../rules/form/extraForm';
 import { CREW_FORM } from '../rules/form/plainForms';

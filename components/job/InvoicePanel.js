@@ -101,9 +101,8 @@ function Unpaid({ job, invoice, today }) {
   );
 }
 
-function Paid({ job, invoice }) {
-  // Its payments are what made it paid, and each has its own way to be removed.
-  if (invoice.coveredByPayments) return null;
+function Paid({ job, invoice, payments }) {
+  const last = invoice.coveredByPayments && payments.at(-1);
   return (
     <>
       {job.total !== invoice.total && (
@@ -119,7 +118,7 @@ function Paid({ job, invoice }) {
         icon="arrow-undo-outline"
         title="Mark unpaid"
         question="Mark this invoice unpaid?"
-        message={`This erases “${paidInWords(invoice)}”.`}
+        message={`This erases “${paidInWords(invoice)}”${last ? `, and that payment of ${formatMoney(last.amount)}` : ''}.`}
         answer="Mark it unpaid"
         onPress={() => markUnpaid(job.id)}
       />

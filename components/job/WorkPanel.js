@@ -117,7 +117,7 @@ export function WorkPanel(thread) {
   const [folded, setFolded] = useState(thread.job.jobStatus === 'completed');
   return (
     <Panel icon="hammer" title="Job" aside={<Status job={thread.job} />}>
-      {folded ? (
+      {folded && thread.job.jobStatus === 'completed' ? (
         <Button title="Show time, notes and photos" onPress={() => setFolded(false)} />
       ) : (
         <Work {...thread} />

@@ -4,8 +4,10 @@ import { sum } from '../pricing/money.js';
 import { isMarkedPaid } from '../records/kinds/invoice.js';
 
 /** Oldest first, and in the same order on every phone. */
-export const inPaidOrder = (payments) =>
-  [...payments].sort((a, b) => a.paidDate.localeCompare(b.paidDate) || a.id.localeCompare(b.id));
+export function inPaidOrder(payments) {
+  const keyOf = ({ paidDate, recordedAt, id }) => `${paidDate} ${recordedAt ?? ''} ${id}`;
+  return [...payments].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+}
 
 export const paidDateProblem = (paidDate, today) =>
   paidDate > today ? 'A payment cannot be dated after today.' : null;
@@ -13,8 +15,8 @@ export const paidDateProblem = (paidDate, today) =>
 export const amountPaid = (payments) => sum(payments.map(({ amount }) => amount)).toNumber();
 
 /**
- * `received` lists each `{ amount, method, paidDate }`. Mark paid stores no payment, so the rest that
- * it settled is the last of them, with no id. `balance` is below zero if the customer has overpaid.
+ * `received` lists each `{ amount, method, paidDate }`. An invoice that was marked paid in one go has no
+ * payment record, so what that settled is the last of them, with no id. `balance` is below zero if the customer has overpaid.
  */
 export function accountOf({ job, invoice, payments }) {
   const left = Big((invoice ?? job).total)

@@ -1,16 +1,16 @@
 // What keeps a job from moving backwards when two phones' versions of it merge.
 
-/** What the customer was sent, and so what goes with the step that sent it. */
-const DOCUMENT_PARTS = ['price', 'customerId', 'description', 'site'];
-
 const ESTIMATE_LEVELS = { draft: 0, sent: 1, declined: 1, accepted: 2 };
+const RANKS_IN_LEVEL = 1e10;
 const JOB_LEVELS = { none: 0, scheduled: 0, in_progress: 1, completed: 2 };
 
 export const ESTIMATE_PART = {
   fields: ['estimateStatus', 'revision', 'sentDate', 'sentAs', 'moneyMark'],
   // At one level, a later revision is further on, and so is an answer to the same revision.
   rank: ({ estimateStatus, revision }) =>
-    ESTIMATE_LEVELS[estimateStatus] * 1e10 + revision * 2 + Number(estimateStatus === 'declined'),
+    ESTIMATE_LEVELS[estimateStatus] * RANKS_IN_LEVEL +
+    revision * 2 +
+    Number(estimateStatus === 'declined'),
   isOvertaken: ({ estimateStatus }) => ['sent', 'accepted'].includes(estimateStatus),
 };
 
@@ -37,13 +37,18 @@ function keepAcceptance({ sideOf, insist }) {
 }
 
 /** A step that the other side has not seen keeps the document that it was taken on. */
-function keepDocument({ stored, incoming, sideOf, differsIn, insist }) {
+function keepDocument({ stored, incoming, baseRanks, sideOf, differsIn, isCombined, insist }) {
   const side = sideOf('estimate');
   const bothStepped = [stored, incoming].every(({ changed }) => changed.includes('estimate'));
   if (side.fields.estimateStatus === 'draft' || !(differsIn('estimate') || bothStepped)) return;
+  if (!isCombined('price')) insist('price', side);
+  insist('customerId', side);
+  // A correction to the wording of work that both phones knew to be accepted is no race with a step.
+  const wasAccepted = baseRanks?.estimate >= ESTIMATE_LEVELS.accepted * RANKS_IN_LEVEL;
+  if (wasAccepted && isAccepted(stored) && isAccepted(incoming)) return;
+  insist('description', side);
   // Coordinates are not printed, so a fix taken at the same address may stand.
-  const isSameAddress = stored.fields.siteAddress === incoming.fields.siteAddress;
-  for (const part of DOCUMENT_PARTS) if (part !== 'site' || !isSameAddress) insist(part, side);
+  if (stored.fields.siteAddress !== incoming.fields.siteAddress) insist('site', side);
 }
 
 /** A deletion gives way to any work that it had not seen. */

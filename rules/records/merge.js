@@ -44,6 +44,7 @@ export function mergeParts(entity, parts, sides) {
     ...sides,
     otherThan,
     differsIn: (part) => verdicts.has(part),
+    isCombined: (part) => Boolean(verdicts.get(part)?.combined),
     sideOf: (part) => verdicts.get(part)?.side ?? stored,
     insist(part, side, reason = 'step') {
       if (verdicts.has(part) && verdicts.get(part).side !== side)

@@ -2,7 +2,7 @@
 // after its own changes, and the server after it has merged two phones'.
 import { workOf } from '../document/content.js';
 import { amountPaid, inPaidOrder } from '../job/payments.js';
-import { isMarkedPaid, UNPAID } from './kinds/invoice.js';
+import { hasAddedWork, isMarkedPaid, UNPAID } from './kinds/invoice.js';
 
 /** Money on a job shows that it was accepted, and an invoice that it was completed. */
 export function jobUnderMoney({ job, invoice, payments }) {
@@ -15,11 +15,11 @@ export function jobUnderMoney({ job, invoice, payments }) {
     : {};
 }
 
-const hasAddedWork = (work) => Boolean(work?.extras.some(({ added }) => added));
-
 /** The invoice's fields that follow from added work and from payments. */
 export function invoiceFollowing({ job, invoice, payments }) {
-  if (isMarkedPaid(invoice)) return {};
+  // Payments that cover it take over from the mark, so that undoing one is all that there is to undo.
+  if (isMarkedPaid(invoice) && !(payments.length > 0 && amountPaid(payments) >= invoice.total))
+    return {};
   const { issuedAs } = invoice;
   const bill =
     hasAddedWork(job) || hasAddedWork(issuedAs?.work)

@@ -73,7 +73,7 @@ export function JobScreen({ navigation, route }) {
       </NavyBand>
       <UnsavedTyping job={job} />
       <ReachCustomer job={job} customer={customer} />
-      <StepGuard stage={thread.stage}>
+      <StepGuard thread={thread}>
         <EstimatePanel {...panel} />
         <WorkPanel {...panel} />
         <InvoicePanel {...panel} />

@@ -100,6 +100,11 @@ test('a $640 deposit and $400 of added work bill $1,715.76 with $1,075.76 due, o
 
 test.each([
   ['Mark as sent', {}, 'Sent'],
+  [
+    'Set to today',
+    { estimateStatus: 'accepted', jobStatus: 'scheduled', scheduledDate: '2999-01-01' },
+    'Scheduled',
+  ],
   ['Complete', { estimateStatus: 'accepted', jobStatus: 'in_progress' }, 'Completed'],
   ['Mark paid', { estimateStatus: 'accepted', jobStatus: 'completed' }, 'Paid'],
 ])(
@@ -111,17 +116,18 @@ test.each([
     await phone.openJob('Harbor Boatyard');
     if (stage === 'Paid') await phone.choose('Paid by', 'cash');
     // With the page's clock held, the second tap is a second later however busy this machine is.
-    await phone.page.clock.install();
     await phone.role('button', title).click({ trial: true });
+    await phone.page.clock.install();
     await phone.page.clock.pauseAt(Date.now() + 5000);
     await phone.tap(title);
     await until(() =>
-      phone.page.clock.runFor(1).then(() => phone.text(new RegExp(`^${stage}$`)).count()),
+      phone.page.clock.runFor(1).then(async () => (await phone.text(title).count()) === 0),
     );
+    await phone.sees(new RegExp(`^${stage}$`));
     expect(await phone.role('button', "Duplicate at today's rates").isEnabled()).toBe(true);
     await phone.page.clock.runFor(1000);
     const steps = phone.page.getByRole('button', {
-      name: /^(Mark |Back to |Complete|Create invoice)/,
+      name: /^(Mark |Back to |Clear date|Complete|Create invoice)/,
     });
     expect(await steps.count()).toBeGreaterThan(0);
     expect(await steps.and(phone.page.getByRole('button', { disabled: false })).count()).toBe(0);

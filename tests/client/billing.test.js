@@ -1,10 +1,10 @@
 import { readAccounts } from '../../db/accounts';
 import { addWork, removeAddedWork } from '../../db/addedWork';
 import { searchCustomers } from '../../db/customers';
-import { createInvoice, markPaid, setDueDate, withdrawInvoice } from '../../db/invoices';
+import { createInvoice, setDueDate, withdrawInvoice } from '../../db/invoices';
 import { searchJobCards } from '../../db/jobCards';
 import { stepJob } from '../../db/jobs';
-import { addPayment, removePayment } from '../../db/payments';
+import { addPayment, markPaid, removePayment } from '../../db/payments';
 import { saveTimeEntry, startTimer } from '../../db/timers';
 import { CSV_EXPORTS } from '../../rules/job/csv';
 import { accountOf } from '../../rules/job/payments';

@@ -1,11 +1,11 @@
 // A and B are two phones. B has not heard what A did, and acts later.
-import { addWork } from '../../db/addedWork';
+import { addWork, removeAddedWork } from '../../db/addedWork';
 import { dismissConflict } from '../../db/conflicts';
 import { sendDocument } from '../../db/documents';
-import { createInvoice, markPaid, markUnpaid, setDueDate } from '../../db/invoices';
+import { correctInvoice, createInvoice, setDueDate } from '../../db/invoices';
 import { assignCrew, editJob, stepJob } from '../../db/jobs';
 import { readBacklog } from '../../db/outbox';
-import { addPayment } from '../../db/payments';
+import { addPayment, markPaid, markUnpaid, removePayment } from '../../db/payments';
 import { addPhoto } from '../../db/photos';
 import { picturesTo } from '../../db/pictures';
 import { editRecord } from '../../db/records';
@@ -149,11 +149,14 @@ describe.each(['a', 'b'])('when phone %s syncs first', (first) => {
   });
 
   test('notes changed on both phones keep both texts', async () => {
-    await pair.a.act(editJob, draft.id, { notes: 'Gate code' });
+    await pair.a.act(editJob, draft.id, { notes: 'Mon\n8 bags' });
     await settle();
-    await pair.a.act(editJob, draft.id, { notes: 'Gate code 4411' });
-    await pair.b.act(editJob, draft.id, { notes: 'Gate code\nDog is friendly' });
-    await bothShow(draft, { job: { notes: 'Gate code 4411\nDog is friendly' } });
+    const added = { a: 'Tipped $500', b: 'Tue\n8 bags\nTipped $50' };
+    for (const name of ['a', 'b'])
+      await pair[name].act(editJob, draft.id, { notes: `Mon\n8 bags\n${added[name]}` });
+    await bothShow(draft, {
+      job: { notes: `Mon\n8 bags\n${added[first]}\n${added[first === 'a' ? 'b' : 'a']}` },
+    });
   });
 
   test.each([
@@ -182,6 +185,44 @@ describe.each(['a', 'b'])('when phone %s syncs first', (first) => {
     await pair.a.act(addPayment, done.id, 'one', { amount: 400, ...CASH });
     await pair.b.act(addPayment, done.id, 'two', { amount: 281.98, ...CASH });
     await bothShow(done, { stage: 'paid', payments: [{ amount: 400 }, { amount: 281.98 }] });
+  });
+
+  test('A removes a bounced check; B marks the rest paid: only that rest was received', async () => {
+    await pair.a.act(createInvoice, done.id);
+    await pair.a.act(addPayment, done.id, 'check', { amount: 300, ...CASH });
+    await settle();
+    await pair.a.act(removePayment, done.id, 'check');
+    await pair.b.act(markPaid, done.id, CASH);
+    await bothShow(done, { stage: 'invoiced', payments: [{ amount: 381.98 }] });
+  });
+
+  test('both mark the rest paid: it is received once, and Mark unpaid takes just that back', async () => {
+    await pair.a.act(createInvoice, done.id);
+    await pair.a.act(addPayment, done.id, 'zelle', { amount: 300, ...CASH });
+    await settle();
+    for (const phone of [pair.a, pair.b]) await phone.act(markPaid, done.id, CASH);
+    await bothShow(done, { stage: 'paid', payments: [{ amount: 300 }, { amount: 381.98 }] });
+    await pair.b.act(markUnpaid, done.id);
+    await bothShow(done, { stage: 'invoiced', payments: [{ amount: 300 }] });
+  });
+
+  test("A takes a deposit; B corrects the invoice's site: both stand", async () => {
+    await pair.a.act(createInvoice, done.id);
+    await settle();
+    await pair.a.act(addPayment, done.id, 'deposit', { amount: 100, ...CASH });
+    await pair.b.act(correctInvoice, done.id, { siteAddress: '14 Dock Road' });
+    await bothShow(done, { job: { siteAddress: '14 Dock Road' }, payments: [{}] });
+  });
+
+  test('both add work: each is billed, and what one took off stays off', async () => {
+    const slip = extra('Slip', 1, 999);
+    await pair.a.act(createInvoice, done.id);
+    await pair.a.act(addWork, done.id, slip);
+    await settle();
+    await pair.a.act(removeAddedWork, done.id, slip.id);
+    await pair.a.act(addWork, done.id, extra('Primer', 1, 400));
+    await pair.b.act(addWork, done.id, extra('Rims', 1, 250));
+    await bothShow(done, { job: { total: 1385.6, revision: 5 }, invoice: { total: 1385.6 } });
   });
 
   test('A invoices; B adds work: the invoice bills it', async () => {

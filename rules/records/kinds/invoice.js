@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import * as v from 'valibot';
 import { formatDay } from '../../text/days.js';
 import { formatMoney } from '../../text/format.js';
@@ -11,6 +12,19 @@ export const isMarkedPaid = ({ status, coveredByPayments }) =>
   status === 'paid' && !coveredByPayments;
 
 export const UNPAID = { status: 'unpaid', method: null, paidDate: null, coveredByPayments: false };
+
+export const hasAddedWork = (billed) => Boolean(billed?.extras.some(({ added }) => added));
+
+/** Two bills that differ only in added work lose nothing, since the bill is made again from the merged job. */
+function followsAddedWork(stored, incoming) {
+  const [a, b] = [stored, incoming].map(({ issueDate, issuedAs }) => ({
+    issueDate,
+    ...issuedAs,
+    work: null,
+  }));
+  const follows = [stored, incoming].some(({ issuedAs }) => hasAddedWork(issuedAs?.work));
+  return follows && dequal(a, b) && ![stored, incoming].some(isMarkedPaid) ? {} : null;
+}
 
 function protectSteps({ stored, baseRanks, sideOf, differsIn, insist }) {
   const payer = sideOf('paid');
@@ -42,7 +56,7 @@ export const invoice = {
   firstNumber: 'firstInvoiceNumber',
   mayBeWithCustomer: () => true,
   parts: {
-    bill: { fields: ['jobId', 'issueDate', 'total', 'issuedAs'] },
+    bill: { fields: ['jobId', 'issueDate', 'total', 'issuedAs'], combine: followsAddedWork },
     paid: {
       fields: Object.keys(UNPAID),
       rank: (record) => Number(record.status === 'paid') + Number(isMarkedPaid(record)),

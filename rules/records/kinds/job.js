@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { withBothAdditions } from '../../job/addedWork.js';
 import { MAX_CREW_ON_JOB } from '../../limits.js';
 import { JOB_RATES, SURFACE_RATES } from '../../pricing/priceJob.js';
 import { PRICE_FIELDS } from '../../pricing/storedPrice.js';
@@ -66,6 +67,8 @@ export const job = {
     notes: optionalText('page'),
     // The time, photos and invoice that its deleter knew of. Any other brings the job back.
     deletedWith: orNull(v.array(id)),
+    // The ids of added work that was taken off, so that a merge does not bring it back.
+    removedWork: orElse(v.array(id), () => []),
     blastHours: orNull(limited('blastHours')),
     mediaUsedLb: orNull(limited('mediaUsedLb')),
   }),
@@ -73,7 +76,7 @@ export const job = {
   firstNumber: 'firstEstimateNumber',
   mayBeWithCustomer: ({ estimateStatus, revision }) => estimateStatus !== 'draft' || revision > 1,
   parts: {
-    price: { fields: PRICE_FIELDS },
+    price: { fields: [...PRICE_FIELDS, 'removedWork'], combine: withBothAdditions },
     site: { fields: ['siteAddress', 'lat', 'lon'] },
     estimate: ESTIMATE_PART,
     progress: PROGRESS_PART,

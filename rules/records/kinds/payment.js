@@ -3,7 +3,7 @@ import { formatDay } from '../../text/days.js';
 import { formatMoney } from '../../text/format.js';
 import { PAYMENT_METHODS } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { day, id, limited, oneOf } from '../fieldSchemas.js';
+import { day, id, instant, limited, oneOf, orNull } from '../fieldSchemas.js';
 
 export const payment = {
   schema: v.looseObject({
@@ -11,9 +11,13 @@ export const payment = {
     amount: limited('payment'),
     method: oneOf(PAYMENT_METHODS),
     paidDate: day,
+    recordedAt: orNull(instant),
   }),
   belongsToJob: true,
-  parts: { payment: { fields: ['amount', 'method', 'paidDate'] } },
+  parts: {
+    payment: { fields: ['amount', 'method', 'paidDate'] },
+    recordedAt: { combine: ({ recordedAt }) => ({ recordedAt }) },
+  },
   title: (_payment, { thread }) => `Payment on ${thread}`,
   labels: {
     amount: ['Amount', formatMoney],

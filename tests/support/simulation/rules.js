@@ -4,6 +4,9 @@ import { readPayload } from '../../../rules/records/validate';
 
 const LEVELS = ['draft', 'sent', 'accepted', 'in_progress', 'completed'];
 
+export const agreedTotal = (job) =>
+  priceJob({ ...job, extras: job.extras.filter(({ added }) => !added) }).total;
+
 function threadsIn(records) {
   const read = records.map((record) => ({ ...readPayload(record), ...record }));
   return read
@@ -90,7 +93,7 @@ export function workStands(steps, records) {
         !stays ||
         (invoice?.status === 'paid' && paying.some(({ billed }) => billed === invoice.total)),
       'rule 5, a sent price is one that a step was taken on':
-        job.estimateStatus === 'draft' || own.some(({ total }) => total === job.total),
+        job.estimateStatus === 'draft' || own.some(({ total }) => total === agreedTotal(job)),
       'rule 5, an undo that saw everything stands':
         !isAlone || !LEVELS.includes(last.undoes) || reached < LEVELS.indexOf(last.undoes),
       'rule 6, every note is kept': own.every(({ line }) => !line || job.notes?.includes(line)),

@@ -1,8 +1,8 @@
 // What an owner does, through the app's own database code. Each step notes what it did, for the checks.
 import { addWork } from '../../../db/addedWork';
-import { createInvoice, markPaid, markUnpaid, withdrawInvoice } from '../../../db/invoices';
+import { createInvoice, withdrawInvoice } from '../../../db/invoices';
 import { editJob, findJob, stepJob } from '../../../db/jobs';
-import { addPayment, removePayment } from '../../../db/payments';
+import { addPayment, markPaid, markUnpaid, removePayment } from '../../../db/payments';
 import { addPhoto } from '../../../db/photos';
 import { editRecord } from '../../../db/records';
 import { selectRecords } from '../../../db/rows';
@@ -11,6 +11,7 @@ import { stageOf } from '../../../rules/job/steps';
 import { estimateOf, storedPrice } from '../../../rules/pricing/storedPrice';
 import { addDays } from '../../../rules/text/days';
 import { extra, job as madeUpJob } from '../records';
+import { agreedTotal } from './rules';
 
 const PAID_ON = '2020-01-01';
 
@@ -18,7 +19,7 @@ const taking =
   (name, noted) =>
   async (sql, { job }) => {
     await stepJob(sql, job.id, name);
-    return { ...noted, total: job.total };
+    return { ...noted, total: agreedTotal(job) };
   };
 
 // `n` is different for each step of a run, so no two write the same value.
@@ -43,9 +44,10 @@ const STEPS = {
   complete: (sql, { job }) => completeJob(sql, job.id).then(() => ({ reaches: 'completed' })),
   invoice: (sql, { job }) => createInvoice(sql, job.id),
   withdraw: (sql, { job }) => withdrawInvoice(sql, job.id),
-  pay: (sql, { job, invoice }) =>
+  pay: (sql, { job, invoice, payments }) =>
     markPaid(sql, job.id, { method: 'cash', paidDate: PAID_ON }).then(() => ({
-      reaches: 'paid',
+      // After part payments it is one more payment, and added work or a refund can outgrow those.
+      reaches: payments.length === 0 && 'paid',
       billed: invoice.total,
     })),
   unpay: (sql, { job }) => markUnpaid(sql, job.id).then(() => ({ undoes: 'paid' })),
@@ -54,13 +56,11 @@ const STEPS = {
       amount: 300 + n,
       method: 'check',
       paidDate: PAID_ON,
-    }).then(() => ({ total: job.total, addsWork: true })),
+    }).then(() => ({ total: agreedTotal(job), addsWork: true })),
   refund: (sql, { job, payments }) =>
     removePayment(sql, job.id, payments[0]?.id).then(() => ({ undoes: 'paid' })),
-  async addWork(sql, { job }, n) {
-    await addWork(sql, job.id, extra('Primer', 1, n));
-    return { total: (await findJob(sql, job.id)).job.total };
-  },
+  addWork: (sql, { job }, n) =>
+    addWork(sql, job.id, extra('Primer', 1, n)).then(() => ({ total: agreedTotal(job) })),
   async note(sql, { job }, n) {
     const line = `Note ${n}.`;
     await editJob(sql, job.id, { notes: [job.notes, line].filter(Boolean).join('\n') });
