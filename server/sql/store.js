@@ -6,6 +6,7 @@ import { accountQueries } from './accounts.js';
 import { codeQueries } from './codes.js';
 import { erasureQueries } from './erasures.js';
 import { fileQueries } from './files.js';
+import { groupCommit } from './groupCommit.js';
 import { MIGRATIONS } from './migrations/index.js';
 import { recordQueries } from './records.js';
 import { sendQueries } from './sends.js';
@@ -54,6 +55,7 @@ export function openStore(dataDir) {
     files: fileQueries(db),
     sends: sendQueries(db),
     transaction: (work) => db.transaction(work),
+    groupCommit: (work) => groupCommit(db, work),
     countWrites: () => countWrites.get(),
     close: () => void db.close(),
   };

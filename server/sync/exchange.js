@@ -53,9 +53,9 @@ function takeChanges(ledger, changes, cursor) {
 }
 
 export function createExchange(store, now) {
-  const { accounts, records, transaction } = store;
+  const { accounts, records, groupCommit } = store;
 
-  return transaction(({ ownerId, deviceId }, { cursor, changes, epoch, mark, limit }) => {
+  return groupCommit(({ ownerId, deviceId }, { cursor, changes, epoch, mark, limit }) => {
     const owner = accounts.findOwner(ownerId);
     if (!owner) throw accountGone();
 
