@@ -8,7 +8,7 @@ import { migrate } from './migrations';
 export async function openDatabase(name, { now = () => Date.now() } = {}) {
   const sqlite = await openDatabaseAsync(name);
   // Large pages and a 32 MB cache, since each trip to the disk costs more than the bytes it moves.
-  await sqlite.execAsync(`PRAGMA page_size = 16384; PRAGMA journal_mode = WAL;
+  await sqlite.execAsync(`PRAGMA page_size = 32768; PRAGMA journal_mode = WAL;
     PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY`);
   await migrate(sqlite);
 

@@ -87,6 +87,13 @@ async function startOver(sql, position, epoch) {
   sql.announce('record');
 }
 
+async function unsyncedKeys(sql) {
+  const { keys } = await sql.first(`SELECT json_group_array(entity || '/' || id) AS keys FROM (
+    SELECT entity, id FROM record WHERE syncState = 'pending' UNION ALL
+    SELECT entity, id FROM record WHERE syncState = 'conflict')`);
+  return new Set(JSON.parse(keys));
+}
+
 /** Takes the server's answer, with its cursor in the same transaction. Says whether to call again. */
 export async function takeAnswer(sql, { results, changes, cursor, more, epoch, mark }) {
   const position = await readPosition(sql);
@@ -95,15 +102,15 @@ export async function takeAnswer(sql, { results, changes, cursor, more, epoch, m
     return true;
   }
 
-  const rows = new Map(
-    (await findRows(sql, [...results, ...changes])).map((row) => [keyOf(row), row]),
-  );
+  const sent = results.length > 0 ? await findRows(sql, results) : [];
+  const rows = new Map(sent.map((row) => [keyOf(row), row]));
   const updated = new Map(
     results.map((result) => [keyOf(result), rowAfter(rows.get(keyOf(result)), result)]),
   );
+  const unsynced = changes.length > 0 && (await unsyncedKeys(sql));
   for (const record of changes) {
-    const row = updated.get(keyOf(record)) ?? rows.get(keyOf(record));
-    const isNews = !row || (row.syncState === 'synced' && row.changeId !== record.changeId);
+    // A result is as new as its page, and a pull never replaces an unsynced row.
+    const isNews = !rows.has(keyOf(record)) && !unsynced.has(keyOf(record));
     if (isNews) updated.set(keyOf(record), { ...record, syncState: 'synced' });
   }
   await putRows(sql, [...updated.values()]);

@@ -1,7 +1,7 @@
 import { nextRequest, pageLimit, takeAnswer } from '../../db/outbox';
 
 // This bounds the memory that a fast signal can fill, and the time for which a screen waits on a write.
-const MOST_PAGES_WAITING = 8;
+const MOST_PAGES_WAITING = 20;
 
 // The server reads a request's cursor as what the phone has seen, so only a request with no changes
 // may run ahead of what is stored. A new epoch means that the phone starts over instead.
@@ -16,11 +16,9 @@ function createStorer(db, onProgress) {
   async function storeWaiting(again) {
     const answers = waiting.splice(0);
     if (answers.length === 0) return again;
-    const takeAll = async (sql) => {
-      for (const answer of answers.slice(0, -1)) await takeAnswer(sql, answer);
-      return takeAnswer(sql, answers.at(-1));
-    };
-    const result = await db.write(takeAll);
+    // Answers wait together only if they were fetched ahead, and those have no results.
+    const changes = answers.flatMap((answer) => answer.changes);
+    const result = await db.write(takeAnswer, { ...answers.at(-1), changes });
     const { more, cursor, latest } = answers.at(-1);
     onProgress?.(more ? cursor / (latest ?? Infinity) : null);
     return result;

@@ -121,7 +121,9 @@ test.each([
     await phone.page.clock.pauseAt(Date.now() + 5000);
     await phone.tap(title);
     await until(() =>
-      phone.page.clock.runFor(1).then(async () => (await phone.text(title).count()) === 0),
+      phone.page.clock
+        .runFor(1)
+        .then(async () => (await phone.role('button', title).count()) === 0),
     );
     await phone.sees(new RegExp(`^${stage}$`));
     expect(await phone.role('button', "Duplicate at today's rates").isEnabled()).toBe(true);

@@ -239,7 +239,7 @@ test("a finished job's figures become a suggestion, then a kept rate, all with n
   await phone.tap('Use 6.5 h from the timers');
   await phone.type('Media used', '1800');
   await phone.tap('Save figures');
-  await phone.sees('Check the figure.');
+  await phone.sees('whether it is bags or pounds');
   await fits(phone);
   await phone.type('Media used', '18');
   await phone.tap('Save figures');
