@@ -11,8 +11,8 @@ runTool('eslint', ['--max-warnings', '0', '.']);
 ensureWebApp();
 ensurePhoneBundles();
 rmSync(path.join(ROOT, 'build', 'scratch'), { recursive: true, force: true });
-// The tests mostly wait, so two workers suit even two cores.
+// The tests mostly wait, so there are more workers than cores.
 runTool('jest', [
-  `--maxWorkers=${Math.max(2, Math.min(6, availableParallelism() - 1))}`,
+  `--maxWorkers=${Math.min(6, availableParallelism() + 1)}`,
   ...process.argv.slice(2),
 ]);

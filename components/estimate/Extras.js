@@ -1,9 +1,9 @@
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { useForm, useItemErrors } from '../../hooks/useEstimateForm';
 import { EXTRA_FORM } from '../../rules/form/extraForm';
 import { includedExtras } from '../../rules/form/leadChanges';
 import { findItem, insertItem, removeItem } from '../../rules/form/listChanges';
-import { extraAsShown, extraSummary, extraTitle } from '../../rules/form/summaries';
+import { extraAsShown, foldedExtras, extraTitle } from '../../rules/form/summaries';
 import {
   changeForm,
   currentForm,
@@ -16,11 +16,6 @@ import { Panel } from '../common/Panel';
 import { RemovableList, RemoveButton } from '../common/RemovableList';
 import { ExtraFields } from './ExtraFields';
 import { FoldedItem } from './FoldedItem';
-
-const FoldedExtra = memo(function FoldedExtra({ id, index }) {
-  const summary = useForm((form, settings) => extraSummary(form, settings, id, index));
-  return <FoldedItem {...summary} onPress={() => openExtra(id)} />;
-});
 
 function ExtraPanel({ id, index, onRemove }) {
   const extra = useForm((form, settings) => extraAsShown(form, settings, id));
@@ -53,6 +48,8 @@ function remove(id) {
 export function Extras() {
   const ids = useForm((form) => includedExtras(form).map(({ id }) => id));
   const openId = useEstimateView(({ openExtraId }) => openExtraId);
+  // One selector serves every row, since each runs on every keystroke.
+  const folded = useForm((form, settings) => foldedExtras(form, settings, openId));
   return (
     <RemovableList
       ids={ids}
@@ -61,10 +58,10 @@ export function Extras() {
       onPutBack={(extra, index) => changeForm(insertItem, 'extras', extra, index)}
     >
       {(id, index, onRemove) =>
-        id === openId ? (
+        !folded[index] ? (
           <ExtraPanel {...{ id, index, onRemove }} />
         ) : (
-          <FoldedExtra id={id} index={index} />
+          <FoldedItem {...folded[index]} id={id} onOpen={openExtra} />
         )
       }
     </RemovableList>

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { controlBox, radius, space, tone } from '../../styles/theme';
 import { AppText } from '../common/AppText';
@@ -8,9 +9,9 @@ import { PressTarget } from '../common/PressTarget';
  * A surface or an extra that is not being typed in. What is wrong with it stays in sight. It is as
  * few views as can be, since a form may hold seventy and each adds to the cost of every frame.
  */
-export function FoldedItem({ title, amount, detail, error, onPress }) {
+export const FoldedItem = memo(function FoldedItem({ id, title, amount, detail, error, onOpen }) {
   const row = (
-    <PressTarget onPress={onPress} style={[styles.row, Boolean(error) && styles.wrong]}>
+    <PressTarget onPress={() => onOpen(id)} style={[styles.row, Boolean(error) && styles.wrong]}>
       <AppText as="strong">{title}</AppText>
       {Boolean(amount) && <AppText as="strong">{amount}</AppText>}
       {Boolean(detail) && (
@@ -27,7 +28,7 @@ export function FoldedItem({ title, amount, detail, error, onPress }) {
   ) : (
     row
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: {

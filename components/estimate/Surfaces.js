@@ -1,17 +1,11 @@
-import { memo } from 'react';
 import { useForm } from '../../hooks/useEstimateForm';
 import { findItem, insertItem, removeItem } from '../../rules/form/listChanges';
-import { surfaceSummary } from '../../rules/form/summaries';
+import { foldedSurfaces } from '../../rules/form/summaries';
 import { surfaceTitle } from '../../rules/form/surfaceChanges';
 import { changeForm, currentForm, openSurface, useEstimateView } from '../../store/estimate';
 import { RemovableList } from '../common/RemovableList';
 import { FoldedItem } from './FoldedItem';
 import { SurfacePanel } from './SurfacePanel';
-
-const FoldedSurface = memo(function FoldedSurface({ id, index }) {
-  const summary = useForm((form, settings) => surfaceSummary(form, settings, id, index));
-  return <FoldedItem {...summary} onPress={() => openSurface(id)} />;
-});
 
 function remove(id) {
   const surface = findItem(currentForm(), 'surfaces', id);
@@ -29,14 +23,16 @@ function putBack(surface, index) {
 export function Surfaces({ areaRef }) {
   const ids = useForm(({ surfaces }) => surfaces.map(({ id }) => id));
   const openId = useEstimateView(({ openSurfaceId }) => openSurfaceId);
+  // One selector serves every row, since each runs on every keystroke.
+  const folded = useForm((form, settings) => foldedSurfaces(form, settings, openId));
   const isAlone = ids.length === 1;
   return (
     <RemovableList ids={ids} nameOf={surfaceTitle} onRemove={remove} onPutBack={putBack}>
       {(id, index, onRemove) =>
-        isAlone || id === openId ? (
+        !folded[index] ? (
           <SurfacePanel {...{ id, index, isAlone, areaRef, onRemove }} />
         ) : (
-          <FoldedSurface id={id} index={index} />
+          <FoldedItem {...folded[index]} id={id} onOpen={openSurface} />
         )
       }
     </RemovableList>

@@ -6,6 +6,7 @@ import { extraAmount } from '../pricing/priceJob.js';
 import { formatCombination } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
 import { countOf, formatArea, formatMoney } from '../text/format.js';
+import { includedExtras } from './leadChanges.js';
 import { findItem } from './listChanges.js';
 import { quote } from './quote.js';
 import { areaOf, isTyped, surfaceTitle } from './surfaceChanges.js';
@@ -40,13 +41,14 @@ const summarizeSurface = memoize((surface, read, settings, index) => ({
   error: firstError(read),
 }));
 
-export const surfaceSummary = (form, settings, id, index) =>
-  summarizeSurface(
-    findItem(form, 'surfaces', id),
-    quote(form, settings).items[id],
-    settings,
-    index,
+/** A summary of each surface, with null for the one that is open. Each stays the same object until it changes. */
+export function foldedSurfaces(form, settings, openId) {
+  const { items } = quote(form, settings);
+  const isOpen = ({ id }) => id === openId || form.surfaces.length === 1;
+  return form.surfaces.map((surface, index) =>
+    isOpen(surface) ? null : summarizeSurface(surface, items[surface.id], settings, index),
   );
+}
 
 export const extraTitle = ({ description }, index) => description.trim() || `Extra ${index + 1}`;
 
@@ -60,8 +62,13 @@ const summarizeExtra = memoize((extra, read, index) => {
   };
 });
 
-export const extraSummary = (form, settings, id, index) =>
-  summarizeExtra(findItem(form, 'extras', id), quote(form, settings).items[id], index);
+/** As foldedSurfaces, for the extras that are in sight. */
+export function foldedExtras(form, settings, openId) {
+  const { items } = quote(form, settings);
+  return includedExtras(form).map((extra, index) =>
+    extra.id === openId ? null : summarizeExtra(extra, items[extra.id], index),
+  );
+}
 
 export function extraAsShown(form, settings, id) {
   const extra = findItem(form, 'extras', id);
