@@ -78,12 +78,14 @@ try {
   await phone.chooseCustomer('Harbor Boatyard');
   await phone.role('button', 'Customer: Harbor Boatyard').waitFor();
   await shoot('estimate');
+  await phone.tap('Add extra');
+  await phone.type('Description', 'Epoxy barrier coat');
+  await phone.type('Price', '450');
+  await phone.tap('Done');
   await phone.type('Site address', '12 Dock Road');
-  await phone.type(
-    'Work description',
-    'Strip the bottom paint from a 30 ft hull, ready for barrier coat.',
-  );
+  await phone.type('Work description', 'Strip the bottom paint from a 30 ft hull, and seal it.');
   await phone.role('textbox', 'Work description').blur();
+  await phone.sees('$1,169.10');
   await phone.role('group', 'Price').evaluate((panel) => panel.scrollIntoView({ block: 'end' }));
   await shoot('price');
   await phone.tap('Save');

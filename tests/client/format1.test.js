@@ -1,5 +1,3 @@
-// What each release stored must open whole in every later one. The files in tests/releases never change.
-import { cpSync, readFileSync } from 'node:fs';
 import { readConflictLog } from '../../db/conflicts';
 import { readDocument } from '../../db/documents';
 import { readForecasts } from '../../db/forecasts';
@@ -7,21 +5,16 @@ import { searchJobCards } from '../../db/jobCards';
 import { readBacklog } from '../../db/outbox';
 import { selectRows, toRecord } from '../../db/rows';
 import { readThread } from '../../db/thread';
-import { breakdownOf } from '../../rules/pricing/breakdown';
-import { linesOf } from '../../rules/pricing/storedPrice';
 import { resumeSession, signOut } from '../../services/session';
 import { readDraft } from '../../store/drafts';
 import { openEstimate, useEstimate } from '../../store/estimate';
 import { currentAccount } from '../../store/session';
 import { useReminderSwitch, useSettings } from '../../store/settings';
-import { startClockedServer } from '../support/clockedServer';
-import { scratchFolder } from '../support/folders';
-import { customer, job, TINY_PNG } from '../support/records';
+import { app, launch } from '../support/launch';
+import { customer, editOf, job, TINY_PNG } from '../support/records';
+import { installPhone, shownLines, startStoredServer } from '../support/releases';
 import { call, NO_FORECASTS } from '../support/server';
-import { newDevice } from '../support/standIns/device';
-
-const RELEASE = 'tests/releases/1';
-const session = readFileSync(`${RELEASE}/session.json`, 'utf8');
+import { until } from '../support/waiting';
 
 function countByEntity(records) {
   const counts = {};
@@ -54,17 +47,8 @@ const BOAT_LINES = [
   ['Total', '$681.98', '$2.47 per sq ft before tax'],
 ];
 
-const shownLines = (stored) =>
-  Object.values(breakdownOf(stored, linesOf(stored))).map(({ label, amount, working }) => [
-    label,
-    amount,
-    working,
-  ]);
-
 test("format 1 of the phone's records opens whole, with all that was waiting", async () => {
-  const device = newDevice(NO_FORECASTS);
-  cpSync(`${RELEASE}/phone`, device.folder, { recursive: true });
-  device.storage.set('session', session);
+  installPhone(1, NO_FORECASTS);
   await resumeSession();
   const { db, files } = currentAccount();
   try {
@@ -122,16 +106,9 @@ test("format 1 of the phone's records opens whole, with all that was waiting", a
 });
 
 test("format 1 of the server's records opens whole, and carries on", async () => {
-  const DATA_DIR = scratchFolder();
-  cpSync(`${RELEASE}/server`, DATA_DIR, { recursive: true });
-  const server = await startClockedServer({ DATA_DIR });
+  const server = await startStoredServer(1);
+  const { token, sync } = server;
   try {
-    server.clock.now = Date.parse('2027-02-01');
-    const { token } = (
-      await server.post('/auth/refresh', { refreshToken: JSON.parse(session).refreshToken })
-    ).body;
-    const sync = async (changes) =>
-      (await server.post('/sync', { cursor: 0, changes }, { token })).body;
     const { changes } = await sync([]);
     const stored = (wanted) => changes.find(({ entity }) => entity === wanted);
     expect(countByEntity(changes)).toEqual(SYNCED);
@@ -144,6 +121,36 @@ test("format 1 of the server's records opens whole, and carries on", async () =>
     ).toEqual(TINY_PNG);
     expect((await sync([job(customer())])).results[0].record.number).toBe(2);
   } finally {
+    await server.stop();
+  }
+});
+
+test('once both are upgraded, what was waiting goes, and edits to an old record merge by parts', async () => {
+  const server = await startStoredServer(1);
+  const stored = async (wanted) =>
+    (await server.sync()).changes.filter(({ entity }) => entity === wanted);
+  const [paid] = await stored('job');
+  const office = await server.signIn('owner@example.com');
+  await server.post('/sync', { cursor: 0, changes: [editOf(paid, { outdoor: false })] }, office);
+  installPhone(1, server.url);
+  await launch();
+  try {
+    await app.editJob(paid.id, { notes: 'Typed on 1.1' });
+    await until(async () => {
+      const { changes, uploads, sends } = await app.currentAccount().db.read(readBacklog);
+      return changes + uploads + sends === 0;
+    });
+    const jobs = (await stored('job')).sort((a, b) => a.number - b.number);
+    expect(jobs).toMatchObject([
+      { number: 1, payload: { outdoor: false, notes: 'Typed on 1.1', total: 681.98 } },
+      { number: 2, payload: { estimateStatus: 'sent' } },
+    ]);
+    expect((await app.currentAccount().db.read(readThread, jobs[1].id)).sends).toMatchObject([
+      { state: 'saved' },
+    ]);
+    expect(await stored('conflict')).toHaveLength(1);
+  } finally {
+    await app.signOut();
     await server.stop();
   }
 });
