@@ -1,4 +1,5 @@
-import { describeEntry, jobIdOf, recordTitle } from '../rules/records/logEntries';
+import { jobIdOf } from '../rules/records/kinds/index';
+import { describeEntry, recordTitle } from '../rules/records/logEntries';
 import { writeMemo } from './memos';
 import { editRecord } from './records';
 import { allRecords, findRecord, findRows, selectRecords, selectRows } from './rows';

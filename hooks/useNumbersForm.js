@@ -1,6 +1,6 @@
 import { readNextNumbers } from '../db/numbers';
 import { editRecord } from '../db/records';
-import { nextNumberReader } from '../rules/job/forms';
+import { nextNumberReader } from '../rules/form/plainForms';
 import { mapValues } from '../rules/objects';
 import { BUSINESS_ID } from '../rules/pricing/settings';
 import { useDraftForm } from './useDraftForm';

@@ -3,7 +3,7 @@ import { useMarkPaidForm } from '../../hooks/jobForms';
 import { labelOf } from '../../rules/document/name';
 import { paidInWords, shownStage } from '../../rules/job/invoice';
 import { trackedTime } from '../../rules/job/timers';
-import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { formatDay } from '../../rules/text/days';
 import { formatDuration, formatHours, formatMoney } from '../../rules/text/format';
 import { createInvoice, markUnpaid, setDueDate, withdrawInvoice } from '../../store/jobs';

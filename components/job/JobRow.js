@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { shownStage } from '../../rules/job/invoice';
-import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { formatMoney, joinWithDots } from '../../rules/text/format';
 import { STAGES } from '../../styles/stages';
 import { ListCard } from '../common/ListCard';

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useEmailTroubleCount } from '../../hooks/emails';
+import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { countOf, joinWithDots } from '../../rules/text/format';
 import { eraseThisPhone, keepEarlierRecords, syncNow, useSession } from '../../store/session';
 import { useBacklog, useSyncStatus } from '../../store/sync';
@@ -103,7 +104,7 @@ export function SyncBanner({ whenClear }) {
         <Tip
           icon="arrow-up-circle"
           lines={[
-            'Update the app to see this',
+            NEEDS_UPDATE,
             `${countOf(backlog.unreadable, 'record')} came from a newer version.`,
           ]}
         />

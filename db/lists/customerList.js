@@ -1,4 +1,4 @@
-import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { dialable, phoneDigits } from '../../rules/text/phone';
 import { searchText } from '../../rules/text/search';
 import { upsertRows } from '../rows';

@@ -1,4 +1,6 @@
 // The fields of each plain form, and how each is read.
+import { formatNumber } from '../text/format.js';
+import { readLimited } from '../text/numbers.js';
 import {
   asChosen,
   asSwitched,
@@ -40,4 +42,12 @@ export const CREW_FORM = {
   name: requiredName("Enter the crew member's name."),
   phone: optionalText('phone'),
   active: asChosen,
+};
+
+/** `next` is the number that the next document would get as things stand. */
+export const nextNumberReader = (next) => (text) => {
+  const read = readLimited('firstNumber', text.replace(/^\s*#/, ''));
+  return read.value < next
+    ? { error: `Numbers only move up. Enter ${formatNumber(next)} or more.` }
+    : read;
 };

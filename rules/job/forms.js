@@ -2,8 +2,6 @@
 import dayjs from 'dayjs';
 import { asChosen, optionalText, requiredNumber } from '../form/fieldReaders.js';
 import { dayOf, formatClock } from '../text/days.js';
-import { formatNumber } from '../text/format.js';
-import { readLimited } from '../text/numbers.js';
 import { crewIdOf, OWNER } from './crew.js';
 import { paidDateProblem } from './payments.js';
 
@@ -75,11 +73,3 @@ export const timeChoices = (kept) =>
       .sort()
       .map((time) => [time, formatClock(`2000-01-15T${time}`)]),
   );
-
-/** `next` is the number that the next document would get as things stand. */
-export const nextNumberReader = (next) => (text) => {
-  const read = readLimited('firstNumber', text.replace(/^\s*#/, ''));
-  return read.value < next
-    ? { error: `Numbers only move up. Enter ${formatNumber(next)} or more.` }
-    : read;
-};

@@ -3,9 +3,7 @@ import { labelOf } from '../document/name.js';
 import { formatMoment } from '../text/days.js';
 import { nameOf, yesOrNo } from './fieldLabels.js';
 import { kindOf } from './kinds/index.js';
-import { readPayload } from './validate.js';
-
-export const NEEDS_UPDATE = 'Update the app to see this';
+import { NEEDS_UPDATE, readPayload } from './validate.js';
 
 const REASONS = {
   later: ({ kept, lost }) =>
@@ -16,10 +14,6 @@ const REASONS = {
   renumbered: ({ kept, lost }) =>
     `After the server was restored, two documents had number ${lost.number}. This one is now ${kept.number}. If the customer has it, send it again.`,
 };
-
-/** The job that a record is, or belongs to. */
-export const jobIdOf = ({ entity, id, payload }) =>
-  entity === 'job' ? id : kindOf(entity)?.belongsToJob && payload.jobId;
 
 /** `job` is the record's job, if it has one. `names` gives customers, crew and media by id. */
 export function recordTitle(record, job, names) {

@@ -72,3 +72,6 @@ export const changeProblem = (change) =>
 
 /** A record's payload with missing fields at their defaults, or undefined if this release cannot read it. */
 export const readPayload = (record) => parsePayload(record).fields;
+
+/** What stands in for a record that this release cannot read. */
+export const NEEDS_UPDATE = 'Update the app to see this';

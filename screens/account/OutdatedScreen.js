@@ -1,7 +1,7 @@
 import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
 import { SignOutButton } from '../../components/settings/SignOutButton';
-import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { NEEDS_UPDATE } from '../../rules/records/validate';
 
 /** With no rates that it can read, this release has no price to give. */
 export function OutdatedScreen() {

@@ -19,7 +19,7 @@ import { labelOf } from '../../rules/document/name';
 import { workInWords } from '../../rules/job/card';
 import { shownStage } from '../../rules/job/invoice';
 import { whyKept } from '../../rules/job/steps';
-import { NEEDS_UPDATE } from '../../rules/records/logEntries';
+import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { dayOf } from '../../rules/text/days';
 import { formatMoney, joinWithDots } from '../../rules/text/format';
 import { stepJob } from '../../store/jobs';

@@ -1,7 +1,6 @@
 // One sync call: take a phone's changes, and answer with what it has not seen.
 import { pick } from '../../rules/objects.js';
-import { KINDS } from '../../rules/records/kinds/index.js';
-import { jobIdOf } from '../../rules/records/logEntries.js';
+import { jobIdOf, KINDS } from '../../rules/records/kinds/index.js';
 import { changeProblem } from '../../rules/records/validate.js';
 import { accountGone } from '../errors.js';
 import { applyChange } from './applyChange.js';

@@ -31,3 +31,7 @@ export const KINDS = {
 
 /** Undefined for a kind that only a newer release knows. */
 export const kindOf = (entity) => (Object.hasOwn(KINDS, entity) ? KINDS[entity] : undefined);
+
+/** The job that a record is, or belongs to. */
+export const jobIdOf = ({ entity, id, payload }) =>
+  entity === 'job' ? id : kindOf(entity)?.belongsToJob && payload.jobId;
