@@ -17,18 +17,17 @@ export function jobUnderMoney({ job, invoice, payments }) {
 
 /** The invoice's fields that follow from added work and from payments. */
 export function invoiceFollowing({ job, invoice, payments }) {
-  // Payments that cover it take over from the mark, so that undoing one is all that there is to undo.
-  if (isMarkedPaid(invoice) && !(payments.length > 0 && amountPaid(payments) >= invoice.total))
-    return {};
   const { issuedAs } = invoice;
   const bill =
     hasAddedWork(job) || hasAddedWork(issuedAs?.work)
       ? { total: job.total, issuedAs: issuedAs && { ...issuedAs, work: workOf(job) } }
       : { total: invoice.total };
   const last = inPaidOrder(payments).at(-1);
+  // Payments that cover it take over from a mark, so that undoing one is all that there is to undo.
   if (last && amountPaid(payments) >= bill.total) {
     const { method, paidDate } = last;
     return { ...bill, status: 'paid', method, paidDate, coveredByPayments: true };
   }
+  if (isMarkedPaid(invoice)) return {};
   return invoice.coveredByPayments ? { ...bill, ...UNPAID } : bill;
 }
