@@ -10,8 +10,7 @@ const selectSends = async (sql, where, ...params) =>
     document: JSON.parse(send.document),
   }));
 
-export const findSend = async (sql, sendId) =>
-  (await selectSends(sql, 'sendId = ?', sendId))[0] ?? null;
+const findSend = async (sql, sendId) => (await selectSends(sql, 'sendId = ?', sendId))[0] ?? null;
 
 export const queuedSends = (sql) => selectSends(sql, "state = 'queued'");
 

@@ -41,7 +41,7 @@ export function keepDraft(name, draft) {
 }
 
 /** Saves and drops the draft in one transaction, so that a crash leaves exactly one of them. */
-export function saveOverDraft(name, save) {
+function saveOverDraft(name, save) {
   // What is typed from here on must be written after the save, which would otherwise drop it.
   unwritten.delete(name);
   return currentAccount().db.write(async (sql) => {

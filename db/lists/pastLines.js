@@ -1,10 +1,9 @@
 // The extras and named surfaces of every job, which the estimate offers again.
+import { extraFrom } from '../../rules/form/extraForm';
 import { pick } from '../../rules/objects';
 import { surfacesOf } from '../../rules/pricing/storedPrice';
 import { searchText } from '../../rules/text/search';
 import { replaceRowsOfJobs } from './rowsOfJobs';
-
-const EXTRA_FIELDS = ['description', 'quantity', 'unit', 'unitPrice', 'taxable'];
 
 function rowsOf(job) {
   const row = (kind, name, line) => ({
@@ -15,7 +14,7 @@ function rowsOf(job) {
     line: JSON.stringify(line),
   });
   return [
-    ...job.extras.map((extra) => row('extra', extra.description, pick(extra, EXTRA_FIELDS))),
+    ...job.extras.map((extra) => row('extra', extra.description, extraFrom(extra))),
     ...surfacesOf(job)
       .filter(({ name }) => name)
       .map((surface) => row('surface', surface.name, pick(surface, ['name', 'areaSqft']))),

@@ -77,7 +77,7 @@ const isBlankExtra = ({ description, unitPrice, leadItem }) =>
   !leadItem && !description.trim() && !unitPrice.trim();
 
 /** The surfaces and extras that count. A lone blank surface does not, beside an extra that is work. */
-export function partsOf(form) {
+function partsOf(form) {
   const extras = includedExtras(form).filter((extra) => !isBlankExtra(extra));
   const isExtrasAlone =
     form.surfaces.length === 1 &&

@@ -13,7 +13,7 @@ export const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amo
  * Rounds each amount to the cent so that they add up to `total`. The first takes the odd cents. On a
  * job of a few cents that could take it below zero, so the rest passes to the next.
  */
-export function roundToTotal(amounts, total) {
+function roundToTotal(amounts, total) {
   const rounded = amounts.map(toCents);
   let odd = Big(total).minus(sum(rounded));
   return rounded.map((amount) => {

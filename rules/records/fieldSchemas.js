@@ -11,7 +11,7 @@ const toKey = (choice) => choice.replace(/([a-z])[ -]?([A-Z])|[ -]/g, '$1_$2').t
 const isRealDay = (iso) => new Date(iso.slice(0, 10)).toJSON()?.startsWith(iso.slice(0, 10));
 
 /** A check whose message is whatever `problemWith` says is wrong. */
-export const allowedBy = (problemWith) =>
+const allowedBy = (problemWith) =>
   v.check(
     (input) => !problemWith(input),
     ({ input }) => problemWith(input),
