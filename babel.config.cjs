@@ -1,6 +1,1 @@
-const { trimValibot } = require('./scripts/trimValibot.cjs');
-
-module.exports = (api) => ({
-  presets: ['babel-preset-expo'],
-  plugins: api.env('production') ? [trimValibot] : [],
-});
+module.exports = { presets: ['babel-preset-expo'] };

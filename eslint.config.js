@@ -42,15 +42,6 @@ export default defineConfig([
     },
   },
   {
-    ignores: ['rules/**', 'server/**', 'tests/**'],
-    rules: {
-      'no-restricted-imports': [
-        'error',
-        { name: 'valibot', message: 'A release bundle has only the parts that rules/ uses.' },
-      ],
-    },
-  },
-  {
     files: ['rules/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', 'node:*'] }],
@@ -64,10 +55,6 @@ export default defineConfig([
           selector,
           message: 'Rules have no clock: take the time as an argument.',
         })),
-        {
-          selector: "ImportDeclaration[source.value='valibot'] > .specifiers[local.name!='v']",
-          message: 'Import it as v: a release bundle keeps only what is written as v.something.',
-        },
       ],
     },
   },

@@ -10,7 +10,7 @@ export const WEB_DIR = path.join(ROOT, 'build', 'web');
 export const PHONE_DIR = path.join(ROOT, 'build', 'phone');
 
 const APP_SOURCES =
-  'App.js index.js app.config.js babel.config.cjs metro.config.cjs package.json scripts/trimValibot.cjs api assets components db hooks navigation rules screens services store styles'.split(
+  'App.js index.js app.config.js babel.config.cjs metro.config.cjs package.json api assets components db hooks navigation rules screens services store styles'.split(
     ' ',
   );
 
