@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
 import { isOnPhone, pictureState, queuePictures } from '../db/pictures';
 import { fileNameOf } from '../rules/pictures';
-import { logoDataUri } from '../services/errands/deliverSends';
+import { logoDataUri } from '../services/background/deliverSends';
 import { fetchPictureSoon, useSession } from '../store/session';
 import { useLive } from './useLive';
 

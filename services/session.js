@@ -10,9 +10,9 @@ import { belongsTo, claimAccount, eraseAccount, openAccount } from './account';
 import { clearCache } from './device/cache';
 import { becomeSoleWindow } from './device/soleWindow';
 import { readStored, writeStored } from './device/storage';
-import { startBackground } from './errands/background';
-import { cancelReminders } from './errands/refreshReminders';
-import { waitBriefly } from './errands/retrying';
+import { startBackground } from './background/index';
+import { cancelReminders } from './background/refreshReminders';
+import { waitBriefly } from './background/retrying';
 import { refuseFailedCall } from './failures';
 import { forgetCode, recallCode } from './signInCode';
 

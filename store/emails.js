@@ -1,7 +1,7 @@
 // What the owner can do with a document: email it, stop that, or share it.
 import * as documents from '../db/documents';
 import * as sends from '../db/sends';
-import * as outgoing from '../services/errands/deliverSends';
+import * as outgoing from '../services/background/deliverSends';
 import { action, currentAccount } from './session';
 
 export const sendDocument = action(documents.sendDocument);

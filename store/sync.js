@@ -1,7 +1,7 @@
 import { create, useStore } from 'zustand';
 import { markConflictsRead as markRead } from '../db/conflicts';
 import { BACKLOG_TOPICS, readBacklog, readPosition } from '../db/outbox';
-import { syncStatus } from '../services/errands/background';
+import { syncStatus } from '../services/background/index';
 import { action, mirror } from './session';
 
 const NO_BACKLOG = {

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMarkPaidForm } from '../../hooks/jobForms';
-import { labelOf } from '../../rules/document/name';
+import { labelOf } from '../../rules/text/label';
 import { paidInWords, shownStage } from '../../rules/job/invoice';
 import { trackedTime } from '../../rules/job/timers';
 import { NEEDS_UPDATE } from '../../rules/records/validate';

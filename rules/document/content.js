@@ -1,5 +1,5 @@
 // What the customer's document says. Markup, unit costs, hours and notes never enter it.
-import { labelOf } from './name.js';
+import { labelOf } from '../text/label.js';
 import { accountOf } from '../job/payments.js';
 import { linesOf } from '../pricing/storedPrice.js';
 import { pick } from '../objects.js';

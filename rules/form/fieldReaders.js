@@ -6,6 +6,8 @@ import { readLimited } from '../text/numbers.js';
 
 export const asChosen = (value) => ({ value });
 
+export const requiredChoice = (error) => (value) => (value ? { value } : { error });
+
 /** A switch. A stored value that lacks it has it off. */
 export const asSwitched = (value) => ({ value: Boolean(value) });
 

@@ -1,5 +1,5 @@
 // The little that a list shows of a job.
-import { labelOf } from '../document/name.js';
+import { labelOf } from '../text/label.js';
 import { pick } from '../objects.js';
 import { surfacesOf, totalArea } from '../pricing/storedPrice.js';
 import { formatArea, joinWithDots } from '../text/format.js';

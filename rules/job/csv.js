@@ -1,6 +1,6 @@
 // Invoices and payments for a spreadsheet or an accountant.
 import Papa from 'papaparse';
-import { labelOf } from '../document/name.js';
+import { labelOf } from '../text/label.js';
 import { priceBeforeTax } from '../pricing/priceJob.js';
 import { PAYMENT_METHODS } from '../trade.js';
 import { accountOf, amountPaid } from './payments.js';

@@ -1,5 +1,5 @@
 // The conflict log in the owner's words.
-import { labelOf } from '../document/name.js';
+import { labelOf } from '../text/label.js';
 import { formatMoment } from '../text/days.js';
 import { nameOf, yesOrNo } from './fieldLabels.js';
 import { kindOf } from './kinds/index.js';

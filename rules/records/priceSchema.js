@@ -21,7 +21,7 @@ import {
   orNull,
   text,
   upTo,
-} from './fieldSchemas.js';
+} from '../schemas.js';
 
 const signedAmount = between(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 

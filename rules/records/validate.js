@@ -2,7 +2,7 @@
 // Unknown fields pass, so that an older phone or server never strips what a newer one wrote.
 import * as v from 'valibot';
 import { MAX_PAYLOAD_CHARS, MAX_PAYLOAD_DEPTH } from '../limits.js';
-import { counting, exactly, id as idSchema, instant } from './fieldSchemas.js';
+import { counting, exactly, id as idSchema, instant } from '../schemas.js';
 import { kindOf, KINDS } from './kinds/index.js';
 
 const changeSchema = v.object({

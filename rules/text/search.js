@@ -1,5 +1,5 @@
 import removeAccents from 'remove-accents';
-import { idBehindLabel } from '../document/name.js';
+import { idBehindLabel } from './label.js';
 import { phoneDigits } from './phone.js';
 
 const MAX_WORDS = 8;

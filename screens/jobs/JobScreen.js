@@ -15,7 +15,7 @@ import { StepGuard } from '../../components/job/StepButton';
 import { WorkPanel } from '../../components/job/WorkPanel';
 import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
-import { labelOf } from '../../rules/document/name';
+import { labelOf } from '../../rules/text/label';
 import { workInWords } from '../../rules/job/card';
 import { shownStage } from '../../rules/job/invoice';
 import { whyKept } from '../../rules/job/steps';

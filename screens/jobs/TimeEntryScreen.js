@@ -3,11 +3,11 @@ import { DayField } from '../../components/common/fields/DayField';
 import { SelectField } from '../../components/common/fields/SelectField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
-import { useTimeEntryForm } from '../../hooks/jobForms';
+import { useTimeEntryForm } from '../../hooks/useTimeEntryForm';
 import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { workerChoices } from '../../rules/job/crew';
-import { timeChoices } from '../../rules/job/forms';
+import { timeChoices } from '../../rules/form/timeEntryForm';
 import { dayOf } from '../../rules/text/days';
 import { removeTimeEntry } from '../../store/jobs';
 

@@ -2,7 +2,7 @@ import { TextField } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
 import { Toggle } from '../../components/common/fields/Toggle';
-import { useCrewForm } from '../../hooks/jobForms';
+import { useCrewForm } from '../../hooks/useCrewForm';
 
 /** Params: `crewId` to edit one, or `jobId` to put the new one on that job. */
 export function CrewMemberScreen({ route }) {

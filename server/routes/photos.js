@@ -1,4 +1,4 @@
-import { ID_PATTERN } from '../../rules/records/fieldSchemas.js';
+import { ID_PATTERN } from '../../rules/schemas.js';
 import { demand } from '../errors.js';
 
 const MAX_PHOTO_BYTES = 15 * 1024 * 1024;

@@ -4,7 +4,7 @@ import { letterFor } from '../../rules/document/letter.js';
 import { figuresOf, lapseOf } from '../../rules/document/sends.js';
 import { isShown } from '../../rules/job/steps.js';
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
-import { ID_PATTERN } from '../../rules/records/fieldSchemas.js';
+import { ID_PATTERN } from '../../rules/schemas.js';
 import { readPayload } from '../../rules/records/validate.js';
 import { readEmail } from '../../rules/text/email.js';
 import { demand } from '../errors.js';

@@ -9,7 +9,7 @@ import { allowReminders } from '../../services/device/notifications';
 import { keepPicture, pickPicture } from '../../services/device/pictures';
 import { PRINT_PATIENCE_MS, renderPdf } from '../../services/device/print';
 import { sharePdf, shareText } from '../../services/device/share';
-import { refreshReminders } from '../../services/errands/refreshReminders';
+import { refreshReminders } from '../../services/background/refreshReminders';
 import { leaveInCache, newDevice } from '../support/standIns/device';
 
 // What is on the page, and which reminders are due, are the rules' own tests.

@@ -13,7 +13,7 @@ import { noteOn } from '../../rules/document/sendNotes';
 import { pick } from '../../rules/objects';
 import { PRICE_FIELDS } from '../../rules/pricing/storedPrice';
 import { addDays, dayOf, formatDay } from '../../rules/text/days';
-import { deliverSends } from '../../services/errands/deliverSends';
+import { deliverSends } from '../../services/background/deliverSends';
 import { barePhone } from '../support/barePhone';
 import { startMailServer } from '../support/mailServer';
 import {

@@ -3,7 +3,7 @@ import { http, setTokenKeeper } from '../../api/http';
 import { readForecasts } from '../../db/forecasts';
 import { outlookOf } from '../../rules/job/weather';
 import { dayOf } from '../../rules/text/days';
-import { refreshForecasts } from '../../services/errands/refreshForecasts';
+import { refreshForecasts } from '../../services/background/refreshForecasts';
 import { barePhone } from '../support/barePhone';
 import { hourlyPeriods, startForecastSource } from '../support/forecastSource';
 import { acceptedJob, customer } from '../support/records';

@@ -11,7 +11,7 @@ import { queuedSends } from '../../db/sends';
 import { readSettings } from '../../db/settings';
 import { readThread } from '../../db/thread';
 import { completeJob, startTimer, stopTimer } from '../../db/timers';
-import { temporaryLabel } from '../../rules/document/name';
+import { temporaryLabel } from '../../rules/text/label';
 import { trackedTime } from '../../rules/job/timers';
 import { barePhone } from '../support/barePhone';
 import { acceptedJob, customer, job, pricedBusiness } from '../support/records';

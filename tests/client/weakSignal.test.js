@@ -2,7 +2,7 @@
 // the slow cases in real time.
 import { history } from '../../bench/history';
 import { editRecords } from '../../db/records';
-import { syncRecords } from '../../services/errands/syncRecords';
+import { syncRecords } from '../../services/background/syncRecords';
 import { barePhone } from '../support/barePhone';
 import { app, signInAs } from '../support/launch';
 import { change, customer, editOf, job, TINY_PNG } from '../support/records';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { openDatabase } from '../../db/database';
 import { editRecord } from '../../db/records';
 import { findRecord, selectRows } from '../../db/rows';
-import { syncRecords } from '../../services/errands/syncRecords';
+import { syncRecords } from '../../services/background/syncRecords';
 
 export async function barePhone(device, { now, name = `${randomUUID()}.db` } = {}) {
   const phone = {

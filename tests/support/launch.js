@@ -4,7 +4,7 @@ import { until } from './waiting';
 const MODULES = [
   'api/http',
   'services/device/backgroundTask',
-  'services/errands/background',
+  'services/background/background',
   'services/session',
   'services/signInCode',
   'store/session',

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { JOB_RATES } from '../../pricing/priceJob.js';
 import { LOCATION_MODES } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
-import { id, limited, name, oneOf, optionalText, orElse, orNull, text } from '../fieldSchemas.js';
+import { id, limited, name, oneOf, optionalText, orElse, orNull, text } from '../../schemas.js';
 
 const higher = (field) => (a, b) => ({ [field]: Math.max(a[field], b[field]) });
 

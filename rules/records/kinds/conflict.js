@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { counting, id, instant, orElse, orNull } from '../fieldSchemas.js';
+import { counting, id, instant, orElse, orNull } from '../../schemas.js';
 
 const version = v.looseObject({
   updatedAt: instant,

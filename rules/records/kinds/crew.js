@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { yesOrNo } from '../fieldLabels.js';
-import { flag, name, optionalText } from '../fieldSchemas.js';
+import { flag, name, optionalText } from '../../schemas.js';
 
 export const crew = {
   schema: v.looseObject({ name, phone: optionalText('phone'), active: flag(true) }),

@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import { yesOrNo } from '../fieldLabels.js';
-import { flag, name, optionalText } from '../fieldSchemas.js';
+import { flag, name, optionalText } from '../../schemas.js';
 import { NOTES_PART } from '../notes.js';
 
 export const customer = {

@@ -4,7 +4,7 @@ import { formatDay } from '../../text/days.js';
 import { formatMoney } from '../../text/format.js';
 import { PAYMENT_METHODS } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { amount, day, flag, id, oneOf, orNull, parties } from '../fieldSchemas.js';
+import { amount, day, flag, id, oneOf, orNull, parties } from '../../schemas.js';
 import { work } from '../priceSchema.js';
 
 /** True where the owner said so. One that its payments cover is paid only for as long as they do. */

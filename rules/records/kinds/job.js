@@ -20,7 +20,7 @@ import {
   orElse,
   orNull,
   parties,
-} from '../fieldSchemas.js';
+} from '../../schemas.js';
 import {
   DELETED_WITH_PART,
   ESTIMATE_PART,

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { RATE_LIMIT } from '../../limits.js';
 import { keptRateId } from '../../pricing/settings.js';
 import { COMPLEXITIES, CONDITIONS, mediaName } from '../../trade.js';
-import { exactly, id, orNull } from '../fieldSchemas.js';
+import { exactly, id, orNull } from '../../schemas.js';
 import { rateValueProblem } from './rateTable.js';
 
 export const keptRate = {

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { MEDIA_UNITS } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
-import { exactly, limited, name, orElse } from '../fieldSchemas.js';
+import { exactly, limited, name, orElse } from '../../schemas.js';
 
 export const mediaType = {
   schema: v.looseObject({

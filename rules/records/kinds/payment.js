@@ -3,7 +3,7 @@ import { formatDay } from '../../text/days.js';
 import { formatMoney } from '../../text/format.js';
 import { PAYMENT_METHODS } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { day, id, instant, limited, oneOf, orNull } from '../fieldSchemas.js';
+import { day, id, instant, limited, oneOf, orNull } from '../../schemas.js';
 
 export const payment = {
   schema: v.looseObject({

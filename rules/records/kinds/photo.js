@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { PHOTO_PHASES } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { id, instant, oneOf } from '../fieldSchemas.js';
+import { id, instant, oneOf } from '../../schemas.js';
 
 export const photo = {
   schema: v.looseObject({ jobId: id, phase: oneOf(PHOTO_PHASES), takenAt: instant }),

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { SEEDS } from '../../pricing/settings.js';
 import { COMPLEXITIES, CONDITIONS, JOB_TYPES, mediaName } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { id, oneOf } from '../fieldSchemas.js';
+import { id, oneOf } from '../../schemas.js';
 
 export const preset = {
   schema: v.looseObject({

@@ -2,7 +2,7 @@ import * as v from 'valibot';
 import { limitProblem, RATE_LIMIT } from '../../limits.js';
 import { rateId, SEEDS } from '../../pricing/settings.js';
 import { asWords } from '../fieldLabels.js';
-import { exactly, name } from '../fieldSchemas.js';
+import { exactly, name } from '../../schemas.js';
 
 export function rateValueProblem({ kind, value }) {
   const problem = limitProblem(RATE_LIMIT[kind], value);

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { formatMoment } from '../../text/days.js';
 import { nameOf } from '../fieldLabels.js';
-import { id, instant, orNull } from '../fieldSchemas.js';
+import { id, instant, orNull } from '../../schemas.js';
 
 export const timeEntry = {
   schema: v.looseObject({ jobId: id, crewId: orNull(id), start: instant, end: orNull(instant) }),

@@ -1,34 +1,13 @@
-// The fields of each form on a job's thread, and how each is read.
+// A time entry as it is typed.
 import dayjs from 'dayjs';
-import { asChosen, optionalText, requiredNumber } from '../form/fieldReaders.js';
+import { crewIdOf, OWNER } from '../job/crew.js';
 import { dayOf, formatClock } from '../text/days.js';
-import { crewIdOf, OWNER } from './crew.js';
-import { paidDateProblem } from './payments.js';
-
-const chosen = (error) => (value) => (value ? { value } : { error });
-
-export const settlementForm = (today) => ({
-  method: chosen('Choose how it was paid.'),
-  paidDate(value) {
-    const error = paidDateProblem(value, today);
-    return error ? { error } : { value };
-  },
-});
-
-export const paymentForm = (today) => ({
-  amount: requiredNumber('payment'),
-  ...settlementForm(today),
-});
-
-export const WORDING_FORM = {
-  siteAddress: optionalText('address'),
-  description: optionalText('paragraph'),
-};
+import { asChosen, requiredChoice } from './fieldReaders.js';
 
 export const TIME_ENTRY_FORM = {
   worker: asChosen,
   startDay: asChosen,
-  startTime: chosen('Choose when work started.'),
+  startTime: requiredChoice('Choose when work started.'),
   endDay: asChosen,
   // A timer that is still running may go on running.
   endTime: (value, { isRunning }) =>

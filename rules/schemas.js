@@ -1,6 +1,6 @@
 // The pieces that each kind of record builds its schema from.
 import * as v from 'valibot';
-import { limitProblem, TEXT_LIMITS } from '../limits.js';
+import { limitProblem, TEXT_LIMITS } from './limits.js';
 
 export const ID_PATTERN = /^[\w-]{1,80}$/;
 
