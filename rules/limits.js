@@ -41,6 +41,8 @@ export const TEXT_LIMITS = {
 
 export const MAX_SURFACES = 20;
 export const MAX_EXTRAS = 50;
+// Two phones can each add work to a full job, and both must stand.
+export const MAX_ADDED_WORK = 4 * MAX_EXTRAS;
 export const MAX_SHAPES = 50;
 export const MAX_CREW_ON_JOB = 50;
 export const MAX_CHANGES_PER_SYNC = 500;

@@ -20,6 +20,7 @@ const allowedBy = (problemWith) =>
 export const between = (min, max) => v.pipe(v.number(), v.minValue(min), v.maxValue(max));
 export const counting = v.pipe(between(1, 1e9), v.integer());
 export const amount = between(0, Number.MAX_SAFE_INTEGER);
+export const signedAmount = between(-Number.MAX_SAFE_INTEGER, Number.MAX_SAFE_INTEGER);
 export const limited = (key) =>
   v.pipe(
     v.number(),
@@ -57,21 +58,3 @@ export const listOf = (schema, most) => orElse(upTo(most, schema), () => []);
 export const text = (limit) => v.pipe(v.string(), v.maxLength(TEXT_LIMITS[limit]));
 export const name = v.pipe(text('name'), v.regex(/\S/, 'must not be blank'));
 export const optionalText = (limit) => orNull(text(limit));
-
-/** The business and the customer, as a document froze them. */
-export const parties = {
-  business: v.looseObject({
-    name,
-    email: optionalText('address'),
-    phone: optionalText('phone'),
-    address: optionalText('address'),
-    terms: optionalText('page'),
-    logoId: orNull(id),
-  }),
-  customer: v.looseObject({
-    name,
-    email: optionalText('address'),
-    phone: optionalText('phone'),
-    billingAddress: optionalText('address'),
-  }),
-};

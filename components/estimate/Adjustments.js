@@ -9,8 +9,8 @@ import {
 import { asTyped } from '../../rules/form/fieldReaders';
 import { adjustRate, canKeepRate, resetRate, stepMarkup } from '../../rules/form/rateChanges';
 import { isTaxExempt } from '../../rules/form/siteChanges';
-import { CHOICES } from '../../rules/form/surfaceChanges';
-import { JOB_RATES, SURFACE_RATES } from '../../rules/pricing/priceJob';
+import { CHOICES, SURFACE_RATES } from '../../rules/pricing/surface';
+import { JOB_RATES } from '../../rules/pricing/priceJob';
 import {
   formatCombination,
   formatRate,

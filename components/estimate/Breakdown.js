@@ -8,8 +8,8 @@ import { LineItem } from '../common/LineItem';
 const Line = memo(LineItem);
 
 /** The same lines on the form and on the job. */
-export const Breakdown = memo(function Breakdown({ job, price, mostExtras }) {
-  const lines = breakdownOf(job, price, mostExtras);
+export const Breakdown = memo(function Breakdown({ job, mostExtras }) {
+  const lines = breakdownOf(job, mostExtras);
   return (
     <View style={styles.lines}>
       {lines.map(({ startsPart, ...line }, index) => (

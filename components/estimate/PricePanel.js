@@ -4,7 +4,7 @@ import {
   useItemErrors,
   useSettledQuote,
 } from '../../hooks/useEstimateForm';
-import { SURFACE_RATES } from '../../rules/pricing/priceJob';
+import { SURFACE_RATES } from '../../rules/pricing/surface';
 import { useEstimateView } from '../../store/estimate';
 import { AppText } from '../common/AppText';
 import { FieldFrame } from '../common/fields/FieldFrame';
@@ -18,7 +18,7 @@ const MOST_EXTRAS = 5;
 
 function LiveBreakdown() {
   const { job, price, errors } = useSettledQuote();
-  if (price) return <Breakdown job={job} price={price} mostExtras={MOST_EXTRAS} />;
+  if (price) return <Breakdown job={job} mostExtras={MOST_EXTRAS} />;
   return (
     <FieldFrame eager error={errors.discount}>
       <AppText quiet>Each line and its working will show here.</AppText>

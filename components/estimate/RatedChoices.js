@@ -1,6 +1,7 @@
 import { useSurfaceFields } from '../../hooks/useEstimateForm';
 import { rateInUse } from '../../rules/form/rateChanges';
-import { choose, CHOICES } from '../../rules/form/surfaceChanges';
+import { choose } from '../../rules/form/surfaceChanges';
+import { CHOICES } from '../../rules/pricing/surface';
 import { formatRate, RATE_SOURCES } from '../../rules/pricing/rateLabels';
 import { TABLE_OF_RATE } from '../../rules/pricing/settings';
 import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';

@@ -2,7 +2,6 @@ import { Fragment } from 'react';
 import { surfaceTitle } from '../../rules/form/surfaceChanges';
 import { measure, SHAPES } from '../../rules/pricing/measure';
 import { formatCombination } from '../../rules/pricing/rateLabels';
-import { linesOf, surfacesOf } from '../../rules/pricing/storedPrice';
 import { formatArea, formatNumber, joinWithDots } from '../../rules/text/format';
 import { mediaName } from '../../rules/trade';
 import { AppText } from '../common/AppText';
@@ -26,8 +25,7 @@ function Measurements({ surface }) {
 
 /** A saved job's work and its stored lines. */
 export function SavedEstimate({ job }) {
-  const surfaces = surfacesOf(job);
-  const price = linesOf(job);
+  const { surfaces, lines: price } = job;
   const isAlone = surfaces.length === 1;
   return (
     <>
@@ -46,7 +44,7 @@ export function SavedEstimate({ job }) {
         </Fragment>
       ))}
       {surfaces.length > 0 && <Separator />}
-      <Breakdown job={job} price={price} />
+      <Breakdown job={job} />
     </>
   );
 }

@@ -9,7 +9,7 @@ import {
   suggestionsOn,
   takeSuggestions,
 } from '../../rules/form/suggestions';
-import { CHOICES } from '../../rules/form/surfaceChanges';
+import { CHOICES } from '../../rules/pricing/surface';
 import { RATE_LABELS } from '../../rules/pricing/rateLabels';
 import { formatMoney } from '../../rules/text/format';
 import { changeSurface } from '../../store/estimate';

@@ -4,7 +4,7 @@ import { useForm, useItemErrors, useSurfaceFields } from '../../hooks/useEstimat
 import { withFields } from '../../rules/form/listChanges';
 import { areaSummary } from '../../rules/form/summaries';
 import { isBlankSurface, typeArea } from '../../rules/form/surfaceChanges';
-import { SURFACE_RATES } from '../../rules/pricing/priceJob';
+import { SURFACE_RATES } from '../../rules/pricing/surface';
 import { formatArea } from '../../rules/text/format';
 import { changeSurface, currentSurface, useEstimateView } from '../../store/estimate';
 import { Button } from '../common/Button';

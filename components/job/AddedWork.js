@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { canAddWork } from '../../rules/job/addedWork';
-import { linesOf } from '../../rules/pricing/storedPrice';
+import { billOf } from '../../rules/pricing/bill';
 import { formatMoney } from '../../rules/text/format';
 import { removeAddedWork } from '../../store/jobs';
 import { Button } from '../common/Button';
@@ -10,16 +10,15 @@ import { RemovableLine } from './RemovableLine';
 export function AddedWork({ job, invoice }) {
   const navigation = useNavigation();
   if (!canAddWork({ job, invoice })) return null;
-  const { extraAmounts } = linesOf(job);
   return (
     <>
-      {job.extras.map(
-        ({ id, description, added }, index) =>
+      {billOf(job).extras.map(
+        ({ id, description, added, amount }) =>
           added && (
             <RemovableLine
               key={id}
               label={`Added: ${description}`}
-              amount={formatMoney(extraAmounts[index])}
+              amount={formatMoney(amount)}
               name={description}
               message="It comes off the total and the invoice, and the revision goes up."
               onRemove={() => removeAddedWork(job.id, id)}

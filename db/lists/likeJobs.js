@@ -1,11 +1,10 @@
 // The finished jobs that can teach a rate: those of one surface, with a figure that the owner confirmed.
 import { pick } from '../../rules/objects';
-import { surfacesOf } from '../../rules/pricing/storedPrice';
 import { replaceRowsOfJobs } from './rowsOfJobs';
 
 function rowsOf(job) {
   if (job.jobStatus !== 'completed' || !(job.blastHours || job.mediaUsedLb)) return [];
-  const surfaces = surfacesOf(job);
+  const surfaces = job.surfaces;
   if (surfaces.length !== 1) return [];
   return [
     {

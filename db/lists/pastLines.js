@@ -1,7 +1,6 @@
 // The extras and named surfaces of every job, which the estimate offers again.
 import { extraFrom } from '../../rules/form/extraForm';
 import { pick } from '../../rules/objects';
-import { surfacesOf } from '../../rules/pricing/storedPrice';
 import { searchText } from '../../rules/text/search';
 import { replaceRowsOfJobs } from './rowsOfJobs';
 
@@ -14,8 +13,10 @@ function rowsOf(job) {
     line: JSON.stringify(line),
   });
   return [
-    ...job.extras.map((extra) => row('extra', extra.description, extraFrom(extra))),
-    ...surfacesOf(job)
+    ...[...job.extras, ...job.addedWork].map((extra) =>
+      row('extra', extra.description, extraFrom(extra)),
+    ),
+    ...job.surfaces
       .filter(({ name }) => name)
       .map((surface) => row('surface', surface.name, pick(surface, ['name', 'areaSqft']))),
   ];

@@ -1,32 +1,19 @@
 // What the customer's document says. Markup, unit costs, hours and notes never enter it.
 import { labelOf } from '../text/label.js';
 import { accountOf } from '../job/payments.js';
-import { linesOf } from '../pricing/storedPrice.js';
+import { billOf } from '../pricing/bill.js';
+import { PRINTED_EXTRA } from '../pricing/extra.js';
+import { PRINTED_SURFACE } from '../pricing/surface.js';
 import { pick } from '../objects.js';
 
-const PRINTED_SURFACE = ['areaSqft', 'mediaTypeId', 'mediaName'];
-const PRINTED_EXTRA = [
-  'description',
-  'quantity',
-  'unit',
-  'unitPrice',
-  'taxable',
-  'added',
-  'leadItem',
-];
-
-/** The work as the customer sees it. Its surfaces are stored as the job's are, for surfacesOf to read. */
+/** The work as the customer sees it. */
 export function workOf(job) {
-  const { topUp, extraAmounts } = linesOf(job);
+  const bill = billOf(job);
   return {
-    ...pick(job, ['jobType', 'siteAddress', 'description', 'taxPct', 'taxAmt', 'taxExempt']),
-    ...pick(job, ['notIncluded', 'surfaceName', ...PRINTED_SURFACE]),
-    surfaces: job.surfaces?.map((surface) => pick(surface, ['name', ...PRINTED_SURFACE])) ?? null,
-    extras: (job.extras ?? []).map((extra, index) => ({
-      ...pick(extra, PRINTED_EXTRA),
-      amount: extraAmounts[index],
-    })),
-    topUp,
+    ...pick(job, ['jobType', 'siteAddress', 'description', 'notIncluded']),
+    ...pick(bill, ['topUp', 'taxPct', 'taxAmt', 'taxExempt']),
+    surfaces: bill.surfaces.map((surface) => pick(surface, PRINTED_SURFACE)),
+    extras: bill.extras.map((extra) => pick(extra, [...PRINTED_EXTRA, 'amount', 'added'])),
   };
 }
 

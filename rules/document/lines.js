@@ -3,7 +3,6 @@ import { Big } from 'big.js';
 import { sum } from '../pricing/money.js';
 import { priceBeforeTax } from '../pricing/priceJob.js';
 import { formatRate } from '../pricing/rateLabels.js';
-import { surfacesOf } from '../pricing/storedPrice.js';
 import { formatDay } from '../text/days.js';
 import { formatArea, formatMoney, formatNumber, joinWithDots } from '../text/format.js';
 import { LEAD_ITEMS, mediaName, PAYMENT_METHODS } from '../trade.js';
@@ -31,8 +30,7 @@ function extraLine(extra, { taxPct }) {
 
 /** What is charged for, each as `{ label, amount, details }`. The blasting is what the rest leave. */
 export function chargesOf({ work, total }) {
-  const { extras = [], notIncluded = [], topUp = 0, taxAmt } = work;
-  const surfaces = surfacesOf(work);
+  const { surfaces, extras, notIncluded, topUp, taxAmt } = work;
   const blasting = Big(total)
     .minus(sum([taxAmt, topUp, ...extras.map(({ amount }) => amount)]))
     .toNumber();

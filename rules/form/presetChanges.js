@@ -3,7 +3,8 @@ import { pick } from '../objects.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
 import { COMPLEXITIES, CONDITIONS } from '../trade.js';
-import { CHOICES, choose, RATE_OF_CHOICE } from './surfaceChanges.js';
+import { choose } from './surfaceChanges.js';
+import { CHOICES, RATE_OF_CHOICE } from '../pricing/surface.js';
 
 /**
  * The first job type fills in whatever is not yet chosen. A later one makes all three choices afresh,

@@ -2,7 +2,8 @@
 import { memoize } from '../memoize.js';
 import { isEmpty, mapValues, omit, pick } from '../objects.js';
 import { measure } from '../pricing/measure.js';
-import { JOB_RATES, priceJob, SURFACE_RATES, Unpriceable } from '../pricing/priceJob.js';
+import { JOB_RATES, priceJob, Unpriceable } from '../pricing/priceJob.js';
+import { SURFACE_RATES } from '../pricing/surface.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { jobRates, nameOfMedia, surfaceRates } from '../pricing/settings.js';
 import { storedPrice } from '../pricing/storedPrice.js';
@@ -69,7 +70,7 @@ const readExtra = memoize((extra, quantity) => {
   const { values, errors } = readFields(EXTRA_FORM, { ...extra, quantity });
   return {
     errors,
-    value: { id: extra.id, ...extraFrom(values), added: false, leadItem: extra.leadItem },
+    value: { id: extra.id, ...extraFrom(values), leadItem: extra.leadItem },
   };
 });
 

@@ -1,15 +1,15 @@
 // Why a saved Draft's total has moved by the time that it is edited.
 import { memoize } from '../memoize.js';
-import { JOB_RATES, SURFACE_RATES } from '../pricing/priceJob.js';
+import { JOB_RATES } from '../pricing/priceJob.js';
+import { SURFACE_RATES, CHOICES } from '../pricing/surface.js';
 import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import { jobRates, surfaceRates } from '../pricing/settings.js';
-import { surfacesOf } from '../pricing/storedPrice.js';
 import { formatMoney } from '../text/format.js';
 import { formEditing } from './estimateChanges.js';
 import { findItem } from './listChanges.js';
 import { quote, tryPrice } from './quote.js';
 import { isTaxExempt } from './siteChanges.js';
-import { CHOICES, surfaceTitle } from './surfaceChanges.js';
+import { surfaceTitle } from './surfaceChanges.js';
 
 /** The rates that were not adjusted, then or now, and that today differ from the saved ones. */
 const movedRates = (keys, saved, typed, today) =>
@@ -21,7 +21,7 @@ const movedRates = (keys, saved, typed, today) =>
     .map((key) => ({ key, was: saved[key], is: today[key] }));
 
 function movesOf(job, form, settings) {
-  const onSurfaces = surfacesOf(job).flatMap((saved, index, all) => {
+  const onSurfaces = job.surfaces.flatMap((saved, index, all) => {
     const typed = findItem(form, 'surfaces', saved.id);
     if (!typed || CHOICES.some((key) => typed[key] !== saved[key])) return [];
     const of = all.length > 1 ? `, ${surfaceTitle(saved, index)}` : '';
@@ -44,7 +44,7 @@ function totalsOf(job, form, settings) {
     Object.fromEntries(
       moves.filter(({ surfaceId }) => surfaceId === id).map(({ key, was }) => [key, was]),
     );
-  const wasAdded = ({ id }) => Boolean(findItem(job, 'extras', id)?.added);
+  const wasAdded = ({ id }) => Boolean(findItem(job, 'addedWork', id));
   const then = tryPrice({
     ...estimate,
     ...savedRates(undefined),
@@ -67,8 +67,7 @@ export function rateNotice(job, form, settings) {
     ({ key, was, is, of = '' }) =>
       `${RATE_LABELS[key].label}${of}: ${formatRate(key, was)} is now ${formatRate(key, is)}.`,
   );
-  if (job.extras.some(({ added }) => added))
-    reasons.push('Added work is now priced with the rest.');
+  if (job.addedWork.length > 0) reasons.push('Added work is now priced with the rest.');
   if (reasons.length === 0) return null;
   const [then, now] = totalsOf(job, form, settings)?.map(formatMoney) ?? [];
   if (!now) return [...reasons, 'The new total will show here.'];

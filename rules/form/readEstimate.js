@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { MAX_PRICE_CHARS } from '../limits.js';
 import { memoize } from '../memoize.js';
 import { isEmpty, pick } from '../objects.js';
+import { NOTHING_ON_TOP } from '../pricing/bill.js';
 import { PRICE_FIELDS } from '../pricing/storedPrice.js';
 import { refuseUnless } from '../refusal.js';
 import { LEAD_ITEMS } from '../trade.js';
@@ -16,7 +17,7 @@ const WORDS = { siteAddress: optionalText('address'), description: optionalText(
 
 // Each group is saved whole or not at all, or a total could part from its rates.
 const FIELD_GROUPS = [
-  PRICE_FIELDS,
+  [...PRICE_FIELDS, ...Object.keys(NOTHING_ON_TOP)],
   ['siteAddress', 'lat', 'lon'],
   ['customerId'],
   ['outdoor'],

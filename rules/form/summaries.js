@@ -2,7 +2,7 @@
 import { memoize } from '../memoize.js';
 import { extraWorking } from '../pricing/breakdown.js';
 import { measure } from '../pricing/measure.js';
-import { extraAmount } from '../pricing/priceJob.js';
+import { extraAmount } from '../pricing/extra.js';
 import { formatCombination } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
 import { countOf, formatArea, formatMoney } from '../text/format.js';

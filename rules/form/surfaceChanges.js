@@ -1,16 +1,8 @@
 // One surface as it is typed.
 import { mapValues, omit, pick } from '../objects.js';
 import { measure } from '../pricing/measure.js';
+import { CHOICES, RATE_OF_CHOICE } from '../pricing/surface.js';
 import { asTyped } from './fieldReaders.js';
-
-/** The rate that follows each choice. */
-export const RATE_OF_CHOICE = {
-  mediaTypeId: 'pricePerLb',
-  condition: 'consumptionRate',
-  complexity: 'productionRate',
-};
-
-export const CHOICES = Object.keys(RATE_OF_CHOICE);
 
 /** `like` is a preset or another surface, whose choices and rates it starts from. */
 export const newSurface = (id, like = {}) => ({

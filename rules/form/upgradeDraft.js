@@ -1,5 +1,6 @@
 import { mapValues, omit, pick } from '../objects.js';
-import { JOB_RATES, SURFACE_RATES } from '../pricing/priceJob.js';
+import { JOB_RATES } from '../pricing/priceJob.js';
+import { SURFACE_RATES } from '../pricing/surface.js';
 import { readPayload } from '../records/validate.js';
 import { blankForm } from './estimateChanges.js';
 import { newSurface, withArea } from './surfaceChanges.js';

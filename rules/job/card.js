@@ -1,7 +1,7 @@
 // The little that a list shows of a job.
 import { labelOf } from '../text/label.js';
 import { pick } from '../objects.js';
-import { surfacesOf, totalArea } from '../pricing/storedPrice.js';
+import { totalArea } from '../pricing/storedPrice.js';
 import { formatArea, joinWithDots } from '../text/format.js';
 import { searchText } from '../text/search.js';
 import { JOB_TYPES } from '../trade.js';
@@ -22,14 +22,11 @@ const LISTED = [
 
 const NAMES_SHOWN = 3;
 
-const surfaceNames = (job) =>
-  surfacesOf(job)
-    .map(({ name }) => name)
-    .filter(Boolean);
+const surfaceNames = (job) => job.surfaces.map(({ name }) => name).filter(Boolean);
 
 /** What the job is, in a few words: its surfaces' names or else its type, and its area. */
 export function workInWords(job) {
-  const hasSurface = surfacesOf(job).length > 0;
+  const hasSurface = job.surfaces.length > 0;
   const names = hasSurface ? surfaceNames(job) : job.extras.map(({ description }) => description);
   const more = names.length > NAMES_SHOWN ? ` and ${names.length - NAMES_SHOWN} more` : '';
   return joinWithDots(
@@ -61,5 +58,5 @@ export const jobSearchText = ({ job, invoice }) =>
     invoice?.number,
     JOB_TYPES[job.jobType],
     ...surfaceNames(job),
-    ...job.extras.map(({ description }) => description),
+    ...[...job.extras, ...job.addedWork].map(({ description }) => description),
   );

@@ -1,6 +1,8 @@
 // Each step takes the job as it now stands, and gives the fields to change or refuses.
-import { statusBeforeWork } from '../records/jobSteps.js';
 import { refuseUnless } from '../refusal.js';
+
+/** The status of a job on which no work has been done, which follows its date. */
+export const statusBeforeWork = (scheduledDate) => (scheduledDate ? 'scheduled' : 'none');
 
 /** Where a thread stands, in one word. */
 export function stageOf(job, invoice) {

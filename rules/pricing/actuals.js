@@ -1,9 +1,10 @@
 // How a finished job went, beside how it was estimated. Nothing here changes a price.
 import { Big } from 'big.js';
 import { formatMoney, formatNumber } from '../text/format.js';
-import { sum, toCents } from './money.js';
+import { billOf } from './bill.js';
+import { toCents } from './money.js';
 import { priceBeforeTax } from './priceJob.js';
-import { linesOf } from './storedPrice.js';
+import { amountOf } from './totals.js';
 
 const HOUR_MS = 3_600_000;
 
@@ -29,10 +30,11 @@ export const estimatedFigures = (job) => ({
 
 // Extras are other work, with hours and costs of their own, unless they are all that the job is.
 function earnedLine(job) {
-  const price = linesOf(job);
+  const price = job.lines;
+  const bill = billOf(job);
   const hasSurface = price.surfaces.length > 0;
-  const otherWork = hasSurface ? sum(price.extraAmounts.filter((amount) => amount > 0)) : 0;
-  const charged = Big(priceBeforeTax(price)).minus(otherWork);
+  const otherWork = hasSurface ? amountOf(bill.extras.filter(({ amount }) => amount > 0)) : 0;
+  const charged = Big(priceBeforeTax(bill)).minus(otherWork);
   const media =
     job.mediaUsedLb && job.mediaLb > 0
       ? toCents(Big(price.mediaCost).times(job.mediaUsedLb).div(job.mediaLb))

@@ -2,10 +2,12 @@
 import { Big } from 'big.js';
 import { countOf, formatMoney, formatNumber, joinWithDots } from '../text/format.js';
 import { BAG_LB, LEAD_ITEMS, mediaName } from '../trade.js';
+import { billOf } from './bill.js';
 import { sum, toCents } from './money.js';
 import { bagsToLoad, pricePerSqft } from './priceJob.js';
 import { formatRate } from './rateLabels.js';
-import { surfacesOf, totalArea } from './storedPrice.js';
+import { totalArea } from './storedPrice.js';
+import { amountOf } from './totals.js';
 
 /** What goes above the live total. A set price must be said, since a new area will not move it. */
 export function totalCaption({ setPrice }, { surfaces, mediaLb, laborHours }) {
@@ -68,17 +70,16 @@ export const extraWorking = ({ quantity, unit, unitPrice, taxable, added }) =>
     added && 'added work',
   );
 
-const extraLines = ({ extras }, { extraAmounts }, most) =>
+const extraLines = (extras, most) =>
   extras.length > most
-    ? [line(countOf(extras.length, 'extra'), sum(extraAmounts))]
-    : extras.map((extra, index) =>
-        line(extra.description ?? 'Extra', extraAmounts[index], extraWorking(extra)),
-      );
+    ? [line(countOf(extras.length, 'extra'), amountOf(extras))]
+    : extras.map((extra) => line(extra.description ?? 'Extra', extra.amount, extraWorking(extra)));
 
 /** What the customer is charged for, which a plain estimate need not spell out. */
-function chargedLines(job, price, mostExtras) {
+function chargedLines(job, bill, mostExtras) {
+  const price = job.lines;
   const others = [
-    ...extraLines(job, price, mostExtras),
+    ...extraLines(bill.extras, mostExtras),
     ...job.notIncluded.map((item) => ({
       label: LEAD_ITEMS[item],
       amount: 'Not included',
@@ -98,10 +99,11 @@ function chargedLines(job, price, mostExtras) {
  * Each line is `{ label, amount, working }`. The last is the total, and `startsPart` asks for a
  * separator above. More than `mostExtras` extras are summed on one line.
  */
-export function breakdownOf(job, price, mostExtras = Infinity) {
-  const surfaces = surfacesOf(job);
+export function breakdownOf(job, mostExtras = Infinity) {
+  const { surfaces, lines: price } = job;
+  const bill = billOf(job);
   const area = totalArea(job);
-  const isAllArea = area > 0 && job.extras.length === 0;
+  const isAllArea = area > 0 && bill.extras.length === 0;
   return [
     ...mediaLines(surfaces, price),
     line(
@@ -114,15 +116,15 @@ export function breakdownOf(job, price, mostExtras = Infinity) {
     line('Travel', price.travelFee, adjustedIn([job], 'travelFee')),
     { ...line('Subtotal', price.subtotal), startsPart: true },
     markupLine(job, price),
-    ...chargedLines(job, price, mostExtras),
+    ...chargedLines(job, bill, mostExtras),
     job.taxExempt && job.taxPct === 0
       ? line('Tax exempt', 0)
-      : line(`Tax ${formatRate('taxPct', job.taxPct)}`, price.taxAmt, adjustedIn([job], 'taxPct')),
+      : line(`Tax ${formatRate('taxPct', job.taxPct)}`, bill.taxAmt, adjustedIn([job], 'taxPct')),
     {
       ...line(
         'Total',
-        price.total,
-        isAllArea && `${formatMoney(pricePerSqft(price, area))} per sq ft before tax`,
+        bill.total,
+        isAllArea && `${formatMoney(pricePerSqft(bill, area))} per sq ft before tax`,
       ),
       startsPart: true,
     },

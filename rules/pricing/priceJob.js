@@ -3,10 +3,10 @@ import { Big } from 'big.js';
 import { limitProblem, MAX_EXTRAS, MAX_SURFACES } from '../limits.js';
 import { mapValues } from '../objects.js';
 import { BAG_LB } from '../trade.js';
+import { extraAmount } from './extra.js';
 import { percentOf, roundOnLargest, sum, toCents, ZERO } from './money.js';
-
-/** The rates that each surface copies when an estimate is saved. */
-export const SURFACE_RATES = ['pricePerLb', 'consumptionRate', 'productionRate'];
+import { SURFACE_RATES } from './surface.js';
+import { amountOf, totalUp } from './totals.js';
 
 /** The rates that the estimate as a whole copies. */
 export const JOB_RATES = [
@@ -32,7 +32,9 @@ function checkLimit(key, value) {
 function checkLimits(job) {
   const { surfaces, extras, setPrice } = job;
   if (surfaces.length > MAX_SURFACES || extras.length > MAX_EXTRAS)
-    throw new RangeError(`A job holds ${MAX_SURFACES} surfaces and ${MAX_EXTRAS} extras at most.`);
+    throw new Unpriceable(
+      `An estimate holds ${MAX_SURFACES} surfaces and ${MAX_EXTRAS} extras at most.`,
+    );
   if (surfaces.length + extras.length === 0) throw new Unpriceable('Add a surface or an extra.');
   for (const surface of surfaces)
     for (const key of ['areaSqft', ...SURFACE_RATES]) checkLimit(key, surface[key]);
@@ -56,20 +58,10 @@ function loadOf({ areaSqft, consumptionRate, pricePerLb, productionRate }) {
   };
 }
 
-export const extraAmount = ({ quantity, unitPrice }) => toCents(Big(quantity).times(unitPrice));
-
-const amountOf = (extras) => sum(extras.map(({ amount }) => amount));
-
-/** Tax and total over these lines. The total is rounded once, and the blasting line takes the odd cent. */
-function totalUp(blasting, topUp, extras, taxPct) {
-  const others = topUp.plus(amountOf(extras));
-  const beforeTax = blasting.plus(others);
-  const taxed = beforeTax.minus(amountOf(extras.filter(({ taxable = true }) => !taxable)));
-  if (beforeTax.lt(0)) throw new Unpriceable('The discount is more than the price.');
-  if (taxed.lt(0)) throw new Unpriceable('The discount is more than the taxed part of the price.');
-  const tax = percentOf(taxed, taxPct);
-  const [taxAmt, total] = [toCents(tax), toCents(beforeTax.plus(tax))];
-  return { blasting: total.minus(taxAmt).minus(others), topUp, taxAmt, total };
+function checkedTotal(...parts) {
+  const { problem, ...lines } = totalUp(...parts);
+  if (problem) throw new Unpriceable(problem);
+  return lines;
 }
 
 function customerLines(blasting, extras, { minimumCharge, setPrice, taxPct }) {
@@ -79,11 +71,11 @@ function customerLines(blasting, extras, { minimumCharge, setPrice, taxPct }) {
     .minus(amountOf(agreed.filter(({ amount }) => amount.gt(0))));
   const lines =
     setPrice === null && shortfall.gt(0)
-      ? totalUp(toCents(blasting), shortfall, agreed, taxPct)
-      : totalUp(blasting, ZERO, agreed, taxPct);
+      ? checkedTotal(toCents(blasting), shortfall, agreed, taxPct)
+      : checkedTotal(blasting, ZERO, agreed, taxPct);
   return agreed.length === extras.length
     ? lines
-    : totalUp(lines.blasting, lines.topUp, extras, taxPct);
+    : checkedTotal(lines.blasting, lines.topUp, extras, taxPct);
 }
 
 /** Media, labor, travel and markup, which add up to the blasting line. */

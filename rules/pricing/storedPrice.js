@@ -1,100 +1,46 @@
-// How a job stores its price. A plain estimate keeps its one surface under the spec's field names.
-// Any other keeps a list of surfaces and leaves those fields empty, so that an app which knows only
-// the spec's fields cannot take a part of the job for the whole, and reprice it.
-import { Big } from 'big.js';
-import { mapValues, pick } from '../objects.js';
-import { roundOnLargest, sum } from './money.js';
-import { JOB_RATES, priceBeforeTax, priceJob, SURFACE_RATES } from './priceJob.js';
+// How a job stores its price: the estimate that was priced, and the lines that it came to.
+import { pick } from '../objects.js';
+import { NOTHING_ON_TOP } from './bill.js';
+import { flatCopyOf, SPEC_FIGURES } from './flatJob.js';
+import { sum } from './money.js';
+import { JOB_RATES, priceJob } from './priceJob.js';
+import { SPEC_SURFACE } from './surface.js';
 
-const SURFACE_FIELDS = [
-  'areaSqft',
-  'shapes',
-  'mediaTypeId',
-  'mediaName',
-  'condition',
-  'complexity',
-  ...SURFACE_RATES,
-];
-
-/** The figures that the spec puts on every job. */
-const SPEC_FIGURES = ['mediaLb', 'laborHours', 'subtotal', 'markupAmt', 'taxAmt', 'total'];
-
-const TERMS = ['jobType', ...JOB_RATES, 'setPrice', 'taxExempt', 'notIncluded', 'extras'];
-
-/** These are saved, and merged, all together or not at all, or a total could part from its rates. */
-export const PRICE_FIELDS = [
-  ...TERMS,
-  ...SURFACE_FIELDS,
-  'surfaceName',
+const ESTIMATE_FIELDS = [
+  'jobType',
   'surfaces',
+  'extras',
+  'notIncluded',
+  ...JOB_RATES,
   'adjustedRates',
-  ...SPEC_FIGURES,
-  'lines',
+  'setPrice',
+  'taxExempt',
 ];
 
-const isSurfaceRate = (rate) => SURFACE_RATES.includes(rate);
+/** These are worked out from the lines and what is on top of them, whenever a job is read. */
+export const TOTAL_FIELDS = ['taxAmt', 'total'];
 
-/** The surfaces of a job, or of the work on a document, however they are stored. */
-export const surfacesOf = (job) =>
-  job.surfaces ?? [
-    {
-      id: 'first',
-      name: job.surfaceName ?? null,
-      ...pick(job, SURFACE_FIELDS),
-      adjustedRates: job.adjustedRates?.filter(isSurfaceRate) ?? [],
-    },
-  ];
+/** Only an edit writes these, and then all together, or the lines could part from their rates. */
+export const PRICE_FIELDS = [
+  ...ESTIMATE_FIELDS,
+  'lines',
+  ...SPEC_SURFACE,
+  ...SPEC_FIGURES.filter((key) => !TOTAL_FIELDS.includes(key)),
+];
 
-export const totalArea = (job) => sum(surfacesOf(job).map(({ areaSqft }) => areaSqft)).toNumber();
+export const totalArea = ({ surfaces }) => sum(surfaces.map(({ areaSqft }) => areaSqft)).toNumber();
 
-/** A saved job as storedPrice takes it. */
+/** A saved job as storedPrice takes it. Added work becomes an ordinary extra, since all is on offer again. */
 export const estimateOf = (job) => ({
-  ...pick(job, TERMS),
-  surfaces: surfacesOf(job),
-  adjustedRates: job.adjustedRates.filter((rate) => !isSurfaceRate(rate)),
+  ...pick(job, ESTIMATE_FIELDS),
+  extras: [...job.extras, ...job.addedWork],
 });
 
-const isPlain = ({ surfaces, extras, notIncluded, setupHours, minimumCharge, setPrice }) =>
-  surfaces.length === 1 &&
-  extras.length + notIncluded.length + setupHours + minimumCharge === 0 &&
-  setPrice === null;
-
-/** Prices an estimate, and gives all of the PRICE_FIELDS to store on its job. */
-export function storedPrice(estimate, lines = priceJob(estimate)) {
-  const { surfaces, adjustedRates } = estimate;
-  const priced = { ...pick(estimate, TERMS), ...pick(lines, SPEC_FIGURES), lines };
-  if (!isPlain(estimate)) {
-    const empty = mapValues(pick({}, SURFACE_FIELDS), () => null);
-    return { ...priced, ...empty, shapes: [], surfaceName: null, surfaces, adjustedRates };
-  }
-  const [surface] = surfaces;
-  return {
-    ...priced,
-    ...mapValues(pick(surface, SURFACE_FIELDS), (value) => value ?? null),
-    surfaceName: surface.name,
-    surfaces: null,
-    adjustedRates: [...surface.adjustedRates, ...adjustedRates],
-  };
-}
-
-/** False where a writer that knows only the spec's fields left no lines, or repriced past them. */
-export const hasOwnLines = (job) =>
-  Boolean(job.lines) && SPEC_FIGURES.every((key) => job.lines[key] === job[key]);
-
-/** The lines that a job was saved with, in the shape that priceJob gives. Nothing is priced again. */
-export function linesOf(job) {
-  if (hasOwnLines(job)) return job.lines;
-  const [mediaCost, laborCost] = roundOnLargest(
-    [Big(job.mediaLb).times(job.pricePerLb), Big(job.laborHours).times(job.laborRate)],
-    Big(job.subtotal).minus(job.travelFee),
-  ).map((cost) => cost.toNumber());
-  return {
-    ...pick(job, [...SPEC_FIGURES, 'travelFee']),
-    mediaCost,
-    laborCost,
-    blasting: priceBeforeTax(job),
-    topUp: 0,
-    extraAmounts: [],
-    surfaces: [{ mediaLb: job.mediaLb, hours: job.laborHours, mediaCost }],
-  };
-}
+/** Prices an estimate, and gives the fields to store on its job. */
+export const storedPrice = (estimate, lines = priceJob(estimate)) => ({
+  ...pick(estimate, ESTIMATE_FIELDS),
+  lines,
+  ...flatCopyOf(estimate),
+  ...pick(lines, SPEC_FIGURES),
+  ...NOTHING_ON_TOP,
+});

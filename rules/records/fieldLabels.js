@@ -3,8 +3,6 @@ import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 
 export const asWords = (key) => String(key).replace('_', ' ');
 
-export const yesOrNo = (value) => (value ? 'yes' : 'no');
-
 export const labelFrom = (labels) => (key) => labels[key];
 
 export const nameOf = (id, names) => names[id] ?? 'unknown';

@@ -1,4 +1,5 @@
 // What keeps a job from moving backwards when two phones' versions of it merge.
+import { statusBeforeWork } from '../job/steps.js';
 
 const ESTIMATE_LEVELS = { draft: 0, sent: 1, declined: 1, accepted: 2 };
 const RANKS_IN_LEVEL = 1e10;
@@ -64,9 +65,6 @@ export function protectJobSteps(merge) {
   keepDocument(merge);
   keepWork(merge);
 }
-
-/** The status of a job on which no work has been done, which follows its date. */
-export const statusBeforeWork = (scheduledDate) => (scheduledDate ? 'scheduled' : 'none');
 
 export const mendJob = ({ estimateStatus, jobStatus, scheduledDate }) =>
   JOB_LEVELS[jobStatus] > 0

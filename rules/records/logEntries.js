@@ -1,7 +1,8 @@
 // The conflict log in the owner's words.
 import { labelOf } from '../text/label.js';
 import { formatMoment } from '../text/days.js';
-import { nameOf, yesOrNo } from './fieldLabels.js';
+import { nameOf } from './fieldLabels.js';
+import { yesOrNo } from '../text/format.js';
 import { kindOf } from './kinds/index.js';
 import { NEEDS_UPDATE, readPayload } from './validate.js';
 
@@ -34,11 +35,20 @@ function differences({ entity, recordId, kept, lost }, names) {
     return fields && { ...fields, deleted };
   });
   if (!keptFields || !lostFields) return [];
-  return Object.entries({ deleted: ['Deleted', yesOrNo], ...kindOf(entity).labels })
-    .map(([key, [label, write = String]]) => {
-      const shown = (fields) => (fields[key] !== null && write(fields[key], names)) || 'none';
-      return { label, kept: shown(keptFields), lost: shown(lostFields) };
-    })
+  const { labels, itemLabels } = kindOf(entity);
+  const [keptWords, lostWords] = [keptFields, lostFields].map((fields) => ({
+    ...itemLabels?.(fields),
+    ...Object.fromEntries(
+      Object.entries({ deleted: ['Deleted', yesOrNo], ...labels }).map(
+        ([key, [label, write = String]]) => [
+          label,
+          fields[key] !== null && write(fields[key], names),
+        ],
+      ),
+    ),
+  }));
+  return Object.keys({ ...keptWords, ...lostWords })
+    .map((label) => ({ label, kept: keptWords[label] || 'none', lost: lostWords[label] || 'none' }))
     .filter((field) => field.kept !== field.lost);
 }
 

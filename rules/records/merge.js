@@ -1,5 +1,5 @@
 // Which parts of two versions of a record stand. docs/sync.md gives the rules.
-import { KINDS } from './kinds/index.js';
+import { MERGE_RULES } from './mergeRules.js';
 import { rulesOfPart, withParts } from './parts.js';
 
 const byLaterWrite = (part, stored, incoming) => ({
@@ -40,7 +40,7 @@ export function mergeParts(entity, parts, sides) {
     }),
   );
 
-  KINDS[entity].protectSteps?.({
+  MERGE_RULES[entity]?.protectSteps?.({
     ...sides,
     otherThan,
     differsIn: (part) => verdicts.has(part),
@@ -57,7 +57,7 @@ export function mergeParts(entity, parts, sides) {
   const isMixed = taken.length < parts.length && from(stored).length < parts.length;
   const { fields, deleted } = withParts(entity, stored, taken, incoming);
   Object.assign(fields, ...[...verdicts.values()].map(({ combined }) => combined));
-  if (isMixed) Object.assign(fields, KINDS[entity].mend?.(fields));
+  if (isMixed) Object.assign(fields, MERGE_RULES[entity]?.mend?.(fields));
 
   const losses = [];
   for (const [part, { side, reason }] of verdicts) {

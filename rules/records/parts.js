@@ -3,11 +3,12 @@
 import { stringify } from 'safe-stable-stringify';
 import { mapValues } from '../objects.js';
 import { KINDS } from './kinds/index.js';
+import { MERGE_RULES } from './mergeRules.js';
 
 export const DELETED = 'deleted';
 
-const DECLARED = mapValues(KINDS, ({ parts = {} }) =>
-  mapValues(parts, (part, name) => ({ fields: [name], ...part })),
+const DECLARED = mapValues(KINDS, (_kind, entity) =>
+  mapValues(MERGE_RULES[entity]?.parts ?? {}, (part, name) => ({ fields: [name], ...part })),
 );
 
 const PART_OF_FIELD = mapValues(

@@ -19,7 +19,7 @@ export function jobUnderMoney({ job, invoice, payments }) {
 export function invoiceFollowing({ job, invoice, payments }) {
   const { issuedAs } = invoice;
   const bill =
-    hasAddedWork(job) || hasAddedWork(issuedAs?.work)
+    job.addedWork.length > 0 || hasAddedWork(issuedAs?.work)
       ? { total: job.total, issuedAs: issuedAs && { ...issuedAs, work: workOf(job) } }
       : { total: invoice.total };
   const last = inPaidOrder(payments).at(-1);

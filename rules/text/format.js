@@ -19,6 +19,8 @@ export const formatArea = (areaSqft) => `${formatNumber(areaSqft)} sq ft`;
 
 export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
+export const yesOrNo = (value) => (value ? 'yes' : 'no');
+
 /** Joins the parts that are there. */
 export const joinWithDots = (...parts) => parts.filter(Boolean).join(' · ');
 

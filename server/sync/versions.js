@@ -1,7 +1,7 @@
 // Finds the version that a change was made on, from which the parts that it touched follow.
 import { hash } from 'node:crypto';
 import { mapValues } from '../../rules/objects.js';
-import { KINDS } from '../../rules/records/kinds/index.js';
+import { MERGE_RULES } from '../../rules/records/mergeRules.js';
 import { partTexts, ranksOf } from '../../rules/records/parts.js';
 import { readPayload } from '../../rules/records/validate.js';
 
@@ -62,7 +62,7 @@ export function baseOf(change, history, { deviceId, findVersion, hasSeen }) {
   if (named) return named;
 
   if (!baseChangeId) {
-    const fields = KINDS[entity].startsAs?.(id);
+    const fields = MERGE_RULES[entity]?.startsAs?.(id);
     return fields ? outlineOf(entity, { fields, deleted: false }) : null;
   }
   // A base that the server never saw was lost in a restore, and so came from the version that it left.

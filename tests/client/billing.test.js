@@ -9,7 +9,6 @@ import { saveTimeEntry, startTimer } from '../../db/timers';
 import { CSV_EXPORTS } from '../../rules/job/csv';
 import { accountOf } from '../../rules/job/payments';
 import { formatSpan } from '../../rules/job/timers';
-import { linesOf } from '../../rules/pricing/storedPrice';
 import { dialable } from '../../rules/text/phone';
 import {
   acceptedJob,
@@ -74,7 +73,7 @@ test('added work raises the revision, keeps what was agreed, and stops once the 
     crewIds: [sam.id],
     jobStatus: 'in_progress',
   });
-  expect([linesOf(added).blasting, timeEntries]).toEqual([630, agreed.timeEntries]);
+  expect([added.lines.blasting, timeEntries]).toEqual([630, agreed.timeEntries]);
   await expect(a.act(addWork, booked.id, extra('Refund', 1, -900))).rejects.toThrow(
     'The discount is more than the price.',
   );

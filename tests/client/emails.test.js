@@ -157,7 +157,7 @@ test('a price that another phone replaced under a queued email is the one that g
 
 test('work added while an estimate waits is on it, and it goes once', async () => {
   await truck.db.write(sendDocument, done.id, 'estimate', to);
-  const { payload } = repriced(done, { extras: [extra('Primer', 1, 400, { added: true })] });
+  const { payload } = repriced(done, { addedWork: [extra('Primer', 1, 400)] });
   await office.edit('job', done.id, { ...pick(payload, PRICE_FIELDS), revision: 2 });
   await goOnline();
   await goOnline();

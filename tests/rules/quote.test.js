@@ -21,7 +21,7 @@ import { upgradeDraft } from '../../rules/form/upgradeDraft.js';
 import { omit } from '../../rules/objects.js';
 import { breakdownOf, setPriceWorking } from '../../rules/pricing/breakdown.js';
 import { newShape } from '../../rules/pricing/measure.js';
-import { estimateOf, linesOf, storedPrice } from '../../rules/pricing/storedPrice.js';
+import { estimateOf, storedPrice } from '../../rules/pricing/storedPrice.js';
 import { recordProblem } from '../../rules/records/validate.js';
 import {
   boat,
@@ -39,7 +39,7 @@ const unpriced = settingsWith([business()]);
 const totalOf = (form, under = settings) => quote(form, under).price?.total;
 const errorsOf = (form, id, under = settings) => quote(form, under).items[id].errors;
 const shown = (saved) =>
-  breakdownOf(saved, linesOf(saved)).map(({ label, amount, working }) => [label, amount, working]);
+  breakdownOf(saved).map(({ label, amount, working }) => [label, amount, working]);
 const glassAt = (form, text, boughtBy = 'lb') =>
   typeMediaPrice(form, 'crushed-glass', { text, boughtBy });
 

@@ -107,16 +107,18 @@ export const extra = (description, quantity, unitPrice, fields) => ({
   unit: null,
   unitPrice,
   taxable: true,
-  added: false,
   leadItem: null,
   ...fields,
 });
 
-/** A job priced again with other surfaces, extras or rates. */
-export const repriced = (made, estimate) => ({
-  ...made,
-  payload: { ...made.payload, ...storedPrice({ ...estimateOf(readPayload(made)), ...estimate }) },
-});
+/** A job priced again with other surfaces, extras or rates, and with any `addedWork` on top. */
+export function repriced(made, { addedWork = [], ...estimate }) {
+  const price = storedPrice({ ...estimateOf(readPayload(made)), ...estimate });
+  return {
+    ...made,
+    payload: readPayload({ ...made, payload: { ...made.payload, ...price, addedWork } }),
+  };
+}
 
 export const payment = (forJob, amount, fields) =>
   change('payment', {

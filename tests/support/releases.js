@@ -1,7 +1,6 @@
 // What each release stored must open whole in every later one. The files in tests/releases never change.
 import { cpSync, readFileSync } from 'node:fs';
 import { breakdownOf } from '../../rules/pricing/breakdown';
-import { linesOf } from '../../rules/pricing/storedPrice';
 import { startClockedServer } from './clockedServer';
 import { scratchFolder } from './folders';
 import { newDevice } from './standIns/device';
@@ -30,8 +29,4 @@ export async function startStoredServer(format) {
 
 /** Each line of a job's thread, as its label, amount and working. */
 export const shownLines = (job) =>
-  Object.values(breakdownOf(job, linesOf(job))).map(({ label, amount, working }) => [
-    label,
-    amount,
-    working,
-  ]);
+  Object.values(breakdownOf(job)).map(({ label, amount, working }) => [label, amount, working]);

@@ -43,7 +43,7 @@ export function sampleJobs(forCustomer) {
     // $1,282.76 as agreed, and $1,715.76 with the work that was added.
     added: repriced(billed, {
       setPrice: 1185,
-      extras: [extra('Rudder and shaft', 1, 400, { added: true })],
+      addedWork: [extra('Rudder and shaft', 1, 400)],
     }),
   };
 }

@@ -4,8 +4,6 @@ import { LOCATION_MODES } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
 import { id, limited, name, oneOf, optionalText, orElse, orNull, text } from '../../schemas.js';
 
-const higher = (field) => (a, b) => ({ [field]: Math.max(a[field], b[field]) });
-
 export const business = {
   schema: v.pipe(
     v.looseObject({
@@ -32,22 +30,6 @@ export const business = {
       invoiceTerms: invoiceTerms === undefined ? rest.terms : invoiceTerms,
     })),
   ),
-  parts: {
-    firstEstimateNumber: { combine: higher('firstEstimateNumber') },
-    firstInvoiceNumber: { combine: higher('firstInvoiceNumber') },
-  },
-  // Two phones can each fill in Setup, and what one left blank must not replace what the other typed.
-  startsAs: () => ({
-    travelFee: 0,
-    markupPct: 0,
-    taxPct: 0,
-    setupHours: 0,
-    minimumCharge: 0,
-    firstEstimateNumber: 1,
-    firstInvoiceNumber: 1,
-    currency: 'USD',
-    locationMode: 'address',
-  }),
   logoId: (record) => record.logoId,
   title: () => 'Business details',
   labels: {

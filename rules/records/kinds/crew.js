@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { yesOrNo } from '../fieldLabels.js';
+import { yesOrNo } from '../../text/format.js';
 import { flag, name, optionalText } from '../../schemas.js';
 
 export const crew = {

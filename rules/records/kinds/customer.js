@@ -1,7 +1,6 @@
 import * as v from 'valibot';
-import { yesOrNo } from '../fieldLabels.js';
+import { yesOrNo } from '../../text/format.js';
 import { flag, name, optionalText } from '../../schemas.js';
-import { NOTES_PART } from '../notes.js';
 
 export const customer = {
   schema: v.looseObject({
@@ -12,7 +11,6 @@ export const customer = {
     taxExempt: flag(false),
     notes: optionalText('page'),
   }),
-  parts: { notes: NOTES_PART },
   title: (record) => `Customer ${record.name}`,
   labels: {
     name: ['Name'],

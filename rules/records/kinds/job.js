@@ -1,12 +1,10 @@
 import * as v from 'valibot';
-import { withBothAdditions } from '../../job/addedWork.js';
+import { parties } from '../../document/schemas.js';
 import { MAX_CREW_ON_JOB } from '../../limits.js';
-import { JOB_RATES, SURFACE_RATES } from '../../pricing/priceJob.js';
-import { PRICE_FIELDS } from '../../pricing/storedPrice.js';
-import { formatDay } from '../../text/days.js';
-import { formatArea, formatMoney, formatNumber } from '../../text/format.js';
-import { COMPLEXITIES, CONDITIONS, JOB_TYPES, mediaName } from '../../trade.js';
-import { asWords, labelFrom, nameOf, rateLabels, yesOrNo } from '../fieldLabels.js';
+import { EXTRA_FIELDS } from '../../pricing/extra.js';
+import { fieldsInWords } from '../../pricing/fieldTable.js';
+import { JOB_RATES } from '../../pricing/priceJob.js';
+import { SURFACE_FIELDS } from '../../pricing/surface.js';
 import {
   between,
   counting,
@@ -19,32 +17,24 @@ import {
   optionalText,
   orElse,
   orNull,
-  parties,
 } from '../../schemas.js';
-import {
-  DELETED_WITH_PART,
-  ESTIMATE_PART,
-  mendJob,
-  PROGRESS_PART,
-  protectJobSteps,
-} from '../jobSteps.js';
-import { NOTES_PART } from '../notes.js';
-import { PRICE_ENTRIES, priceProblem } from '../priceSchema.js';
+import { formatDay } from '../../text/days.js';
+import { formatMoney, formatNumber, yesOrNo } from '../../text/format.js';
+import { JOB_TYPES } from '../../trade.js';
+import { asWords, labelFrom, nameOf, rateLabels } from '../fieldLabels.js';
+import { pricedJob } from '../priceSchema.js';
 
-const listSurfaces = (surfaces) =>
-  surfaces.map(({ name, areaSqft }) => `${name ?? 'Surface'}, ${formatArea(areaSqft)}`).join('; ');
-
-const listExtras = (extras) =>
-  extras
-    .map(
-      ({ description, quantity, unitPrice }) =>
-        `${description}, ${formatNumber(quantity)} × ${formatMoney(unitPrice)}`,
-    )
-    .join('; ');
+/** Each field of each item in words. Among several, a field's label says whose it is. */
+const itemsInWords = (table, noun, items) =>
+  items.flatMap((item, index) =>
+    Object.entries(fieldsInWords(table, item)).map(([label, words]) => [
+      noun === 'surface' && items.length === 1 ? label : `${label}, ${noun} ${index + 1}`,
+      words,
+    ]),
+  );
 
 export const job = {
-  schema: v.looseObject({
-    ...PRICE_ENTRIES,
+  schema: pricedJob({
     customerId: id,
     siteAddress: optionalText('address'),
     lat: orNull(between(-90, 90)),
@@ -67,29 +57,19 @@ export const job = {
     notes: optionalText('page'),
     // The time, photos and invoice that its deleter knew of. Any other brings the job back.
     deletedWith: orNull(v.array(id)),
-    // The ids of added work that was taken off, so that a merge does not bring it back.
-    removedWork: orElse(v.array(id), () => []),
     blastHours: orNull(limited('blastHours')),
     mediaUsedLb: orNull(limited('mediaUsedLb')),
   }),
-  problem: priceProblem,
   firstNumber: 'firstEstimateNumber',
   mayBeWithCustomer: ({ estimateStatus, revision }) => estimateStatus !== 'draft' || revision > 1,
-  parts: {
-    price: { fields: [...PRICE_FIELDS, 'removedWork'], combine: withBothAdditions },
-    site: { fields: ['siteAddress', 'lat', 'lon'] },
-    estimate: ESTIMATE_PART,
-    progress: PROGRESS_PART,
-    notes: NOTES_PART,
-    deletedWith: DELETED_WITH_PART,
-    customerId: {},
-    description: {},
-    scheduledDate: {},
-  },
-  protectSteps: protectJobSteps,
-  mend: mendJob,
   logoId: (record) => record.sentAs?.business.logoId,
   title: (_job, { label, customer }) => `Estimate ${label} for ${customer}`,
+  itemLabels: ({ surfaces, extras, addedWork }) =>
+    Object.fromEntries([
+      ...itemsInWords(SURFACE_FIELDS, 'surface', surfaces),
+      ...itemsInWords(EXTRA_FIELDS, 'extra', extras),
+      ...itemsInWords(EXTRA_FIELDS, 'added line', addedWork),
+    ]),
   // Figures that follow from others are left out, since the total speaks for them.
   labels: {
     customerId: ['Customer', nameOf],
@@ -99,14 +79,7 @@ export const job = {
     outdoor: ['Outdoor', yesOrNo],
     description: ['Work description'],
     jobType: ['Job type', labelFrom(JOB_TYPES)],
-    surfaceName: ['Surface'],
-    mediaTypeId: ['Media', (mediaTypeId, names) => mediaName(mediaTypeId, names[mediaTypeId])],
-    condition: ['Condition', labelFrom(CONDITIONS)],
-    complexity: ['Complexity', labelFrom(COMPLEXITIES)],
-    areaSqft: ['Area', formatArea],
-    surfaces: ['Surfaces', listSurfaces],
-    extras: ['Extras', listExtras],
-    ...rateLabels([...SURFACE_RATES, ...JOB_RATES]),
+    ...rateLabels(JOB_RATES),
     setPrice: ['Set price', formatMoney],
     total: ['Total', formatMoney],
     estimateStatus: ['Estimate'],

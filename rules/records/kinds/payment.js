@@ -14,10 +14,6 @@ export const payment = {
     recordedAt: orNull(instant),
   }),
   belongsToJob: true,
-  parts: {
-    payment: { fields: ['amount', 'method', 'paidDate'] },
-    recordedAt: { combine: ({ recordedAt }) => ({ recordedAt }) },
-  },
   title: (_payment, { thread }) => `Payment on ${thread}`,
   labels: {
     amount: ['Amount', formatMoney],

@@ -13,7 +13,6 @@ export const preset = {
   }),
   problem: ({ jobType }, recordId) =>
     SEEDS.preset[recordId] && recordId !== jobType ? 'jobType: does not match the id' : null,
-  startsAs: (recordId) => SEEDS.preset[recordId],
   title: ({ jobType }) => `${JOB_TYPES[jobType]} preset`,
   labels: {
     mediaTypeId: ['Media', (mediaTypeId, names) => mediaName(mediaTypeId, names[mediaTypeId])],

@@ -6,9 +6,6 @@ import { id, instant, orNull } from '../../schemas.js';
 export const timeEntry = {
   schema: v.looseObject({ jobId: id, crewId: orNull(id), start: instant, end: orNull(instant) }),
   belongsToJob: true,
-  // Two corrections that each make sense could leave it stopping before it started.
-  mend: (entry) =>
-    entry.end && Date.parse(entry.end) < Date.parse(entry.start) ? { end: entry.start } : {},
   title: (_entry, { thread }) => `Time on ${thread}`,
   labels: {
     crewId: ['Worker', nameOf],
