@@ -27,6 +27,13 @@ const zones = LAYERS.map((layer) => ({
   ),
 }));
 
+// Inside rules/, a folder may import only those before it.
+const RULE_FOLDERS = ['text', 'pricing', 'job', 'document', 'records', 'form'];
+const ruleZones = RULE_FOLDERS.slice(0, -1).map((folder, index) => ({
+  target: `./rules/${folder}`,
+  from: RULE_FOLDERS.slice(index + 1).map((later) => `./rules/${later}`),
+}));
+
 export default defineConfig([
   { ignores: ['build/', 'data/', '.expo/'] },
   expo,
@@ -34,7 +41,7 @@ export default defineConfig([
     rules: {
       'import/no-restricted-paths': [
         'error',
-        { zones: [...zones, { target: COMMON, from: ['./hooks', './store'] }] },
+        { zones: [...zones, ...ruleZones, { target: COMMON, from: ['./hooks', './store'] }] },
       ],
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-shadow': 'error',
