@@ -2,34 +2,27 @@ import * as v from 'valibot';
 import { JOB_RATES } from '../../pricing/priceJob.js';
 import { LOCATION_MODES } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
-import { id, limited, name, oneOf, optionalText, orElse, orNull, text } from '../../schemas.js';
+import { id, limited, name, oneOf, optionalText, orElse, orNull } from '../../schemas.js';
 
 export const business = {
-  schema: v.pipe(
-    v.looseObject({
-      name,
-      logoId: orNull(id),
-      phone: optionalText('phone'),
-      address: optionalText('address'),
-      terms: optionalText('page'),
-      invoiceTerms: v.nullish(text('page')),
-      laborRate: limited('laborRate'),
-      travelFee: limited('travelFee'),
-      markupPct: limited('markupPct'),
-      taxPct: limited('taxPct'),
-      setupHours: orElse(limited('setupHours'), 0),
-      minimumCharge: orElse(limited('minimumCharge'), 0),
-      firstEstimateNumber: orElse(limited('firstNumber'), 1),
-      firstInvoiceNumber: orElse(limited('firstNumber'), 1),
-      currency: orElse(v.literal('USD'), 'USD'),
-      locationMode: orElse(oneOf(LOCATION_MODES), 'address'),
-    }),
-    // Until invoices are given terms of their own, they carry the estimate's.
-    v.transform(({ invoiceTerms, ...rest }) => ({
-      ...rest,
-      invoiceTerms: invoiceTerms === undefined ? rest.terms : invoiceTerms,
-    })),
-  ),
+  schema: v.looseObject({
+    name,
+    logoId: orNull(id),
+    phone: optionalText('phone'),
+    address: optionalText('address'),
+    terms: optionalText('page'),
+    invoiceTerms: optionalText('page'),
+    laborRate: limited('laborRate'),
+    travelFee: limited('travelFee'),
+    markupPct: limited('markupPct'),
+    taxPct: limited('taxPct'),
+    setupHours: orElse(limited('setupHours'), 0),
+    minimumCharge: orElse(limited('minimumCharge'), 0),
+    firstEstimateNumber: orElse(limited('firstNumber'), 1),
+    firstInvoiceNumber: orElse(limited('firstNumber'), 1),
+    currency: orElse(v.literal('USD'), 'USD'),
+    locationMode: orElse(oneOf(LOCATION_MODES), 'address'),
+  }),
   logoId: (record) => record.logoId,
   title: () => 'Business details',
   labels: {

@@ -1,0 +1,63 @@
+// Brings half-typed forms to format 3. A field that is merely new needs nothing here, since a form
+// fills in whatever its draft lacks.
+import { mapValues, omit, pick } from '../../rules/objects';
+import { measure } from '../../rules/pricing/measure';
+import { upgradePayload } from '../../rules/records/migrations/format3';
+import { readPayload } from '../../rules/records/validate';
+
+const SURFACE_RATES = ['pricePerLb', 'consumptionRate', 'productionRate'];
+const SURFACE_CHOICES = ['mediaTypeId', 'condition', 'complexity'];
+
+/** Format 1 typed its one surface among the form's own fields. */
+function fromFormat1({ area, shapes, siteSource, adjusted, mediaPrices, ...form }, before) {
+  const measured = measure(shapes);
+  const followsShapes = String(measured.areaSqft) === area;
+  const isHere = siteSource === 'here';
+  const isPast = siteSource === 'past' || form.siteAddress === before?.siteAddress;
+  const jobAdjusted = omit(adjusted, SURFACE_RATES);
+  const surface = {
+    id: 'first',
+    ...pick(form, SURFACE_CHOICES),
+    area: followsShapes ? '' : area,
+    typedOver: followsShapes ? null : measured.soFar,
+    shapes: shapes.map((shape, n) => ({ ...shape, id: `saved-${n}` })),
+    adjusted: omit(adjusted, Object.keys(jobAdjusted)),
+  };
+  return {
+    ...omit(form, SURFACE_CHOICES),
+    fix: isHere ? 'asked' : null,
+    locatedAddress: isHere ? '' : form.siteAddress,
+    pastAddress: isPast ? form.siteAddress : '',
+    surfaces: [{ name: '', mediaName: null, ...surface }],
+    extras: [],
+    adjusted: jobAdjusted,
+    mediaPrices: mapValues(mediaPrices, (text) => ({ text, boughtBy: 'lb' })),
+  };
+}
+
+const fromFormat2 = (form) => ({
+  ...form,
+  mediaPrices: mapValues(form.mediaPrices, (typed) => omit(typed, ['isKept'])),
+});
+
+function upgradeEstimate({ jobId, before, form }) {
+  const payload = before && upgradePayload('job', before);
+  return {
+    jobId,
+    before: before && readPayload({ entity: 'job', id: jobId, payload }),
+    form: fromFormat2(form.surfaces ? form : fromFormat1(form, before)),
+  };
+}
+
+function upgradeDraft(key, draft) {
+  if (key.startsWith('draft:estimate:')) return upgradeEstimate(draft);
+  return key.startsWith('draft:notes:') && typeof draft === 'string' ? { notes: draft } : draft;
+}
+
+export async function upgradeDrafts(sqlite) {
+  const drafts = await sqlite.getAllAsync("SELECT * FROM memo WHERE key LIKE 'draft:%'", []);
+  for (const { key, value } of drafts) {
+    const upgraded = JSON.stringify(upgradeDraft(key, JSON.parse(value)));
+    await sqlite.runAsync('UPDATE memo SET value = ? WHERE key = ?', [upgraded, key]);
+  }
+}
