@@ -13,7 +13,6 @@ import { CrewPicker } from './CrewPicker';
 import { Forecast } from './Forecast';
 import { Notes } from './Notes';
 import { Photos } from './Photos';
-import { StepButton } from './StepButton';
 import { Timers } from './Timers';
 
 const UNDO_TITLES = {
@@ -51,10 +50,10 @@ function Schedule({ job, stage, today, now }) {
       {isOpen && (
         <Row wrap>
           {job.scheduledDate !== today && (
-            <StepButton grow title="Set to today" onPress={() => schedule(today)} />
+            <Button step grow title="Set to today" onPress={() => schedule(today)} />
           )}
           {job.scheduledDate && (
-            <StepButton grow title="Clear date" onPress={() => schedule(null)} />
+            <Button step grow title="Clear date" onPress={() => schedule(null)} />
           )}
         </Row>
       )}
@@ -84,7 +83,8 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
       <Notes job={job} />
       <Photos job={job} photos={photos} />
       {accepted && job.jobStatus !== 'completed' && (
-        <StepButton
+        <Button
+          step
           look="main"
           icon="checkmark-done"
           title="Complete"
@@ -92,7 +92,8 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
         />
       )}
       {stage === 'completed' && (
-        <StepButton
+        <Button
+          step
           icon="arrow-undo-outline"
           title={UNDO_TITLES[statusBeforeCompleted(job, timeEntries)]}
           onPress={() => stepJob(job.id, 'reopen')}

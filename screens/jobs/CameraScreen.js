@@ -32,6 +32,7 @@ export function CameraScreen({ navigation, route }) {
           look="main"
           icon="camera"
           title="Take photo"
+          repeats
           disabled={state !== 'ready'}
           onPress={shoot}
         />
