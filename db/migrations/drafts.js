@@ -1,5 +1,6 @@
 // Brings half-typed forms to format 3. A field that is merely new needs nothing here, since a form
 // fills in whatever its draft lacks.
+import { readTypedPrice } from '../../rules/form/mediaPrice';
 import { mapValues, omit, pick } from '../../rules/objects';
 import { measure } from '../../rules/pricing/measure';
 import { upgradePayload } from '../../rules/records/migrations/format3';
@@ -31,33 +32,50 @@ function fromFormat1({ area, shapes, siteSource, adjusted, mediaPrices, ...form 
     surfaces: [{ name: '', mediaName: null, ...surface }],
     extras: [],
     adjusted: jobAdjusted,
-    mediaPrices: mapValues(mediaPrices, (text) => ({ text, boughtBy: 'lb' })),
+    mediaPrices: mapValues(mediaPrices, (text) => ({ text, boughtBy: 'lb', isKept: false })),
   };
 }
 
-const fromFormat2 = (form) => ({
-  ...form,
-  mediaPrices: mapValues(form.mediaPrices, (typed) => omit(typed, ['isKept'])),
-});
+/** A typed media price now gives way to the one in Settings, which format 1 could leave stale. */
+function fromFormat2(form, savedPrices) {
+  function upgradeSurface(surface) {
+    const typed = form.mediaPrices[surface.mediaTypeId];
+    const price = typed?.isKept === false && readTypedPrice(typed).value;
+    const saved = savedPrices[surface.mediaTypeId];
+    return price && saved && price !== saved
+      ? { ...surface, adjusted: { pricePerLb: String(price), ...surface.adjusted } }
+      : surface;
+  }
+  return {
+    ...form,
+    surfaces: form.surfaces.map(upgradeSurface),
+    mediaPrices: mapValues(form.mediaPrices, (typed) => omit(typed, ['isKept'])),
+  };
+}
 
-function upgradeEstimate({ jobId, before, form }) {
+function upgradeEstimate({ jobId, before, form }, savedPrices) {
   const payload = before && upgradePayload('job', before);
   return {
     jobId,
     before: before && readPayload({ entity: 'job', id: jobId, payload }),
-    form: fromFormat2(form.surfaces ? form : fromFormat1(form, before)),
+    form: fromFormat2(form.surfaces ? form : fromFormat1(form, before), savedPrices),
   };
 }
 
-function upgradeDraft(key, draft) {
-  if (key.startsWith('draft:estimate:')) return upgradeEstimate(draft);
+function upgradeDraft(key, draft, savedPrices) {
+  if (key.startsWith('draft:estimate:')) return upgradeEstimate(draft, savedPrices);
   return key.startsWith('draft:notes:') && typeof draft === 'string' ? { notes: draft } : draft;
 }
 
 export async function upgradeDrafts(sqlite) {
+  const media = await sqlite.getAllAsync(
+    "SELECT id, payload ->> 'pricePerLb' AS price FROM record WHERE entity = 'mediaType'",
+    [],
+  );
+  const savedPrices = Object.fromEntries(media.map(({ id, price }) => [id, price]));
   const drafts = await sqlite.getAllAsync("SELECT * FROM memo WHERE key LIKE 'draft:%'", []);
   for (const { key, value } of drafts) {
-    const upgraded = JSON.stringify(upgradeDraft(key, JSON.parse(value)));
+    const upgraded = JSON.stringify(upgradeDraft(key, JSON.parse(value), savedPrices));
     await sqlite.runAsync('UPDATE memo SET value = ? WHERE key = ?', [upgraded, key]);
   }
 }
