@@ -1,8 +1,13 @@
 // The queue of emails. rules/document/sends.js names its states. A row's document is the one that was
 // last queued or posted: each try draws the document afresh from the job.
 import stringify from 'safe-stable-stringify';
-import { lapseOf, neverWent, RETRY_WAITS_MS, TROUBLE_STATES } from '../rules/document/sends';
+import { backoffMs } from '../rules/backoff';
+import { isOpen, neverWent, TROUBLE_STATES, went, whyWithdrawn } from '../rules/document/sends';
+import { formatMoney } from '../rules/text/format';
 import { findRecord, IN_LIST, isUnreadable, recordsOfJob } from './rows';
+
+// These take 16 minutes, which outlasts a mail server that defers every new sender.
+const MOST_TRIES = 8;
 
 const selectSends = async (sql, where, ...params) =>
   (await sql.all(`SELECT * FROM send WHERE ${where} ORDER BY rowid`, ...params)).map((send) => ({
@@ -10,7 +15,8 @@ const selectSends = async (sql, where, ...params) =>
     document: JSON.parse(send.document),
   }));
 
-const findSend = async (sql, sendId) => (await selectSends(sql, 'sendId = ?', sendId))[0] ?? null;
+export const findSend = async (sql, sendId) =>
+  (await selectSends(sql, 'sendId = ?', sendId))[0] ?? null;
 
 export const queuedSends = (sql) => selectSends(sql, "state = 'queued'");
 
@@ -44,18 +50,23 @@ export async function dropSend(sql, sendId) {
 
 export const dismissSend = (sql, sendId) => updateSend(sql, sendId, { dismissed: 1 });
 
-const stopSend = (sql, { sendId, posted }, reason, isOwnDoing) =>
+/** One that may have reached the server is stopping until the server says whether it went. */
+const stopSend = (
+  sql,
+  { sendId, posted },
+  { state = 'cancelled', reason = null, dismissed = false },
+) =>
   updateSend(sql, sendId, {
-    state: posted ? 'stopping' : 'cancelled',
+    state: posted ? 'stopping' : state,
     reason,
-    dismissed: Number(isOwnDoing),
+    dismissed: Number(dismissed),
     failures: 0,
     retryAt: 0,
   });
 
 export async function cancelSend(sql, sendId) {
   const send = await findSend(sql, sendId);
-  if (send?.state === 'queued') await stopSend(sql, send, null, true);
+  if (send?.state === 'queued') await stopSend(sql, send, { dismissed: true });
 }
 
 const contentOf = (document) => stringify({ ...document, label: null });
@@ -68,7 +79,8 @@ export async function queueSend(sql, { jobId, recipient, document, madeSent }) {
   if (waiting && (!waiting.posted || contentOf(waiting.document) === contentOf(document)))
     return updateSend(sql, waiting.sendId, { failures: 0, retryAt: 0 });
 
-  if (waiting) await stopSend(sql, waiting, 'A newer one took its place.', true);
+  if (waiting)
+    await stopSend(sql, waiting, { reason: 'A newer one took its place.', dismissed: true });
   for (const send of earlier) {
     if (neverWent(send)) await dropSend(sql, send.sendId);
     else if (TROUBLE_STATES.includes(send.state)) await dismissSend(sql, send.sendId);
@@ -87,68 +99,78 @@ export async function queueSend(sql, { jobId, recipient, document, madeSent }) {
   sql.announce('send');
 }
 
-/** Written before the call, so that a kill cannot hide it. False if the email was cancelled meanwhile. */
-export async function markPosted(sql, sendId, document) {
-  if ((await findSend(sql, sendId))?.state !== 'queued') return false;
+/** Written before the call, so that a kill cannot hide it. False if this is no longer what to send. */
+export async function recordPosted(sql, sendId, document) {
+  const send = await findSend(sql, sendId);
+  if (send?.state !== 'queued' || send.document.total !== document.total) return false;
   await updateSend(sql, sendId, { posted: 1, document: JSON.stringify(document) });
   return true;
 }
 
 /** Records how an email ended. One that was being stopped either had gone, or is now cancelled. */
-export async function settleSend(sql, sendId, state, reason = null) {
+export async function finishSend(sql, sendId, state, reason = null) {
   const send = await findSend(sql, sendId);
-  if (!['queued', 'stopping'].includes(send?.state)) return;
+  if (!send || !isOpen(send)) return;
   const ending = { state, reason, dismissed: 0, updatedAt: sql.timestamp() };
   if (send.state === 'stopping' && state !== 'unknown') {
-    await updateSend(
-      sql,
-      sendId,
-      state === 'emailed'
-        ? { ...ending, state: 'late', reason: send.reason }
-        : { state: 'cancelled' },
-    );
-    return;
+    const late = { ...ending, state: 'late', reason: send.reason };
+    return updateSend(sql, sendId, state === 'emailed' ? late : { state: 'cancelled' });
+  }
+  const others = went(ending) ? await sendsOfKind(sql, send.jobId, send.document.kind) : [];
+  for (const other of others) {
+    if (!isOpen(other) && other.recipient === send.recipient) await dropSend(sql, other.sendId);
   }
   await updateSend(sql, sendId, ending);
-  if (!['emailed', 'saved'].includes(state)) return;
-  for (const other of await sendsOfKind(sql, send.jobId, send.document.kind)) {
-    const isPast = other.sendId !== sendId && !['queued', 'stopping'].includes(other.state);
-    if (isPast && other.recipient === send.recipient) await dropSend(sql, other.sendId);
-  }
 }
 
-/** After a try that failed, waits longer for the next or ends the email in `lastState`. */
-export async function postponeSend(sql, tried, reason, lastState) {
-  const { sendId, state, failures } = tried;
-  if ((await findSend(sql, sendId))?.state !== state) return;
-  if (failures >= RETRY_WAITS_MS.length) return settleSend(sql, sendId, lastState, reason);
-  await updateSend(sql, sendId, {
-    failures: failures + 1,
-    retryAt: sql.now() + RETRY_WAITS_MS[failures],
-    ...(state === 'queued' && { reason }),
+/** After a try that failed, waits longer for the next, or ends the email if there is to be none. */
+export async function postponeSend(sql, tried, { reason, fault, isFinal, isFromServer }) {
+  const send = await findSend(sql, tried.sendId);
+  if (send?.state !== tried.state) return;
+  const failures = send.failures + 1;
+  const isQueued = send.state === 'queued';
+  const mayHaveGone = !isQueued || fault === 'unknown' || (send.posted && !isFromServer);
+  const ending = mayHaveGone ? 'unknown' : fault === 'address' ? 'refused' : 'failed';
+  if (isFinal || failures >= MOST_TRIES) return finishSend(sql, send.sendId, ending, reason);
+  await updateSend(sql, send.sendId, {
+    failures,
+    retryAt: sql.now() + backoffMs(failures),
+    ...(isQueued && { reason, posted: Number(mayHaveGone) }),
   });
 }
 
-/** The errand that follows an edit also pulls what other phones have done. */
-export const askForSync = (sql) => sql.announce('edit');
-
-/** Cancels each queued email that its job no longer calls for, and keeps the reason for the owner. */
-export async function dropLapsedSends(sql) {
+/**
+ * Holds each queued email to its job as that now stands. One that is no longer called for is
+ * cancelled. One whose total has changed is held, unless its sender made the change and so saw it.
+ */
+export async function checkQueuedSends(sql) {
   for (const send of await queuedSends(sql)) {
-    const { jobId, document } = send;
+    const { sendId, jobId, document, posted } = send;
     const entity = document.kind === 'invoice' ? 'invoice' : 'job';
     if ((await isUnreadable(sql, 'job', jobId)) || (await isUnreadable(sql, entity, jobId))) {
-      await stopSend(sql, send, 'A newer version of the app changed this job.', false);
+      await stopSend(sql, send, { reason: 'A newer version of the app changed this job.' });
       continue;
     }
     const job = await findRecord(sql, 'job', jobId);
     const [invoice] = await recordsOfJob(sql, 'invoice', jobId);
-    const isListed = await sql.first('SELECT 1 FROM jobList WHERE id = ?', jobId);
-    const lapse = lapseOf(document, isListed && { job, invoice });
-    if (!lapse) continue;
+    const withdrawal = whyWithdrawn(document, job, invoice);
+    const changed = job?.deleted ? job : await findRecord(sql, entity, jobId);
     // A record that came from the server is never pending, so a pending one was changed here.
-    const changed = isListed ? await findRecord(sql, entity, jobId) : job;
     const isOwnDoing = changed?.syncState === 'pending';
-    await stopSend(sql, send, `${lapse}${isOwnDoing ? '' : ' on another phone'}.`, isOwnDoing);
+    const where = isOwnDoing ? '' : ' on another phone';
+    const { total } = (entity === 'invoice' ? invoice : job) ?? {};
+    if (withdrawal) {
+      await stopSend(sql, send, { reason: `${withdrawal}${where}.`, dismissed: isOwnDoing });
+    } else if (total === document.total) {
+      continue;
+    } else if (isOwnDoing && !posted) {
+      await updateSend(sql, sendId, { document: JSON.stringify({ ...document, total }) });
+    } else {
+      const [seen, now] = [document.total, total].map(formatMoney);
+      const reason = `The total went from ${seen} to ${now}${where}.`;
+      await stopSend(sql, send, { state: 'held', reason });
+    }
   }
 }
+
+export const dropLapsedSends = checkQueuedSends;

@@ -1,8 +1,10 @@
 // The US National Weather Service: https://www.weather.gov/documentation/services-web-api
 import { setTimeout as pause } from 'node:timers/promises';
+import { backoffMs } from '../rules/backoff.js';
 import { HttpError } from './errors.js';
 
-const RETRY_PAUSES_MS = [200, 600];
+const MOST_TRIES = 3;
+const FIRST_WAIT_MS = 200;
 const DEADLINE_MS = 8_000;
 const POINT_LIFE_MS = 86_400_000;
 const MOST_POINTS = 5_000;
@@ -68,15 +70,15 @@ export function createForecastSource({ nwsUrl, mailFrom }, now) {
     Accept: 'application/geo+json',
   };
 
-  async function ask(path, signal, pauses = RETRY_PAUSES_MS) {
+  async function ask(path, signal, tries = 1) {
     const response = await fetch(nwsUrl + path, { headers, signal });
     if (response.ok) return (await response.json()).properties;
     if (response.status === 404) throw new NoForecast(await response.json().catch(() => null));
     await response.body?.cancel();
-    if (response.status < 500 || pauses.length === 0)
+    if (response.status < 500 || tries === MOST_TRIES)
       throw new Error(`The source answered ${response.status}.`);
-    await pause(pauses[0]);
-    return ask(path, signal, pauses.slice(1));
+    await pause(backoffMs(tries, FIRST_WAIT_MS));
+    return ask(path, signal, tries + 1);
   }
 
   async function pointAt(place, signal) {

@@ -115,7 +115,7 @@ export function createSignInCodes({ accounts, codes, transaction }, now) {
     /** A code that was never mailed must not hold up, or count against, the next one. */
     withdraw: transaction((caller) => {
       codes.drop(caller);
-      codes.forgiveLastAttempt('ask', caller);
+      codes.deleteLastAttempt('ask', caller);
     }),
 
     /** For an email that may not sign in, every code is wrong. */

@@ -12,7 +12,7 @@ import { becomeSoleWindow } from './device/soleWindow';
 import { readStored, writeStored } from './device/storage';
 import { startBackground } from './background/index';
 import { cancelReminders } from './background/refreshReminders';
-import { waitBriefly } from './background/retrying';
+import { waitBriefly } from './background/tasks';
 import { refuseFailedCall } from './failures';
 import { forgetCode, recallCode } from './signInCode';
 
@@ -65,7 +65,7 @@ function keeperOf({ refreshToken }) {
     token: () => (isCurrent() ? signIn.token : ''),
     async gone() {
       if (!isCurrent()) return;
-      // Erasing waits for the errands, and so for the call that brought this answer.
+      // Erasing waits for the background tasks, and so for the call that brought this answer.
       if (signIn.deleteAsked) inTurn(() => isCurrent() && eraseDeleted()).catch(console.error);
       await remember({ standing: 'gone' });
     },
@@ -81,7 +81,7 @@ function keeperOf({ refreshToken }) {
   };
 }
 
-async function stopErrands() {
+async function stopBackground() {
   const stopping = background?.stop();
   background = null;
   await stopping;
@@ -99,7 +99,7 @@ function carryOn(account) {
 async function enter(credentials) {
   const account = session.getState().account ?? (await openAccount(credentials.email));
   const isOwn = await belongsTo(account, credentials.ownerId);
-  await stopErrands();
+  await stopBackground();
   signIn = credentials;
   setTokenKeeper(keeperOf(credentials));
   await remember(!isOwn && { standing: 'earlier' });
@@ -110,7 +110,7 @@ async function leave(closeAccount) {
   const { account } = session.getState();
   signIn = null;
   try {
-    await stopErrands();
+    await stopBackground();
     await waitBriefly(cancelReminders(account).catch(console.error));
     session.setState({ account: null });
     await clearCache();
@@ -184,7 +184,7 @@ export const signOut = toOpenAccount(leaveKeepingRecords);
 
 export const destroyAccount = toOpenAccount(async () => {
   wait('Deleting your account. On a weak signal this can take a minute.', true);
-  await stopErrands();
+  await stopBackground();
   await remember({ deleteAsked: true });
   const error = await deleteAccountOnServer().then(
     () => null,

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { noteOn } from '../../rules/document/sendNotes';
-import { canUnsend } from '../../rules/document/sends';
+import { canUnsend, went } from '../../rules/document/sends';
 import { cancelSend, sendDocument, unsendEstimate } from '../../store/emails';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
 import { Tip } from '../common/Tip';
+
+const ON_PREVIEW = { refused: 'Correct the address', held: 'Check and send' };
 
 function Remedy({ send, isOnOffer }) {
   const navigation = useNavigation();
@@ -14,10 +16,10 @@ function Remedy({ send, isOnOffer }) {
   if (state === 'queued')
     return <Button title="Cancel this email" onPress={() => cancelSend(sendId)} />;
   if (!isOnOffer) return null;
-  if (state === 'refused') {
+  if (state in ON_PREVIEW) {
     return (
       <Button
-        title="Correct the address"
+        title={ON_PREVIEW[state]}
         onPress={() => navigation.navigate('Preview', { jobId, kind })}
       />
     );
@@ -29,9 +31,7 @@ function Remedy({ send, isOnOffer }) {
 
 // What went with an earlier revision is past, unless the owner has yet to hear of it.
 const isCurrent = ({ state, dismissed, document }, revision) =>
-  document.revision === revision ||
-  state === 'stopping' ||
-  !(dismissed || ['emailed', 'saved'].includes(state));
+  document.revision === revision || state === 'stopping' || !(dismissed || went({ state }));
 
 /** What became of this phone's emails of one kind of document, and what can be done about each. */
 export function SendStatus({ sends, kind, revision, job }) {

@@ -1,5 +1,6 @@
 // What the owner is told of an email, on its job and on Today.
 import { formatMoment } from '../text/days.js';
+import { formatMoney, joinWithDots } from '../text/format.js';
 
 const NOTES = {
   queued: ({ recipient, reason }) => ({
@@ -19,9 +20,12 @@ const NOTES = {
     tone: 'good',
     icon: 'mail',
     lines: [
-      `Emailed ${formatMoment(updatedAt)}`,
+      `Emailed at ${formatMoney(document.total)}`,
       `To ${recipient}`,
-      document.revision > 1 && `Revision ${document.revision}`,
+      joinWithDots(
+        formatMoment(updatedAt),
+        document.revision > 1 && `Revision ${document.revision}`,
+      ),
     ],
   }),
   saved: () => ({
@@ -30,9 +34,13 @@ const NOTES = {
       'This server has no mail server set up. Use Share instead.',
     ],
   }),
-  late: ({ recipient, reason }) => ({
+  late: ({ recipient, reason, document }) => ({
     icon: 'mail',
-    lines: [`Already sent to ${recipient}`, reason, 'The email went before it could be stopped.'],
+    lines: [
+      `Already sent to ${recipient}`,
+      reason,
+      `It went at ${formatMoney(document.total)}, before it could be stopped.`,
+    ],
   }),
   unknown: ({ recipient, reason }) => ({
     icon: 'help-circle',
@@ -42,6 +50,10 @@ const NOTES = {
     tone: 'bad',
     icon: 'alert-circle',
     lines: [`Not sent to ${recipient}`, reason],
+  }),
+  held: ({ recipient, reason }) => ({
+    icon: 'pause-circle',
+    lines: [`Email to ${recipient} held`, reason, 'Check it, then send it again.'],
   }),
   cancelled: ({ recipient, reason }) => ({
     icon: 'close-circle',

@@ -8,16 +8,19 @@
 //   unknown    the mail server was handed it and never answered
 //   refused    its address was refused
 //   failed     it could not go for another reason
+//   held       its total is not the one that its sender saw, so it waits to be sent again
 //   cancelled  by the owner, or by a change to the job
+import { isShown } from '../job/steps.js';
 import { pick } from '../objects.js';
 
-/** The wait after each failed try. They outlast a mail server that defers every new sender. */
-export const RETRY_WAITS_MS = [2_000, 15_000, 60_000, 5 * 60_000, 15 * 60_000];
-
 /** These stay on Today until the owner sends again or dismisses them. */
-export const TROUBLE_STATES = ['late', 'unknown', 'refused', 'failed', 'cancelled'];
+export const TROUBLE_STATES = ['late', 'unknown', 'refused', 'failed', 'held', 'cancelled'];
 
-export const neverWent = ({ state }) => ['refused', 'failed', 'cancelled'].includes(state);
+export const isOpen = ({ state }) => ['queued', 'stopping'].includes(state);
+
+export const went = ({ state }) => ['emailed', 'saved'].includes(state);
+
+export const neverWent = ({ state }) => ['refused', 'failed', 'held', 'cancelled'].includes(state);
 
 /** What an email must still say when it goes. The server checks it against the job that it holds. */
 export const figuresOf = (document) =>
@@ -26,13 +29,12 @@ export const figuresOf = (document) =>
     document.kind === 'invoice' ? ['total', 'balance', 'dueDate'] : ['total', 'revision'],
   );
 
-/** Why a queued document is no longer on offer, or null. `found` is its job and invoice, if any. */
-export function lapseOf({ kind, revision, customerId }, found) {
-  if (!found) return 'The job was deleted';
-  const { job, invoice } = found;
+/** Why a queued document is no longer on offer, or null. */
+export function whyWithdrawn({ kind, revision, customerId }, job, invoice) {
+  if (!job || !isShown(job, invoice)) return 'The job was deleted';
   if (customerId && customerId !== job.customerId) return 'The job was given to another customer';
   if (kind === 'invoice') return invoice ? null : 'The invoice was withdrawn';
-  // Added work raises an accepted job's revision, and the email then goes with that work on it.
+  // Added work raises an accepted job's revision, which is no new offer.
   if (job.estimateStatus === 'accepted') return null;
   if (job.estimateStatus === 'declined') return 'The estimate was marked declined';
   if (job.estimateStatus === 'draft') return 'The estimate went back to Draft';

@@ -1,8 +1,7 @@
 import { dequal } from 'dequal';
 import { documentOf } from '../../rules/document/content.js';
 import { letterFor } from '../../rules/document/letter.js';
-import { figuresOf, lapseOf } from '../../rules/document/sends.js';
-import { isShown } from '../../rules/job/steps.js';
+import { figuresOf, whyWithdrawn } from '../../rules/document/sends.js';
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
 import { ID_PATTERN } from '../../rules/schemas.js';
 import { readPayload } from '../../rules/records/validate.js';
@@ -91,8 +90,7 @@ export async function sendPdfRoutes(app, { store: { records, sends }, mailer, no
       },
     });
     const isCurrent = () =>
-      !lapseOf(document, isShown(job, invoice) && { job, invoice }) &&
-      dequal(figures, figuresOf(document));
+      !whyWithdrawn(document, job, invoice) && dequal(figures, figuresOf(document));
     demand(!figures || isCurrent(), 409, 'The job changed just as this was going.');
     return document;
   }

@@ -15,7 +15,7 @@ export function codeQueries(db) {
     network: counter('network = @network'),
     caller: counter('email = @email AND network = @network'),
   };
-  const forgiveLastAttempt = db.prepare(`
+  const deleteLastAttempt = db.prepare(`
     UPDATE attempt SET email = NULL WHERE rowid =
       (SELECT max(rowid) FROM attempt WHERE kind = ? AND email = @email AND network = @network)`);
   const pruneCodes = db.prepare('DELETE FROM code WHERE issuedAt < ?');
@@ -30,7 +30,7 @@ export function codeQueries(db) {
     /** `per` is 'email', 'network', or 'caller' for the two together. */
     countAttempts: (kind, per, caller, since) => counters[per].get(kind, caller, since),
     /** It still counts against its network. */
-    forgiveLastAttempt: (kind, caller) => forgiveLastAttempt.run(kind, caller),
+    deleteLastAttempt: (kind, caller) => deleteLastAttempt.run(kind, caller),
     prune(before) {
       pruneCodes.run(before);
       pruneAttempts.run(before);

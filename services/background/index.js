@@ -1,4 +1,4 @@
-// All that goes on behind the screens for the open account. Each errand backs off by itself,
+// All that goes on behind the screens for the open account. Each task backs off by itself,
 // so that a mail server that is down never delays a record.
 import { createStore } from 'zustand/vanilla';
 import { hurryCalls } from '../../api/stalls';
@@ -12,22 +12,22 @@ import { createBatchSize } from './batchSize';
 import { deliverSends } from './deliverSends';
 import { refreshForecasts } from './refreshForecasts';
 import { refreshReminders } from './refreshReminders';
-import { retryWithBackoff, waitBriefly } from './retrying';
 import { syncRecords } from './syncRecords';
+import { createTask, groupOf, waitBriefly } from './tasks';
 import { startTransfers } from './transferPictures';
 
 // Long enough that a run of keystrokes makes one call.
 const AFTER_WRITE_MS = 700;
 const PULL_EVERY_MS = 60_000;
-const ROUNDS_EVERY_MS = 15 * 60_000;
+const WAKE_ALL_EVERY_MS = 15 * 60_000;
+// Emails go side by side, so that a slow one holds up no other.
+const EMAIL_LANES = 4;
 
 /**
  * `trouble` is null, or where the last sync failed: 'offline', 'server' or 'phone'. `causes` holds, by
  * queue, the words for whatever waiting will not cure. `progress` is the share of a long pull that is done.
  */
 export const syncStatus = createStore(() => ({ trouble: null, causes: {}, progress: null }));
-
-const nudge = (errand) => errand.nudge();
 
 function whileInFront(everyMs, work) {
   const timer = setInterval(() => isInFront() && work(), everyMs);
@@ -40,26 +40,22 @@ export function startBackground(account, { mayCall, onSynced }) {
   const aborter = new AbortController();
   const { signal } = aborter;
 
-  // An errand that outlives its account must not speak for the next one.
+  // A task that outlives its account must not speak for the next one.
   const report = (status) => signal.aborted || syncStatus.setState(status);
   function reportCause(queue, cause) {
     const { causes } = syncStatus.getState();
     if ((causes[queue] ?? null) !== cause) report({ causes: { ...causes, [queue]: cause } });
   }
 
-  // The other errands wait for a first pull to end, or they would redo their work for each page.
-  const afterFirstPull = (errand) =>
-    retryWithBackoff(
-      async () => (await db.read(readPosition)).caughtUp && errand(account, signal),
-      signal,
-    );
-  const online = (errand) => afterFirstPull((...args) => mayCall() && errand(...args));
+  // The other tasks wait for a first pull to end, or they would redo their work for each page.
+  const afterFirstPull = (work) =>
+    createTask(async () => (await db.read(readPosition)).caughtUp && work(account, signal), signal);
+  const online = (work) => afterFirstPull((...args) => mayCall() && work(...args));
 
   const pictures = startTransfers(online, reportCause);
-  // Drawing a PDF is costly, and the next sync that gets through nudges this again.
-  const sends = online(
-    (...args) => syncStatus.getState().trouble !== 'offline' && deliverSends(...args),
-  );
+  // Drawing a PDF is costly, and the next sync that gets through wakes this again.
+  const deliver = (...args) => syncStatus.getState().trouble !== 'offline' && deliverSends(...args);
+  const sends = groupOf(Array.from({ length: EMAIL_LANES }, () => online(deliver)));
   const forecasts = online(refreshForecasts);
   const reminders = afterFirstPull(refreshReminders);
 
@@ -69,17 +65,17 @@ export function startBackground(account, { mayCall, onSynced }) {
     reportCause('records', null);
     onSynced();
     // An email waits for its own document's number, and not for the rest of a long sync.
-    sends.nudge();
+    sends.wake();
   }
 
   const batchSize = createBatchSize();
-  const records = retryWithBackoff(async () => {
+  const records = createTask(async () => {
     if (!mayCall()) return;
     const post = (request) => batchSize.learnFrom(postSync(request, signal));
     try {
       const wasCaughtUp = (await db.read(readPosition)).caughtUp;
       await syncRecords(db, post, onPageStored, batchSize.share);
-      (wasCaughtUp ? [pictures] : [pictures, forecasts, reminders]).forEach(nudge);
+      groupOf(wasCaughtUp ? [pictures] : [pictures, forecasts, reminders]).wake();
     } catch (error) {
       report({ trouble: troubleOf(error) });
       reportCause('records', lastingCauseOf(error));
@@ -87,49 +83,49 @@ export function startBackground(account, { mayCall, onSynced }) {
     }
   }, signal);
 
-  const errands = [records, pictures, sends, forecasts, reminders];
-  const nudgeAll = () => errands.forEach(nudge);
+  const tasks = groupOf([records, pictures, sends, forecasts, reminders]);
+  const wakeAll = () => tasks.wake();
 
   async function flush() {
-    [records, pictures, sends].forEach(nudge);
-    // A sync nudges the other two when it ends, so it is waited for first.
+    groupOf([records, pictures, sends]).wake();
+    // A sync wakes the other two when it ends, so it is waited for first.
     const results = [await records.finished(), await sends.finished(), await pictures.finished()];
     return results.every(Boolean);
   }
 
-  const after = (topics, errand) => db.subscribe(topics, () => errand.nudge(AFTER_WRITE_MS));
+  const after = (topics, task) => db.subscribe(topics, () => task.wake(AFTER_WRITE_MS));
   const stoppers = [
     after(['edit'], records),
     after(['picture'], pictures),
     after(['send'], sends),
     after(['job'], forecasts),
     after([...CARD_TOPICS, 'remindersOn'], reminders),
-    onChanceToSync(nudgeAll),
+    onChanceToSync(wakeAll),
     onLeavingFront(flush),
-    whileInFront(PULL_EVERY_MS, () => records.nudge()),
-    whileInFront(ROUNDS_EVERY_MS, nudgeAll),
+    whileInFront(PULL_EVERY_MS, () => records.wake()),
+    whileInFront(WAKE_ALL_EVERY_MS, wakeAll),
   ];
   syncStatus.setState(syncStatus.getInitialState());
-  nudgeAll();
+  wakeAll();
 
   return {
     flush,
-    pullSoon: () => records.nudge(),
+    pullSoon: () => records.wake(),
     syncNow() {
       hurryCalls();
-      pictures.forgive();
-      nudgeAll();
+      pictures.resetWait();
+      wakeAll();
     },
     fetchPictureSoon(id) {
-      pictures.forgive(id);
-      pictures.nudge();
+      pictures.resetWait(id);
+      pictures.wake();
     },
-    /** Aborts every call. An errand that hangs past this can make no more, since its signal is spent. */
+    /** Aborts every call. A task that hangs past this can make no more, since its signal is spent. */
     async stop() {
       aborter.abort();
       stoppers.forEach((stopper) => stopper());
-      errands.forEach((errand) => errand.dropTimer());
-      await waitBriefly(Promise.all(errands.map((errand) => errand.finished())));
+      tasks.clearTimer();
+      await waitBriefly(tasks.finished());
     },
   };
 }

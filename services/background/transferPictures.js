@@ -3,7 +3,8 @@ import { getPhoto, putPhoto } from '../../api/photos';
 import { forgetPicture, markKept, pictureState, picturesTo } from '../../db/pictures';
 import { fileNameOf } from '../../rules/pictures';
 import { lastingCauseOf } from '../failures';
-import { createSetbacks } from './setbacks';
+import { createRetrySchedule } from './retrySchedule';
+import { groupOf } from './tasks';
 
 // Two files travel each way at once, so that a large one holds up no other. More would only divide
 // a weak signal among them.
@@ -29,15 +30,15 @@ async function remove({ db, files }, picture) {
 const STEPS = { upload, download, remove };
 
 /**
- * The errands that move picture files, each made by `errandOf(task)`. A download fails until the
- * phone that took the picture has uploaded it. `onCause(state, cause)` hears why a queue is held up.
+ * The tasks that move picture files, each made by `taskOf(work)`. A download fails until the phone
+ * that took the picture has uploaded it. `onCause(state, cause)` hears why a queue is held up.
  */
-export function startTransfers(errandOf, onCause) {
+export function startTransfers(taskOf, onCause) {
   const inFlight = new Set();
   const isBusy = (id) => inFlight.has(id);
 
   function startQueue(state) {
-    const setbacks = createSetbacks();
+    const retries = createRetrySchedule();
 
     async function transfer(account, picture, signal) {
       const { id } = picture;
@@ -46,41 +47,34 @@ export function startTransfers(errandOf, onCause) {
         // Another lane may have moved it since the queue was read.
         if ((await account.db.read(pictureState, id)) === state)
           await STEPS[state](account, picture, signal);
-        setbacks.forget(id);
+        retries.succeed(id);
       } catch (error) {
         if (isOffline(error)) {
-          setbacks.sendToBack(id);
+          retries.moveToBack(id);
           throw error;
         }
-        setbacks.fail(id, lastingCauseOf(error));
+        retries.fail(id, lastingCauseOf(error));
       } finally {
         inFlight.delete(id);
       }
     }
 
-    function startLane() {
-      const lane = errandOf(async (account, signal) => {
-        for (const picture of setbacks.inOrder(await account.db.read(picturesTo, state))) {
-          if (isBusy(picture.id) || !setbacks.isDue(picture.id)) continue;
-          await transfer(account, picture, signal);
-          onCause(state, setbacks.cause());
-        }
-        onCause(state, setbacks.cause());
-        const waitMs = setbacks.msUntilNext(isBusy);
-        if (waitMs < Infinity) lane.nudge(Math.max(1, waitMs));
-      });
-      return lane;
+    async function transferAll(account, signal) {
+      for (const picture of retries.inOrder(await account.db.read(picturesTo, state))) {
+        if (isBusy(picture.id) || !retries.isDue(picture.id)) continue;
+        await transfer(account, picture, signal);
+        onCause(state, retries.cause());
+      }
+      onCause(state, retries.cause());
+      return retries.msUntilNext(isBusy);
     }
 
-    return { setbacks, lanes: Array.from({ length: LANES[state] }, startLane) };
+    return { retries, lanes: Array.from({ length: LANES[state] }, () => taskOf(transferAll)) };
   }
 
   const queues = Object.keys(STEPS).map(startQueue);
-  const lanes = queues.flatMap((queue) => queue.lanes);
   return {
-    nudge: (afterMs) => lanes.forEach((lane) => lane.nudge(afterMs)),
-    dropTimer: () => lanes.forEach((lane) => lane.dropTimer()),
-    finished: async () => (await Promise.all(lanes.map((lane) => lane.finished()))).every(Boolean),
-    forgive: (id) => queues.forEach(({ setbacks }) => setbacks.forgive(id)),
+    ...groupOf(queues.flatMap(({ lanes }) => lanes)),
+    resetWait: (id) => queues.forEach(({ retries }) => retries.resetWait(id)),
   };
 }

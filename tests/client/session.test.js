@@ -1,4 +1,4 @@
-// The services whole, from signing in to the background errands, on stand-ins for the phone.
+// The services whole, from signing in to the background tasks, on stand-ins for the phone.
 import { readdirSync, renameSync, rmSync } from 'node:fs';
 import { addDays, atHour, dayOf } from '../../rules/text/days';
 import { scratchFolder } from '../support/folders';
@@ -21,7 +21,7 @@ const stored = () => JSON.parse(device.storage.get('session'));
 const notesOnServer = async (owner = account) => (await owner.records('job'))[0]?.payload.notes;
 const localJob = () => app.currentAccount().db.read(app.findRecord, 'job', draft.id);
 
-/** Signing out stops the errands and closes the database. Putting the session back makes it a kill. */
+/** Signing out stops the tasks and closes the database. Putting the session back makes it a kill. */
 async function kill(changes) {
   const session = stored();
   await server.stop();

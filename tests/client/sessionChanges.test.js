@@ -109,7 +109,7 @@ describe('Delete account on a slow signal', () => {
 });
 
 describe('a late answer for one account never acts on the next', () => {
-  /** A call that no errand owns, so that signing out does not abort it. */
+  /** A call that no task owns, so that signing out does not abort it. */
   const strayCall = () => app.http.get('/photos/any').catch((error) => app.statusOf(error));
 
   async function switchAccountsDuring(held) {
@@ -158,7 +158,7 @@ describe('a late answer for one account never acts on the next', () => {
   });
 });
 
-test('Sign out does not wait on an errand that hangs', async () => {
+test('Sign out does not wait on a task that hangs', async () => {
   await app.addPhoto(scene.draft.id, 'before', 'camera.jpg');
   await new Promise((resolve) => {
     app.currentAccount().files.bytes = () => new Promise(() => resolve());

@@ -4,7 +4,7 @@ import { until } from './waiting';
 const MODULES = [
   'api/http',
   'services/device/backgroundTask',
-  'services/background/background',
+  'services/background/index',
   'services/session',
   'services/signInCode',
   'store/session',
