@@ -1,58 +1,57 @@
-import { billOf, checkDueDate, invoiceIdOf, newInvoice } from '../rules/job/invoice';
-import { invoiceFollowing } from '../rules/records/thread';
-import { refuseUnless } from '../rules/refusal';
+import { checkDueDate, invoiceDates, invoiceIdOf } from '../rules/job/invoice';
+import { invoicedAs, reconcileThread } from '../rules/records/thread';
 import { editJob, needJob, withParties } from './jobs';
 import { editRecord } from './records';
 import { selectRecords } from './rows';
 
-/** Brings the invoice, if there is one, into line with the job's added work and payments. */
+/** Brings the invoice, if there is one, into line with its job and payments. */
 export async function updateInvoice(sql, jobId) {
   const thread = await needJob(sql, jobId);
-  if (thread.invoice) await editRecord(sql, 'invoice', thread.invoice.id, invoiceFollowing(thread));
+  if (thread.invoice)
+    await editRecord(sql, 'invoice', thread.invoice.id, reconcileThread(thread).invoice);
 }
 
-/** Tells a phone that has yet to hear of this money not to take back the acceptance or the price. */
-export const markMoney = (sql, jobId) => editJob(sql, jobId, { moneyMark: sql.newId() });
+/**
+ * An invoice or a payment is a step taken on the job's price and customer, but is a record of its own.
+ * Changing the job too lets the server see that, if another phone has changed them meanwhile.
+ */
+export async function recordMoneyStep(sql, jobId) {
+  await editJob(sql, jobId, { moneyMark: sql.newId() });
+  await updateInvoice(sql, jobId);
+}
 
 export async function createInvoice(sql, jobId) {
-  const thread = await withParties(sql, await needJob(sql, jobId), 'invoice');
+  const thread = await needJob(sql, jobId, 'createInvoice');
   if (thread.invoice) return;
-  const fields = newInvoice(thread.job, thread);
+  const { job, parties, today } = await withParties(sql, thread, 'invoice');
   // One that was withdrawn is issued again, so that its number stays with the job.
   const [withdrawn] = await selectRecords(sql, "jobId = ? AND entity = 'invoice'", jobId);
-  await editRecord(sql, 'invoice', withdrawn?.id ?? invoiceIdOf(jobId), fields);
-  await markMoney(sql, jobId);
-  await updateInvoice(sql, jobId);
+  await editRecord(sql, 'invoice', withdrawn?.id ?? invoiceIdOf(jobId), {
+    jobId,
+    status: 'unpaid',
+    ...invoiceDates(today),
+    ...invoicedAs(job, parties),
+  });
+  await recordMoneyStep(sql, jobId);
 }
 
-/** `fieldsFor` gets the job's thread, with today's parties, and gives the invoice's changed fields. */
-async function editInvoice(sql, jobId, fieldsFor) {
-  const thread = await withParties(sql, await needJob(sql, jobId), 'invoice');
-  refuseUnless(thread.invoice, 'This invoice was withdrawn.');
-  // Only its payment keeps a deleted job in sight, and undoing that must not make it vanish.
-  if (thread.job.deleted) await editJob(sql, jobId, {});
-  await editRecord(sql, 'invoice', thread.invoice.id, fieldsFor(thread));
-  await updateInvoice(sql, jobId);
+export async function setDueDate(sql, jobId, dueDate) {
+  const { invoice } = await needJob(sql, jobId, 'setDueDate');
+  checkDueDate(invoice, dueDate);
+  await editRecord(sql, 'invoice', invoice.id, { dueDate });
 }
-
-const editUnpaid = (sql, jobId, fieldsFor) =>
-  editInvoice(sql, jobId, (thread) => {
-    refuseUnless(thread.invoice.status === 'unpaid', 'This invoice is already paid.');
-    return fieldsFor(thread);
-  });
-
-export const setDueDate = (sql, jobId, dueDate) =>
-  editUnpaid(sql, jobId, ({ invoice }) => {
-    checkDueDate(invoice, dueDate);
-    return { dueDate };
-  });
-
-export const setPaid = (sql, jobId, fields) => editInvoice(sql, jobId, () => fields);
 
 /** Issues it afresh under the same number and dates. `wording` corrects the job's own site and description. */
 export async function correctInvoice(sql, jobId, wording = {}) {
+  const thread = await needJob(sql, jobId, 'correctInvoice');
+  const { job, invoice, parties } = await withParties(sql, thread, 'invoice');
   await editJob(sql, jobId, wording);
-  await editUnpaid(sql, jobId, ({ job, parties }) => billOf(job, parties));
+  await editRecord(sql, 'invoice', invoice.id, invoicedAs({ ...job, ...wording }, parties));
+  await updateInvoice(sql, jobId);
 }
 
-export const withdrawInvoice = (sql, jobId) => editUnpaid(sql, jobId, () => ({ deleted: true }));
+export async function withdrawInvoice(sql, jobId) {
+  const { invoice } = await needJob(sql, jobId, 'withdrawInvoice');
+  // The server takes a withdrawn invoice that says "paid" for one that another phone paid meanwhile.
+  await editRecord(sql, 'invoice', invoice.id, { status: 'unpaid', deleted: true });
+}

@@ -2,7 +2,7 @@ import { dayOf } from '../rules/text/days';
 import { refuseUnless } from '../rules/refusal';
 import { BUSINESS_ID } from '../rules/pricing/settings';
 import { freezeParties } from '../rules/document/content';
-import { isShown, JOB_STEPS } from '../rules/job/steps';
+import { isShown, refuseUnlessCan, takeStep } from '../rules/job/steps';
 import { inPaidOrder } from '../rules/job/payments';
 import { UNKNOWN_CUSTOMER } from './customers';
 import { readMemo } from './memos';
@@ -17,9 +17,11 @@ export async function findJob(sql, jobId) {
   return { job, invoice, payments: inPaidOrder(await recordsOfJob(sql, 'payment', jobId)) };
 }
 
-export async function needJob(sql, jobId) {
+/** As findJob, but refuses if it is gone, or if the steps do not allow this `action` on it. */
+export async function needJob(sql, jobId, action) {
   const found = await findJob(sql, jobId);
   refuseUnless(found, 'This job was deleted.');
+  if (action) refuseUnlessCan(action, found);
   return found;
 }
 
@@ -43,7 +45,7 @@ export async function editJob(sql, jobId, fields) {
   await editRecord(sql, 'job', jobId, fields);
 }
 
-/** Takes one of the JOB_STEPS in rules/job/steps.js. */
+/** Takes one of the steps in rules/job/steps.js. */
 export async function stepJob(sql, jobId, step, details) {
   const found = await withParties(sql, await needJob(sql, jobId));
   const timeEntries = await recordsOfJob(sql, 'timeEntry', jobId);
@@ -54,7 +56,7 @@ export async function stepJob(sql, jobId, step, details) {
     sql,
     'job',
     jobId,
-    JOB_STEPS[step](found.job, { ...found, timeEntries, recordIds, ...details }),
+    takeStep(step, { ...found, timeEntries, recordIds, ...details }),
   );
 }
 

@@ -1,61 +1,54 @@
-import { accountOf, paidDateProblem } from '../rules/job/payments';
-import { UNPAID } from '../rules/records/kinds/invoice';
+import {
+  balanceOf,
+  isSettling,
+  nextRecordedAt,
+  paidDateProblem,
+  paymentToUndo,
+} from '../rules/job/payments';
 import { refuseUnless } from '../rules/refusal';
 import { dayOf } from '../rules/text/days';
-import { markMoney, setPaid, updateInvoice } from './invoices';
-import { needJob } from './jobs';
+import { recordMoneyStep, updateInvoice } from './invoices';
+import { editJob, needJob } from './jobs';
 import { editRecord } from './records';
 
-async function needUnpaid(sql, jobId, paidDate) {
-  const thread = await needJob(sql, jobId);
-  const problem = paidDateProblem(paidDate, dayOf(sql.now()));
+async function recordPayment(sql, { job, payments }, id, payment) {
+  const problem = paidDateProblem(payment.paidDate, dayOf(sql.now()));
   refuseUnless(!problem, problem);
-  refuseUnless(thread.job.estimateStatus === 'accepted', 'Mark the estimate accepted first.');
-  refuseUnless(thread.invoice?.status !== 'paid', 'This invoice is already paid.');
-  return thread;
+  const recordedAt = nextRecordedAt(payments, sql.now());
+  await editRecord(sql, 'payment', id, { ...payment, jobId: job.id, recordedAt });
+  await recordMoneyStep(sql, job.id);
 }
 
-const writePayment = (sql, jobId, id, { amount, method, paidDate }) =>
-  editRecord(sql, 'payment', id, { jobId, amount, method, paidDate, recordedAt: sql.timestamp() });
-
-export async function addPayment(sql, jobId, id, payment) {
-  await needUnpaid(sql, jobId, payment.paidDate);
-  await writePayment(sql, jobId, id, payment);
-  await markMoney(sql, jobId);
-  await updateInvoice(sql, jobId);
+export async function addPayment(sql, jobId, id, { amount, method, paidDate }) {
+  const thread = await needJob(sql, jobId, 'addPayment');
+  // The server lowers settling payments on an overpaid job. Here the owner overpays with them in
+  // sight, so they become ordinary payments, which it leaves alone.
+  if (amount > balanceOf(thread)) {
+    for (const payment of thread.payments.filter(isSettling))
+      await editRecord(sql, 'payment', payment.id, { settledBill: null });
+  }
+  await recordPayment(sql, thread, id, { amount, method, paidDate });
 }
 
-/** After part payments the rest is a payment too, so that it stays the same sum if one of those is removed. */
+/** Records a settling payment of whatever is left. */
 export async function markPaid(sql, jobId, { method, paidDate }) {
-  const thread = await needUnpaid(sql, jobId, paidDate);
-  if (thread.payments.length === 0)
-    return setPaid(sql, jobId, { status: 'paid', method, paidDate });
-  // Two phones that settle the same balance make the same record, and so do not count it twice.
-  const { count } = await sql.first(
-    "SELECT count(*) AS count FROM record WHERE jobId = ? AND entity = 'payment'",
-    jobId,
-  );
-  const rest = { amount: accountOf(thread).balance, method, paidDate };
-  return addPayment(sql, jobId, `rest-${count}-${jobId.slice(-60)}`, rest);
+  const thread = await needJob(sql, jobId, 'markPaid');
+  const [amount, settledBill] = [balanceOf(thread), thread.invoice.total];
+  // Another phone's payment can arrive a moment before the invoice that it paid.
+  if (amount <= 0) return updateInvoice(sql, jobId);
+  return recordPayment(sql, thread, sql.newId(), { amount, settledBill, method, paidDate });
 }
 
 export async function removePayment(sql, jobId, id) {
-  const thread = await needJob(sql, jobId);
-  if (!thread.payments.some((payment) => payment.id === id)) return;
-  // What a mark settled is only ever "the rest", so it is written down before the rest grows.
-  const rest = accountOf(thread).received.find((payment) => payment.id === null);
-  if (rest) {
-    const known = { method: rest.method ?? 'other', paidDate: rest.paidDate ?? dayOf(sql.now()) };
-    await writePayment(sql, jobId, sql.newId(), { ...rest, ...known });
-  }
+  const { job, payments } = await needJob(sql, jobId);
+  if (!payments.some((payment) => payment.id === id)) return;
+  // A job that another phone deleted shows only while it is paid, and must not vanish at this tap.
+  if (job.deleted) await editJob(sql, jobId, { deleted: false });
   await editRecord(sql, 'payment', id, { deleted: true });
-  if (thread.invoice) await setPaid(sql, jobId, UNPAID);
+  await updateInvoice(sql, jobId);
 }
 
-/** Undoes whatever made it paid: the mark, or else the last of the payments that cover it. */
 export async function markUnpaid(sql, jobId) {
-  const { invoice, payments } = await needJob(sql, jobId);
-  if (invoice?.coveredByPayments && payments.length > 0)
-    await removePayment(sql, jobId, payments.at(-1).id);
-  else await setPaid(sql, jobId, UNPAID);
+  const thread = await needJob(sql, jobId, 'markUnpaid');
+  await removePayment(sql, jobId, paymentToUndo(thread).id);
 }

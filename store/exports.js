@@ -1,4 +1,4 @@
-import { readAccounts } from '../db/accounts';
+import { readBilledJobs } from '../db/exports';
 import { CSV_EXPORTS } from '../rules/job/csv';
 import { dayOf } from '../rules/text/days';
 import { shareText } from '../services/device/share';
@@ -6,6 +6,6 @@ import { currentAccount } from './session';
 
 /** `name` is 'invoices' or 'payments'. */
 export async function exportCsv(name) {
-  const csv = CSV_EXPORTS[name](await currentAccount().db.read(readAccounts));
+  const csv = CSV_EXPORTS[name](await currentAccount().db.read(readBilledJobs));
   await shareText(`${name}-${dayOf(Date.now())}.csv`, csv, 'text/csv');
 }

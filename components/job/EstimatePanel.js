@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatDay } from '../../rules/text/days';
-import { canUnaccept } from '../../rules/job/steps';
+import { can, isAccepted } from '../../rules/job/steps';
 import { stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
@@ -11,9 +11,9 @@ import { Tip } from '../common/Tip';
 import { SavedEstimate } from '../estimate/SavedEstimate';
 import { AddedWork } from './AddedWork';
 import { SendStatus } from './SendStatus';
-import { StepButton } from './StepButton';
 
-function Steps({ job, invoice, payments }) {
+function Steps(thread) {
+  const { job } = thread;
   const navigation = useNavigation();
   const step = (name) => () => stepJob(job.id, name);
   const sendPdf = {
@@ -21,7 +21,7 @@ function Steps({ job, invoice, payments }) {
     onPress: () => navigation.navigate('Preview', { jobId: job.id, kind: 'estimate' }),
   };
 
-  if (job.estimateStatus === 'draft') {
+  if (can('send', thread)) {
     return (
       <>
         <Button look="main" icon="paper-plane" {...sendPdf} />
@@ -32,15 +32,16 @@ function Steps({ job, invoice, payments }) {
             title="Edit"
             onPress={() => navigation.navigate('Estimate', { editId: job.id })}
           />
-          <StepButton grow title="Mark as sent" onPress={step('send')} />
+          <Button step grow title="Mark as sent" onPress={step('send')} />
         </Row>
       </>
     );
   }
-  if (job.estimateStatus === 'sent') {
+  if (can('accept', thread)) {
     return (
       <>
-        <StepButton
+        <Button
+          step
           look="main"
           icon="checkmark-circle"
           title="Mark accepted"
@@ -48,9 +49,9 @@ function Steps({ job, invoice, payments }) {
         />
         <Row wrap>
           <Button grow {...sendPdf} />
-          <StepButton grow title="Mark declined" onPress={step('decline')} />
-          <StepButton
-            as={AskingButton}
+          <Button step grow title="Mark declined" onPress={step('decline')} />
+          <AskingButton
+            step
             grow
             title="Back to Draft"
             question={`Start revision ${job.revision + 1}?`}
@@ -64,9 +65,10 @@ function Steps({ job, invoice, payments }) {
   }
   return (
     <Row wrap>
-      {job.estimateStatus === 'accepted' && <Button grow {...sendPdf} />}
-      {canUnaccept({ job, invoice, payments }) && (
-        <StepButton
+      {can('sendPdf', thread) && <Button grow {...sendPdf} />}
+      {can('backToSent', thread) && (
+        <Button
+          step
           grow
           icon="arrow-undo-outline"
           title="Back to Sent"
@@ -77,13 +79,14 @@ function Steps({ job, invoice, payments }) {
   );
 }
 
-export function EstimatePanel({ job, invoice, payments, sends }) {
+export function EstimatePanel(thread) {
+  const { job, sends } = thread;
   const [unfolded, setUnfolded] = useState(false);
   // Once the work is won, the day's buttons matter more than the working.
-  const folds = job.estimateStatus === 'accepted';
+  const folds = isAccepted(job);
   const open = !folds || unfolded;
   const hasLooseEnd =
-    canUnaccept({ job, invoice, payments }) ||
+    can('backToSent', thread) ||
     sends.some(
       ({ document, state, dismissed }) =>
         document.kind === 'estimate' && !dismissed && !['emailed', 'saved'].includes(state),
@@ -109,10 +112,10 @@ export function EstimatePanel({ job, invoice, payments, sends }) {
       {(open || hasLooseEnd) && (
         <>
           <SendStatus sends={sends} kind="estimate" revision={job.revision} job={job} />
-          <Steps key={job.estimateStatus} job={job} invoice={invoice} payments={payments} />
+          <Steps {...thread} />
         </>
       )}
-      <AddedWork job={job} invoice={invoice} />
+      <AddedWork {...thread} />
     </Panel>
   );
 }

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMarkPaidForm } from '../../hooks/jobForms';
 import { labelOf } from '../../rules/text/label';
 import { paidInWords, shownStage } from '../../rules/job/invoice';
+import { paymentToUndo } from '../../rules/job/payments';
+import { can, isPaid } from '../../rules/job/steps';
 import { trackedTime } from '../../rules/job/timers';
 import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { formatDay } from '../../rules/text/days';
@@ -19,7 +21,6 @@ import { Tip } from '../common/Tip';
 import { PaidFields } from './PaidFields';
 import { Payments } from './Payments';
 import { SendStatus } from './SendStatus';
-import { StepButton } from './StepButton';
 
 function TrackedTime({ job, timeEntries, now }) {
   return (
@@ -43,8 +44,8 @@ function AddPaymentButton({ jobId }) {
 }
 
 function NoInvoice(thread) {
-  const { job, stage, sends } = thread;
-  const completed = stage === 'completed';
+  const { job, sends } = thread;
+  const completed = can('createInvoice', thread);
   return (
     <Panel
       icon="receipt"
@@ -54,9 +55,10 @@ function NoInvoice(thread) {
       {completed && <TrackedTime {...thread} />}
       <Payments {...thread} />
       <SendStatus sends={sends.filter(({ state }) => state !== 'emailed')} kind="invoice" />
-      {job.estimateStatus === 'accepted' && (
+      {can('addPayment', thread) && (
         <>
-          <StepButton
+          <Button
+            step
             look="main"
             title="Create invoice"
             disabled={!completed}
@@ -69,25 +71,47 @@ function NoInvoice(thread) {
   );
 }
 
-function Unpaid({ job, invoice, today }) {
-  const navigation = useNavigation();
+function MarkPaid({ job, today }) {
   const form = useMarkPaidForm(job.id, today);
   if (!form) return null;
   return (
     <>
       <Separator />
       <PaidFields field={form.field} today={today} />
-      <StepButton look="main" icon="cash" title="Mark paid" onPress={form.save} />
-      <AddPaymentButton jobId={job.id} />
-      <Row wrap>
-        <Button
-          grow
-          title="Correct"
-          label="Correct invoice"
-          onPress={() => navigation.navigate('CorrectInvoice', { jobId: job.id })}
-        />
-        <StepButton
-          as={AskingButton}
+      <Button step look="main" icon="cash" title="Mark paid" onPress={form.save} />
+    </>
+  );
+}
+
+function MarkUnpaid(thread) {
+  const payment = paymentToUndo(thread);
+  return (
+    <AskingButton
+      step
+      icon="arrow-undo-outline"
+      title="Mark unpaid"
+      question="Mark this invoice unpaid?"
+      message={`This erases “${paidInWords(payment)}”. ${formatMoney(payment.amount)} comes off what was received.`}
+      answer="Mark it unpaid"
+      onPress={() => markUnpaid(thread.job.id)}
+    />
+  );
+}
+
+function Corrections(thread) {
+  const navigation = useNavigation();
+  const { job, invoice } = thread;
+  return (
+    <Row wrap>
+      <Button
+        grow
+        title="Correct"
+        label="Correct invoice"
+        onPress={() => navigation.navigate('CorrectInvoice', { jobId: job.id })}
+      />
+      {can('withdrawInvoice', thread) && (
+        <AskingButton
+          step
           grow
           title="Withdraw"
           label="Withdraw invoice"
@@ -96,33 +120,8 @@ function Unpaid({ job, invoice, today }) {
           answer="Withdraw it"
           onPress={() => withdrawInvoice(job.id)}
         />
-      </Row>
-    </>
-  );
-}
-
-function Paid({ job, invoice, payments }) {
-  const last = invoice.coveredByPayments && payments.at(-1);
-  return (
-    <>
-      {job.total !== invoice.total && (
-        <Tip
-          lines={[
-            `The job now comes to ${formatMoney(job.total)}.`,
-            'Its work changed on another phone as this was paid. To bill the difference, mark it unpaid and add what was paid as a payment.',
-          ]}
-        />
       )}
-      <StepButton
-        as={AskingButton}
-        icon="arrow-undo-outline"
-        title="Mark unpaid"
-        question="Mark this invoice unpaid?"
-        message={`This erases “${paidInWords(invoice)}”${last ? `, and that payment of ${formatMoney(last.amount)}` : ''}.`}
-        answer="Mark it unpaid"
-        onPress={() => markUnpaid(job.id)}
-      />
-    </>
+    </Row>
   );
 }
 
@@ -137,7 +136,6 @@ export function InvoicePanel(thread) {
     );
   }
   if (!invoice) return <NoInvoice {...thread} />;
-  const paid = invoice.status === 'paid';
   return (
     <Panel
       icon="receipt"
@@ -152,7 +150,7 @@ export function InvoicePanel(thread) {
       />
       <Payments {...thread} />
       <TrackedTime {...thread} />
-      {paid ? (
+      {isPaid(invoice) ? (
         <Tip tone="good" icon="checkmark-circle">
           {paidInWords(invoice)}
         </Tip>
@@ -170,7 +168,10 @@ export function InvoicePanel(thread) {
         title="Send PDF"
         onPress={() => navigation.navigate('Preview', { jobId: job.id, kind: 'invoice' })}
       />
-      {paid ? <Paid {...thread} /> : <Unpaid {...thread} />}
+      {can('markPaid', thread) && <MarkPaid {...thread} />}
+      {can('addPayment', thread) && <AddPaymentButton jobId={job.id} />}
+      {can('markUnpaid', thread) && <MarkUnpaid {...thread} />}
+      {can('correctInvoice', thread) && <Corrections {...thread} />}
     </Panel>
   );
 }

@@ -1,4 +1,4 @@
-import { accountOf } from '../../rules/job/payments';
+import { balanceOf } from '../../rules/job/payments';
 import { formatDay } from '../../rules/text/days';
 import { formatMoney, joinWithDots } from '../../rules/text/format';
 import { PAYMENT_METHODS } from '../../rules/trade';
@@ -9,18 +9,18 @@ import { RemovableLine } from './RemovableLine';
 /** Each deposit and part payment, and what is left. With none, there is nothing to add to the total. */
 export function Payments({ job, invoice, payments }) {
   if (payments.length === 0) return null;
-  const { received, balance } = accountOf({ job, invoice, payments });
+  const balance = balanceOf({ job, invoice, payments });
   return (
     <>
-      {received.map(({ id, amount, method, paidDate }) => (
+      {payments.map(({ id, amount, method, paidDate }) => (
         <RemovableLine
           key={id}
           label="Payment"
           amount={formatMoney(-amount)}
-          working={joinWithDots(PAYMENT_METHODS[method], paidDate && formatDay(paidDate))}
+          working={joinWithDots(PAYMENT_METHODS[method], formatDay(paidDate))}
           name={`the payment of ${formatMoney(amount)}`}
           message="That much is then owed again."
-          onRemove={id && (() => removePayment(job.id, id))}
+          onRemove={() => removePayment(job.id, id)}
         />
       ))}
       <LineItem

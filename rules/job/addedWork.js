@@ -2,30 +2,35 @@
 import { MAX_EXTRAS } from '../limits.js';
 import { billProblem } from '../pricing/bill.js';
 import { refuseUnless } from '../refusal.js';
+import { can, isAccepted, refuseUnlessCan } from './steps.js';
 
-export const canAddWork = ({ job, invoice }) =>
-  job.estimateStatus === 'accepted' && invoice?.status !== 'paid';
-
-function withAddedWork(thread, addedWork) {
-  const { job } = thread;
-  refuseUnless(canAddWork(thread), 'Work can be changed from acceptance until the job is paid.');
-  const problem = billProblem({ ...job, addedWork });
+/** These changes to what comes on top, which raise the revision. */
+function revisedBill(job, changes) {
+  const problem = billProblem({ ...job, ...changes });
   refuseUnless(!problem, problem);
-  return { addedWork, revision: job.revision + 1 };
+  return { ...changes, revision: job.revision + 1 };
 }
 
 /** The job's fields with this extra added. One that it already has changes nothing. */
 export function addingWork(thread, extra) {
-  const { extras, addedWork } = thread.job;
-  if (addedWork.some(({ id }) => id === extra.id)) return {};
+  const { job } = thread;
+  if (job.addedWork.some(({ id }) => id === extra.id)) return {};
+  refuseUnlessCan('changeBill', thread);
   refuseUnless(
-    extras.length + addedWork.length < MAX_EXTRAS,
+    job.extras.length + job.addedWork.length < MAX_EXTRAS,
     `A job holds ${MAX_EXTRAS} extras at most.`,
   );
-  return withAddedWork(thread, [...addedWork, extra]);
+  return revisedBill(job, { addedWork: [...job.addedWork, extra] });
 }
 
+/** A discount can come off even a paid invoice, since it may be all that made it paid. */
+export const canRemoveWork = (thread, { unitPrice }) =>
+  can('changeBill', thread) || (isAccepted(thread.job) && unitPrice < 0);
+
 export function removingWork(thread, extraId) {
-  const left = thread.job.addedWork.filter(({ id }) => id !== extraId);
-  return left.length === thread.job.addedWork.length ? {} : withAddedWork(thread, left);
+  const { job } = thread;
+  const extra = job.addedWork.find(({ id }) => id === extraId);
+  if (!extra) return {};
+  if (!canRemoveWork(thread, extra)) refuseUnlessCan('changeBill', thread);
+  return revisedBill(job, { addedWork: job.addedWork.filter((other) => other !== extra) });
 }

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import { labelOf } from '../text/label.js';
 import { priceBeforeTax } from '../pricing/priceJob.js';
 import { PAYMENT_METHODS } from '../trade.js';
-import { accountOf, amountPaid } from './payments.js';
+import { amountPaid, balanceOf } from './payments.js';
 
 // Papa's own pattern misses a formula that runs over several lines.
 const FORMULA = /^(?:\s*[=+\-@]|[\t\r])/;
@@ -14,13 +14,12 @@ const toCsv = (fields, data) =>
 
 const byNumber = (a, b) => (a.invoice.number ?? Infinity) - (b.invoice.number ?? Infinity) || 0;
 
-function invoicesCsv(accounts) {
-  const rows = accounts
+function invoicesCsv(threads) {
+  const rows = threads
     .filter(({ invoice }) => invoice)
     .sort(byNumber)
-    .map((account) => {
-      const { job, invoice, customerName } = account;
-      const { received, balance } = accountOf(account);
+    .map((thread) => {
+      const { job, invoice, payments, customerName } = thread;
       const { total, issueDate, dueDate, status, paidDate, method, issuedAs } = invoice;
       const { taxAmt, siteAddress } = issuedAs?.work ?? job;
       return [
@@ -33,8 +32,8 @@ function invoicesCsv(accounts) {
         priceBeforeTax({ total, taxAmt }),
         taxAmt,
         total,
-        amountPaid(received),
-        balance,
+        amountPaid(payments),
+        balanceOf(thread),
         status === 'paid' ? 'Paid' : 'Unpaid',
         paidDate,
         PAYMENT_METHODS[method],
@@ -45,15 +44,15 @@ function invoicesCsv(accounts) {
   return toCsv(columns.split(','), rows);
 }
 
-function paymentsCsv(accounts) {
-  const rows = accounts.flatMap((account) =>
-    accountOf(account).received.map(({ paidDate, amount, method }) => [
-      paidDate ?? '',
+function paymentsCsv(threads) {
+  const rows = threads.flatMap((thread) =>
+    thread.payments.map(({ paidDate, amount, method }) => [
+      paidDate,
       amount,
       PAYMENT_METHODS[method],
-      account.invoice?.issuedAs?.customer.name ?? account.customerName,
-      account.invoice && labelOf(account.invoice),
-      labelOf(account.job),
+      thread.invoice?.issuedAs?.customer.name ?? thread.customerName,
+      thread.invoice && labelOf(thread.invoice),
+      labelOf(thread.job),
     ]),
   );
   rows.sort(([a], [b]) => Number(a > b) - Number(a < b));

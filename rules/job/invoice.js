@@ -1,7 +1,5 @@
-import { UNPAID } from '../records/kinds/invoice.js';
-import { addDays, formatDay } from '../text/days.js';
-import { workOf } from '../document/content.js';
 import { refuseUnless } from '../refusal.js';
+import { addDays, formatDay } from '../text/days.js';
 import { PAYMENT_METHODS } from '../trade.js';
 
 const DAYS_TO_PAY = 14;
@@ -9,22 +7,7 @@ const DAYS_TO_PAY = 14;
 /** An invoice shares its job's id, so two phones can only ever make the same one. */
 export const invoiceIdOf = (jobId) => jobId;
 
-/** What an invoice freezes: the estimate's total and work, under these names and addresses. */
-export const billOf = (job, parties) => ({
-  total: job.total,
-  issuedAs: { ...parties, work: workOf(job) },
-});
-
-export function newInvoice(job, { today, parties }) {
-  refuseUnless(job.jobStatus === 'completed', 'Complete the job before you invoice it.');
-  return {
-    jobId: job.id,
-    issueDate: today,
-    dueDate: addDays(today, DAYS_TO_PAY),
-    ...billOf(job, parties),
-    ...UNPAID,
-  };
-}
+export const invoiceDates = (today) => ({ issueDate: today, dueDate: addDays(today, DAYS_TO_PAY) });
 
 export function checkDueDate({ issueDate }, dueDate) {
   refuseUnless(
@@ -39,8 +22,6 @@ export const isPastDue = ({ status, dueDate }, today) => status === 'unpaid' && 
 export const shownStage = ({ stage, invoice }, today) =>
   invoice && isPastDue(invoice, today) ? 'overdue' : stage;
 
-/** "Paid by Check on Mar 2, 2027" */
+/** "Paid by Check on Mar 2, 2027". An invoice of $0 is paid with no payment. */
 export const paidInWords = ({ method, paidDate }) =>
-  ['Paid', method && `by ${PAYMENT_METHODS[method]}`, paidDate && `on ${formatDay(paidDate)}`]
-    .filter(Boolean)
-    .join(' ');
+  method ? `Paid by ${PAYMENT_METHODS[method]} on ${formatDay(paidDate)}` : 'Nothing to pay';

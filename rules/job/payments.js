@@ -1,28 +1,65 @@
-// What has been paid on a job, and what is left.
+// Payments are the only record of money. A refund is one below zero. One that Mark paid made is
+// "settling": it stands for whatever was left of the bill, whose total it holds as `settledBill`.
 import { Big } from 'big.js';
 import { sum } from '../pricing/money.js';
-import { isMarkedPaid } from '../records/kinds/invoice.js';
 
-/** Oldest first, and in the same order on every phone. */
-export function inPaidOrder(payments) {
-  const keyOf = ({ paidDate, recordedAt, id }) => `${paidDate} ${recordedAt ?? ''} ${id}`;
-  return [...payments].sort((a, b) => (keyOf(a) < keyOf(b) ? -1 : 1));
+// The id breaks a tie, so that every phone and the server put payments in the same order.
+const sortedBy = (keyOf) => (payments) =>
+  [...payments].sort((a, b) => (`${keyOf(a)} ${a.id}` < `${keyOf(b)} ${b.id}` ? -1 : 1));
+
+export const inPaidOrder = sortedBy(
+  ({ paidDate, recordedAt }) => `${paidDate} ${recordedAt ?? ''}`,
+);
+
+const inRecordedOrder = sortedBy(({ paidDate, recordedAt }) => recordedAt ?? paidDate);
+
+export const isSettling = ({ settledBill }) => settledBill !== null;
+
+export const amountPaid = (payments) => sum(payments.map(({ amount }) => amount)).toNumber();
+
+/** What is left to pay, which is below zero if the customer has overpaid. */
+export const balanceOf = ({ job, invoice, payments }) =>
+  Big((invoice ?? job).total)
+    .minus(amountPaid(payments))
+    .toNumber();
+
+/** The payment that was recorded last, whatever day it is dated. Refunds do not count. */
+export const lastPayment = (payments) =>
+  inRecordedOrder(payments.filter(({ amount }) => amount > 0)).at(-1);
+
+/** When to say that a new payment was recorded: after all the others, even if this phone's clock is behind. */
+export const nextRecordedAt = (payments, now) =>
+  new Date(
+    Math.max(now, ...payments.map(({ recordedAt }) => Date.parse(recordedAt) + 1 || 0)),
+  ).toISOString();
+
+/** The payment that Mark unpaid removes, or null if the invoice would be paid without it too. */
+export function paymentToUndo(thread) {
+  const { payments } = thread;
+  const payment = lastPayment(payments.filter(isSettling)) ?? lastPayment(payments);
+  return payment && payment.amount > -balanceOf(thread) ? payment : null;
+}
+
+/**
+ * Two phones can each settle the same bill. This gives the settling payments that must be lowered so
+ * that the customer has not paid it twice, each with its new amount, which may be zero.
+ */
+export function loweredPayments(payments, total) {
+  const settling = inRecordedOrder(payments.filter(isSettling))
+    .reverse()
+    .sort((a, b) => a.amount - b.amount);
+  // A bill that has shrunk since it was settled is truly overpaid, so the higher of the two counts.
+  const highestBill = Math.max(total, ...settling.map(({ settledBill }) => settledBill));
+  const excess = Big(amountPaid(payments)).minus(highestBill);
+  const [smallest] = settling;
+  if (!smallest || excess.lte(0)) return [];
+  if (excess.lt(smallest.amount))
+    return [{ ...smallest, amount: Big(smallest.amount).minus(excess).toNumber() }];
+  const others = payments.filter((payment) => payment !== smallest);
+  return [{ ...smallest, amount: 0 }, ...loweredPayments(others, total)];
 }
 
 export const paidDateProblem = (paidDate, today) =>
   paidDate > today ? 'A payment cannot be dated after today.' : null;
 
-export const amountPaid = (payments) => sum(payments.map(({ amount }) => amount)).toNumber();
-
-/**
- * `received` lists each `{ amount, method, paidDate }`. An invoice that was marked paid in one go has no
- * payment record, so what that settled is the last of them, with no id. `balance` is below zero if the customer has overpaid.
- */
-export function accountOf({ job, invoice, payments }) {
-  const left = Big((invoice ?? job).total)
-    .minus(amountPaid(payments))
-    .toNumber();
-  if (!invoice || !isMarkedPaid(invoice) || left < 0) return { received: payments, balance: left };
-  const rest = { id: null, amount: left, method: invoice.method, paidDate: invoice.paidDate };
-  return { received: left > 0 ? [...payments, rest] : payments, balance: 0 };
-}
+export const accountOf = (thread) => ({ received: thread.payments, balance: balanceOf(thread) });

@@ -1,15 +1,19 @@
-// Each step takes the job as it now stands, and gives the fields to change or refuses.
+// Where a job stands, what may be done to it there, and what each step changes.
 import { refuseUnless } from '../refusal.js';
+import { balanceOf, paymentToUndo } from './payments.js';
 
-/** The status of a job on which no work has been done, which follows its date. */
-export const statusBeforeWork = (scheduledDate) => (scheduledDate ? 'scheduled' : 'none');
+export const isDraft = (job) => job.estimateStatus === 'draft';
+
+export const isAccepted = (job) => job.estimateStatus === 'accepted';
+
+export const isCompleted = (job) => job.jobStatus === 'completed';
+
+export const isPaid = (invoice) => invoice?.status === 'paid';
 
 /** Where a thread stands, in one word. */
 export function stageOf(job, invoice) {
-  if (invoice) return invoice.status === 'paid' ? 'paid' : 'invoiced';
-  return job.estimateStatus === 'accepted' && job.jobStatus !== 'none'
-    ? job.jobStatus
-    : job.estimateStatus;
+  if (invoice) return isPaid(invoice) ? 'paid' : 'invoiced';
+  return isAccepted(job) && job.jobStatus !== 'none' ? job.jobStatus : job.estimateStatus;
 }
 
 export const BOOKED_STAGES = ['scheduled', 'in_progress'];
@@ -17,10 +21,10 @@ export const BOOKED_STAGES = ['scheduled', 'in_progress'];
 export const isBooked = ({ stage }) => BOOKED_STAGES.includes(stage);
 
 /** A paid job stays, even if another phone deleted it before hearing of the payment. */
-export const isShown = (job, invoice) => !job.deleted || invoice?.status === 'paid';
+export const isShown = (job, invoice) => !job.deleted || isPaid(invoice);
 
-export const canUnaccept = ({ job, invoice, payments }) =>
-  ['accepted', 'declined'].includes(stageOf(job, invoice)) && payments.length === 0;
+/** The status of a job on which no work has been done, which follows its date. */
+export const statusBeforeWork = (scheduledDate) => (scheduledDate ? 'scheduled' : 'none');
 
 /** Where undoing Complete takes a job. */
 export const statusBeforeCompleted = (job, timeEntries) =>
@@ -28,80 +32,126 @@ export const statusBeforeCompleted = (job, timeEntries) =>
 
 export const HAS_JOBS = 'This customer has jobs, so cannot be deleted.';
 
-/** Why this job cannot be deleted, or null. */
-export function whyKept({ invoice, payments }) {
-  if (invoice?.status === 'paid') return 'A job with a paid invoice cannot be deleted.';
-  return payments.length > 0 ? 'A job with a payment cannot be deleted.' : null;
-}
+// A condition takes a thread, and gives the reason that it does not hold, or null.
+const needs = (holds, reason) => (thread) => (holds(thread) ? null : reason);
 
-const needs = (job, estimateStatus) =>
-  refuseUnless(
-    job.estimateStatus === estimateStatus,
-    `This estimate is now ${job.estimateStatus}.`,
-  );
+const estimateIs =
+  (...statuses) =>
+  ({ job }) =>
+    statuses.includes(job.estimateStatus) ? null : `This estimate is now ${job.estimateStatus}.`;
 
-export const JOB_STEPS = {
-  send(job, { today, parties }) {
-    needs(job, 'draft');
-    return { estimateStatus: 'sent', sentDate: today, sentAs: parties };
-  },
-  accept(job) {
-    needs(job, 'sent');
-    return { estimateStatus: 'accepted', jobStatus: 'none' };
-  },
-  decline(job) {
-    needs(job, 'sent');
-    return { estimateStatus: 'declined' };
-  },
-  backToSent(job, { invoice, payments }) {
-    refuseUnless(
-      canUnaccept({ job, invoice, payments }),
+const ALREADY_PAID = 'This invoice is already paid.';
+const accepted = estimateIs('accepted');
+const invoiced = needs(({ invoice }) => invoice, 'This invoice was withdrawn.');
+const unpaid = needs(({ invoice }) => !isPaid(invoice), ALREADY_PAID);
+
+// A slip in a discount can put the bill below a deposit, or at $0. That reads as paid, but must stay
+// open to correction, so only payments that meet the bill exactly close it.
+const isPaidInFull = (thread) =>
+  isPaid(thread.invoice) && thread.payments.length > 0 && balanceOf(thread) === 0;
+
+const CONDITIONS = {
+  edit: [estimateIs('draft')],
+  send: [estimateIs('draft')],
+  sendPdf: [estimateIs('draft', 'sent', 'accepted')],
+  accept: [estimateIs('sent')],
+  decline: [estimateIs('sent')],
+  backToDraft: [estimateIs('sent')],
+  backToSent: [
+    needs(
+      ({ job, invoice, payments }) =>
+        ['accepted', 'declined'].includes(stageOf(job, invoice)) && payments.length === 0,
       'This job already has a date, time worked or a payment.',
-    );
-    return { estimateStatus: 'sent' };
-  },
-  backToDraft(job) {
-    needs(job, 'sent');
-    return { estimateStatus: 'draft', revision: job.revision + 1, sentDate: null, sentAs: null };
-  },
-  schedule(job, { day }) {
-    needs(job, 'accepted');
-    const started = ['in_progress', 'completed'].includes(job.jobStatus);
-    if (started) return { scheduledDate: day };
-    return { scheduledDate: day, jobStatus: statusBeforeWork(day) };
-  },
-  start(job) {
-    needs(job, 'accepted');
-    refuseUnless(
-      job.jobStatus !== 'completed',
-      'This job is completed. Reopen it to track more time.',
-    );
-    return { jobStatus: 'in_progress' };
-  },
-  complete(job, { today }) {
-    needs(job, 'accepted');
-    if (job.jobStatus === 'completed') return {};
-    return {
-      jobStatus: 'completed',
-      completedDate: today,
-      wasStarted: job.jobStatus === 'in_progress',
-    };
-  },
-  reopen(job, { invoice, timeEntries }) {
-    refuseUnless(
-      stageOf(job, invoice) === 'completed',
+    ),
+  ],
+  schedule: [accepted],
+  start: [
+    accepted,
+    needs(({ job }) => !isCompleted(job), 'This job is completed. Reopen it to track more time.'),
+  ],
+  unstart: [],
+  complete: [accepted, needs(({ job }) => !isCompleted(job), 'This job is already completed.')],
+  reopen: [
+    needs(
+      ({ job, invoice }) => stageOf(job, invoice) === 'completed',
       'Only a completed job with no invoice can be reopened.',
-    );
-    return { jobStatus: statusBeforeCompleted(job, timeEntries), completedDate: null };
-  },
-  /** The last of its time has been removed, so no work was done after all. */
-  unstart: (job) =>
-    job.jobStatus === 'in_progress' ? { jobStatus: statusBeforeWork(job.scheduledDate) } : {},
-  remove(_job, thread) {
-    refuseUnless(!whyKept(thread), whyKept(thread));
-    return { deleted: true, deletedWith: thread.recordIds };
-  },
+    ),
+  ],
+  remove: [
+    needs(({ invoice }) => !isPaid(invoice), 'A job with a paid invoice cannot be deleted.'),
+    needs(({ payments }) => payments.length === 0, 'A job with a payment cannot be deleted.'),
+  ],
+  changeBill: [
+    needs(
+      (thread) => isAccepted(thread.job) && !isPaidInFull(thread),
+      'Work can be changed from acceptance until the job is paid.',
+    ),
+  ],
+  createInvoice: [needs(({ job }) => isCompleted(job), 'Complete the job before you invoice it.')],
+  setDueDate: [invoiced, unpaid],
+  correctInvoice: [invoiced, needs((thread) => !isPaidInFull(thread), ALREADY_PAID)],
+  withdrawInvoice: [
+    invoiced,
+    needs(({ invoice, payments }) => !isPaid(invoice) || payments.length === 0, ALREADY_PAID),
+  ],
+  addPayment: [needs(({ job }) => isAccepted(job), 'Mark the estimate accepted first.'), unpaid],
+  markPaid: [invoiced, unpaid],
+  markUnpaid: [
+    needs(({ invoice }) => isPaid(invoice), 'This invoice is already unpaid.'),
+    needs(paymentToUndo, 'Remove the payments that are wrong, one by one.'),
+  ],
 };
+
+/**
+ * Why one of the actions above cannot be taken on this `{ job, invoice, payments }`, or null.
+ * Screens ask before they offer it, and the database asks again as it writes.
+ */
+export const whyNot = (action, thread) =>
+  CONDITIONS[action].reduce((reason, condition) => reason ?? condition(thread), null);
+
+export const can = (action, thread) => whyNot(action, thread) === null;
+
+export const refuseUnlessCan = (action, thread) =>
+  refuseUnless(can(action, thread), whyNot(action, thread));
+
+const STEPS = {
+  send: ({ today, parties }) => ({ estimateStatus: 'sent', sentDate: today, sentAs: parties }),
+  accept: () => ({ estimateStatus: 'accepted', jobStatus: 'none' }),
+  decline: () => ({ estimateStatus: 'declined' }),
+  backToSent: () => ({ estimateStatus: 'sent' }),
+  backToDraft: ({ job }) => ({
+    estimateStatus: 'draft',
+    revision: job.revision + 1,
+    sentDate: null,
+    sentAs: null,
+  }),
+  schedule: ({ job, day }) => ({
+    scheduledDate: day,
+    ...(['none', 'scheduled'].includes(job.jobStatus) && { jobStatus: statusBeforeWork(day) }),
+  }),
+  start: () => ({ jobStatus: 'in_progress' }),
+  /** The last of its time has been removed, so no work was done after all. */
+  unstart: ({ job }) =>
+    job.jobStatus === 'in_progress' ? { jobStatus: statusBeforeWork(job.scheduledDate) } : {},
+  complete: ({ job, today }) => ({
+    jobStatus: 'completed',
+    completedDate: today,
+    wasStarted: job.jobStatus === 'in_progress',
+  }),
+  reopen: ({ job, timeEntries }) => ({
+    jobStatus: statusBeforeCompleted(job, timeEntries),
+    completedDate: null,
+  }),
+  remove: ({ recordIds }) => ({ deleted: true, deletedWith: recordIds }),
+};
+
+export const STEP_NAMES = Object.keys(STEPS);
+
+/** The job's fields that a step changes. `thread` also holds whatever else that step reads. */
+export function takeStep(step, thread) {
+  refuseUnlessCan(step, thread);
+  return STEPS[step](thread);
+}
 
 /** The Jobs tab's filters, and the stages in each. */
 export const JOB_FILTERS = {

@@ -1,33 +1,63 @@
 // A job, its invoice and its payments are separate records that must agree. The phone applies this
-// after its own changes, and the server after it has merged two phones'.
+// after each of its own changes to them, and the server after it has merged two phones' changes.
+import { dequal } from 'dequal';
 import { workOf } from '../document/content.js';
-import { amountPaid, inPaidOrder } from '../job/payments.js';
-import { hasAddedWork, isMarkedPaid, UNPAID } from './kinds/invoice.js';
+import { amountPaid, lastPayment, loweredPayments } from '../job/payments.js';
 
-/** Money on a job shows that it was accepted, and an invoice that it was completed. */
-export function jobUnderMoney({ job, invoice, payments }) {
-  if (invoice && (job.jobStatus !== 'completed' || job.estimateStatus !== 'accepted')) {
-    const completedDate = job.completedDate ?? invoice.issueDate;
-    return { estimateStatus: 'accepted', jobStatus: 'completed', completedDate };
-  }
-  return payments.length > 0 && job.estimateStatus !== 'accepted'
-    ? { estimateStatus: 'accepted' }
-    : {};
+const changedFields = (record, fields) =>
+  Object.fromEntries(Object.entries(fields).filter(([key, value]) => !dequal(record[key], value)));
+
+/** What an invoice copies from its job: the total and the work, under these names and addresses. */
+export const invoicedAs = (job, parties) => ({
+  total: job.total,
+  issuedAs: { ...parties, work: workOf(job) },
+});
+
+/** One that holds only the spec's fields has no work to copy, and keeps its total until the job's changes. */
+function copiedBill(job, { issuedAs, total }) {
+  if (issuedAs) return invoicedAs(job, issuedAs);
+  return { total: job.revision > 1 ? job.total : total };
 }
 
-/** The invoice's fields that follow from added work and from payments. */
-export function invoiceFollowing({ job, invoice, payments }) {
-  const { issuedAs } = invoice;
-  const bill =
-    job.addedWork.length > 0 || hasAddedWork(issuedAs?.work)
-      ? { total: job.total, issuedAs: issuedAs && { ...issuedAs, work: workOf(job) } }
-      : { total: invoice.total };
-  const last = inPaidOrder(payments).at(-1);
-  // Payments that cover it take over from a mark, so that undoing one is all that there is to undo.
-  if (last && amountPaid(payments) >= bill.total) {
-    const { method, paidDate } = last;
-    return { ...bill, status: 'paid', method, paidDate, coveredByPayments: true };
-  }
-  if (isMarkedPaid(invoice)) return {};
-  return invoice.coveredByPayments ? { ...bill, ...UNPAID } : bill;
+function copiedStatus(total, payments) {
+  const isPaid = amountPaid(payments) >= total;
+  const { method = null, paidDate = null } = (isPaid && lastPayment(payments)) || {};
+  return { status: isPaid ? 'paid' : 'unpaid', method, paidDate };
 }
+
+/** A payment shows that the job was accepted, and an invoice that it was completed too. */
+function provenSteps(job, invoice, payments) {
+  if (!invoice) return payments.length > 0 ? { estimateStatus: 'accepted' } : {};
+  if (job.jobStatus === 'completed') return { estimateStatus: 'accepted' };
+  return { estimateStatus: 'accepted', jobStatus: 'completed', completedDate: invoice.issueDate };
+}
+
+/** A phone does not withdraw an invoice that it knows was paid, so whichever did this had not heard. */
+const wasPaidWhenWithdrawn = (invoice, payments) =>
+  invoice.status === 'paid' && payments.length > 0 && amountPaid(payments) >= invoice.total;
+
+/**
+ * Takes a job, its invoice (withdrawn or not) or null, and its live payments. Gives the fields to
+ * change as `{ job, invoice, payments }`, with the payments' by id. `deleted` counts as a field.
+ */
+export function reconcileThread({ job, invoice: stored, payments }) {
+  const isLive = stored && (!stored.deleted || wasPaidWhenWithdrawn(stored, payments));
+  const invoice = isLive ? { ...stored, deleted: Boolean(stored.deleted) } : null;
+  const bill = invoice ? copiedBill(job, invoice) : { total: job.total };
+  const lowered = loweredPayments(payments, bill.total);
+  const standing = payments
+    .map((payment) => lowered.find(({ id }) => id === payment.id) ?? payment)
+    .filter(({ amount }) => amount !== 0);
+  return {
+    job: changedFields(job, provenSteps(job, invoice, standing)),
+    invoice: invoice
+      ? changedFields(invoice, { ...bill, ...copiedStatus(bill.total, standing), deleted: false })
+      : {},
+    payments: Object.fromEntries(
+      lowered.map(({ id, amount }) => [id, amount === 0 ? { deleted: true } : { amount }]),
+    ),
+  };
+}
+
+export const jobUnderMoney = (thread) => reconcileThread({ invoice: null, ...thread }).job;
+export const invoiceFollowing = (thread) => reconcileThread(thread).invoice;

@@ -11,14 +11,13 @@ import { Actuals } from '../../components/job/Actuals';
 import { EstimatePanel } from '../../components/job/EstimatePanel';
 import { InvoicePanel } from '../../components/job/InvoicePanel';
 import { ReachCustomer } from '../../components/job/ReachCustomer';
-import { StepGuard } from '../../components/job/StepButton';
 import { WorkPanel } from '../../components/job/WorkPanel';
 import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { labelOf } from '../../rules/text/label';
 import { workInWords } from '../../rules/job/card';
 import { shownStage } from '../../rules/job/invoice';
-import { whyKept } from '../../rules/job/steps';
+import { isCompleted, whyNot } from '../../rules/job/steps';
 import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { dayOf } from '../../rules/text/days';
 import { formatMoney, joinWithDots } from '../../rules/text/format';
@@ -73,12 +72,10 @@ export function JobScreen({ navigation, route }) {
       </NavyBand>
       <UnsavedTyping job={job} />
       <ReachCustomer job={job} customer={customer} />
-      <StepGuard thread={thread}>
-        <EstimatePanel {...panel} />
-        <WorkPanel {...panel} />
-        <InvoicePanel {...panel} />
-      </StepGuard>
-      {job.jobStatus === 'completed' && <Actuals {...panel} />}
+      <EstimatePanel {...panel} />
+      <WorkPanel {...panel} />
+      <InvoicePanel {...panel} />
+      {isCompleted(job) && <Actuals {...panel} />}
       <Button
         icon="copy-outline"
         title="Duplicate at today's rates"
@@ -86,7 +83,7 @@ export function JobScreen({ navigation, route }) {
       />
       <DeleteButton
         title="Delete job"
-        whyNot={whyKept(thread)}
+        whyNot={whyNot('remove', thread)}
         question="Delete this job?"
         message="Its estimate, notes, photos, time and any unpaid invoice go with it, from every phone. This cannot be undone."
         onPress={() => stepJob(jobId, 'remove').then(() => navigation.goBack())}

@@ -5,7 +5,7 @@ import { PaidFields } from '../../components/job/PaidFields';
 import { usePaymentForm } from '../../hooks/jobForms';
 import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
-import { accountOf } from '../../rules/job/payments';
+import { balanceOf } from '../../rules/job/payments';
 import { dayOf } from '../../rules/text/days';
 import { formatMoney } from '../../rules/text/format';
 
@@ -13,7 +13,7 @@ export function PaymentScreen({ route }) {
   const { jobId } = route.params;
   const today = dayOf(useNow());
   const thread = useThread(jobId);
-  const balance = thread?.job && accountOf(thread).balance;
+  const balance = thread?.job && balanceOf(thread);
   return (
     <FormPage title="Add payment" form={usePaymentForm(jobId, today)}>
       {(field) => (

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 import { Refusal } from '../../rules/refusal.js';
-import { JOB_STEPS } from '../../rules/job/steps.js';
+import { can, STEP_NAMES, takeStep } from '../../rules/job/steps.js';
 import { runsLong, trackedTime } from '../../rules/job/timers.js';
 
 const draft = {
@@ -19,7 +19,7 @@ const context = {
   parties: { customer: { name: 'Harbor' } },
 };
 const after = (...steps) =>
-  steps.reduce((job, step) => ({ ...job, ...JOB_STEPS[step](job, context) }), draft);
+  steps.reduce((job, step) => ({ ...job, ...takeStep(step, { ...context, job }) }), draft);
 
 test('each forward step can be undone until the next is taken', () => {
   expect(after('send', 'backToDraft')).toMatchObject({
@@ -31,7 +31,7 @@ test('each forward step can be undone until the next is taken', () => {
   expect(after('send', 'accept', 'backToSent').estimateStatus).toBe('sent');
   expect(() => after('send', 'accept', 'schedule', 'backToSent')).toThrow(Refusal);
   expect(() =>
-    JOB_STEPS.reopen(after('send', 'accept', 'complete'), { invoice: { status: 'unpaid' } }),
+    takeStep('reopen', { job: after('send', 'accept', 'complete'), invoice: { status: 'unpaid' } }),
   ).toThrow(Refusal);
 });
 
@@ -44,11 +44,11 @@ test.each([
 });
 
 test('clearing the date unschedules a job, unless it has started', () => {
-  expect(JOB_STEPS.schedule(after('send', 'accept', 'schedule'), { day: null })).toEqual({
+  expect(takeStep('schedule', { job: after('send', 'accept', 'schedule'), day: null })).toEqual({
     scheduledDate: null,
     jobStatus: 'none',
   });
-  expect(JOB_STEPS.schedule(after('send', 'accept', 'start'), { day: null })).toEqual({
+  expect(takeStep('schedule', { job: after('send', 'accept', 'start'), day: null })).toEqual({
     scheduledDate: null,
   });
 });
@@ -57,21 +57,16 @@ test('no run of steps reprices a job, or works on one that is not accepted', () 
   const holds = (steps) => {
     let job = draft;
     for (const step of steps) {
-      try {
-        job = { ...job, ...JOB_STEPS[step](job, context) };
-      } catch (error) {
-        expect(error).toBeInstanceOf(Refusal);
-      }
+      const thread = { ...context, job };
+      if (can(step, thread)) job = { ...job, ...takeStep(step, thread) };
+      else expect(() => takeStep(step, thread)).toThrow(Refusal);
       expect(job.total).toBe(312);
       expect(job.jobStatus === 'none' || job.estimateStatus === 'accepted').toBe(true);
       expect(job.sentAs === null).toBe(job.estimateStatus === 'draft');
     }
   };
   fc.assert(
-    fc.property(
-      fc.array(fc.constantFrom(...Object.keys(JOB_STEPS)), { minLength: 20, maxLength: 40 }),
-      holds,
-    ),
+    fc.property(fc.array(fc.constantFrom(...STEP_NAMES), { minLength: 20, maxLength: 40 }), holds),
     { seed: 3, numRuns: 200 },
   );
 });

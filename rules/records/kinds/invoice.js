@@ -3,7 +3,7 @@ import { formatDay } from '../../text/days.js';
 import { formatMoney } from '../../text/format.js';
 import { PAYMENT_METHODS } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { amount, day, flag, id, oneOf, orNull } from '../../schemas.js';
+import { amount, day, id, oneOf, orNull } from '../../schemas.js';
 import { parties, work } from '../../document/schemas.js';
 
 /** True where the owner said so. One that its payments cover is paid only for as long as they do. */
@@ -14,16 +14,17 @@ export const UNPAID = { status: 'unpaid', method: null, paidDate: null, coveredB
 
 export const hasAddedWork = (billed) => Boolean(billed?.extras.some(({ added }) => added));
 
+// Its total and work are copies of its job's. Its status, method and paid date follow from the job's
+// payments. rules/records/thread.js keeps them so.
 export const invoice = {
   schema: v.looseObject({
     jobId: id,
     issueDate: day,
     dueDate: day,
-    total: amount,
     status: v.picklist(['unpaid', 'paid']),
     paidDate: orNull(day),
     method: orNull(oneOf(PAYMENT_METHODS)),
-    coveredByPayments: flag(false),
+    total: amount,
     issuedAs: orNull(v.looseObject({ ...parties, work })),
   }),
   belongsToJob: true,
