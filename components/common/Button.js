@@ -1,29 +1,13 @@
 import { LinearGradient } from 'expo-linear-gradient';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { paint, controlBox, gradient, radius, space, TARGET, tone } from '../../styles/theme';
 import { Icon } from './Icon';
 import { PressTarget } from './PressTarget';
 import { AppText } from './AppText';
 
-// A double tap must press neither the same button twice, nor the one that takes its place. So a
-// button rests briefly after it is pressed, and when it appears just after another was.
-const REST_MS = 350;
-let lastPressedAt = -Infinity;
-
-function useRest() {
-  const [resting, setResting] = useState(() => performance.now() - lastPressedAt < REST_MS);
-  useEffect(() => {
-    if (!resting) return undefined;
-    const timer = setTimeout(() => setResting(false), lastPressedAt + REST_MS - performance.now());
-    return () => clearTimeout(timer);
-  }, [resting]);
-  function rest() {
-    lastPressedAt = performance.now();
-    setResting(true);
-  }
-  return [resting, rest];
-}
+// An action that ends sooner shows no spinner, which would only flicker.
+const SLOW_MS = 350;
 
 const LOOKS = {
   main: { ink: paint.paper, ground: paint.navy, edge: paint.navy },
@@ -35,10 +19,7 @@ const LOOKS = {
   off: { ink: tone.plain.ink, ground: tone.plain.tint, edge: tone.plain.tint },
 };
 
-/**
- * `grow` shares a wrapping row with its neighbours. `label` replaces the title for a screen reader.
- * A `paused` button ignores presses without looking disabled.
- */
+/** `grow` shares a wrapping row with its neighbours. `label` replaces the title for a screen reader. */
 export function Button({
   title,
   label = title,
@@ -46,19 +27,18 @@ export function Button({
   look = 'outline',
   grow,
   disabled,
-  paused,
+  step,
+  repeats,
   onPress,
 }) {
-  const [resting, rest] = useRest();
   const [busy, setBusy] = useState(false);
   const { ink, ground, edge } = LOOKS[disabled ? 'off' : look];
   const isMain = look === 'main' && !disabled;
 
   function press() {
-    rest();
     const result = onPress();
     if (!result?.then) return result;
-    const slow = setTimeout(() => setBusy(true), REST_MS);
+    const slow = setTimeout(() => setBusy(true), SLOW_MS);
     return result.finally(() => {
       clearTimeout(slow);
       setBusy(false);
@@ -69,7 +49,7 @@ export function Button({
     <PressTarget
       label={label}
       aria-busy={busy}
-      disabled={disabled || paused || resting}
+      {...{ disabled, step, repeats }}
       onPress={press}
       style={[
         styles.face,
@@ -99,9 +79,9 @@ export function Button({
   );
 }
 
-export function IconButton({ icon, label, boxed, onPress }) {
+export function IconButton({ icon, boxed, ...target }) {
   return (
-    <PressTarget label={label} onPress={onPress} style={[styles.square, boxed && styles.boxed]}>
+    <PressTarget {...target} style={[styles.square, boxed && styles.boxed]}>
       <Icon name={icon} ink={boxed ? paint.action : paint.navy} size={28} />
     </PressTarget>
   );

@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { paint, space, surface } from '../../styles/theme';
 import { Button } from './Button';
+import { endTapWait } from './doubleTap';
 import { AppText } from './AppText';
 
 /** Our own, since a system alert's buttons are too small. Any answer closes it, then acts. */
@@ -20,6 +21,7 @@ export function Dialog({ title, message, answers = [], closeTitle = 'Cancel', on
           {/* By default the first tap would only close a keyboard that is still up. */}
           <ScrollView
             keyboardShouldPersistTaps="handled"
+            onScrollBeginDrag={endTapWait}
             style={styles.sheet}
             contentContainerStyle={styles.inside}
           >
@@ -57,7 +59,7 @@ export function AskingButton({ question, message, answer, onPress, ...button }) 
         <Dialog
           title={question}
           message={message}
-          answers={[{ title: answer, look, onPress }]}
+          answers={[{ title: answer, look, step: button.step, onPress }]}
           onClose={() => setAsking(false)}
         />
       )}

@@ -1,6 +1,7 @@
 import { createContext, useEffect, useMemo, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
+import { endTapWait } from './doubleTap';
 
 /** Lets a field ask to be seen, and know whether Save has been tried. */
 export const FormContext = createContext({
@@ -64,6 +65,7 @@ export function FormScroll({ attempts = 0, bottomInset, children }) {
       <ScrollView
         ref={scroller}
         keyboardShouldPersistTaps="handled"
+        onScrollBeginDrag={endTapWait}
         scrollEventThrottle={32}
         onScroll={({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y)}
         onLayout={({ nativeEvent }) => {

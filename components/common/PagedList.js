@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { ErrorBoundary } from 'react-error-boundary';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
+import { endTapWait } from './doubleTap';
 import { Tip } from './Tip';
 
 const BROKEN_ROW = <Tip tone="plain">This one could not be shown.</Tip>;
@@ -31,6 +32,7 @@ export function PagedList({ rows, renderRow, header, empty, loadMore }) {
       onEndReached={loadMore}
       maintainVisibleContentPosition={LET_ROWS_MOVE}
       keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={endTapWait}
       contentContainerStyle={styles.inset}
     />
   );

@@ -1,17 +1,13 @@
-import { createContext, Fragment, useContext, useState } from 'react';
+import { Fragment, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { radius, space, tone } from '../../styles/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Row } from './layout';
 
-const ListLength = createContext(0);
-
-/** Any of these may slide under the finger, so each is made anew, and so rests, when the list changes. */
 export function RemoveButton({ name, iconOnly, onPress }) {
   return (
     <Button
-      key={useContext(ListLength)}
       look="link"
       icon="trash-outline"
       title={iconOnly ? '' : 'Remove'}
@@ -53,7 +49,7 @@ export function RemovableList({ ids, nameOf, onRemove, onPutBack, children }) {
       <Removed key={`removed ${item.id}`} name={nameOf(item, index)} onPutBack={putBack} />,
     );
   }
-  return <ListLength value={ids.length}>{rows}</ListLength>;
+  return rows;
 }
 
 const styles = StyleSheet.create({

@@ -11,7 +11,9 @@ export function TopBar({ title, back, aside }) {
   const { top } = useSafeAreaInsets();
   return (
     <Row style={[styles.bar, { paddingTop: top }, !back && styles.withoutBack]}>
-      {back && <IconButton icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />}
+      {back && (
+        <IconButton repeats icon="chevron-back" label="Back" onPress={() => navigation.goBack()} />
+      )}
       <Row wrap spread style={styles.rest}>
         <AppText as="title" role="heading" ink={paint.navy}>
           {title}

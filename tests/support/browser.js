@@ -6,7 +6,7 @@ import { startForecastSource, ZONE } from './forecastSource.js';
 import { startMailServer } from './mailServer.js';
 import { pricedBusiness } from './records.js';
 import { startServer } from './server.js';
-import { until } from './waiting.js';
+import { pause, until } from './waiting.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
@@ -18,15 +18,46 @@ export const launchOptions = () => ({
   args: ['--disable-quic', '--use-fake-device-for-media-stream'],
 });
 
+/**
+ * Runs in the page. A script taps faster than anyone, and the app would take some of that for double
+ * taps. So each single click begins with a nudge of the wheel, which ends the app's wait.
+ */
+const nudgeBeforeSingleClicks = () =>
+  window.addEventListener(
+    'mousedown',
+    ({ detail }) => detail === 1 && document.dispatchEvent(new WheelEvent('wheel')),
+    { capture: true },
+  );
+
 /** The owner's hands and eyes. Controls are found as a screen reader finds them. */
 function handsOn(page) {
   const role = (kind, name, within = page) => within.getByRole(kind, { name, exact: true });
   const text = (words) => page.getByText(words).filter({ visible: true });
+  let devtools;
   const phone = {
     page,
     role,
     text,
     tap: (name, within) => role('button', name, within).click(),
+    /** Taps a control, and the same place `gapMs` later, whatever is there by then. */
+    async doubleTap(locator, gapMs) {
+      await locator.click({ trial: true });
+      const { x, y, width, height } = await locator.boundingBox();
+      const tap = { x: x + width / 2, y: y + height / 2, time: Date.now() };
+      await phone.tapAt(tap);
+      await pause(gapMs);
+      await phone.tapAt({ ...tap, time: tap.time + gapMs, clickCount: 2 });
+    },
+    /** The tap bears `time`, however late a busy machine delivers it. A `clickCount` of 2 has no nudge. */
+    async tapAt({ x, y, time, clickCount = 1 }) {
+      devtools ??= await page.context().newCDPSession(page);
+      const tap = { x, y, clickCount, button: 'left', timestamp: time / 1000 };
+      await Promise.all(
+        ['mousePressed', 'mouseReleased'].map((type) =>
+          devtools.send('Input.dispatchMouseEvent', { type, ...tap }),
+        ),
+      );
+    },
     tab: (name) => role('tab', name).click(),
     pick: (name) => page.getByRole('radio', { name: new RegExp(`^${name}\\b`) }).click(),
     flip: (name) => role('switch', name).click(),
@@ -114,6 +145,7 @@ export async function startWorld(env) {
       );
     }
     const page = await context.newPage();
+    await page.addInitScript(nudgeBeforeSingleClicks);
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on(
       'request',

@@ -1,6 +1,7 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { RATE_LABELS } from '../../../rules/pricing/rateLabels';
 import { commaReading } from '../../../rules/text/numbers';
+import { acceptFieldTap, endTapWait } from '../doubleTap';
 import { FormContext } from '../FormScroll';
 import { selectText } from './selectText';
 import { InputProps, TextBox } from './TextBox';
@@ -74,7 +75,9 @@ export function TextField({
     multiline,
     // On iOS this also puts a Done key above the number pad, which has none.
     enterKeyHint: multiline ? undefined : 'done',
+    onPress: acceptFieldTap,
     onChangeText(text) {
+      endTapWait();
       setTyped(true);
       onChange(text)?.catch?.(showFailure);
     },
