@@ -1,3 +1,4 @@
+import { dequal } from 'dequal';
 import { editedFields, refuseIfTooLarge } from '../rules/form/readEstimate';
 import { refuseUnless } from '../rules/refusal';
 import { lastJobOf } from './customers';
@@ -31,10 +32,11 @@ export async function saveEstimate(sql, { jobId, before, fields, newCustomer }) 
     revision: 1,
     createdAt: sql.timestamp(),
   };
-  await editRecord(
-    sql,
-    'job',
-    jobId,
-    job ? editedFields(before ?? job, fields) : { ...fields, ...opening },
+  const changes = job ? editedFields(before ?? job, fields) : { ...fields, ...opening };
+  // A sync can land between the form's last look at the job and this transaction.
+  refuseUnless(
+    !before || !job || Object.keys(changes).every((key) => dequal(job[key], before[key])),
+    'Another phone has just changed this estimate. Save again to see how.',
   );
+  await editRecord(sql, 'job', jobId, changes);
 }

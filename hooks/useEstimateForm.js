@@ -2,7 +2,7 @@
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { findCustomerToQuote } from '../db/estimates';
-import { findItem } from '../rules/form/listChanges';
+import { findItem } from '../rules/form/estimateForm';
 import { quote } from '../rules/form/quote';
 import { readEstimate } from '../rules/form/readEstimate';
 import { pick } from '../rules/objects';

@@ -5,15 +5,18 @@ import { create } from 'zustand';
 import { findCustomerToQuote, saveEstimate as saveJob } from '../db/estimates';
 import { editRecords } from '../db/records';
 import { findRecord } from '../db/rows';
-import * as forms from '../rules/form/estimateChanges';
-import { priceLeadItem as withLeadItem } from '../rules/form/leadChanges';
-import { changeItem, findItem, withFields } from '../rules/form/listChanges';
-import { readTypedPrice } from '../rules/form/mediaPrice';
+import * as forms from '../rules/form/estimateForm';
+import {
+  changeItem,
+  findItem,
+  priceLeadItem as withLeadItem,
+  withFields,
+} from '../rules/form/estimateForm';
 import { quote } from '../rules/form/quote';
-import { rateInUse, resetRate } from '../rules/form/rateChanges';
+import { rateInUse, resetRate } from '../rules/form/surfaceForm';
 import { readEstimate } from '../rules/form/readEstimate';
 import { rebaseForm } from '../rules/form/rebaseForm';
-import * as sites from '../rules/form/siteChanges';
+import * as sites from '../rules/form/customerAndSite';
 import { memoize } from '../rules/memoize';
 import { isEmpty, omit } from '../rules/objects';
 import { keptRateOf } from '../rules/pricing/settings';
@@ -28,7 +31,10 @@ const uneditedForm = memoize(forms.formEditing);
 const isUneditedDraft = ({ before, form }) =>
   Boolean(before) && forms.isSameTyping(form, uneditedForm(before, useSettings.getState()));
 
-/** Its draft is `{ jobId, before, form }`, where `before` is the job as it stood when editing began. */
+/**
+ * Its draft is `{ jobId, before, form, clashes }`. `before` is the saved job that the form is typed
+ * over, and `clashes` says what another phone has changed there that was changed here too.
+ */
 export const useEstimate = createDraftStore(isUneditedDraft);
 
 const FOLDED = {
@@ -60,23 +66,26 @@ async function freshDraft({ editId, copyId }, settings) {
 
 /** The draft of an edit, with whatever another phone has since changed on its job brought in. */
 async function caughtUp(draft) {
-  const { jobId, before, form } = draft;
+  const { jobId, before, form, clashes = [] } = draft;
   const job = before && (await currentAccount().db.read(findRecord, 'job', jobId));
   if (!job) return draft;
-  const [base, theirs] = [before, job].map((saved) =>
-    forms.formEditing(saved, useSettings.getState()),
-  );
-  return { jobId, before: job, form: rebaseForm(base, form, theirs) };
+  const rebased = rebaseForm(form, before, job, useSettings.getState());
+  return { jobId, before: job, form: rebased.form, clashes: [...clashes, ...rebased.clashes] };
 }
 
-/** The owner must see a total before it is saved, so one that another phone has just moved stops Save once. */
+/** Save stops once where another phone has just moved the total, or changed a field that it would overwrite. */
 async function catchUpBeforeSaving() {
   const { draft } = useEstimate.getState();
   const current = await caughtUp(draft);
-  if (dequal(current.form, draft.form)) return current;
+  const newClashes = current.clashes?.slice(draft.clashes?.length) ?? [];
+  if (dequal(current.form, draft.form) && newClashes.length === 0) return current;
   useEstimate.change(current);
   const [shown, now] = [draft, current].map(
     ({ form }) => quote(form, useSettings.getState()).price?.total,
+  );
+  refuseUnless(
+    newClashes.length === 0,
+    `Another phone changed this estimate. ${newClashes.join(' ')} Save again to keep yours.`,
   );
   refuseUnless(
     shown === now,
@@ -194,18 +203,12 @@ export async function locateIfUsual() {
   if (isUsual && currentForm().lat === null) await takeLocation({ unasked: true });
 }
 
-// Pricing a media that was removed brings it back.
-const mediaRecord = (surface, typed) => ({
-  [surface.mediaTypeId]: {
-    pricePerLb: readTypedPrice(typed).value ?? 0,
-    boughtBy: typed.boughtBy,
-  },
-});
-
 /** Media prices follows each keystroke, so that it never holds a price that the owner has corrected. */
 export function typeMediaPrice(surface, typed) {
   changeForm(forms.typeMediaPrice, surface.mediaTypeId, typed);
-  return currentAccount().db.write(editRecords, 'mediaType', mediaRecord(surface, typed));
+  return currentAccount().db.write(editRecords, 'mediaType', {
+    [surface.mediaTypeId]: forms.mediaRecord(typed),
+  });
 }
 
 /** Makes a surface's adjusted rate the usual one for its choices. */
@@ -225,12 +228,7 @@ export async function saveEstimate() {
     return null;
   }
   await useEstimate.save(async (sql) => {
-    // A draft from release 1.0 may hold a price that never reached Media prices.
-    for (const surface of form.surfaces) {
-      const typed = form.mediaPrices[surface.mediaTypeId];
-      if (typed?.isKept === false && readTypedPrice(typed).value)
-        await editRecords(sql, 'mediaType', mediaRecord(surface, typed));
-    }
+    await editRecords(sql, 'mediaType', forms.typedMediaPrices(form));
     await saveJob(sql, { jobId, before, fields, newCustomer });
   });
   useEstimateView.setState({ purpose: null });

@@ -7,8 +7,9 @@ import {
   useSurfaceFields,
 } from '../../hooks/useEstimateForm';
 import { asTyped } from '../../rules/form/fieldReaders';
-import { adjustRate, canKeepRate, resetRate, stepMarkup } from '../../rules/form/rateChanges';
-import { isTaxExempt } from '../../rules/form/siteChanges';
+import { adjustRate, canKeepRate, resetRate } from '../../rules/form/surfaceForm';
+import { stepMarkup } from '../../rules/form/estimateForm';
+import { isTaxExempt } from '../../rules/form/customerAndSite';
 import { CHOICES, SURFACE_RATES } from '../../rules/pricing/surface';
 import { JOB_RATES } from '../../rules/pricing/priceJob';
 import {
@@ -70,8 +71,8 @@ export function MarkupStepper() {
   return (
     <Adjustment
       {...markup}
-      before={<IconButton boxed icon="remove" label="Less markup" onPress={step(-1)} />}
-      after={<IconButton boxed icon="add" label="More markup" onPress={step(1)} />}
+      before={<IconButton boxed repeats icon="remove" label="Less markup" onPress={step(-1)} />}
+      after={<IconButton boxed repeats icon="add" label="More markup" onPress={step(1)} />}
     />
   );
 }

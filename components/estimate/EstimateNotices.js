@@ -16,10 +16,17 @@ function RateNotice({ job }) {
 
 export function EstimateNotices({ onStartOver }) {
   const before = useEstimate(({ draft }) => draft.before);
+  const clashes = useEstimate(({ draft }) => draft.clashes);
   const resumed = useEstimate((estimate) => estimate.resumed);
   return (
     <>
       {resumed && <DraftNotice onStartOver={onStartOver} />}
+      {clashes?.length > 0 && (
+        <Tip
+          icon="phone-portrait"
+          lines={['Another phone changed this too. Save keeps yours.', ...clashes]}
+        />
+      )}
       {before && <RateNotice job={before} />}
     </>
   );

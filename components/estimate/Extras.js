@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useForm, useItemErrors } from '../../hooks/useEstimateForm';
-import { EXTRA_FORM } from '../../rules/form/extraForm';
-import { includedExtras } from '../../rules/form/leadChanges';
-import { findItem, insertItem, removeItem } from '../../rules/form/listChanges';
-import { extraAsShown, foldedExtras, extraTitle } from '../../rules/form/summaries';
+import { EXTRA_FORM, extraTitle } from '../../rules/form/extraForm';
+import { includedExtras } from '../../rules/form/leadPaint';
+import { findItem, insertItem, removeItem } from '../../rules/form/estimateForm';
+import { extraAsShown, foldedExtras } from '../../rules/form/summaries';
 import {
   changeForm,
   currentForm,

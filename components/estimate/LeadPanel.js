@@ -1,5 +1,6 @@
 import { useForm, useFormErrors } from '../../hooks/useEstimateForm';
-import { hasLead, leadAnswer, leaveOutLeadItem } from '../../rules/form/leadChanges';
+import { hasLead, leadAnswer } from '../../rules/form/leadPaint';
+import { leaveOutLeadItem } from '../../rules/form/estimateForm';
 import { leadWaste } from '../../rules/form/summaries';
 import { LEAD_ITEMS } from '../../rules/trade';
 import { changeForm, priceLeadItem } from '../../store/estimate';

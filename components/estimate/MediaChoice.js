@@ -1,7 +1,6 @@
 import { useFormFields, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
 import { asksMediaPrice } from '../../rules/form/mediaPrice';
-import { waiveMedia, waivesMedia } from '../../rules/form/rateChanges';
-import { choose } from '../../rules/form/surfaceChanges';
+import { choose, waiveMedia, waivesMedia } from '../../rules/form/surfaceForm';
 import { mapValues } from '../../rules/objects';
 import { formatRate } from '../../rules/pricing/rateLabels';
 import { nameOfMedia } from '../../rules/pricing/settings';

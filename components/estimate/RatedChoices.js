@@ -1,6 +1,5 @@
 import { useSurfaceFields } from '../../hooks/useEstimateForm';
-import { rateInUse } from '../../rules/form/rateChanges';
-import { choose } from '../../rules/form/surfaceChanges';
+import { choose, rateInUse } from '../../rules/form/surfaceForm';
 import { CHOICES } from '../../rules/pricing/surface';
 import { formatRate, RATE_SOURCES } from '../../rules/pricing/rateLabels';
 import { TABLE_OF_RATE } from '../../rules/pricing/settings';

@@ -1,5 +1,5 @@
 import { Fragment } from 'react';
-import { surfaceTitle } from '../../rules/form/surfaceChanges';
+import { surfaceTitle } from '../../rules/form/surfaceForm';
 import { measure, SHAPES } from '../../rules/pricing/measure';
 import { formatCombination } from '../../rules/pricing/rateLabels';
 import { formatArea, formatNumber, joinWithDots } from '../../rules/text/format';

@@ -1,5 +1,5 @@
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { clearLocation, isLocationInDoubt, keepLocation } from '../../rules/form/siteChanges';
+import { clearLocation, isLocationInDoubt, keepLocation } from '../../rules/form/customerAndSite';
 import { placeOf } from '../../rules/job/weather';
 import { changeForm, setFields, takeLocation } from '../../store/estimate';
 import { AppText } from '../common/AppText';

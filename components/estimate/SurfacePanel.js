@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
-import { withFields } from '../../rules/form/listChanges';
+import { withFields } from '../../rules/form/estimateForm';
 import { areaSummary } from '../../rules/form/summaries';
-import { isBlankSurface, typeArea } from '../../rules/form/surfaceChanges';
+import { isBlankSurface, typeArea } from '../../rules/form/surfaceForm';
 import { SURFACE_RATES } from '../../rules/pricing/surface';
 import { formatArea } from '../../rules/text/format';
 import { changeSurface, currentSurface, useEstimateView } from '../../store/estimate';

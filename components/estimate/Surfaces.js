@@ -1,7 +1,7 @@
 import { useForm } from '../../hooks/useEstimateForm';
-import { findItem, insertItem, removeItem } from '../../rules/form/listChanges';
+import { findItem, insertItem, removeItem } from '../../rules/form/estimateForm';
 import { foldedSurfaces } from '../../rules/form/summaries';
-import { surfaceTitle } from '../../rules/form/surfaceChanges';
+import { surfaceTitle } from '../../rules/form/surfaceForm';
 import { changeForm, currentForm, openSurface, useEstimateView } from '../../store/estimate';
 import { RemovableList } from '../common/RemovableList';
 import { FoldedItem } from './FoldedItem';

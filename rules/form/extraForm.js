@@ -1,7 +1,15 @@
 // One extra as it is typed, on an estimate or as work added to a job.
-import { omit, pick } from '../objects.js';
+import { mapValues, omit, pick } from '../objects.js';
+import { EXTRA_FIELDS } from '../pricing/extra.js';
 import { readLimited } from '../text/numbers.js';
-import { asSwitched, asTyped, optionalText, requiredName, requiredNumber } from './fieldReaders.js';
+import {
+  asSwitched,
+  asTyped,
+  defaultsOf,
+  optionalText,
+  requiredName,
+  requiredNumber,
+} from './fieldReaders.js';
 
 const MINUS = /^\s*(\$?)\s*[-−–]/;
 
@@ -22,31 +30,33 @@ export const EXTRA_FORM = {
   taxable: asSwitched,
 };
 
-export const BLANK_EXTRA = {
-  description: '',
-  quantity: '1',
-  unit: '',
-  unitPrice: '',
-  discount: false,
-  taxable: true,
-};
+const TYPED_FIELDS = Object.keys(EXTRA_FIELDS).filter((key) => key in EXTRA_FORM);
+
+const DEFAULTS = defaultsOf(EXTRA_FIELDS);
 
 /** What a job stores of the values that EXTRA_FORM read. */
-export const extraFrom = (values) =>
-  pick(values, ['description', 'quantity', 'unit', 'unitPrice', 'taxable']);
+export const extraFrom = (values) => pick(values, TYPED_FIELDS);
 
 /** A stored extra as its fields show it. */
-export const typedExtra = ({ description, quantity, unit, unitPrice, taxable }) => ({
-  description,
-  quantity: asTyped(quantity),
-  unit: asTyped(unit),
-  unitPrice: asTyped(Math.abs(unitPrice)),
-  discount: unitPrice < 0,
-  taxable,
+const typedFields = (stored) => ({
+  ...mapValues(extraFrom(stored), asTyped),
+  unitPrice: asTyped(stored.unitPrice && Math.abs(stored.unitPrice)),
+  discount: stored.unitPrice < 0,
 });
+
+export const BLANK_EXTRA = typedFields({ ...DEFAULTS, quantity: 1 });
+
+/** The fields that pass between an estimate's form and its job as they are. */
+export const PLAIN_EXTRA = Object.keys(omit(EXTRA_FIELDS, TYPED_FIELDS));
+
+export const newExtra = (id) => ({ ...DEFAULTS, ...BLANK_EXTRA, id });
+
+export const typedExtra = (stored) => ({ ...pick(stored, PLAIN_EXTRA), ...typedFields(stored) });
 
 /** The fields that an earlier job's line fills in. The quantity stays as typed, unless it counted another `unit`. */
 export function reusedExtra(line, unit) {
-  const typed = typedExtra(line);
+  const typed = typedFields(line);
   return unit.trim() && unit.trim() !== typed.unit ? typed : omit(typed, ['quantity']);
 }
+
+export const extraTitle = ({ description }, index) => description.trim() || `Extra ${index + 1}`;

@@ -1,4 +1,6 @@
 // Readers turn what a field holds into `{ value }` or `{ error }`.
+import { getDefault } from 'valibot';
+import { mapValues } from '../objects.js';
 import { readEmail } from '../text/email.js';
 import { formatNumber } from '../text/format.js';
 import { TEXT_LIMITS } from '../limits.js';
@@ -54,3 +56,6 @@ export function readFields(readers, typed) {
 
 /** A stored value as a field shows it. */
 export const asTyped = (value) => (typeof value === 'boolean' ? value : String(value ?? ''));
+
+/** What each field of a surface's or an extra's table holds until the owner sets it. */
+export const defaultsOf = (table) => mapValues(table, ({ schema }) => getDefault(schema) ?? null);

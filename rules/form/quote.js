@@ -9,12 +9,12 @@ import { jobRates, nameOfMedia, surfaceRates } from '../pricing/settings.js';
 import { storedPrice } from '../pricing/storedPrice.js';
 import { readLimited } from '../text/numbers.js';
 import { MEDIA } from '../trade.js';
-import { EXTRA_FORM, extraFrom } from './extraForm.js';
-import { asTyped, optionalName, readFields } from './fieldReaders.js';
-import { hasLead, includedExtras, leadAnswer, tonsOfWaste } from './leadChanges.js';
+import { EXTRA_FORM, extraFrom, PLAIN_EXTRA } from './extraForm.js';
+import { asTyped, readFields } from './fieldReaders.js';
+import { hasLead, includedExtras, leadAnswer, tonsOfWaste } from './leadPaint.js';
 import { asksMediaPrice, readTypedPrice } from './mediaPrice.js';
-import { isTaxExempt } from './siteChanges.js';
-import { areaOf, isBlankSurface, isTyped } from './surfaceChanges.js';
+import { isTaxExempt } from './customerAndSite.js';
+import { areaOf, isBlankSurface, isTyped, PLAIN_SURFACE, SURFACE_FORM } from './surfaceForm.js';
 
 // These stop Save, but not the total.
 const WORDS = ['name', 'description', 'unit'];
@@ -46,7 +46,7 @@ const readSurface = memoize((surface, mediaPrices, settings) => {
   const typed = readFields(
     {
       area: () => readArea(surface),
-      name: optionalName,
+      ...SURFACE_FORM,
       ...(asks && { mediaPrice: () => readMediaPrice(mediaPrices[mediaTypeId], mediaName) }),
     },
     surface,
@@ -55,8 +55,8 @@ const readSurface = memoize((surface, mediaPrices, settings) => {
   return {
     errors: { ...typed.errors, ...rates.errors },
     value: {
-      ...pick(surface, ['id', 'mediaTypeId', 'condition', 'complexity']),
-      name: typed.values.name,
+      ...pick(surface, PLAIN_SURFACE),
+      ...pick(typed.values, Object.keys(SURFACE_FORM)),
       areaSqft: typed.values.area,
       shapes: surface.shapes.map((shape) => omit(shape, ['id'])),
       mediaName: mediaTypeId in MEDIA ? null : mediaName,
@@ -70,7 +70,7 @@ const readExtra = memoize((extra, quantity) => {
   const { values, errors } = readFields(EXTRA_FORM, { ...extra, quantity });
   return {
     errors,
-    value: { id: extra.id, ...extraFrom(values), leadItem: extra.leadItem },
+    value: { ...pick(extra, PLAIN_EXTRA), ...extraFrom(values) },
   };
 });
 
@@ -105,17 +105,12 @@ function readTerms(form, settings) {
   const rates = readRates(JOB_RATES, jobRates(settings, isExempt), form.adjusted);
   const setPrice =
     form.setPrice === null ? { value: null } : readLimited('setPrice', form.setPrice);
-  const taxExempt = isExempt && rates.values.taxPct === 0;
   return {
     errors: { ...rates.errors, ...(setPrice.error && { setPrice: setPrice.error }) },
     values: {
       ...rates.values,
       setPrice: setPrice.value,
-      taxExempt,
-      // Marked as adjusted, the 0% outlasts an edit on a phone that knows nothing of exemption.
-      adjustedRates: JOB_RATES.filter(
-        (key) => key in form.adjusted || (taxExempt && key === 'taxPct'),
-      ),
+      taxExempt: isExempt && rates.values.taxPct === 0,
     },
   };
 }

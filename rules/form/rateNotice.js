@@ -5,17 +5,16 @@ import { SURFACE_RATES, CHOICES } from '../pricing/surface.js';
 import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import { jobRates, surfaceRates } from '../pricing/settings.js';
 import { formatMoney } from '../text/format.js';
-import { formEditing } from './estimateChanges.js';
-import { findItem } from './listChanges.js';
+import { findItem, formEditing } from './estimateForm.js';
 import { quote, tryPrice } from './quote.js';
-import { isTaxExempt } from './siteChanges.js';
-import { surfaceTitle } from './surfaceChanges.js';
+import { isTaxExempt } from './customerAndSite.js';
+import { surfaceTitle } from './surfaceForm.js';
 
 /** The rates that were not adjusted, then or now, and that today differ from the saved ones. */
 const movedRates = (keys, saved, typed, today) =>
   keys
     .filter((key) => !(key in typed.adjusted) && today[key] !== saved[key])
-    .filter((key) => !saved.adjustedRates.includes(key) || (key === 'taxPct' && saved.taxExempt))
+    .filter((key) => !saved.adjustedRates.includes(key))
     // A media that has lost its price is asked for, never quoted at $0.
     .filter((key) => key !== 'pricePerLb' || today[key] > 0)
     .map((key) => ({ key, was: saved[key], is: today[key] }));

@@ -4,20 +4,21 @@ import { MAX_PRICE_CHARS } from '../limits.js';
 import { memoize } from '../memoize.js';
 import { isEmpty, pick } from '../objects.js';
 import { NOTHING_ON_TOP } from '../pricing/bill.js';
-import { PRICE_FIELDS } from '../pricing/storedPrice.js';
+import { estimateOf, PRICE_FIELDS, TOTAL_FIELDS } from '../pricing/storedPrice.js';
 import { refuseUnless } from '../refusal.js';
 import { LEAD_ITEMS } from '../trade.js';
+import { findItem } from './estimateForm.js';
 import { optionalText, readFields } from './fieldReaders.js';
-import { hasLead, leadAnswer } from './leadChanges.js';
+import { hasLead, leadAnswer } from './leadPaint.js';
 import { CUSTOMER_FORM } from './plainForms.js';
 import { quote } from './quote.js';
-import { isLocationInDoubt } from './siteChanges.js';
+import { isLocationInDoubt } from './customerAndSite.js';
 
 const WORDS = { siteAddress: optionalText('address'), description: optionalText('paragraph') };
 
 // Each group is saved whole or not at all, or a total could part from its rates.
 const FIELD_GROUPS = [
-  [...PRICE_FIELDS, ...Object.keys(NOTHING_ON_TOP)],
+  [...PRICE_FIELDS, ...TOTAL_FIELDS, ...Object.keys(NOTHING_ON_TOP)],
   ['siteAddress', 'lat', 'lon'],
   ['customerId'],
   ['outdoor'],
@@ -57,9 +58,18 @@ export const refuseIfTooLarge = (fields) =>
     'This estimate has too many shapes to save. Use Quantity for repeats, or split it in two.',
   );
 
+/** A newer release may have written fields that this form has no place for. They stay on their item. */
+function withUnknownFields(before, fields) {
+  const saved = estimateOf(before);
+  const over = (list) =>
+    fields[list].map((item) => ({ ...findItem(saved, list, item.id), ...item }));
+  return { ...fields, surfaces: over('surfaces'), extras: over('extras') };
+}
+
 /** The fields that an edit changed, so that it leaves the rest as another phone may have set them. */
-export function editedFields(before, fields) {
-  // The lines follow from the rest, and an earlier release stored none.
+export function editedFields(before, typedFields) {
+  const fields = withUnknownFields(before, typedFields);
+  // The lines follow from the rest, and stay as they were stored while none of that changes.
   const differs = (key) => key !== 'lines' && !dequal(before[key], fields[key]);
   return pick(fields, FIELD_GROUPS.filter((group) => group.some(differs)).flat());
 }

@@ -6,10 +6,11 @@ import { extraAmount } from '../pricing/extra.js';
 import { formatCombination } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
 import { countOf, formatArea, formatMoney } from '../text/format.js';
-import { includedExtras } from './leadChanges.js';
-import { findItem } from './listChanges.js';
+import { includedExtras } from './leadPaint.js';
+import { findItem } from './estimateForm.js';
+import { extraTitle } from './extraForm.js';
 import { quote } from './quote.js';
-import { areaOf, isTyped, surfaceTitle } from './surfaceChanges.js';
+import { areaOf, isTyped, surfaceTitle } from './surfaceForm.js';
 
 const firstError = (read) => Object.values(read?.errors ?? {})[0];
 
@@ -49,8 +50,6 @@ export function foldedSurfaces(form, settings, openId) {
     isOpen(surface) ? null : summarizeSurface(surface, items[surface.id], settings, index),
   );
 }
-
-export const extraTitle = ({ description }, index) => description.trim() || `Extra ${index + 1}`;
 
 const summarizeExtra = memoize((extra, read, index) => {
   const isPriced = read?.value.quantity !== undefined && read.value.unitPrice !== undefined;

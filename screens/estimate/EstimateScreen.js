@@ -15,7 +15,7 @@ import { SitePanel } from '../../components/estimate/SitePanel';
 import { Surfaces } from '../../components/estimate/Surfaces';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useQuote } from '../../hooks/useEstimateForm';
-import { areaOf } from '../../rules/form/surfaceChanges';
+import { areaOf } from '../../rules/form/surfaceForm';
 import { totalCaption } from '../../rules/pricing/breakdown';
 import { formatMoney } from '../../rules/text/format';
 import {

@@ -16,8 +16,8 @@ import {
   insertItem,
   removeItem,
   withFields,
-} from '../../rules/form/listChanges';
-import { followShapes, isTyped } from '../../rules/form/surfaceChanges';
+} from '../../rules/form/estimateForm';
+import { followShapes, isTyped } from '../../rules/form/surfaceForm';
 import { measure, newShape, SHAPES } from '../../rules/pricing/measure';
 import { countOf, formatArea } from '../../rules/text/format';
 import { changeSurface } from '../../store/estimate';

@@ -2,11 +2,11 @@
 import { readDocument } from '../../db/documents';
 import { readLikeJobs, searchPastLines } from '../../db/pastWork';
 import { findRecord } from '../../db/rows';
+import { withFields } from '../../rules/form/estimateForm';
 import { applyPreset } from '../../rules/form/presetChanges';
 import { quote } from '../../rules/form/quote';
-import { adjustRate } from '../../rules/form/rateChanges';
+import { adjustRate, choose, typeArea } from '../../rules/form/surfaceForm';
 import { suggestionsOn, takeSuggestions } from '../../rules/form/suggestions';
-import { choose, typeArea } from '../../rules/form/surfaceChanges';
 import { barePhone } from '../support/barePhone';
 import { app, launch, signInAs } from '../support/launch';
 import {
@@ -259,12 +259,61 @@ describe("the owner's own rates", () => {
     const jobId = await estimate.saveEstimate();
     await app.stepJob(jobId, 'send');
     await app.editSettings('mediaType', { [cob.id]: { name: 'Cob grit' } });
-    expect((await read(readDocument, jobId, 'estimate')).document.work.mediaName).toBe('Corn cob');
+    expect((await read(readDocument, jobId, 'estimate')).document.work.surfaces[0].mediaName).toBe(
+      'Corn cob',
+    );
 
     await app.removeMedia(cob.id);
     await until(() => !settings().mediaType[cob.id]);
     await estimate.openEstimate({ copyId: jobId });
     expect(quoted().items.first.errors.mediaPrice).toMatch(/^Enter what corn cob costs/);
+  });
+});
+
+test('editing a Draft keeps its GPS, and the fields that only a newer release knows', async () => {
+  const draft = job(harbor, { lat: 33.2, lon: -87.5, permit: 'A-17' });
+  await signInWith(draft);
+  await estimate.openEstimate({ editId: draft.id });
+  onSurface(typeArea, '300');
+  estimate.setFields({ siteAddress: '12 Dock Road, Unit 2' });
+  await estimate.saveEstimate();
+  expect(await read(findRecord, 'job', draft.id)).toMatchObject({
+    total: 766.41,
+    lat: 33.2,
+    lon: -87.5,
+    permit: 'A-17',
+  });
+});
+
+describe('B saves 900 sq ft while A has Edit open', () => {
+  const draft = job(harbor);
+  const savedSurface = async () => (await read(findRecord, 'job', draft.id)).surfaces[0];
+
+  beforeEach(async () => {
+    await signInWith(draft);
+    await estimate.openEstimate({ editId: draft.id });
+    await account.push([
+      repriced(editOf(draft, {}), { surfaces: [surface({ id: 'first', areaSqft: 900 })] }),
+    ]);
+    app.syncNow();
+    await until(async () => (await savedSurface()).areaSqft === 900);
+  });
+
+  test('A names the surface and saves: the name and 900', async () => {
+    onSurface(withFields, { name: 'Hull' });
+    await expect(estimate.saveEstimate()).rejects.toThrow('Check the total, then save.');
+    await estimate.saveEstimate();
+    expect(await savedSurface()).toMatchObject({ name: 'Hull', areaSqft: 900 });
+  });
+
+  test('A changes the area too, and is told before it is overwritten', async () => {
+    onSurface(typeArea, '300');
+    await expect(estimate.saveEstimate()).rejects.toThrow('the other phone has 900 sq ft.');
+    await kill();
+    await estimate.openEstimate({ editId: draft.id });
+    expect(estimate.useEstimate.getState().draft.clashes).toHaveLength(1);
+    await estimate.saveEstimate();
+    expect((await savedSurface()).areaSqft).toBe(300);
   });
 });
 

@@ -5,7 +5,7 @@ import {
   newSurface,
   typeArea,
   withArea,
-} from '../../rules/form/surfaceChanges.js';
+} from '../../rules/form/surfaceForm.js';
 import { measure, newShape } from '../../rules/pricing/measure.js';
 
 const shape = (kind, sizes, more) => ({

@@ -1,6 +1,6 @@
-import { blankForm, formEditing } from '../../rules/form/estimateChanges.js';
+import { blankForm, formEditing } from '../../rules/form/estimateForm.js';
 import { readEstimate } from '../../rules/form/readEstimate.js';
-import * as sites from '../../rules/form/siteChanges.js';
+import * as sites from '../../rules/form/customerAndSite.js';
 import { boat, savedJob, settings } from '../support/estimateForms.js';
 
 const [harbor, ridge] = ['harbor', 'ridge'].map((id) => ({ id, taxExempt: false }));

@@ -1,9 +1,14 @@
 // Estimates as the owner would have typed them.
-import { addExtra, addSurface, blankForm } from '../../rules/form/estimateChanges.js';
-import { changeItem, withFields } from '../../rules/form/listChanges.js';
+import {
+  addExtra,
+  addSurface,
+  blankForm,
+  changeItem,
+  withFields,
+} from '../../rules/form/estimateForm.js';
 import { applyPreset } from '../../rules/form/presetChanges.js';
 import { readEstimate } from '../../rules/form/readEstimate.js';
-import { typeArea } from '../../rules/form/surfaceChanges.js';
+import { typeArea } from '../../rules/form/surfaceForm.js';
 import { readPayload } from '../../rules/records/validate.js';
 import { pricedBusiness, settingsOf } from './records.js';
 

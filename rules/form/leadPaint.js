@@ -3,9 +3,7 @@ import { Big } from 'big.js';
 import { LIMITS } from '../limits.js';
 import { sum } from '../pricing/money.js';
 import { searchWords } from '../text/search.js';
-import { LEAD_ITEMS, POUNDS_IN } from '../trade.js';
-import { BLANK_EXTRA } from './extraForm.js';
-import { insertItem } from './listChanges.js';
+import { POUNDS_IN } from '../trade.js';
 
 const isLead = ({ condition }) => condition === 'lead_paint';
 
@@ -26,7 +24,7 @@ export const includedExtras = ({ extras, notIncluded }) =>
   extras.filter(({ leadItem }) => !notIncluded.includes(leadItem));
 
 // An ordinary extra called Containment is the containment, or a PDF could charge for it and disown it.
-const isNamedAs = ({ leadItem, description }, item) =>
+export const isNamedAs = ({ leadItem, description }, item) =>
   !leadItem && [item, `lead ${item}`].includes(searchWords(description).join(' '));
 
 /** 'priced', 'notIncluded', or null while the owner has not said. */
@@ -34,27 +32,4 @@ export function leadAnswer({ extras, notIncluded }, item) {
   if (extras.some((extra) => isNamedAs(extra, item))) return 'priced';
   if (notIncluded.includes(item)) return 'notIncluded';
   return extras.some(({ leadItem }) => leadItem === item) ? 'priced' : null;
-}
-
-export const leaveOutLeadItem = (form, item) => ({
-  ...form,
-  extras: form.extras.map((extra) =>
-    isNamedAs(extra, item) ? { ...extra, leadItem: item } : extra,
-  ),
-  notIncluded: Object.keys(LEAD_ITEMS).filter(
-    (key) => key === item || form.notIncluded.includes(key),
-  ),
-});
-
-export function priceLeadItem(form, item, id) {
-  const included = { ...form, notIncluded: form.notIncluded.filter((key) => key !== item) };
-  if (leadAnswer(included, item)) return included;
-  return insertItem(included, 'extras', {
-    ...BLANK_EXTRA,
-    id,
-    description: LEAD_ITEMS[item],
-    leadItem: item,
-    // A quantity of null follows the tons of media until the owner types one.
-    ...(item === 'disposal' && { quantity: null, unit: 'ton' }),
-  });
 }
