@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { editedFields, refuseIfTooLarge } from '../rules/form/readEstimate';
+import { can } from '../rules/job/steps';
 import { refuseUnless } from '../rules/refusal';
 import { lastJobOf } from './customers';
 import { editRecord } from './records';
@@ -17,7 +18,7 @@ export async function findCustomerToQuote(sql, id) {
 export async function saveEstimate(sql, { jobId, before, fields, newCustomer }) {
   const job = await findRecord(sql, 'job', jobId);
   refuseUnless(
-    !job || job.estimateStatus === 'draft',
+    !job || can('edit', { job }),
     `This estimate is now ${job?.estimateStatus}. Put it back to Draft to save these changes.`,
   );
   refuseIfTooLarge(fields);

@@ -96,10 +96,10 @@ async function catchUpBeforeSaving() {
 
 /** `purpose` is `{}` for a new estimate, `{ editId }` or `{ copyId }`. Says whether it began blank. */
 export async function openEstimate(purpose) {
-  await useEstimate.open(estimateDraftName(purpose), async (kept) => {
+  await useEstimate.open(estimateDraftName(purpose), async (left) => {
     const settings = useSettings.getState();
-    const draft = kept
-      ? await caughtUp({ ...kept, form: forms.formResuming(kept.form, settings) })
+    const draft = left
+      ? await caughtUp({ ...left, form: forms.formResuming(left.form, settings) })
       : await freshDraft(purpose, settings);
     const customer = await currentAccount().db.read(findCustomerToQuote, draft.form.customerId);
     return { ...draft, form: sites.followCustomer(draft.form, customer) };

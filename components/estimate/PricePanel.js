@@ -20,7 +20,7 @@ function LiveBreakdown() {
   const { job, price, errors } = useSettledQuote();
   if (price) return <Breakdown job={job} mostExtras={MOST_EXTRAS} />;
   return (
-    <FieldFrame eager error={errors.discount}>
+    <FieldFrame eager error={errors.price}>
       <AppText quiet>Each line and its working will show here.</AppText>
     </FieldFrame>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useHasTyping } from '../../hooks/useEstimateForm';
+import { can } from '../../rules/job/steps';
 import { discardTyping } from '../../store/estimate';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
@@ -30,10 +31,9 @@ function Waiting({ purpose, noun, lines }) {
 
 /** Says that an edit or a Duplicate of this job was left half typed, and opens it. */
 export function UnsavedTyping({ job }) {
-  const next =
-    job.estimateStatus === 'draft'
-      ? 'The total and the PDF leave it out until you save it.'
-      : 'The total and the PDF leave it out. Only a Draft can take it.';
+  const next = can('edit', { job })
+    ? 'The total and the PDF leave it out until you save it.'
+    : 'The total and the PDF leave it out. Only a Draft can take it.';
   return (
     <>
       <Waiting

@@ -2,7 +2,7 @@
 import { memoize } from '../memoize.js';
 import { isEmpty, mapValues, omit, pick } from '../objects.js';
 import { measure } from '../pricing/measure.js';
-import { JOB_RATES, priceJob, Unpriceable } from '../pricing/priceJob.js';
+import { JOB_RATES, priceJob } from '../pricing/priceJob.js';
 import { SURFACE_RATES } from '../pricing/surface.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { jobRates, nameOfMedia, surfaceRates } from '../pricing/settings.js';
@@ -161,7 +161,11 @@ export const quote = memoize((form, settings) => {
     ...terms.values,
   };
   const { price, problem } = tryPrice(estimate);
-  if (problem) return { ...unpriced, errors: { discount: problem }, needed: 'Check the discount' };
+  if (problem) {
+    const hasDiscount = estimate.extras.some(({ unitPrice }) => unitPrice < 0);
+    const toCheck = hasDiscount ? 'Check the discount' : 'See why under Price';
+    return { ...unpriced, errors: { price: problem }, needed: toCheck };
+  }
   return { ...unpriced, estimate, price, job: storedPrice(estimate, price), needed: null };
 });
 
@@ -170,7 +174,7 @@ export function tryPrice(estimate) {
   try {
     return { price: priceJob(estimate) };
   } catch (error) {
-    if (error instanceof Unpriceable) return { problem: error.message };
+    if (error instanceof RangeError) return { problem: error.message };
     throw error;
   }
 }

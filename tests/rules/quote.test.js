@@ -190,7 +190,7 @@ describe('surfaces and extras', () => {
     const form = withExtra(boat, 'Neighbor', '700', { discount: true });
     expect(readEstimate(form, settings)).toMatchObject({
       fields: null,
-      errors: { discount: 'The discount is more than the price.' },
+      errors: { price: 'The discount is more than the price.' },
     });
   });
 
@@ -440,6 +440,14 @@ describe('a saved job', () => {
       surfaces: [{ profileMils: 2 }, { profileMils: 2, areaSqft: 41 }],
       extras: [{ profileMils: 2 }, { profileMils: 2 }],
     });
+  });
+
+  test('says so where its added work makes more extras than an estimate holds', () => {
+    const saved = savedJob(whole);
+    const addedWork = Array.from({ length: 49 }, (_, n) => ({ ...saved.extras[0], id: `a${n}` }));
+    expect(quote(formCopying({ ...saved, addedWork }, settings), settings).errors.price).toMatch(
+      '50 extras at most',
+    );
   });
 
   test('an edit saves only what it changed, but a price always whole', () => {
