@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { useForm, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { withFields } from '../../rules/form/listChanges';
+import { withFields } from '../../rules/form/estimateForm';
 import { applyPreset, presetEffects, presetPart } from '../../rules/form/presetChanges';
 import { JOB_TYPES } from '../../rules/trade';
 import { changeForm, changeSurface, currentForm } from '../../store/estimate';

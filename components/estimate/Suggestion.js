@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useSettledQuote, useSurfaceFields } from '../../hooks/useEstimateForm';
 import { useLikeJobs } from '../../hooks/usePastWork';
-import { changeItem } from '../../rules/form/listChanges';
+import { changeItem } from '../../rules/form/estimateForm';
 import { quote } from '../../rules/form/quote';
 import {
   describeLikeJob,

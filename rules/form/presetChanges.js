@@ -3,7 +3,7 @@ import { pick } from '../objects.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
 import { COMPLEXITIES, CONDITIONS } from '../trade.js';
-import { choose } from './surfaceChanges.js';
+import { choose } from './surfaceForm.js';
 import { CHOICES, RATE_OF_CHOICE } from '../pricing/surface.js';
 
 /**

@@ -4,7 +4,7 @@ import { formatRate } from '../pricing/rateLabels.js';
 import { LEARNED_RATES, suggestionsFor, toRate } from '../pricing/suggestRates.js';
 import { formatDay } from '../text/days.js';
 import { formatArea, formatNumber, joinWithDots } from '../text/format.js';
-import { adjustRate, rateInUse } from './rateChanges.js';
+import { adjustRate, rateInUse } from './surfaceForm.js';
 
 export const suggestionsOn = (surface, likeJobs, settings) =>
   suggestionsFor(

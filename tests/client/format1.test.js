@@ -33,6 +33,8 @@ const SYNCED = {
   timeEntry: 1,
   photo: 1,
   invoice: 1,
+  // The one that Mark paid stands for.
+  payment: 1,
   conflict: 1,
 };
 
@@ -68,7 +70,7 @@ test("format 1 of the phone's records opens whole, with all that was waiting", a
       unreadConflicts: 1,
     });
     expect(useSettings.getState()).toMatchObject({
-      business: { laborRate: 80, terms: 'Good for 30 days.' },
+      business: { laborRate: 80, terms: 'Good for 30 days.', invoiceTerms: 'Good for 30 days.' },
       rateTable: { 'consumption-heavy': { value: 7.5 } },
       preset: { auto: { mediaTypeId: 'coal-slag' } },
     });
@@ -76,8 +78,9 @@ test("format 1 of the phone's records opens whole, with all that was waiting", a
     const [card] = await db.read(searchJobCards, 'pena', 'paid', 10);
     const thread = await db.read(readThread, card.id);
     expect(thread).toMatchObject({
-      job: { number: 1, total: 681.98, shapes: [{ kind: 'boat' }] },
-      invoice: { number: 1, method: 'check' },
+      job: { number: 1, total: 681.98, surfaces: [{ areaSqft: 255, shapes: [{ kind: 'boat' }] }] },
+      invoice: { number: 1, status: 'paid', method: 'check' },
+      payments: [{ amount: 681.98, settledBill: 681.98, method: 'check', paidDate: '2027-01-06' }],
       timeEntries: [{ crewId: thread.crew[0].id }],
       sends: [{ state: 'saved' }],
     });
@@ -135,22 +138,75 @@ test('once both are upgraded, what was waiting goes, and edits to an old record 
   installPhone(1, server.url);
   await launch();
   try {
-    await app.editJob(paid.id, { notes: 'Typed on 1.1' });
+    await app.editJob(paid.id, { notes: 'Typed after the update' });
     await until(async () => {
       const { changes, uploads, sends } = await app.currentAccount().db.read(readBacklog);
       return changes + uploads + sends === 0;
     });
     const jobs = (await stored('job')).sort((a, b) => a.number - b.number);
     expect(jobs).toMatchObject([
-      { number: 1, payload: { outdoor: false, notes: 'Typed on 1.1', total: 681.98 } },
+      { number: 1, payload: { outdoor: false, notes: 'Typed after the update', total: 681.98 } },
       { number: 2, payload: { estimateStatus: 'sent' } },
     ]);
     expect((await app.currentAccount().db.read(readThread, jobs[1].id)).sends).toMatchObject([
       { state: 'saved' },
     ]);
     expect(await stored('conflict')).toHaveLength(1);
+    expect(await stored('payment')).toMatchObject([{ payload: { amount: 681.98 } }]);
   } finally {
     await app.signOut();
     await server.stop();
+  }
+});
+
+test('a half-typed edit opens whole, with a corrected media price that Settings never got', async () => {
+  const jobId = '14d3001d-b336-4897-841d-323072310262';
+  const wall = { quantity: '1', length: '60', height: '10' };
+  const typed = { lat: 33, lon: -87, outdoor: false, description: 'Hull to ba' };
+  const choices = { mediaTypeId: 'crushed-glass', condition: 'heavy', complexity: 'flat' };
+  installPhone(1, NO_FORECASTS, (phone) => {
+    const { payload } = phone.set('job', jobId, { estimateStatus: 'draft' });
+    phone.keepDraft(`estimate:edit:${jobId}`, {
+      jobId,
+      before: { ...payload, id: jobId },
+      form: {
+        ...typed,
+        ...choices,
+        customerId: payload.customerId,
+        newCustomer: null,
+        siteAddress: '12 Dock Road',
+        siteSource: null,
+        jobType: 'marine',
+        area: '700',
+        shapes: [{ kind: 'wall', sizes: wall, ends: 0, takeAway: false }],
+        adjusted: { productionRate: '70', laborRate: '95' },
+        mediaPrices: { 'crushed-glass': '0.50' },
+      },
+    });
+    phone.keepDraft(`notes:${jobId}`, 'Gate code');
+  });
+  await launch();
+  try {
+    const estimate = require('../../store/estimate');
+    await estimate.openEstimate({ editId: jobId });
+    await estimate.saveEstimate();
+    expect((await app.currentAccount().db.read(readThread, jobId)).job).toMatchObject({
+      ...typed,
+      laborRate: 95,
+      surfaces: [
+        {
+          ...choices,
+          areaSqft: 700,
+          pricePerLb: 0.5,
+          productionRate: 70,
+          shapes: [{ sizes: wall }],
+        },
+      ],
+    });
+    expect(await require('../../store/drafts').readDraft(`notes:${jobId}`)).toEqual({
+      notes: 'Gate code',
+    });
+  } finally {
+    await app.signOut();
   }
 });

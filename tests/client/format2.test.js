@@ -4,7 +4,7 @@ import { searchJobCards } from '../../db/jobCards';
 import { readBacklog } from '../../db/outbox';
 import { readThread } from '../../db/thread';
 import { quote } from '../../rules/form/quote';
-import { accountOf } from '../../rules/job/payments';
+import { balanceOf } from '../../rules/job/payments';
 import { app, launch } from '../support/launch';
 import { TINY_PNG } from '../support/records';
 import { installPhone, shownLines, startStoredServer } from '../support/releases';
@@ -61,7 +61,7 @@ test("format 2 of the phone's records opens whole, with all that was waiting", a
     timeEntries: [{ crewId: trailer.crew[0].id }],
     photos: [{ phase: 'before' }],
   });
-  expect(accountOf(trailer).balance).toBe(949.6);
+  expect(balanceOf(trailer)).toBe(949.6);
   const { document } = await read(readDocument, trailer.job.id, 'invoice');
   expect(document).toMatchObject({
     business: { terms: 'Due in 14 days.' },
@@ -100,7 +100,8 @@ test("format 2 of the server's records opens whole, and merges what the phone ha
       sends: [{ state: 'saved' }],
     });
     const { changes } = await server.sync();
-    const stored = (wanted) => changes.filter(({ entity }) => entity === wanted);
+    const stored = (wanted) =>
+      changes.filter(({ entity, deleted }) => entity === wanted && !deleted);
     expect([stored('payment'), stored('conflict')]).toMatchObject([
       [{ payload: { amount: 300 } }],
       [{}],
