@@ -1,4 +1,5 @@
 import { refuseUnless } from '../rules/refusal';
+import { isCompleted } from '../rules/job/steps';
 import { openTimersOf, stopTime, timeEntryProblem } from '../rules/job/timers';
 import { needJob, stepJob } from './jobs';
 import { editRecord } from './records';
@@ -50,7 +51,7 @@ export async function saveTimeEntry(sql, jobId, id, fields) {
     sql.now(),
   );
   refuseUnless(!problem, problem);
-  if (job.jobStatus !== 'completed') await stepJob(sql, jobId, 'start');
+  if (!isCompleted(job)) await stepJob(sql, jobId, 'start');
   await editRecord(sql, 'timeEntry', id, { jobId, ...fields });
 }
 

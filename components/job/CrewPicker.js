@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { namesById } from '../../rules/job/crew';
+import { isCompleted } from '../../rules/job/steps';
 import { assignCrew } from '../../store/jobs';
 import { Button, IconButton } from '../common/Button';
 import { SelectField } from '../common/fields/SelectField';
@@ -21,7 +22,7 @@ export function CrewPicker({ job, crew }) {
           <Fill>
             <AppText>{name}</AppText>
           </Fill>
-          {!active && job.jobStatus !== 'completed' && <Badge tone="caution" label="Inactive" />}
+          {!active && !isCompleted(job) && <Badge tone="caution" label="Inactive" />}
           <IconButton
             icon="close"
             label={`Take ${name} off this job`}

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isAccepted } from '../../rules/job/steps';
 import { PHOTO_PHASES } from '../../rules/trade';
 import { Button } from '../common/Button';
 import { FieldFrame } from '../common/fields/FieldFrame';
@@ -14,8 +15,7 @@ export function Photos({ job, photos }) {
   const [picked, setPicked] = useState('before');
   const inPhase = (phase) => photos.filter((photo) => photo.phase === phase);
   // Photos taken on an accepted job stay in reach if the acceptance is undone.
-  const hasAllPhases =
-    job.estimateStatus === 'accepted' || inPhase('before').length < photos.length;
+  const hasAllPhases = isAccepted(job) || inPhase('before').length < photos.length;
   const phase = hasAllPhases ? picked : 'before';
   const tabs = Object.entries(PHOTO_PHASES).map(([key, label]) => ({
     key,

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { crewIdOf, OWNER, workerChoices, workerName } from '../../rules/job/crew';
+import { can } from '../../rules/job/steps';
 import { formatSpan, lengthOf, runsLong, trackedTime } from '../../rules/job/timers';
 import { formatDuration } from '../../rules/text/format';
 import { startTimer, stopTimer } from '../../store/jobs';
@@ -53,15 +54,15 @@ export function Timers({ job, crew, entries, now }) {
   const [picked, setPicked] = useState(null);
   const workers = workerChoices(crew);
   const worker = [picked, ...job.crewIds, OWNER].find((id) => id in workers);
-  const isOpen = job.jobStatus !== 'completed';
+  const canStart = can('start', { job });
 
   return (
     <>
-      {isOpen && Object.keys(workers).length > 1 && (
+      {canStart && Object.keys(workers).length > 1 && (
         <SelectField label="Timer for" options={workers} value={worker} onChange={setPicked} />
       )}
       <Row wrap>
-        {isOpen && (
+        {canStart && (
           <Button
             grow
             look="tinted"

@@ -1,5 +1,11 @@
 import { useState } from 'react';
-import { statusBeforeCompleted } from '../../rules/job/steps';
+import {
+  can,
+  isAccepted,
+  isCompleted,
+  stageOf,
+  statusBeforeCompleted,
+} from '../../rules/job/steps';
 import { placeOf } from '../../rules/job/weather';
 import { completeJob, locateJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
@@ -43,7 +49,7 @@ function Locate({ job }) {
 
 function Schedule({ job, stage, today, now }) {
   const schedule = (day) => stepJob(job.id, 'schedule', { day });
-  const isOpen = job.jobStatus !== 'completed';
+  const isOpen = !isCompleted(job);
   return (
     <>
       <DayField label="Job date" value={job.scheduledDate} today={today} onChange={schedule} />
@@ -63,18 +69,18 @@ function Schedule({ job, stage, today, now }) {
   );
 }
 
-function Work({ job, stage, crew, timeEntries, photos, today, now }) {
-  const accepted = job.estimateStatus === 'accepted';
+function Work(thread) {
+  const { job, stage, crew, timeEntries, photos, today, now } = thread;
   return (
     <>
-      {accepted && (
+      {can('schedule', thread) && (
         <>
           <Schedule job={job} stage={stage} today={today} now={now} />
           <CrewPicker job={job} crew={crew} />
           <Separator />
         </>
       )}
-      {(accepted || timeEntries.length > 0) && (
+      {(isAccepted(job) || timeEntries.length > 0) && (
         <>
           <Timers job={job} crew={crew} entries={timeEntries} now={now} />
           <Separator />
@@ -82,7 +88,7 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
       )}
       <Notes job={job} />
       <Photos job={job} photos={photos} />
-      {accepted && job.jobStatus !== 'completed' && (
+      {can('complete', thread) && (
         <Button
           step
           look="main"
@@ -91,7 +97,7 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
           onPress={() => completeJob(job.id)}
         />
       )}
-      {stage === 'completed' && (
+      {can('reopen', thread) && (
         <Button
           step
           icon="arrow-undo-outline"
@@ -104,21 +110,22 @@ function Work({ job, stage, crew, timeEntries, photos, today, now }) {
 }
 
 function Status({ job }) {
-  if (job.estimateStatus !== 'accepted') return <AppText quiet>Dates after acceptance</AppText>;
-  return job.jobStatus === 'none' ? (
+  if (!isAccepted(job)) return <AppText quiet>Dates after acceptance</AppText>;
+  const stage = stageOf(job);
+  return stage === 'accepted' ? (
     <AppText quiet>Needs a date</AppText>
   ) : (
-    <StageBadge stage={job.jobStatus} />
+    <StageBadge stage={stage} />
   );
 }
 
 /** The thread's Job panel. Notes and Before photos are there from Draft on. */
 export function WorkPanel(thread) {
   // A finished job is opened for its invoice, which should not be a long scroll away.
-  const [folded, setFolded] = useState(thread.job.jobStatus === 'completed');
+  const [folded, setFolded] = useState(isCompleted(thread.job));
   return (
     <Panel icon="hammer" title="Job" aside={<Status job={thread.job} />}>
-      {folded && thread.job.jobStatus === 'completed' ? (
+      {folded && isCompleted(thread.job) ? (
         <Button title="Show time, notes and photos" onPress={() => setFolded(false)} />
       ) : (
         <Work {...thread} />

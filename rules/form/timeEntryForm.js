@@ -45,9 +45,9 @@ const QUARTER_HOURS = Array.from({ length: 96 }, (_, quarter) =>
 );
 
 /** Each quarter hour and the time that is already there, as labels by "HH:mm". */
-export const timeChoices = (kept) =>
+export const timeChoices = (chosen) =>
   Object.fromEntries(
-    [...QUARTER_HOURS, kept]
+    [...QUARTER_HOURS, chosen]
       .filter(Boolean)
       .sort()
       .map((time) => [time, formatClock(`2000-01-15T${time}`)]),

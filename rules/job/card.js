@@ -5,7 +5,7 @@ import { totalArea } from '../pricing/storedPrice.js';
 import { formatArea, joinWithDots } from '../text/format.js';
 import { searchText } from '../text/search.js';
 import { JOB_TYPES } from '../trade.js';
-import { accountOf } from './payments.js';
+import { balanceOf } from './payments.js';
 import { stageOf } from './steps.js';
 
 const LISTED = [
@@ -43,7 +43,7 @@ export function cardOf(thread) {
     stage: stageOf(job, invoice),
     label: labelOf(job),
     total: (invoice ?? job).total,
-    balance: accountOf(thread).balance,
+    balance: balanceOf(thread),
     invoice: invoice && { label: labelOf(invoice), ...pick(invoice, ['status', 'dueDate']) },
   };
 }

@@ -6,10 +6,10 @@ export const namesById = (members) => Object.fromEntries(members.map(({ id, name
 export const workerName = (crew, crewId) =>
   crewId ? (crew.find(({ id }) => id === crewId)?.name ?? 'Crew member') : 'Me';
 
-/** Whose time can be tracked, by key: the owner's, the active crew's, and that of `keptId` if it is neither. */
-export const workerChoices = (crew, keptId) => ({
+/** Whose time can be tracked, by key: the owner's, the active crew's, and that of `chosenId` if it is neither. */
+export const workerChoices = (crew, chosenId) => ({
   [OWNER]: workerName(crew, null),
-  ...namesById(crew.filter(({ id, active }) => active || id === keptId)),
+  ...namesById(crew.filter(({ id, active }) => active || id === chosenId)),
 });
 
 export const crewIdOf = (worker) => (worker === OWNER ? null : worker);

@@ -4,7 +4,7 @@ import { readForecasts, saveForecast } from '../../db/forecasts';
 import { openJobCards } from '../../db/jobCards';
 import { dayOf } from '../../rules/text/days';
 import { needsFetching, placeOf, supersedes, weatherDayOf } from '../../rules/job/weather';
-import { workThrough } from './retrying';
+import { workThrough } from './tasks';
 
 /** Fetches a forecast for each site that needs one and has none from the last three hours. */
 export async function refreshForecasts({ db }, signal) {
