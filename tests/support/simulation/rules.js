@@ -1,128 +1,183 @@
-// The merge rules of docs/sync.md, checked from what each step did and had `seen`. Each gives its breaches.
-import { priceJob } from '../../../rules/pricing/priceJob';
-import { readPayload } from '../../../rules/records/validate';
+// The rules of docs/sync.md, checked from what each phone wrote and had seen. Each gives its breaches.
+// `server` is `{ records, earlier, log, call }`: its records by key, the same before this call, its
+// log entries, and this call's number.
+import { differingFacts, isDetailOfStep, isMember, valueOf } from './facts';
+import { areRivals } from './writes';
 
-const LEVELS = ['draft', 'sent', 'accepted', 'in_progress', 'completed'];
+const LEVELS = {
+  draft: 0,
+  sent: 1,
+  declined: 1,
+  accepted: 2,
+  waiting: 0,
+  in_progress: 1,
+  completed: 2,
+};
 
-export const agreedTotal = (job) =>
-  priceJob({ ...job, extras: job.extras.filter(({ added }) => !added) }).total;
+const levelOf = (value) => LEVELS[value?.split(' ')[0]] ?? 0;
 
-function threadsIn(records) {
-  const read = records.map((record) => ({ ...readPayload(record), ...record }));
-  return read
-    .filter(({ entity }) => entity === 'job')
-    .map((job) => {
-      const live = read.filter(({ jobId, deleted }) => jobId === job.id && !deleted);
-      const payments = live.filter(({ entity }) => entity === 'payment');
-      return { job, live, payments, invoice: live.find(({ entity }) => entity === 'invoice') };
-    });
+const isStep = ({ fact }) => ['estimate', 'progress'].includes(fact);
+
+const isUndo = (write, history) => levelOf(history.startOf(write)) > levelOf(write.value);
+
+const describe = ({ key, fact, value, phone, because }) =>
+  `${key} ${fact} = ${value}, ${because ? 'implied' : 'written'} by ${phone}`;
+
+/** A step also stands where the job has gone on past it, and an undo where it has gone further back. */
+function stands(write, record, history) {
+  const now = valueOf(record, write.fact);
+  if (now === write.value || !isStep(write)) return now === write.value;
+  const [status, revision] = write.value.split(' ');
+  if (status === 'draft') return now !== 'accepted' && record.fields.revision >= Number(revision);
+  if (isUndo(write, history)) return levelOf(now) <= levelOf(write.value);
+  if (status === 'sent') return levelOf(now) > 0 || record.fields.revision > Number(revision);
+  return status === 'in_progress' && now === 'completed';
 }
 
-const breaches = (subject, checks) =>
-  Object.entries(checks)
-    .filter(([, holds]) => !holds)
-    .map(([rule]) => `${subject}: ${rule}`);
+const shows = (entry, { key, fact, value }) =>
+  entry.key === key && valueOf(entry.lost, fact) === value && valueOf(entry.kept, fact) !== value;
 
-/** The steps that none of the others had seen. */
-const latestOf = (steps) => steps.filter((step) => !steps.some(({ seen }) => seen.has(step)));
-
-const areRivals = (a, b) => a !== b && !a.seen.has(b) && !b.seen.has(a);
-
-/** Rules 3 and 4. After a restore the server knows only when each record, not each part, was written. */
-export function partsStand(steps, records, { wasRestored }) {
-  const log = records.filter(({ entity }) => entity === 'conflict').map(({ payload }) => payload);
-  const fields = new Set(
-    steps.filter(({ field }) => field).map(({ key, field }) => `${key} ${field}`),
-  );
-  return [...fields].flatMap((name) => {
-    const [key, field] = name.split(' ');
-    const writes = steps.filter((step) => step.key === key && step.field === field);
-    const { payload } = records.find(({ entity, id }) => `${entity}/${id}` === key);
-    const lost = log
-      .filter((entry) => `${entry.entity}/${entry.recordId}` === key)
-      .filter((entry) => entry.lost.payload[field] !== entry.kept.payload[field])
-      .map((entry) => entry.lost.payload[field]);
-    const latest = latestOf(writes);
-    const winner = latest.find(({ value }) => value === payload[field]);
-    // A write is at least as late as those that it was built on.
-    const timeOf = (write) =>
-      Math.max(
-        ...writes
-          .filter((other) => other === write || write.seen.has(other))
-          .map(({ sentAt }) => sentAt),
-      );
-    const isContested = writes.some((a) => writes.some((b) => areRivals(a, b)));
-    // A restore forgets who wrote what, so a phone's own earlier write can come back as a rival.
-    const isOwnEarlier = (value) =>
-      writes.some(({ seen, phone }) =>
-        [...seen].some((write) => write.value === value && write.phone === phone),
-      );
-    return breaches(name, {
-      'rule 3, a write with no rival stands': latest.length > 1 || winner,
-      'rule 3, nothing is logged without a rival':
-        isContested || lost.every((value) => wasRestored && isOwnEarlier(value)),
-      'rule 4, the later write wins':
-        wasRestored || latest.every((write) => !winner || write.sentAt <= timeOf(winner)),
-      'rule 4, the loser is logged': latest.every(
-        (write) => write === winner || lost.includes(write.value),
-      ),
-    });
-  });
+/** A job's records go with it, and its photos' files are erased even if it comes back. */
+function wentWithJob({ key, fact, jobId }, { records }, history) {
+  if (fact !== 'deleted' || !jobId || key === `job/${jobId}`) return false;
+  const deletions = history.ofSameFact({ key: `job/${jobId}`, fact }).filter(({ value }) => value);
+  return records.get(`job/${jobId}`)?.deleted || (key.startsWith('photo/') && deletions.length > 0);
 }
 
-/** Rules 5, 6 and 8. */
-export function workStands(steps, records) {
-  return threadsIn(records).flatMap(({ job, invoice }) => {
-    const own = steps.filter(({ jobId }) => jobId === job.id);
-    const isUndoable = (level) =>
-      own.some(({ undoes }) => LEVELS.indexOf(undoes) >= LEVELS.indexOf(level));
-    const reached = Math.max(
-      LEVELS.indexOf(job.estimateStatus.replace('declined', 'sent')),
-      LEVELS.indexOf(job.jobStatus),
+/** A phone that put back what another had started from changed nothing that the other could miss. */
+const wasPutBack = (write, record, history) =>
+  !write.because &&
+  history
+    .ofSameFact(write)
+    .some(
+      (rival) =>
+        areRivals(write, rival) &&
+        history.startOf(rival) === write.value &&
+        stands(rival, record, history),
     );
-    const paying = own.filter(({ reaches }) => reaches === 'paid');
-    const stays = paying.length > 0 && !own.some(({ undoes }) => undoes === 'paid');
-    const [last, ...rivals] = latestOf(own);
-    const isAlone = rivals.length === 0;
-    return breaches(job.id, {
-      'rule 5, no step is undone unseen': own.every(
-        ({ reaches }) =>
-          !LEVELS.includes(reaches) || isUndoable(reaches) || reached >= LEVELS.indexOf(reaches),
-      ),
-      'rule 5, a payment is not undone unseen':
-        !stays ||
-        (invoice?.status === 'paid' && paying.some(({ billed }) => billed === invoice.total)),
-      'rule 5, a sent price is one that a step was taken on':
-        job.estimateStatus === 'draft' || own.some(({ total }) => total === agreedTotal(job)),
-      'rule 5, an undo that saw everything stands':
-        !isAlone || !LEVELS.includes(last.undoes) || reached < LEVELS.indexOf(last.undoes),
-      'rule 6, every note is kept': own.every(({ line }) => !line || job.notes?.includes(line)),
-      'rule 8, unseen work keeps its job':
-        !job.deleted ||
-        own.every(
-          (step) => !step.addsWork || own.some(({ deletes, seen }) => deletes && seen.has(step)),
-        ),
-      'rule 8, a deletion that saw everything stands': !isAlone || !last.deletes || job.deleted,
-    });
+
+/** A write that another phone had made too is no news to a phone that deleted the record. */
+const wasNoNews = ({ fact, because }, history) =>
+  fact === 'deleted' &&
+  because?.every(
+    (write) =>
+      !history.isLatest(write) ||
+      history
+        .ofSameFact(write)
+        .some((twin) => areRivals(write, twin) && twin.value === write.value),
+  );
+
+/** The latest writes that the server does not hold. */
+export const lostWrites = (server, history) =>
+  history.all().filter((write) => {
+    const record = server.records.get(write.key);
+    return (
+      record &&
+      !isDetailOfStep(write.fact) &&
+      !stands(write, record, history) &&
+      history.isLatest(write) &&
+      !wentWithJob(write, server, history) &&
+      !wasNoNews(write, history) &&
+      !wasPutBack(write, record, history)
+    );
+  });
+
+/** Rule 1: whatever a phone wrote either stands or is in the log. */
+export const lossesAreLogged = (lost, { log }, history) =>
+  lost
+    .filter(
+      (write) =>
+        !log.some((entry) => entry.call >= history.arrivalOf(write) && shows(entry, write)),
+    )
+    .map((write) => `rule 1, lost and not logged: ${describe(write)}`);
+
+/** Rule 1: nothing else is logged, nothing twice, and an entry's "kept" is what was kept. */
+export function onlyLossesAreLogged({ records, earlier, log, call }, history) {
+  const entries = log.filter((entry) => entry.call === call && entry.reason !== 'renumbered');
+  return entries.flatMap((entry) => {
+    const record = records.get(entry.key);
+    const facts = differingFacts(entry.kept, entry.lost);
+    const isJustLost = (write) =>
+      shows(entry, write) &&
+      !stands(write, record, history) &&
+      (history.arrivalOf(write) === call ||
+        valueOf(earlier.get(write.key), write.fact) === write.value) &&
+      (write.because || history.isLatest(write));
+    const untrue = facts.filter((fact) => valueOf(entry.kept, fact) !== valueOf(record, fact));
+    const [keptTotal, lostTotal] = [entry.kept, entry.lost].map(({ fields }) => fields.total);
+    if (keptTotal !== lostTotal && keptTotal !== record.fields.total) untrue.push('total');
+    const subject = `${entry.key} (${entry.reason}: ${facts.join(', ')})`;
+    return [
+      !history.all().some(isJustLost) && `rule 1, logged and not lost: ${subject}`,
+      untrue.length > 0 && `rule 1, the log is wrong about the ${untrue} kept: ${subject}`,
+    ].filter(Boolean);
   });
 }
 
-/** Rule 7, which holds after every call and not just at the end. */
-export const stepsCouldHaveMadeIt = (records) =>
-  threadsIn(records).flatMap(({ job, invoice, payments, live }) => {
-    const isAccepted = job.estimateStatus === 'accepted';
-    const paid = payments.reduce((sum, { amount }) => sum + amount, 0);
-    return breaches(job.id, {
-      'rule 7, only an accepted job has a date, work or money':
-        isAccepted || (job.jobStatus === 'none' && !job.scheduledDate && payments.length === 0),
-      'rule 7, a job is scheduled when it has a date':
-        !['none', 'scheduled'].includes(job.jobStatus) ||
-        (job.jobStatus === 'scheduled') === Boolean(job.scheduledDate),
-      'rule 7, a Draft alone has no frozen names': (job.estimateStatus === 'draft') === !job.sentAs,
-      'rule 7, the total is that of its rates': priceJob(job).total === job.total,
-      'rule 7, an invoice has a completed job': !invoice || job.jobStatus === 'completed',
-      'rule 7, an unpaid invoice is not covered':
-        invoice?.status !== 'unpaid' || paid < invoice.total,
-      'rule 7, a deleted job leaves nothing': !job.deleted || live.length === 0,
-    });
+const PRINTED = ['price', 'customerId', 'site', 'description'];
+
+const isStepOnDocument = ({ fact, because }) => fact === 'price' && because;
+
+/** Rule 2: an estimate that has left Draft has a price and a customer that a step was taken on. */
+export function documentsWereSeen({ records }, history) {
+  return [...records].flatMap(([key, record]) => {
+    if (record.entity !== 'job' || record.fields.estimateStatus === 'draft') return [];
+    const shown = (fact) =>
+      history
+        .ofSameFact({ key, fact })
+        .filter(({ because, value }) => because && value === valueOf(record, fact));
+    const customers = shown('customerId');
+    return shown('price').some(({ seen }) => customers.some((write) => write.seen === seen))
+      ? []
+      : [
+          `rule 2, no step was taken on ${key} as ${record.facts.price} for ${record.facts.customerId}`,
+        ];
+  });
+}
+
+/** Why this write should not have lost, logged or not. */
+function whyItShouldStand(write, { records }, history) {
+  const { key, fact, value, jobId } = write;
+  const record = records.get(key);
+  const ofFact = history.ofSameFact(write);
+  const rivals = history
+    .all()
+    .filter(
+      (other) => areRivals(write, other) && (other.key === key || (jobId && other.jobId === jobId)),
+    );
+  // The checks of a job's money say when a payment may be lowered.
+  if (record.fields.settledBill) return null;
+  if (rivals.length === 0) return 'it had no rival';
+  if (isStep(write)) {
+    const isUndone = ofFact.some(
+      (other) => isUndo(other, history) && levelOf(other.before) >= levelOf(value),
+    );
+    const fellBack = levelOf(valueOf(record, fact)) < levelOf(value);
+    return fellBack && !isUndo(write, history) && !isUndone && 'no phone undid that step';
+  }
+  if (fact === 'deleted')
+    return !value && /^(job|customer|mediaType)\//.test(key) && 'its deleter had not seen that';
+  if (isMember(fact)) return 'lists merge a member at a time';
+
+  const isFirstInvoice =
+    record.entity === 'invoice' &&
+    rivals.some((other) => other.key === key && other.fact === 'deleted' && !other.because);
+  if (isFirstInvoice || (PRINTED.includes(fact) && [write, ...rivals].some(isStepOnDocument)))
+    return null;
+  // A write is at least as late as those that it was built on, whatever its phone's clock says.
+  const timeOf = (winner) =>
+    Math.max(
+      ...ofFact.filter((each) => each === winner || winner.seen.has(each)).map(({ time }) => time),
+    );
+  const winners = ofFact.filter((other) => other.value === valueOf(record, fact));
+  return (
+    !winners.some((winner) => timeOf(winner) >= write.time) && 'rule 3, it was the later write'
+  );
+}
+
+/** Rule 3, and what no log entry excuses. */
+export const rightWritesStand = (lost, server, history) =>
+  lost.flatMap((write) => {
+    const why = whyItShouldStand(write, server, history);
+    return why ? [`should stand, as ${why}: ${describe(write)}`] : [];
   });

@@ -1,0 +1,78 @@
+// What a record says, as separate facts that an owner would recognise. This is written apart from the
+// merge's own parts, so that a mistake there is not repeated here.
+import stringify from 'safe-stable-stringify';
+import { mapValues, omit, pick } from '../../../rules/objects';
+import { readPayload } from '../../../rules/records/validate';
+
+export const keyOf = ({ entity, id }) => `${entity}/${id}`;
+
+/** Each member of a list is a fact by itself, named like "notes: Bring tarps". */
+const members = (list, names) =>
+  Object.fromEntries(names.map((name) => [`${list}: ${name}`, true]));
+
+export const isMember = (fact) => fact.includes(': ');
+
+const noteLines = ({ notes }) => notes?.split('\n') ?? [];
+
+const isAdded = ({ id }) => id.startsWith('added-');
+
+// An edit of a Draft folds added work into the extras, where it is still the same work.
+const addedWork = (job) => [...job.addedWork, ...job.extras.filter(isAdded)].map(({ id }) => id);
+
+const priceOf = ({ surfaces, extras, laborRate, lines }) => [
+  ...surfaces.map(({ name, areaSqft }) => `${name ?? 'Surface'} ${areaSqft} sq ft`),
+  ...extras.map(({ description, unitPrice }) => `${description} $${unitPrice}`),
+  `$${laborRate}/h, blasting $${lines.blasting}`,
+];
+
+const FACTS = {
+  job: (job) => ({
+    ...pick(job, ['customerId', 'description', 'outdoor', 'scheduledDate', 'blastHours']),
+    ...pick(job, ['sentDate', 'sentAs', 'completedDate']),
+    price: priceOf(job).join(', '),
+    site: [job.siteAddress, job.lat, job.lon],
+    // Added work raises an accepted job's revision, which is then no step of the estimate's.
+    estimate:
+      job.estimateStatus === 'accepted' ? 'accepted' : `${job.estimateStatus} ${job.revision}`,
+    progress: ['none', 'scheduled'].includes(job.jobStatus) ? 'waiting' : job.jobStatus,
+    ...members('notes', noteLines(job)),
+    ...members('crew', job.crewIds),
+    ...members('work', addedWork(job)),
+  }),
+  // Its total and whether it is paid are copies, which the checks of a job's money cover.
+  invoice: (invoice) => ({
+    ...pick(invoice, ['issueDate', 'dueDate']),
+    billedTo: pick(invoice.issuedAs, ['business', 'customer']),
+  }),
+  customer: (customer) => ({
+    ...omit(customer, ['notes']),
+    ...members('notes', noteLines(customer)),
+  }),
+};
+
+/** These only date or address a step, so losing one may be logged and need not be. */
+export const isDetailOfStep = (fact) => ['sentDate', 'sentAs', 'completedDate'].includes(fact);
+
+const asText = (value) => (value && typeof value === 'object' ? stringify(value) : value);
+
+/** A record's `fields` and `facts`, beside its envelope. Facts that are equal are `===`. */
+export function withFacts(record) {
+  const fields = readPayload(record);
+  const facts = { ...(FACTS[record.entity]?.(fields) ?? fields), deleted: record.deleted };
+  return { ...record, fields, facts: mapValues(facts, asText) };
+}
+
+/** A member that is not in its list, and a field that is blank, are both null. */
+export const valueOf = (record, fact) => record?.facts[fact] ?? null;
+
+export const differingFacts = (a, b) =>
+  Object.keys({ ...a?.facts, ...b.facts }).filter((fact) => valueOf(a, fact) !== valueOf(b, fact));
+
+/** The members that a record lists twice. */
+export function repeatsIn({ entity, fields }) {
+  const lists = [
+    noteLines(fields),
+    ...(entity === 'job' ? [fields.crewIds, addedWork(fields)] : []),
+  ];
+  return lists.flatMap((list) => list.filter((name, index) => list.indexOf(name) < index));
+}
