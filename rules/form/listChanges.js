@@ -1,1 +1,0 @@
-export { changeItem, withFields } from './estimateForm.js';

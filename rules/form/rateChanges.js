@@ -1,1 +1,0 @@
-export { adjustRate, rateInUse } from './surfaceForm.js';
