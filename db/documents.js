@@ -1,5 +1,6 @@
 import { documentOf } from '../rules/document/content';
 import { canUnsend, sendsOfRevision } from '../rules/document/sends';
+import { isDraft } from '../rules/job/steps';
 import { refuseUnless } from '../rules/refusal';
 import { customerOf, findJob, needJob, stepJob, withParties } from './jobs';
 import { editRecord } from './records';
@@ -31,9 +32,8 @@ export async function readPreview(sql, jobId, kind) {
 
 /** `saveAddress` keeps the recipient on the customer. `instead` cancels emails waiting for others. */
 export async function sendDocument(sql, jobId, kind, recipient, { saveAddress, instead } = {}) {
-  const { job, invoice } = await needJob(sql, jobId);
+  const { job, invoice } = await needJob(sql, jobId, 'sendPdf');
   refuseUnless(kind === 'estimate' || invoice, 'This invoice was withdrawn.');
-  refuseUnless(job.estimateStatus !== 'declined', 'This estimate is now declined.');
   const customer = await customerOf(sql, job);
   if (saveAddress && customer.id)
     await editRecord(sql, 'customer', customer.id, { email: recipient });
@@ -41,7 +41,7 @@ export async function sendDocument(sql, jobId, kind, recipient, { saveAddress, i
     if (send.document.kind === kind && send.recipient !== recipient)
       await cancelSend(sql, send.sendId);
   }
-  const madeSent = kind === 'estimate' && job.estimateStatus === 'draft';
+  const madeSent = kind === 'estimate' && isDraft(job);
   if (madeSent) await stepJob(sql, jobId, 'send');
   const { document } = await readDocument(sql, jobId, kind);
   await queueSend(sql, { jobId, recipient, document, madeSent });

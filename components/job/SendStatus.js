@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
 import { noteOn } from '../../rules/document/sendNotes';
 import { canUnsend, went } from '../../rules/document/sends';
+import { can, isDraft } from '../../rules/job/steps';
 import { cancelSend, sendDocument, unsendEstimate } from '../../store/emails';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
@@ -36,7 +37,7 @@ const isCurrent = ({ state, dismissed, document }, revision) =>
 /** What became of this phone's emails of one kind of document, and what can be done about each. */
 export function SendStatus({ sends, kind, revision, job }) {
   const shown = sends.filter((send) => send.document.kind === kind && isCurrent(send, revision));
-  const isOnOffer = ['sent', 'accepted'].includes(job?.estimateStatus);
+  const isOnOffer = Boolean(job) && !isDraft(job) && can('sendPdf', { job });
   return (
     <>
       {shown.map((send) => (

@@ -1,6 +1,6 @@
 // What the customer's document says. Markup, unit costs, hours and notes never enter it.
 import { labelOf } from '../text/label.js';
-import { accountOf } from '../job/payments.js';
+import { balanceOf } from '../job/payments.js';
 import { billOf } from '../pricing/bill.js';
 import { PRINTED_EXTRA } from '../pricing/extra.js';
 import { PRINTED_SURFACE } from '../pricing/surface.js';
@@ -40,14 +40,13 @@ export function documentOf(kind, { job, invoice, payments, parties, today }) {
       total: job.total,
     };
   }
-  const { received, balance } = accountOf({ job, invoice, payments });
   return {
     kind,
     label: labelOf(invoice),
     date: invoice.issueDate,
     ...(invoice.issuedAs ?? { ...parties, work: workOf(job) }),
     ...pick(invoice, ['total', 'dueDate', 'status', 'paidDate', 'method']),
-    received: received.map((payment) => pick(payment, ['amount', 'method', 'paidDate'])),
-    balance,
+    received: payments.map((payment) => pick(payment, ['amount', 'method', 'paidDate'])),
+    balance: balanceOf({ job, invoice, payments }),
   };
 }

@@ -16,6 +16,7 @@ import { useInlineLogo } from '../../hooks/usePicture';
 import { documentHtml } from '../../rules/document/html';
 import { bottomLineOf } from '../../rules/document/lines';
 import { nextQuestion } from '../../rules/document/sends';
+import { can } from '../../rules/job/steps';
 import { shareDocument } from '../../store/emails';
 import { stepJob } from '../../store/jobs';
 import { space } from '../../styles/theme';
@@ -58,7 +59,7 @@ export function PreviewScreen({ navigation, route }) {
   async function share() {
     await shareDocument(document);
     // A phone does not say whether the share went through.
-    setShared(kind === 'estimate' && job.estimateStatus === 'draft');
+    setShared(kind === 'estimate' && can('send', preview));
   }
 
   const actions = (

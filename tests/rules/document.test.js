@@ -73,9 +73,10 @@ test('a $640 deposit and $400 of added work bill $1,715.76, with $1,075.76 due',
 
 test('an invoice that is settled or overpaid asks for nothing', () => {
   const paid = invoice(jobs.added, { status: 'paid', method: 'cash', paidDate: '2020-02-01' });
-  const [settled, overpaid] = [640, 1800].map((amount) =>
-    documentFor(jobs.added, paid, [payment(jobs.added, amount)]),
-  );
+  const [settled, overpaid] = [
+    [payment(jobs.added, 640), payment(jobs.added, 1075.76, { method: 'cash' })],
+    [payment(jobs.added, 1800)],
+  ].map((payments) => documentFor(jobs.added, paid, payments));
   expect(wordsOn(settled)).toContain('Cash −$1,075.76 Balance due $0.00 Paid in full');
   expect(wordsOn(overpaid)).toContain('Check −$1,800.00 Overpaid $84.24');
   expect(letterFor(settled).text).toContain('for $1,715.76. It is paid in full.');
