@@ -61,5 +61,3 @@ export function loweredPayments(payments, total) {
 
 export const paidDateProblem = (paidDate, today) =>
   paidDate > today ? 'A payment cannot be dated after today.' : null;
-
-export const accountOf = (thread) => ({ received: thread.payments, balance: balanceOf(thread) });
