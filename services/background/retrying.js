@@ -1,1 +1,0 @@
-export { workThrough } from './tasks';
