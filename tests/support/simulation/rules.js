@@ -135,6 +135,12 @@ export function documentsWereSeen({ records }, history) {
   });
 }
 
+/** Rule 2: no sync changes what a waiting email would say. It holds or cancels the email instead. */
+export const emailsWereSeen = (beforeSync, afterSync) =>
+  [...afterSync]
+    .filter(([sendId, email]) => email !== beforeSync.get(sendId))
+    .map(([, email]) => `rule 2, an email would go unseen = ${email}`);
+
 /** Why this write should not have lost, logged or not. */
 function whyItShouldStand(write, { records }, history) {
   const { key, fact, value, jobId } = write;

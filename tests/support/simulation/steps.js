@@ -1,6 +1,7 @@
 // What an owner does, through the app's own code. `n` is different for each step of a story.
 import { addWork, removeAddedWork } from '../../../db/addedWork';
 import { removeCustomer } from '../../../db/customers';
+import { sendDocument } from '../../../db/documents';
 import { saveEstimate } from '../../../db/estimates';
 import { correctInvoice, createInvoice, setDueDate, withdrawInvoice } from '../../../db/invoices';
 import { assignCrew, editJob, findJob, needJob, stepJob } from '../../../db/jobs';
@@ -97,6 +98,8 @@ const JOB_STEPS = {
     customerId: (await oneLive(sql, 'customer', n)).id,
   })),
   send: taking('send'),
+  email: (sql, { job, invoice }) =>
+    sendDocument(sql, job.id, invoice ? 'invoice' : 'estimate', 'pat@example.com'),
   accept: taking('accept'),
   decline: taking('decline'),
   backToDraft: taking('backToDraft'),
@@ -138,8 +141,8 @@ const JOB_STEPS = {
 
 // A step forward is listed more than once, so that jobs get as far as being paid.
 const STEPS_AT = {
-  draft: 'send send send send reprice reprice describe moveSite changeCustomer openEdit',
-  sent: 'accept accept accept accept accept decline backToDraft backToDraft',
+  draft: 'send send send email email reprice reprice describe moveSite changeCustomer openEdit',
+  sent: 'accept accept accept accept accept email decline backToDraft backToDraft',
   declined: 'backToSent backToSent backToSent',
   accepted:
     'book book start complete complete complete deposit addWork assign backToSent backToSent',
@@ -147,7 +150,7 @@ const STEPS_AT = {
   in_progress: 'complete complete complete stop correctTime removeTime addWork removePayment book',
   completed: 'invoice invoice invoice invoice invoice addWork removeWork correctTime reopen',
   invoiced:
-    'markPaid markPaid markPaid deposit deposit withdraw addWork removeWork moveDueDate correctInvoice',
+    'markPaid markPaid markPaid email deposit deposit withdraw addWork removeWork moveDueDate correctInvoice',
   paid: 'markUnpaid markUnpaid removePayment',
 };
 

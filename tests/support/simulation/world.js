@@ -1,6 +1,8 @@
 // Three phones and a server, with a note of what each knows. The rules are checked after every call.
+import { findJob } from '../../../db/jobs';
 import { nextRequest, takeAnswer } from '../../../db/outbox';
 import { IN_LIST, selectRows } from '../../../db/rows';
+import { queuedSends } from '../../../db/sends';
 import { Refusal } from '../../../rules/refusal';
 import { barePhone } from '../barePhone';
 import { newDevice } from '../standIns/device';
@@ -23,6 +25,16 @@ async function caughtUp(sql, known) {
   const changeIds = JSON.stringify([...known.values()].map(({ changeId }) => changeId));
   const clause = `record WHERE entity != 'conflict' AND changeId NOT ${IN_LIST}`;
   return withRows(known, await selectRows(sql, clause, changeIds));
+}
+
+/** The total and customer that each queued email would go with, by its id. */
+async function waitingEmails(sql) {
+  const emails = new Map();
+  for (const { sendId, jobId, document } of await queuedSends(sql)) {
+    const { job } = (await findJob(sql, jobId)) ?? {};
+    emails.set(sendId, `$${document.total} (the job's is $${job?.total}) to ${job?.customerId}`);
+  }
+  return emails;
 }
 
 function logEntryOf({ payload: { entity, recordId: id, reason, kept, lost } }, call) {
@@ -115,7 +127,9 @@ export async function openWorld({ isBackedUp }) {
 
     /** Stores an answer. True if the phone must call again. */
     async take(phone, { answer, knows }) {
+      const waiting = await phone.db.read(waitingEmails);
       const again = await phone.db.write(takeAnswer, answer);
+      world.breaches.push(...rules.emailsWereSeen(waiting, await phone.db.read(waitingEmails)));
       const synced = await phone.db.read((sql) =>
         sql.all("SELECT entity, id FROM record WHERE syncState = 'synced'"),
       );
