@@ -1,6 +1,7 @@
 // The phone's half of a sync call. docs/sync.md gives the rules.
 import { dequal } from 'dequal';
 import { MAX_CHANGES_PER_SYNC } from '../rules/limits';
+import { FORMAT, upgraded } from '../rules/records/format';
 import { markConflictsRead } from './conflicts';
 import { readMemo, writeMemo } from './memos';
 import { uploadAllAgain } from './pictures';
@@ -13,7 +14,9 @@ const BATCH_ROWS = MAX_CHANGES_PER_SYNC / 4;
 
 // The business says where numbers start, and a job goes before whatever belongs to it. After a
 // restore the highest number goes first, so that a new document cannot take one that is still to come.
-const SENDING_ORDER = "entity != 'business', entity != 'job', number IS NULL, number DESC, rowid";
+// A media is removed last, or a preset that had yet to let go of it would bring it back.
+const SENDING_ORDER = `entity != 'business', entity != 'job', entity = 'mediaType' AND deleted,
+  number IS NULL, number DESC, rowid`;
 
 const keyOf = ({ entity, id }) => `${entity}/${id}`;
 
@@ -50,7 +53,10 @@ async function nextBatch(sql, share) {
 function changesOf(row) {
   if (!row.resent) return [changeOf(row)];
   if (!row.base) return [{ ...changeOf(row), resent: true }];
-  return [{ ...JSON.parse(row.base), number: row.number, resent: true }, changeOf(row)];
+  return [
+    { ...JSON.parse(row.base), format: FORMAT, number: row.number, resent: true },
+    changeOf(row),
+  ];
 }
 
 export const pageLimit = (share) => Math.ceil(MAX_CHANGES_PER_SYNC * share);
@@ -62,11 +68,13 @@ export async function nextRequest(sql, share = 1) {
   return { cursor, epoch, mark, changes, limit: pageLimit(share) };
 }
 
+const syncedRow = (record) => ({ ...upgraded(record), syncState: 'synced' });
+
 function rowAfter(row, { changeId, refused, record }) {
   if (row.changeId === changeId) {
     return refused
       ? { ...row, syncState: 'conflict', refusal: refused, resent: false }
-      : { ...record, syncState: 'synced' };
+      : syncedRow(record);
   }
   // It was edited while the call was in flight, so the newer edit stays queued.
   if (refused) return row;
@@ -111,7 +119,7 @@ export async function takeAnswer(sql, { results, changes, cursor, more, epoch, m
   for (const record of changes) {
     // A result is as new as its page, and a pull never replaces an unsynced row.
     const isNews = !rows.has(keyOf(record)) && !unsynced.has(keyOf(record));
-    if (isNews) updated.set(keyOf(record), { ...record, syncState: 'synced' });
+    if (isNews) updated.set(keyOf(record), syncedRow(record));
   }
   await putRows(sql, [...updated.values()]);
   // What was logged before this phone joined is no news to it.

@@ -2,13 +2,15 @@
 import { dequal } from 'dequal';
 import { pick } from '../rules/objects';
 import { SEEDS } from '../rules/pricing/settings';
+import { FORMAT } from '../rules/records/format';
 import { kindOf } from '../rules/records/kinds/index';
+import { MERGE_RULES } from '../rules/records/mergeRules';
 import { readPayload, recordProblem } from '../rules/records/validate';
 import { refuseUnless } from '../rules/refusal';
 import { updateLists } from './lists';
 import { followPictures } from './pictures';
 import { findRows, sortRows, upsertRows } from './rows';
-import { dropLapsedSends } from './sends';
+import { checkQueuedSends } from './sends';
 
 export async function putRows(sql, rows) {
   if (rows.length === 0) return;
@@ -30,6 +32,7 @@ export async function putRows(sql, rows) {
       syncState: row.syncState,
       refusal: row.refusal,
       base: row.base,
+      writtenAt: row.writtenAt,
       resent: Boolean(row.resent),
       unreadable: setAside.has(row),
       payload: JSON.stringify(row.payload),
@@ -39,12 +42,14 @@ export async function putRows(sql, rows) {
   sql.announce('record');
   await updateLists(sql, written, unreadable);
   await followPictures(sql, written);
-  if (written.job || written.invoice) await dropLapsedSends(sql);
+  if (written.job || written.invoice) await checkQueuedSends(sql);
 }
 
 /** A row as a sync call carries it. */
-export const changeOf = (row) =>
-  pick(row, [
+export const changeOf = (row) => ({
+  format: FORMAT,
+  writtenAt: JSON.parse(row.writtenAt ?? null) ?? undefined,
+  ...pick(row, [
     'entity',
     'id',
     'changeId',
@@ -53,7 +58,8 @@ export const changeOf = (row) =>
     'deleted',
     'number',
     'payload',
-  ]);
+  ]),
+});
 
 const isAsOnServer = (row) => row.syncState === 'synced' || (row.resent && !row.base);
 
@@ -66,6 +72,15 @@ const baseFor = (row) =>
 // the clock was put back. An edit to a synced row names its base, and needs no such help.
 const stampAfter = (row, now) =>
   new Date(!row || isAsOnServer(row) ? now : Math.max(now, Date.parse(row.updatedAt) + 1));
+
+/** When each field with an unsynced edit was written, so that a later edit of another does not make it newer. */
+function timesAfter(row, before, payload, stamp) {
+  const times = JSON.parse(row?.writtenAt ?? null) ?? {};
+  for (const field of Object.keys(payload)) {
+    if (!dequal(before[field], payload[field])) times[field] = stamp;
+  }
+  return JSON.stringify(times);
+}
 
 /** Lays the changed fields over the record as it now stands, or makes it, and queues it. */
 export async function editRecord(sql, entity, id, { deleted = false, ...fields }) {
@@ -83,13 +98,17 @@ export async function editRecord(sql, entity, id, { deleted = false, ...fields }
   const unchanged = dequal(before, payload) && deleted === (row?.deleted ?? false);
   if (unchanged && row?.syncState !== 'conflict') return;
 
+  const updatedAt = stampAfter(row, sql.now()).toISOString();
+  // No other phone can have written a new record, unless its id is one that every phone gives it.
+  const shared = before ?? MERGE_RULES[entity]?.blank;
   await putRows(sql, [
     {
       entity,
       id,
       number: row?.number,
       deleted,
-      updatedAt: stampAfter(row, sql.now()).toISOString(),
+      updatedAt,
+      writtenAt: shared && timesAfter(row, shared, payload, sql.timestamp()),
       changeId: sql.newId(),
       ...(row && baseFor(row)),
       syncState: 'pending',

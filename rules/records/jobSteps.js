@@ -1,72 +1,81 @@
-// What keeps a job from moving backwards when two phones' versions of it merge.
-import { statusBeforeWork } from '../job/steps.js';
+// What a job's steps mean to a merge, so that a phone which had not heard of one does not undo it.
+import { dequal } from 'dequal';
+import { isAccepted, isDraft, statusBeforeWork } from '../job/steps.js';
+import { pick } from '../objects.js';
+import { NOTHING_ON_TOP } from '../pricing/bill.js';
 
 const ESTIMATE_LEVELS = { draft: 0, sent: 1, declined: 1, accepted: 2 };
-const RANKS_IN_LEVEL = 1e10;
-const JOB_LEVELS = { none: 0, scheduled: 0, in_progress: 1, completed: 2 };
+const WORK_LEVELS = { none: 0, scheduled: 0, in_progress: 1, completed: 2 };
+// This is more than any number of revisions adds to a rank.
+const LEVEL = 1e10;
+
+const ON_TOP = Object.keys(NOTHING_ON_TOP);
+
+/** At one level, a later revision is further on, and so is a refusal of the same revision. */
+const estimateRank = ({ estimateStatus, revision }) =>
+  ESTIMATE_LEVELS[estimateStatus] * LEVEL + revision * 2 + Number(estimateStatus === 'declined');
+
+const workRank = ({ jobStatus }) => WORK_LEVELS[jobStatus];
 
 export const ESTIMATE_PART = {
-  fields: ['estimateStatus', 'revision', 'sentDate', 'sentAs', 'moneyMark'],
-  // At one level, a later revision is further on, and so is an answer to the same revision.
-  rank: ({ estimateStatus, revision }) =>
-    ESTIMATE_LEVELS[estimateStatus] * RANKS_IN_LEVEL +
-    revision * 2 +
-    Number(estimateStatus === 'declined'),
-  isOvertaken: ({ estimateStatus }) => ['sent', 'accepted'].includes(estimateStatus),
+  fields: ['estimateStatus', 'revision', 'sentDate', 'sentAs'],
+  rank: estimateRank,
+  isPassed: (own, result, baseRank) =>
+    own.estimateStatus === result.estimateStatus ||
+    (own.estimateStatus === 'sent' && estimateRank(own) >= (baseRank ?? 0)),
 };
 
 export const PROGRESS_PART = {
   fields: ['jobStatus', 'completedDate', 'wasStarted'],
-  rank: ({ jobStatus }) => JOB_LEVELS[jobStatus],
-  isOvertaken: () => true,
+  rank: workRank,
+  isPassed: (own, result, baseRank) =>
+    workRank(own) === workRank(result) || workRank(own) >= (baseRank ?? 0),
 };
 
-export const DELETED_WITH_PART = {
-  combine: (a, b) => ({
-    deletedWith: [...new Set([a, b].flatMap(({ deletedWith }) => deletedWith ?? []))],
-  }),
-};
-
-const isAccepted = ({ fields }) => fields.estimateStatus === 'accepted';
-
-/** Work that is booked or under way keeps the acceptance that it was built on. */
-function keepAcceptance({ sideOf, insist }) {
-  if (isAccepted(sideOf('estimate'))) return;
-  const [working, booking] = [sideOf('progress'), sideOf('scheduledDate')];
-  if (JOB_LEVELS[working.fields.jobStatus] > 0 && isAccepted(working)) insist('estimate', working);
-  else if (booking.fields.scheduledDate && isAccepted(booking)) insist('estimate', booking);
-}
-
-/** A step that the other side has not seen keeps the document that it was taken on. */
-function keepDocument({ stored, incoming, baseRanks, sideOf, differsIn, isCombined, insist }) {
-  const side = sideOf('estimate');
-  const bothStepped = [stored, incoming].every(({ changed }) => changed.includes('estimate'));
-  if (side.fields.estimateStatus === 'draft' || !(differsIn('estimate') || bothStepped)) return;
-  if (!isCombined('price')) insist('price', side);
-  insist('customerId', side);
-  // A correction to the wording of work that both phones knew to be accepted is no race with a step.
-  const wasAccepted = baseRanks?.estimate >= ESTIMATE_LEVELS.accepted * RANKS_IN_LEVEL;
-  if (wasAccepted && isAccepted(stored) && isAccepted(incoming)) return;
-  insist('description', side);
+/** The parts that make up the document, as far as the other side may have parted from it. */
+function documentParts(job, other, base) {
+  const samePrice = dequal(job.lines, other.lines);
+  // Once both phones knew of the acceptance, new wording is a correction and changes no agreement.
+  const isCorrectable =
+    base?.ranks.estimate >= ESTIMATE_LEVELS.accepted * LEVEL && [job, other].every(isAccepted);
   // Coordinates are not printed, so a fix taken at the same address may stand.
-  if (stored.fields.siteAddress !== incoming.fields.siteAddress) insist('site', side);
+  const wording = job.siteAddress === other.siteAddress ? ['description'] : ['description', 'site'];
+  return ['price', 'customerId', ...(samePrice ? [] : ON_TOP), ...(isCorrectable ? [] : wording)];
 }
 
-/** A deletion gives way to any work that it had not seen. */
-function keepWork({ baseRanks, sideOf, differsIn, otherThan, insist }) {
-  if (!baseRanks || !differsIn('deleted') || !sideOf('deleted').deleted) return;
-  const working = otherThan(sideOf('deleted'));
-  if (working.changed.length === 0) return;
-  for (const part of ['deleted', 'deletedWith']) insist(part, working, 'restored');
+/**
+ * The parts that one side's steps were taken on, each with how far that side has got. Sending and
+ * answering are taken on the document. Booking, working and billing are taken on its acceptance too.
+ */
+export function jobClaims({ fields: job, changed }, other, base) {
+  const wrote = (part) => changed.includes(part);
+  const hasBilled = wrote('moneyMark') && Boolean(job.moneyMark);
+  const hasStepped =
+    wrote('estimate') ||
+    hasBilled ||
+    (wrote('scheduledDate') && job.scheduledDate) ||
+    (wrote('progress') && workRank(job) > 0);
+  const document = isDraft(job) ? [] : documentParts(job, other.fields, base);
+  // Money that changed hands on one revision outranks the acceptance of another.
+  const rank = estimateRank(job) + (hasBilled ? LEVEL / 2 : 0);
+  return {
+    ...(hasStepped && Object.fromEntries(['estimate', ...document].map((part) => [part, rank]))),
+    ...(wrote('progress') && { progress: workRank(job) }),
+  };
 }
 
-export function protectJobSteps(merge) {
-  keepAcceptance(merge);
-  keepDocument(merge);
-  keepWork(merge);
+/** Work that two phones put on one bill makes a document that neither had, which is a new revision. */
+function mergedRevision(job, sides) {
+  if (!sides.every((side) => isAccepted(side) && dequal(side.lines, job.lines)))
+    return job.revision;
+  const latest = Math.max(...sides.map(({ revision }) => revision));
+  const isKnown = (side) =>
+    side.revision === latest && dequal(pick(side, ON_TOP), pick(job, ON_TOP));
+  return sides.some(isKnown) ? latest : latest + 1;
 }
 
-export const mendJob = ({ estimateStatus, jobStatus, scheduledDate }) =>
-  JOB_LEVELS[jobStatus] > 0
-    ? {}
-    : { jobStatus: statusBeforeWork(estimateStatus === 'accepted' && scheduledDate) };
+/** The fields that follow from the rest of a job that was merged from these `sides`. */
+export const derivedJobFields = (job, sides) => ({
+  revision: mergedRevision(job, sides),
+  ...(workRank(job) === 0 && { jobStatus: statusBeforeWork(isAccepted(job) && job.scheduledDate) }),
+});

@@ -6,12 +6,21 @@ import { yesOrNo } from '../text/format.js';
 import { kindOf } from './kinds/index.js';
 import { NEEDS_UPDATE, readPayload } from './validate.js';
 
+const CAME_BACK = {
+  job: 'This job was deleted on one phone while another added work to it, so it is back. Photos that were already erased with it are not.',
+  invoice:
+    'This invoice was withdrawn on one phone while another was paid for it or changed it, so it is back.',
+  mediaType: 'This media was removed on one phone while another used or changed it, so it is back.',
+};
+
 const REASONS = {
   later: ({ kept, lost }) =>
     `The edit of ${formatMoment(kept.updatedAt)} replaced the one of ${formatMoment(lost.updatedAt)}.`,
   step: () => 'This was changed on a phone that had not heard how far the job had got.',
-  restored: () =>
-    'This job was deleted on one phone while another added work to it, so it is back. Photos that were already erased with it are not.',
+  restored: ({ entity }) =>
+    CAME_BACK[entity] ?? 'This was deleted on one phone while another changed it, so it is back.',
+  overpaid: () =>
+    'Mark paid records what is left to pay. Another phone had recorded some of that, so it is not counted twice.',
   renumbered: ({ kept, lost }) =>
     `After the server was restored, two documents had number ${lost.number}. This one is now ${kept.number}. If the customer has it, send it again.`,
 };

@@ -1,71 +1,75 @@
 // Which parts of two versions of a record stand. docs/sync.md gives the rules.
 import { MERGE_RULES } from './mergeRules.js';
-import { rulesOfPart, withParts } from './parts.js';
+import { declaredName, DELETED, rulesOfPart, withParts } from './parts.js';
 
-const byLaterWrite = (part, stored, incoming) => ({
-  side: incoming.writtenAt(part) > stored.writtenAt(part) ? incoming : stored,
-  reason: 'later',
-});
+const UNCLAIMED = -1;
 
-/** Both sides changed this part. A verdict with no `reason` loses nothing worth logging. */
-function settleClash(entity, part, { stored, incoming, baseRanks }) {
-  const { rank, isOvertaken, combine } = rulesOfPart(entity, part);
-  const combined = combine?.(stored.fields, incoming.fields);
+/**
+ * A step counts as writing the parts that it was taken on, even those that it left as they were. It
+ * claims each with a rank. Any edit is such a step for the record's existence, and so beats a deletion.
+ */
+function claimsOf(entity, side, other, base) {
+  const { claims, staysDeleted } = MERGE_RULES[entity] ?? {};
+  const isEdit = base && side.changed.some((part) => !rulesOfPart(entity, part).isCopy);
+  const ranks = {
+    ...(isEdit && !side.deleted && !staysDeleted && { [DELETED]: 0 }),
+    ...claims?.(side, other, base),
+  };
+  return (part) => ranks[declaredName(part)] ?? UNCLAIMED;
+}
+
+const wrote = (side, part) => side.changed.includes(part) || side.claim(part) !== UNCLAIMED;
+
+/** The side whose part stands, or the fields that hold both sides'. The server keeps its own on a tie. */
+function decide(entity, part, stored, incoming, base) {
+  if (!wrote(stored, part)) return { side: incoming };
+  if (!wrote(incoming, part)) return { side: stored };
+  const [storedRank, incomingRank] = [stored.claim(part), incoming.claim(part)];
+  if (Math.max(storedRank, incomingRank) !== UNCLAIMED)
+    return { side: incomingRank > storedRank ? incoming : stored };
+  const combined = rulesOfPart(entity, part).combine?.(stored.fields, incoming.fields, base);
   if (combined) return { combined };
-  if (!rank) return byLaterWrite(part, stored, incoming);
-
-  const lead = rank(incoming.fields) - rank(stored.fields);
-  if (lead === 0 && !isOvertaken) return byLaterWrite(part, stored, incoming);
-  const [side, behind] = lead > 0 ? [incoming, stored] : [stored, incoming];
-  const wasUndo = rank(behind.fields) < baseRanks?.[part];
-  return { side, reason: (wasUndo || !isOvertaken?.(behind.fields)) && 'step' };
+  return { side: incoming.writtenAt(part) > stored.writtenAt(part) ? incoming : stored };
 }
 
 /**
- * Each side is `{ fields, deleted, changed, writtenAt }`: `changed` lists the parts that it has
- * changed since the two last agreed, and `writtenAt(part)` says when. `parts` lists where they now
- * differ. `baseRanks` is ranksOf the version that they agreed on, or null if that is not known.
+ * Merges the stored and the incoming side, which differ in `parts`. Each side is `{ fields, deleted,
+ * changed, writtenAt }`: `changed` lists the parts that it has changed since the two last agreed, and
+ * `writtenAt(part)` says when. `base` is `{ ranks, notes }` of the version that they agreed on, or null.
  *
- * Gives the merged `version`, the parts that it has `taken` from the incoming side, whether it
- * `isMixed` from both, and its `losses`, each `{ side, reason, parts }`.
+ * Gives the merged `version`, the parts `taken` from the incoming side, and whether it `isMixed` from
+ * both. `writes` holds each side with the `parts` that it wrote, apart from any that the result has
+ * taken in or gone past, and with `reason`, which says why it would have lost them.
  */
-export function mergeParts(entity, parts, sides) {
-  const { stored, incoming } = sides;
-  const otherThan = (side) => (side === stored ? incoming : stored);
+export function mergeParts(entity, parts, sides, base) {
+  const [stored, incoming] = sides.map((side, index) => ({
+    ...side,
+    claim: claimsOf(entity, side, sides[1 - index], base),
+  }));
   const verdicts = new Map(
-    parts.map((part) => {
-      if (!stored.changed.includes(part)) return [part, { side: incoming }];
-      if (!incoming.changed.includes(part)) return [part, { side: stored }];
-      return [part, settleClash(entity, part, sides)];
-    }),
+    parts.map((part) => [part, decide(entity, part, stored, incoming, base)]),
   );
-
-  MERGE_RULES[entity]?.protectSteps?.({
-    ...sides,
-    otherThan,
-    differsIn: (part) => verdicts.has(part),
-    isCombined: (part) => Boolean(verdicts.get(part)?.combined),
-    sideOf: (part) => verdicts.get(part)?.side ?? stored,
-    insist(part, side, reason = 'step') {
-      if (verdicts.has(part) && verdicts.get(part).side !== side)
-        verdicts.set(part, { side, reason });
-    },
-  });
-
   const from = (side) => parts.filter((part) => verdicts.get(part).side === side);
   const taken = from(incoming);
   const isMixed = taken.length < parts.length && from(stored).length < parts.length;
-  const { fields, deleted } = withParts(entity, stored, taken, incoming);
+  const version = withParts(entity, stored, taken, incoming);
+  const { fields } = version;
   Object.assign(fields, ...[...verdicts.values()].map(({ combined }) => combined));
-  if (isMixed) Object.assign(fields, MERGE_RULES[entity]?.mend?.(fields));
+  if (isMixed)
+    Object.assign(fields, MERGE_RULES[entity]?.derive?.(fields, [stored.fields, incoming.fields]));
 
-  const losses = [];
-  for (const [part, { side, reason }] of verdicts) {
-    if (!reason) continue;
-    const loser = otherThan(side);
-    const loss = losses.find((other) => other.side === loser && other.reason === reason);
-    if (loss) loss.parts.push(part);
-    else losses.push({ side: loser, reason, parts: [part] });
-  }
-  return { version: { fields, deleted }, taken, isMixed, losses };
+  const isTakenIn = (side, part) =>
+    verdicts.get(part).combined ||
+    rulesOfPart(entity, part).isPassed?.(side.fields, fields, base?.ranks[part]);
+  const writeOf = (side, other) => ({
+    ...side,
+    parts: parts.filter((part) => wrote(side, part) && !isTakenIn(side, part)),
+    reason: (part) => (other.claim(part) === UNCLAIMED ? 'later' : 'step'),
+  });
+  return {
+    version,
+    taken,
+    isMixed,
+    writes: [writeOf(stored, incoming), writeOf(incoming, stored)],
+  };
 }

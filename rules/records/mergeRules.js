@@ -1,100 +1,81 @@
-// How each kind of record merges, where that is more than a field at a time.
-import { dequal } from 'dequal';
-import { SEEDS } from '../pricing/settings.js';
+// How each kind of record merges, where that is more than a field at a time. docs/sync.md explains
+// what a kind and a part may declare.
+import { TEXT_LIMITS } from '../limits.js';
+import { omit } from '../objects.js';
 import { PRICE_FIELDS, TOTAL_FIELDS } from '../pricing/storedPrice.js';
-import {
-  DELETED_WITH_PART,
-  ESTIMATE_PART,
-  mendJob,
-  PROGRESS_PART,
-  protectJobSteps,
-} from './jobSteps.js';
-import { hasAddedWork, isMarkedPaid, UNPAID } from './kinds/invoice.js';
-import { NOTES_PART } from './notes.js';
+import { derivedJobFields, ESTIMATE_PART, jobClaims, PROGRESS_PART } from './jobSteps.js';
+import { mergeLines } from './mergeLines.js';
 
-const higher = (field) => (a, b) => ({ [field]: Math.max(a[field], b[field]) });
+const NOTES_PART = {
+  combine(stored, incoming, base) {
+    const notes = mergeLines(base?.notes, stored.notes, incoming.notes) || null;
+    return notes?.length > TEXT_LIMITS.page ? null : { notes };
+  },
+};
 
-/** Two bills that differ only in added work lose nothing, since the bill is made again from the merged job. */
-function followsAddedWork(stored, incoming) {
-  const [a, b] = [stored, incoming].map(({ issueDate, issuedAs }) => ({
-    issueDate,
-    ...issuedAs,
-    work: null,
-  }));
-  const follows = [stored, incoming].some(({ issuedAs }) => hasAddedWork(issuedAs?.work));
-  return follows && dequal(a, b) && ![stored, incoming].some(isMarkedPaid) ? {} : null;
-}
+const LIST_OF_IDS = { idOfItem: (id) => id };
+const LIST_OF_LINES = { idOfItem: ({ id }) => id };
 
-function protectSteps({ stored, baseRanks, sideOf, differsIn, insist }) {
-  const payer = sideOf('paid');
-  const wasPaidUnseen = differsIn('paid') && payer.changed.includes('paid');
-  if (wasPaidUnseen && isMarkedPaid(payer.fields)) {
-    // What was paid is the bill that the payer had.
-    insist('bill', payer);
-    if (!payer.deleted) insist('deleted', payer);
-  } else if (!baseRanks && !stored.deleted) {
-    // Each phone made the invoice, and the customer may hold the first.
-    insist('bill', stored);
-    insist('dueDate', stored);
-  }
-}
+/** If each phone made the invoice, the customer may hold the first. Nor does a later one hide a payment. */
+const invoiceClaims = ({ fields, deleted }, _other, base) =>
+  base
+    ? {}
+    : {
+        paid: Number(fields.status === 'paid'),
+        ...(!deleted && { issued: 0, dueDate: 0 }),
+      };
 
 export const MERGE_RULES = {
   business: {
-    parts: {
-      firstEstimateNumber: { combine: higher('firstEstimateNumber') },
-      firstInvoiceNumber: { combine: higher('firstInvoiceNumber') },
-    },
     // Two phones can each fill in Setup, and what one left blank must not replace what the other typed.
-    startsAs: () => ({
-      travelFee: 0,
-      markupPct: 0,
-      taxPct: 0,
-      setupHours: 0,
-      minimumCharge: 0,
-      firstEstimateNumber: 1,
-      firstInvoiceNumber: 1,
-      currency: 'USD',
-      locationMode: 'address',
-    }),
+    blank: { name: 'Business', laborRate: 0, travelFee: 0, markupPct: 0, taxPct: 0 },
   },
-  preset: { startsAs: (recordId) => SEEDS.preset[recordId] },
   customer: { parts: { notes: NOTES_PART } },
   job: {
     parts: {
-      price: { fields: [...PRICE_FIELDS, ...TOTAL_FIELDS, 'addedWork'] },
+      price: { fields: PRICE_FIELDS },
+      totals: { fields: TOTAL_FIELDS, isCopy: true },
+      addedWork: LIST_OF_LINES,
       site: { fields: ['siteAddress', 'lat', 'lon'] },
       estimate: ESTIMATE_PART,
       progress: PROGRESS_PART,
+      moneyMark: { isPassed: () => true },
       notes: NOTES_PART,
-      deletedWith: DELETED_WITH_PART,
+      crewIds: LIST_OF_IDS,
+      deletedWith: { ...LIST_OF_IDS, isCopy: true },
       customerId: {},
       description: {},
       scheduledDate: {},
     },
-    protectSteps: protectJobSteps,
-    mend: mendJob,
+    claims: jobClaims,
+    derive: derivedJobFields,
   },
   timeEntry: {
     // Two corrections that each make sense could leave it stopping before it started.
-    mend: (entry) =>
+    derive: (entry) =>
       entry.end && Date.parse(entry.end) < Date.parse(entry.start) ? { end: entry.start } : {},
   },
+  // A photo's file is erased with it.
+  photo: { staysDeleted: true },
   invoice: {
     parts: {
-      bill: { fields: ['jobId', 'issueDate', 'total', 'issuedAs'], combine: followsAddedWork },
-      paid: {
-        fields: Object.keys(UNPAID),
-        rank: (record) => Number(record.status === 'paid') + Number(isMarkedPaid(record)),
+      issued: {
+        fields: ['jobId', 'issueDate', 'issuedAs'],
+        // The work is a copy of the job's, which is made again after the merge.
+        written: (part) => ({ ...part, issuedAs: omit(part.issuedAs ?? {}, ['work']) }),
       },
+      total: { isCopy: true },
+      paid: { fields: ['status', 'method', 'paidDate'], isCopy: true },
       dueDate: {},
     },
-    protectSteps,
+    claims: invoiceClaims,
   },
   payment: {
     parts: {
-      payment: { fields: ['amount', 'method', 'paidDate'] },
-      recordedAt: { combine: ({ recordedAt }) => ({ recordedAt }) },
+      payment: { fields: ['amount', 'method', 'paidDate', 'settledBill'] },
+      recordedAt: { isCopy: true },
     },
+    // Only the server edits a payment, and that is no reason to ignore Mark unpaid.
+    staysDeleted: true,
   },
 };

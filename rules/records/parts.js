@@ -1,5 +1,6 @@
-// A record merges a part at a time. Fields that must agree are one part, which its kind declares.
-// Any other field, an unknown one too, is a part by itself. So is whether the record is deleted.
+// A record merges a part at a time. Fields that must agree are one part, which mergeRules.js declares,
+// and each item of a declared list is a part, named `list/id`. Any other field, an unknown one too, is
+// a part by itself. So is whether the record is deleted.
 import { stringify } from 'safe-stable-stringify';
 import { mapValues } from '../objects.js';
 import { KINDS } from './kinds/index.js';
@@ -20,20 +21,32 @@ const PART_OF_FIELD = mapValues(
 );
 
 // The dot keeps an unknown field called "price" apart from the part of that name.
-const partOfField = (entity, field) => PART_OF_FIELD[entity].get(field) ?? `.${field}`;
+export const partOfField = (entity, field) => PART_OF_FIELD[entity].get(field) ?? `.${field}`;
+
+/** The name of the list, for one of its items. Any other part's own name. */
+export const declaredName = (part) => (part.startsWith('.') ? part : part.split('/')[0]);
 
 /** What the kind declares about this part, if anything. */
-export const rulesOfPart = (entity, part) => DECLARED[entity][part] ?? {};
+export const rulesOfPart = (entity, part) => DECLARED[entity][declaredName(part)] ?? {};
+
+const itemsByPart = (list, { idOfItem }, items) =>
+  new Map((items ?? []).map((item) => [`${list}/${idOfItem(item)}`, item]));
 
 const isBlank = (value) => value === null || value === undefined || value.length === 0;
 
 /** Each part of a version that holds anything, as text that is equal where the contents are. */
 export function partTexts(entity, { fields, deleted }) {
-  const parts = {};
+  const parts = deleted ? { [DELETED]: true } : {};
   for (const [field, value] of Object.entries(fields)) {
-    if (!isBlank(value)) (parts[partOfField(entity, field)] ??= {})[field] = value;
+    if (isBlank(value)) continue;
+    const part = partOfField(entity, field);
+    const rules = rulesOfPart(entity, part);
+    if (rules.idOfItem) Object.assign(parts, Object.fromEntries(itemsByPart(part, rules, value)));
+    else (parts[part] ??= {})[field] = value;
   }
-  return mapValues(deleted ? { ...parts, [DELETED]: true } : parts, (part) => stringify(part));
+  return mapValues(parts, (held, part) =>
+    stringify(rulesOfPart(entity, part).written?.(held) ?? held),
+  );
 }
 
 /** How far a version has got in each part that takes steps. */
@@ -48,14 +61,22 @@ export const ranksOf = (entity, fields) =>
 export const differingParts = (a, b) =>
   Object.keys({ ...a, ...b }).filter((part) => a[part] !== b[part]);
 
-/** A version with these parts taken from another. */
+/** A version with these parts taken from another. Items that a list gains go at its end. */
 export function withParts(entity, version, parts, source) {
-  const entriesOf = ({ fields }, wanted) =>
-    Object.entries(fields).filter(
-      ([field]) => parts.includes(partOfField(entity, field)) === wanted,
-    );
-  return {
-    fields: Object.fromEntries([...entriesOf(version, false), ...entriesOf(source, true)]),
-    deleted: (parts.includes(DELETED) ? source : version).deleted,
-  };
+  const fields = { ...version.fields };
+  for (const field of Object.keys({ ...fields, ...source.fields })) {
+    const name = partOfField(entity, field);
+    const rules = rulesOfPart(entity, name);
+    if (!parts.some((part) => declaredName(part) === name)) continue;
+    if (rules.idOfItem) {
+      const [own, other] = [version, source].map((of) =>
+        itemsByPart(name, rules, of.fields[field]),
+      );
+      fields[field] = [...new Set([...own.keys(), ...other.keys()])].flatMap(
+        (part) => (parts.includes(part) ? other : own).get(part) ?? [],
+      );
+    } else if (Object.hasOwn(source.fields, field)) fields[field] = source.fields[field];
+    else delete fields[field];
+  }
+  return { fields, deleted: (parts.includes(DELETED) ? source : version).deleted };
 }

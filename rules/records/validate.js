@@ -11,6 +11,8 @@ const changeSchema = v.object({
   changeId: idSchema,
   baseChangeId: v.nullish(idSchema),
   updatedAt: instant,
+  writtenAt: v.nullish(v.record(v.string(), instant)),
+  format: v.nullish(counting),
   deleted: v.optional(v.boolean()),
   number: v.nullish(counting),
   resent: v.optional(v.boolean()),
@@ -52,23 +54,26 @@ function structureProblem(value, depthLeft) {
   return null;
 }
 
-/** Why this `{ entity, id, payload }` cannot be stored, or null. */
-export function recordProblem(record) {
+function sizeProblem({ entity, payload = null }) {
   // A log entry holds two whole payloads.
-  const room = record.entity === 'conflict' ? 3 : 1;
-  const payload = record.payload ?? null;
+  const room = entity === 'conflict' ? 3 : 1;
   const limit = MAX_PAYLOAD_CHARS * room;
   return (
     structureProblem(payload, MAX_PAYLOAD_DEPTH * room) ??
-    (JSON.stringify(payload).length > limit ? `record: is over ${limit} characters` : null) ??
-    parsePayload(record).problem ??
-    null
+    (JSON.stringify(payload).length > limit ? `record: is over ${limit} characters` : null)
   );
 }
 
-/** Why one entry of a sync call's `changes` is refused, or null. */
-export const changeProblem = (change) =>
-  parse(changeSchema, change).problem ?? recordProblem(change);
+/** Why this `{ entity, id, payload }` cannot be stored, or null. */
+export const recordProblem = (record) =>
+  sizeProblem(record) ?? parsePayload(record).problem ?? null;
+
+/** Why one entry of a sync call's `changes` is refused, or null. `upgrade` gives it in today's format. */
+export const changeProblem = (change, upgrade) =>
+  parse(changeSchema, change).problem ??
+  sizeProblem(change) ??
+  parsePayload(upgrade()).problem ??
+  null;
 
 /** A record's payload with missing fields at their defaults, or undefined if this release cannot read it. */
 export const readPayload = (record) => parsePayload(record).fields;

@@ -1,7 +1,8 @@
 const PAGE_RECORDS = 500;
 const PAGE_CHARS = 1_000_000;
 
-const SHARED = 'entity, id, seq, changeId, baseChangeId, updatedAt, deleted, number, payload';
+const SHARED =
+  'entity, id, seq, changeId, baseChangeId, updatedAt, format, deleted, number, payload';
 const COLUMNS = `${SHARED}, deviceId, jobId, history`;
 
 const toRecord = (row) =>
@@ -17,6 +18,7 @@ export function recordQueries(db) {
     db.prepare(`SELECT ${columns} FROM record WHERE ownerId = ? AND ${where}`);
   const find = select('entity = ? AND id = ?');
   const ofJob = select('jobId = ?');
+  const liveOfKind = select('entity = ? AND NOT deleted');
   const withNumber = select('entity = ? AND number = ?');
   const since = select(`seq > ? ORDER BY seq LIMIT ${PAGE_RECORDS}`, SHARED);
   const lastNumber = select('entity = ? AND number IS NOT NULL', 'max(number)').pluck();
@@ -26,11 +28,13 @@ export function recordQueries(db) {
   const hasSeen = db.prepare(
     'SELECT 1 FROM seenChange WHERE ownerId = ? AND changeId = ? AND entity = ? AND id = ?',
   );
-  const markSeen = db.prepare('INSERT OR IGNORE INTO seenChange VALUES (?, ?, ?, ?, ?)');
+  const addSeen = db.prepare('INSERT OR IGNORE INTO seenChange VALUES (?, ?, ?, ?, ?)');
   const knowsMark = db.prepare(
     'SELECT 1 FROM seenChange WHERE ownerId = ? AND changeId = ? AND seq = ?',
   );
-  const addVersion = db.prepare('INSERT OR IGNORE INTO version VALUES (?, ?, ?, ?, ?, ?)');
+  const addVersion = db.prepare(
+    'INSERT INTO version VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO UPDATE SET outline = excluded.outline',
+  );
   const findVersion = db.prepare(
     'SELECT seq, outline FROM version WHERE ownerId = ? AND entity = ? AND id = ? AND changeId = ?',
   );
@@ -43,6 +47,7 @@ export function recordQueries(db) {
     ofJob: recordsOfJob,
     invoiceOf: (ownerId, jobId) =>
       recordsOfJob(ownerId, jobId).find(({ entity }) => entity === 'invoice'),
+    liveOfKind: (ownerId, entity) => liveOfKind.all(ownerId, entity).map(toRecord),
     withNumber: (ownerId, entity, number) => toRecord(withNumber.get(ownerId, entity, number)),
     // Rows are never removed, so the highest number is never given twice.
     lastNumber: (ownerId, entity) => lastNumber.get(ownerId, entity) ?? 0,
@@ -57,9 +62,9 @@ export function recordQueries(db) {
 
     hasSeen: (ownerId, { changeId, entity, id }) =>
       Boolean(hasSeen.get(ownerId, changeId, entity, id)),
-    /** Returns a mark that names this point in the account's history. */
-    markSeen(ownerId, { changeId, entity, id }, seq) {
-      markSeen.run(ownerId, changeId, entity, id, seq);
+    /** Returns the API's `mark`, which names this point in the account's history. */
+    addSeen(ownerId, { changeId, entity, id }, seq) {
+      addSeen.run(ownerId, changeId, entity, id, seq);
       return `${changeId}.${seq}`;
     },
     knowsMark(ownerId, mark) {
@@ -67,7 +72,7 @@ export function recordQueries(db) {
       return Boolean(knowsMark.get(ownerId, changeId, Number(seq)));
     },
 
-    addVersion: (ownerId, { entity, id, changeId }, { seq, ...outline }) =>
+    addVersion: (ownerId, { entity, id, changeId }, outline, seq) =>
       addVersion.run(ownerId, entity, id, changeId, seq, JSON.stringify(outline)),
     findVersion(ownerId, { entity, id }, changeId) {
       const row = findVersion.get(ownerId, entity, id, changeId);

@@ -31,7 +31,7 @@ function migrate(db) {
   if (db.pragma('auto_vacuum', { simple: true }) === 0)
     db.exec('PRAGMA auto_vacuum = FULL; VACUUM');
   db.transaction(() => {
-    for (const migration of due) db.exec(migration);
+    for (const migration of due) migration(db);
     db.pragma(`user_version = ${MIGRATIONS.length}`);
   })();
 }

@@ -1,26 +1,27 @@
 // Only the server gives numbers. A change brings its own only after a restore.
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
 import { KINDS } from '../../rules/records/kinds/index.js';
-import { readPayload } from '../../rules/records/validate.js';
-import { keyOf } from './ledger.js';
+import { keyOf } from './call.js';
+import { addEntry } from './log.js';
+import { versionOf } from './versions.js';
 
 function mayBeWithCustomer(record) {
-  const fields = readPayload(record);
+  const { fields } = versionOf(record);
   return !fields || KINDS[record.entity].mayBeWithCustomer(fields);
 }
 
 /** `changes` are all those of this call, so that no new document takes a number that a later one brings. */
-export function createNumbering(ledger, changes) {
-  const { records, owner } = ledger;
+export function createNumbering(call, changes) {
+  const { records, owner } = call;
   const firstChanges = [
     ...new Map(changes.toReversed().map((change) => [keyOf(change), change])).values(),
   ];
 
   function nextNumber(entity) {
-    const business = ledger.find({ entity: 'business', id: BUSINESS_ID });
-    const first = (business && readPayload(business))?.[KINDS[entity].firstNumber] ?? 1;
+    const business = call.find({ entity: 'business', id: BUSINESS_ID });
+    const first = (business && versionOf(business).fields)?.[KINDS[entity].firstNumber] ?? 1;
     const brought = firstChanges
-      .filter((change) => change.number && change.entity === entity && !ledger.find(change))
+      .filter((change) => change.number && change.entity === entity && !call.find(change))
       .map(({ number }) => number);
     return Math.max(first - 1, records.lastNumber(owner.id, entity), ...brought) + 1;
   }
@@ -36,10 +37,10 @@ export function createNumbering(ledger, changes) {
     if (!holder) return next;
 
     if (mayBeWithCustomer(record) && (resent || !mayBeWithCustomer(holder))) {
-      ledger.log('renumbered', ledger.revise(holder, { number: next }), holder);
+      addEntry(call, 'renumbered', call.revise(holder, { number: next }), holder);
       return brought;
     }
-    ledger.log('renumbered', { ...record, number: next }, { ...record, number: brought });
+    addEntry(call, 'renumbered', { ...record, number: next }, { ...record, number: brought });
     return next;
   };
 }

@@ -1,64 +1,66 @@
 // A job's time, photos, invoice and payments are records of their own. Once a call's changes are in,
 // this makes each job that they touched agree with them.
-import { isEmpty } from '../../rules/objects.js';
-import { invoiceFollowing, jobUnderMoney } from '../../rules/records/thread.js';
-import { readPayload } from '../../rules/records/validate.js';
-import { historyOf } from './versions.js';
+import { reconcileThread } from '../../rules/records/thread.js';
+import { historyOf, versionOf } from './versions.js';
 
-const holdsMoney = ({ entity, payload }) =>
-  entity === 'payment' || (entity === 'invoice' && payload.status === 'paid');
-
-/** True if work was added to this deleted job by a phone that had not heard, in either order. */
-function hasUnheardWork(ledger, job, live, { addsWork, cursor }) {
-  const deletedAt = historyOf(job, ledger.owner.epoch).deletedBy?.[ledger.deviceId];
-  if (deletedAt === undefined && addsWork) return true;
-  const deletedWith = readPayload(job)?.deletedWith;
-  if (deletedWith) return live.some(({ id }) => !deletedWith.includes(id));
-  if (deletedAt === undefined) return false;
-  // A deletion that lists nothing has seen what its cursor covers. With no cursor, the stamps must tell.
-  const isUnseen = ({ seq, updatedAt }) =>
-    cursor > 0 ? seq > cursor : Date.parse(updatedAt) > deletedAt;
-  return live.some((record) => record.deviceId !== ledger.deviceId && isUnseen(record));
+/** True if this deleted job has money on it, or work that its deleter had not heard of. */
+function isStillNeeded(call, job, live, addsWork) {
+  const isDeleter = historyOf(job, call.owner.epoch).writers[call.deviceId]?.deleted;
+  const deletedWith = versionOf(job).fields?.deletedWith;
+  const isUnheard = ({ id }) => deletedWith && !deletedWith.includes(id);
+  return (
+    (addsWork && !isDeleter) ||
+    live.some((record) => record.entity === 'payment' || isUnheard(record))
+  );
 }
 
-function settleDeletion(ledger, numberFor, job, call) {
-  const records = ledger.records.ofJob(ledger.owner.id, job.id);
+function bringBack(call, numberFor, record, reason) {
+  const number = record.number ?? numberFor({ ...record, deleted: false }, {});
+  return call.revise(record, { deleted: false, number }, reason);
+}
+
+/** Deletes the job's records with it, or brings it and them back. Gives them as they then stand. */
+function followDeletion(call, numberFor, job, addsWork) {
+  const records = call.records.ofJob(call.owner.id, job.id);
   const live = records.filter(({ deleted }) => !deleted);
-  if (job.deleted && (live.some(holdsMoney) || hasUnheardWork(ledger, job, live, call))) {
-    const number = job.number ?? numberFor({ ...job, deleted: false }, {});
-    const fields = { deletedWith: null };
-    ledger.log('restored', ledger.revise(job, { deleted: false, number, fields }), job);
-  }
-  const { deleted } = ledger.find(job);
-  return records.map((record) => {
-    if (deleted) return ledger.revise(record, { deleted, history: { deletedWithJob: true } });
-    // A photo's file is erased with it, so it cannot come back.
-    if (!record.history?.deletedWithJob || record.entity === 'photo') return record;
-    const number = record.number ?? numberFor({ ...record, deleted }, {});
-    return ledger.revise(record, { deleted, number });
-  });
+  if (job.deleted && !isStillNeeded(call, job, live, addsWork))
+    return records.map((record) =>
+      call.revise(record, { deleted: true, history: { deletedWithJob: true } }),
+    );
+  if (job.deleted) bringBack(call, numberFor, job, 'restored');
+  // A photo's file was erased with it, so it cannot come back.
+  return records.map((record) =>
+    record.deleted && record.history?.deletedWithJob && record.entity !== 'photo'
+      ? bringBack(call, numberFor, record)
+      : record,
+  );
 }
 
-/** `call` holds the request's `cursor`, and whether it `addsWork` to this job. */
-export function settleThread(ledger, numberFor, jobId, call) {
-  const findJob = () => ledger.find({ entity: 'job', id: jobId });
-  if (!findJob()) return;
-  const live = settleDeletion(ledger, numberFor, findJob(), call).filter(({ deleted }) => !deleted);
-  const readAll = (entity) =>
-    live
-      .filter((record) => record.entity === entity)
-      .map((record) => ({ record, fields: readPayload(record) }))
-      .filter(({ fields }) => fields);
-  const [invoice] = readAll('invoice');
-  const payments = readAll('payment').map(({ record, fields }) => ({ ...fields, id: record.id }));
-  if ((!invoice && payments.length === 0) || !readPayload(findJob())) return;
+const read = (record) => ({ ...versionOf(record).fields, id: record.id, deleted: record.deleted });
 
-  const money = { invoice: invoice?.fields, payments };
+/** `addsWork` says that this call wrote one of the job's other records, and not to delete it. */
+export function settleThread(call, numberFor, jobId, addsWork) {
+  const findJob = () => call.find({ entity: 'job', id: jobId });
+  if (!findJob()) return;
+  const records = followDeletion(call, numberFor, findJob(), addsWork);
   const job = findJob();
-  const overtaken = jobUnderMoney({ job: readPayload(job), ...money });
-  if (!isEmpty(overtaken)) ledger.log('step', ledger.revise(job, { fields: overtaken }), job);
-  if (invoice) {
-    const fields = invoiceFollowing({ job: readPayload(findJob()), ...money });
-    ledger.revise(invoice.record, { fields });
+  const readable = (entity) =>
+    records.filter((record) => record.entity === entity && versionOf(record).fields);
+  const invoices = readable('invoice');
+  const invoice = invoices.find(({ deleted }) => !deleted) ?? invoices[0];
+  const payments = readable('payment').filter(({ deleted }) => !deleted);
+  if (job.deleted || (!invoice && payments.length === 0) || !versionOf(job).fields) return;
+
+  const changes = reconcileThread({
+    job: read(job),
+    invoice: invoice ? read(invoice) : null,
+    payments: payments.map(read),
+  });
+  function overrule(record, reason, { deleted = record.deleted, ...fields } = {}) {
+    const number = record.number ?? numberFor({ ...record, deleted }, {});
+    call.revise(record, { deleted, number, fields }, reason);
   }
+  overrule(job, 'step', changes.job);
+  if (invoice) overrule(invoice, 'step', changes.invoice);
+  for (const payment of payments) overrule(payment, 'overpaid', changes.payments[payment.id]);
 }

@@ -1,6 +1,10 @@
 // Finds the version that a change was made on, from which the parts that it touched follow.
 import { hash } from 'node:crypto';
+import { memoize } from '../../rules/memoize.js';
 import { mapValues } from '../../rules/objects.js';
+import { SEEDS } from '../../rules/pricing/settings.js';
+import { FORMAT, upgraded } from '../../rules/records/format.js';
+import { linesOf } from '../../rules/records/mergeLines.js';
 import { MERGE_RULES } from '../../rules/records/mergeRules.js';
 import { partTexts, ranksOf } from '../../rules/records/parts.js';
 import { readPayload } from '../../rules/records/validate.js';
@@ -10,62 +14,73 @@ const DIGEST_CHARS = 10;
 /** A change that the stored record has already gone past, and which has nothing to add. */
 export const BEHIND = Symbol('behind');
 
-/** A short digest of each part, which keeps none of its text, and how far its steps had got. */
-export const outlineOf = (entity, version) => ({
-  digests: mapValues(partTexts(entity, version), (text) =>
-    hash('sha256', text, 'base64url').slice(0, DIGEST_CHARS),
-  ),
-  ranks: ranksOf(entity, version.fields),
+const digestOf = (text) => hash('sha256', text, 'base64url').slice(0, DIGEST_CHARS);
+
+/** A record or a change as the rules read it. One that 1.0.0 took and this release would not has no fields. */
+export const versionOf = memoize((record) => ({
+  fields: readPayload(upgraded(record)),
+  deleted: record.deleted,
+}));
+
+/**
+ * All that is kept of a past version, and none of its text: a digest of each part and of each line of
+ * its notes, and how far its steps had got.
+ */
+export const outlineOf = memoize((record) => {
+  const version = versionOf(record);
+  if (!version.fields) return null;
+  const { notes } = version.fields;
+  return {
+    digests: mapValues(partTexts(record.entity, version), digestOf),
+    ranks: ranksOf(record.entity, version.fields),
+    noteLines: typeof notes === 'string' ? linesOf(notes).map(digestOf) : undefined,
+  };
 });
 
-/** A record or a change as the merge reads it. One that 1.0.0 took and this release would not has no fields. */
-export const versionOf = (record) => ({ fields: readPayload(record), deleted: record.deleted });
+/** An outline's notes. A line that neither of these later texts has is gone, so its digest will do. */
+export function notesOf({ noteLines }, ...texts) {
+  if (!noteLines) return null;
+  const lines = texts.filter((text) => typeof text === 'string').flatMap(linesOf);
+  const byDigest = new Map(lines.map((line) => [digestOf(line), line]));
+  return noteLines.map((digest) => byDigest.get(digest) ?? digest).join('\n');
+}
 
 /**
  * What is known of a stored record's past.
  * - `writtenAt` holds the time of each part that has changed since `createdAt`.
  * - `writers` holds each device's latest change.
- * - `deletedBy` holds when each device deleted it, and `deletedWithJob` is set if only its job was.
- * - `restored` names the version that the last restore left, and `resent` the newest of the lost
- *   versions that has come back since.
+ * - `deletedWithJob` says, of a deleted record, that only its job's deletion took it.
+ * - `restored` is restore.js's. When the epoch changes, it starts as the version that was stored.
  */
 export function historyOf(stored, epoch) {
   const { changeId, baseChangeId, deviceId, deleted } = stored;
   const stamp = Date.parse(stored.updatedAt);
   const history = stored.history ?? {
     createdAt: stamp,
-    writers: { [deviceId]: { changeId, baseChangeId, baseSeq: 0, stamp } },
-    deletedBy: deleted ? { [deviceId]: stamp } : undefined,
+    writers: { [deviceId]: { changeId, baseChangeId, baseSeq: 0, stamp, deleted } },
   };
-  if (history.epoch === epoch) return history;
-  return { ...history, epoch, restored: { changeId, stamp }, resent: undefined };
+  return history.epoch === epoch ? history : { ...history, epoch, restored: { changeId, stamp } };
 }
 
-/** The outline of the version that a change was made on. Null if that is not known, or BEHIND. */
-export function baseOf(change, history, { deviceId, findVersion, hasSeen }) {
-  const { entity, id, baseChangeId } = change;
-  const stamp = Date.parse(change.updatedAt);
-  const named = baseChangeId && findVersion(baseChangeId);
-  const last = history.writers[deviceId];
+export const timeOfPart = (history) => (part) => history.writtenAt?.[part] ?? history.createdAt;
 
-  if (change.resent) {
-    // The lost versions stood in one line, so of any two the earlier led to the later.
-    if (history.resent)
-      return stamp > history.resent.stamp ? findVersion(history.resent.changeId) : BEHIND;
-    if (!baseChangeId && stamp <= history.createdAt) return BEHIND;
-  } else if (last?.baseChangeId === baseChangeId) {
-    // This phone never heard how its last change went, and has built on it all the same.
-    return stamp > last.stamp ? findVersion(last.changeId) : BEHIND;
-  } else if (last && stamp <= last.stamp && (!baseChangeId || named?.seq < last.baseSeq)) {
-    return BEHIND;
-  }
-  if (named) return named;
+/** What a record with a fixed id was on every phone before anyone wrote it. Null for any other. */
+function startingOutline({ entity, id }) {
+  const payload = SEEDS[entity]?.[id] ?? MERGE_RULES[entity]?.blank;
+  return payload ? outlineOf({ entity, id, format: FORMAT, payload, deleted: false }) : null;
+}
 
-  if (!baseChangeId) {
-    const fields = MERGE_RULES[entity]?.startsAs?.(id);
-    return fields ? outlineOf(entity, { fields, deleted: false }) : null;
-  }
-  // A base that the server never saw was lost in a restore, and so came from the version that it left.
-  const { restored } = history;
-  return stamp > restored?.stamp && !hasSeen(baseChangeId) ? findVersion(restored.changeId) : null;
+/** The version that a change names, or with none the one that its record starts as. */
+export const namedBase = (change, findVersion) =>
+  change.baseChangeId ? findVersion(change.baseChangeId) : startingOutline(change);
+
+/** The outline of the version that an edit was made on. Nothing if that is not known, or BEHIND. */
+export function baseOfEdit(change, last, findVersion) {
+  const { baseChangeId } = change;
+  const isLate = Date.parse(change.updatedAt) <= last?.stamp;
+  // This phone never heard how its last change went, and has built on it all the same.
+  if (last?.baseChangeId === baseChangeId) return isLate ? BEHIND : findVersion(last.changeId);
+  const named = namedBase(change, findVersion);
+  // A request that was held up on its way can arrive after the same phone's later ones.
+  return isLate && (!baseChangeId || named?.seq < last.baseSeq) ? BEHIND : named;
 }

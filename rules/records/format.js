@@ -1,0 +1,24 @@
+// Each change and record names the format that its writer knew.
+import { upgradePayload } from './migrations/format3.js';
+
+export const FORMAT = 3;
+
+/** The format of a change that names none: one from release 1.1 or before, or in the spec's own fields. */
+export const UNNAMED_FORMAT = 2;
+
+// An older writer would misread these kinds. In the rest it only meets fields that it passes on.
+const CHANGED_KINDS = ['job', 'invoice', 'payment', 'preset', 'keptRate'];
+
+export const UPDATE_THE_APP = 'Update the app';
+
+/** Why this change may not be laid over the stored record, or null. */
+export const formatProblem = (change, stored) =>
+  change.format < stored?.format && CHANGED_KINDS.includes(change.entity)
+    ? `${UPDATE_THE_APP}. A newer version has saved this, and your change will sync after the update.`
+    : null;
+
+/** A change or a record with its payload in this release's format. */
+export const upgraded = (record) =>
+  record.format >= FORMAT
+    ? record
+    : { ...record, payload: upgradePayload(record.entity, record.payload) };

@@ -1,0 +1,47 @@
+// After a backup is put back, the server lacks the versions that came after it. The epoch changes, and
+// each phone then sends every row that it holds again, marked `resent`. An unsynced edit follows the
+// version that it was made on. The lost versions of a record stood in one line, with rising stamps, so
+// the newest to come back is the record. `history.restored` names the newest so far.
+//
+// | A resent version that is                            | is                                       |
+// | --------------------------------------------------- | ---------------------------------------- |
+// | one that the server has seen                        | skipped, like any repeat                 |
+// | of a record that the server lacks                   | stored, with its number (numbering.js)   |
+// | no newer than `restored`                            | skipped: that phone is only behind       |
+// | newer than `restored`                               | merged as an edit of `restored`          |
+// | the first of a record that was made again meanwhile | skipped, unless it is the later of them  |
+// | any other of such a record                          | merged as an edit of the base it names   |
+import { BEHIND, namedBase } from './versions.js';
+
+/** A phone that has seen more than the server holds shows that a backup was put back. */
+export const showsRestore = ({ cursor, epoch, mark }, owner, records) =>
+  (!epoch || epoch === owner.epoch) &&
+  (cursor > owner.cursor || (Boolean(mark) && !records.knowsMark(owner.id, mark)));
+
+/** The phone's changes wait, or a new job could take the number of one that is about to be sent again. */
+export const startOverAnswer = ({ epoch }) => ({
+  results: [],
+  changes: [],
+  cursor: 0,
+  more: true,
+  epoch,
+  mark: null,
+});
+
+/** The outline of the version to merge a resent one on. Nothing if that is not known, or BEHIND. */
+export function baseOfResent(change, { restored, createdAt }, findVersion) {
+  const stamp = Date.parse(change.updatedAt);
+  if (restored) return stamp > restored.stamp ? findVersion(restored.changeId) : BEHIND;
+  return !change.baseChangeId && stamp <= createdAt ? BEHIND : namedBase(change, findVersion);
+}
+
+/** Notes in the record's history that this version has come back. */
+export function withResent({ records, owner }, history, change) {
+  // A phone that never heard the answer to this version's base will send that again, as a new edit.
+  if (change.baseChangeId)
+    records.addSeen(owner.id, { ...change, changeId: change.baseChangeId }, 0);
+  return {
+    ...history,
+    restored: { changeId: change.changeId, stamp: Date.parse(change.updatedAt) },
+  };
+}

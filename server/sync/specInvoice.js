@@ -1,0 +1,25 @@
+// In the spec's own fields, an invoice is paid by setting its status. Payments are the only record of
+// money, so the server records, or removes, the payment that such a status stands for.
+import { amountPaid } from '../../rules/job/payments.js';
+import { settlingPayment } from '../../rules/records/migrations/format3.js';
+import { UNNAMED_FORMAT } from '../../rules/records/format.js';
+
+/** `changed` lists the parts that the change touched, if its base is known. */
+export function followStatus(call, change, changed) {
+  if (changed && !changed.includes('paid')) return;
+  const { jobId, status, total } = change.payload;
+  const payments = call.records
+    .ofJob(call.owner.id, jobId)
+    .filter(({ entity, deleted }) => entity === 'payment' && !deleted);
+  const payment = settlingPayment(change, payments);
+  const stored = call.find(payment);
+  if (!payment.deleted) {
+    if (stored) call.revise(stored, { deleted: false, fields: payment.payload });
+    else call.add({ ...payment, format: UNNAMED_FORMAT });
+    return;
+  }
+  // An invoice that is unpaid because its total rose, or another payment went, keeps this one.
+  const isUndone =
+    changed && status === 'unpaid' && amountPaid(payments.map(({ payload }) => payload)) >= total;
+  if (stored && isUndone) call.revise(stored, { deleted: true });
+}
