@@ -172,5 +172,3 @@ export async function checkQueuedSends(sql) {
     }
   }
 }
-
-export const dropLapsedSends = checkQueuedSends;

@@ -4,11 +4,11 @@ import { letterFor } from '../../rules/document/letter.js';
 import { figuresOf, whyWithdrawn } from '../../rules/document/sends.js';
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
 import { ID_PATTERN } from '../../rules/schemas.js';
-import { readPayload } from '../../rules/records/validate.js';
 import { readEmail } from '../../rules/text/email.js';
 import { demand } from '../errors.js';
 import { MailError, outcomeUnknown } from '../mailErrors.js';
 import { hashOf } from '../secrets.js';
+import { versionOf } from '../sync/versions.js';
 
 const MAX_PDF_BYTES = 10 * 1024 * 1024;
 const TRIES_PER_DAY = 100;
@@ -46,7 +46,7 @@ const ANSWERS = {
 
 const fieldsOf = (record) =>
   record && {
-    ...readPayload(record),
+    ...versionOf(record).fields,
     id: record.id,
     number: record.number,
     deleted: record.deleted,
