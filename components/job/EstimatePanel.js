@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatDay } from '../../rules/text/days';
-import { can, isAccepted } from '../../rules/job/steps';
+import { can, isAccepted, isDraft } from '../../rules/job/steps';
 import { stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
@@ -13,43 +13,35 @@ import { AddedWork } from './AddedWork';
 import { SendStatus } from './SendStatus';
 
 function Steps(thread) {
-  const { job } = thread;
   const navigation = useNavigation();
-  const step = (name) => () => stepJob(job.id, name);
+  const { job } = thread;
+  const stepButton = (name, title, props) =>
+    can(name, thread) && (
+      <Button step grow title={title} onPress={() => stepJob(job.id, name)} {...props} />
+    );
   const sendPdf = {
     title: 'Send PDF',
     onPress: () => navigation.navigate('Preview', { jobId: job.id, kind: 'estimate' }),
   };
-
-  if (can('send', thread)) {
-    return (
-      <>
-        <Button look="main" icon="paper-plane" {...sendPdf} />
-        <Row wrap>
+  return (
+    <>
+      {isDraft(job) && <Button look="main" icon="paper-plane" {...sendPdf} />}
+      {stepButton('accept', 'Mark accepted', { look: 'main', icon: 'checkmark-circle' })}
+      <Row wrap>
+        {can('edit', thread) ? (
           <Button
             grow
             icon="create-outline"
             title="Edit"
             onPress={() => navigation.navigate('Estimate', { editId: job.id })}
           />
-          <Button step grow title="Mark as sent" onPress={step('send')} />
-        </Row>
-      </>
-    );
-  }
-  if (can('accept', thread)) {
-    return (
-      <>
-        <Button
-          step
-          look="main"
-          icon="checkmark-circle"
-          title="Mark accepted"
-          onPress={step('accept')}
-        />
-        <Row wrap>
-          <Button grow {...sendPdf} />
-          <Button step grow title="Mark declined" onPress={step('decline')} />
+        ) : (
+          can('sendPdf', thread) && <Button grow {...sendPdf} />
+        )}
+        {stepButton('send', 'Mark as sent')}
+        {stepButton('decline', 'Mark declined')}
+        {stepButton('backToSent', 'Back to Sent', { icon: 'arrow-undo-outline' })}
+        {can('backToDraft', thread) && (
           <AskingButton
             step
             grow
@@ -57,25 +49,11 @@ function Steps(thread) {
             question={`Start revision ${job.revision + 1}?`}
             message="The estimate can then be edited, and an email still waiting to go is cancelled."
             answer="Start revision"
-            onPress={step('backToDraft')}
+            onPress={() => stepJob(job.id, 'backToDraft')}
           />
-        </Row>
-      </>
-    );
-  }
-  return (
-    <Row wrap>
-      {can('sendPdf', thread) && <Button grow {...sendPdf} />}
-      {can('backToSent', thread) && (
-        <Button
-          step
-          grow
-          icon="arrow-undo-outline"
-          title="Back to Sent"
-          onPress={step('backToSent')}
-        />
-      )}
-    </Row>
+        )}
+      </Row>
+    </>
   );
 }
 

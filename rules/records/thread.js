@@ -58,6 +58,3 @@ export function reconcileThread({ job, invoice: stored, payments }) {
     ),
   };
 }
-
-export const jobUnderMoney = (thread) => reconcileThread({ invoice: null, ...thread }).job;
-export const invoiceFollowing = (thread) => reconcileThread(thread).invoice;

@@ -6,14 +6,6 @@ import { labelFrom } from '../fieldLabels.js';
 import { amount, day, id, oneOf, orNull } from '../../schemas.js';
 import { parties, work } from '../../document/schemas.js';
 
-/** True where the owner said so. One that its payments cover is paid only for as long as they do. */
-export const isMarkedPaid = ({ status, coveredByPayments }) =>
-  status === 'paid' && !coveredByPayments;
-
-export const UNPAID = { status: 'unpaid', method: null, paidDate: null, coveredByPayments: false };
-
-export const hasAddedWork = (billed) => Boolean(billed?.extras.some(({ added }) => added));
-
 // Its total and work are copies of its job's. Its status, method and paid date follow from the job's
 // payments. rules/records/thread.js keeps them so.
 export const invoice = {
