@@ -1,5 +1,6 @@
 // What earlier jobs can tell the estimate being typed.
-import { JOBS_BEHIND_A_RATE } from '../rules/pricing/suggestRates';
+import { keptRateId } from '../rules/pricing/settings';
+import { JOBS_BEHIND_A_RATE, LEARNED_RATES } from '../rules/pricing/suggestRates';
 import { searchWords } from '../rules/text/search';
 
 const MOST_OFFERED = 4;
@@ -21,30 +22,17 @@ export async function searchPastLines(sql, kind, text) {
   return rows.map(({ line }) => JSON.parse(line));
 }
 
-const latestWith = (sql, figure, where, ...params) =>
-  sql.all(
-    `SELECT likeJob.*, customerList.name AS customer
-     FROM likeJob LEFT JOIN customerList ON customerList.id = likeJob.customerId
-     WHERE ${figure} IS NOT NULL AND ${where} ORDER BY completedDate DESC, jobId DESC LIMIT ?`,
-    ...params,
-    JOBS_BEHIND_A_RATE,
-  );
-
-/** The jobs behind each rate. As with a kept rate, complexity bears on production alone. */
-export async function readLikeJobs(sql, mediaTypeId, condition, complexity) {
-  const alike = 'mediaTypeId = ? AND condition = ?';
-  return {
-    choices: { mediaTypeId, condition, complexity },
-    jobs: {
-      productionRate: await latestWith(
-        sql,
-        'blastHours',
-        `${alike} AND complexity = ?`,
-        mediaTypeId,
-        condition,
-        complexity,
-      ),
-      consumptionRate: await latestWith(sql, 'mediaUsedLb', alike, mediaTypeId, condition),
-    },
-  };
+/** The latest finished jobs behind each rate, for a surface's choices. */
+export async function readLikeJobs(sql, choices) {
+  const jobs = {};
+  for (const [key, { kind }] of Object.entries(LEARNED_RATES)) {
+    jobs[key] = await sql.all(
+      `SELECT likeJob.*, customerList.name AS customer
+       FROM likeJob LEFT JOIN customerList ON customerList.id = likeJob.customerId
+       WHERE likeWork = ? ORDER BY completedDate DESC, jobId DESC LIMIT ?`,
+      keptRateId(kind, choices),
+      JOBS_BEHIND_A_RATE,
+    );
+  }
+  return { choices, jobs };
 }

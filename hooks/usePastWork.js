@@ -7,7 +7,6 @@ export const usePastLines = (kind, text) => useLive(['job'], searchPastLines, ki
 
 /** The finished jobs behind each rate for a surface's choices, or null until they are read. */
 export function useLikeJobs(choices) {
-  const { mediaTypeId, condition, complexity } = choices;
-  const read = useLive(['job', 'customer'], readLikeJobs, mediaTypeId, condition, complexity);
-  return dequal(read?.choices, { mediaTypeId, condition, complexity }) ? read.jobs : null;
+  const read = useLive(['job', 'customer'], readLikeJobs, choices);
+  return dequal(read?.choices, choices) ? read.jobs : null;
 }

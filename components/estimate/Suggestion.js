@@ -9,6 +9,7 @@ import {
   suggestionsOn,
   takeSuggestions,
 } from '../../rules/form/suggestions';
+import { pick } from '../../rules/objects';
 import { CHOICES } from '../../rules/pricing/surface';
 import { RATE_LABELS } from '../../rules/pricing/rateLabels';
 import { formatMoney } from '../../rules/text/format';
@@ -60,7 +61,7 @@ function SuggestionOffer({ id, suggestions }) {
 export function Suggestion({ id }) {
   const settings = useSettings();
   const surface = useSurfaceFields(id, ...CHOICES, 'adjusted');
-  const likeJobs = useLikeJobs(surface);
+  const likeJobs = useLikeJobs(pick(surface, CHOICES));
   const suggestions = likeJobs ? suggestionsOn(surface, likeJobs, settings) : [];
   return suggestions.length > 0 && <SuggestionOffer id={id} suggestions={suggestions} />;
 }

@@ -1,39 +1,37 @@
 // The finished jobs that can teach a rate: those of one surface, with a figure that the owner confirmed.
 import { pick } from '../../rules/objects';
+import { keptRateId } from '../../rules/pricing/settings';
+import { LEARNED_RATES } from '../../rules/pricing/suggestRates';
 import { replaceRowsOfJobs } from './rowsOfJobs';
 
 function rowsOf(job) {
-  if (job.jobStatus !== 'completed' || !(job.blastHours || job.mediaUsedLb)) return [];
-  const surfaces = job.surfaces;
-  if (surfaces.length !== 1) return [];
-  return [
-    {
+  if (job.jobStatus !== 'completed' || job.surfaces.length !== 1) return [];
+  const [surface] = job.surfaces;
+  return Object.values(LEARNED_RATES)
+    .filter(({ figure }) => job[figure])
+    .map(({ kind }) => ({
       jobId: job.id,
+      likeWork: keptRateId(kind, surface),
+      areaSqft: surface.areaSqft,
       ...pick(job, ['customerId', 'completedDate', 'blastHours', 'mediaUsedLb']),
-      ...pick(surfaces[0], ['mediaTypeId', 'condition', 'complexity', 'areaSqft']),
-    },
-  ];
+    }));
 }
 
 export const likeJobs = {
   tables: {
     likeJob: `
       CREATE TABLE likeJob (
-        jobId TEXT PRIMARY KEY,
+        jobId TEXT NOT NULL,
+        likeWork TEXT NOT NULL,
+        areaSqft REAL NOT NULL,
         customerId TEXT NOT NULL,
         completedDate TEXT,
         blastHours REAL,
         mediaUsedLb REAL,
-        mediaTypeId TEXT NOT NULL,
-        condition TEXT NOT NULL,
-        complexity TEXT NOT NULL,
-        areaSqft REAL NOT NULL
+        PRIMARY KEY (jobId, likeWork)
       ) WITHOUT ROWID;
-      CREATE INDEX likeJobWithHours ON likeJob (mediaTypeId, condition, complexity, completedDate)
-        WHERE blastHours IS NOT NULL;
-      CREATE INDEX likeJobWithMedia ON likeJob (mediaTypeId, condition, completedDate)
-        WHERE mediaUsedLb IS NOT NULL;`,
+      CREATE INDEX likeJobByWork ON likeJob (likeWork, completedDate);`,
   },
 
-  update: (sql, { job = [] }) => replaceRowsOfJobs(sql, 'likeJob', 'jobId', job, rowsOf),
+  update: (sql, { job = [] }) => replaceRowsOfJobs(sql, 'likeJob', 'jobId, likeWork', job, rowsOf),
 };

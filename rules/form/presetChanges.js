@@ -2,9 +2,8 @@
 import { pick } from '../objects.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
-import { COMPLEXITIES, CONDITIONS } from '../trade.js';
 import { choose } from './surfaceForm.js';
-import { CHOICES, RATE_OF_CHOICE } from '../pricing/surface.js';
+import { CHOICES, SURFACE_FIELDS } from '../pricing/surface.js';
 
 /**
  * The first job type fills in whatever is not yet chosen. A later one makes all three choices afresh,
@@ -25,16 +24,11 @@ export const presetPart = (surface) => pick(surface, [...CHOICES, 'mediaName', '
 
 /** What a preset replaced on a surface, a line for each. */
 export function presetEffects(before, after, settings) {
-  const words = {
-    mediaTypeId: ['Media', (surface) => nameOfMedia(settings, surface)],
-    condition: ['Condition', ({ condition }) => CONDITIONS[condition]],
-    complexity: ['Complexity', ({ complexity }) => COMPLEXITIES[complexity]],
-  };
   return CHOICES.filter((key) => before[key] !== null && before[key] !== after[key]).map((key) => {
-    const [label, nameIn] = words[key];
-    const rate = RATE_OF_CHOICE[key];
+    const { label, write, picks } = SURFACE_FIELDS[key];
+    const words = (surface) => write(surface[key], { mediaName: nameOfMedia(settings, surface) });
     const reset =
-      rate in before.adjusted ? ` Your ${RATE_LABELS[rate].label.toLowerCase()} was reset.` : '';
-    return `${label}: ${nameIn(before)} is now ${nameIn(after)}.${reset}`;
+      picks in before.adjusted ? ` Your ${RATE_LABELS[picks].label.toLowerCase()} was reset.` : '';
+    return `${label}: ${words(before)} is now ${words(after)}.${reset}`;
   });
 }

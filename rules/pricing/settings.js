@@ -1,20 +1,19 @@
 // What a business starts with. Seeds are never stored: a record with the same fixed id lies over
 // each one that the owner has changed, so a new phone has nothing to overwrite real prices with.
+import { RATE_LIMIT } from '../limits.js';
 import { pick } from '../objects.js';
 import { MEDIA, mediaName } from '../trade.js';
 import { JOB_RATES } from './priceJob.js';
+import { likeWorkOf } from './surface.js';
 
 export const BUSINESS_ID = 'business';
 
 export const rateId = (kind, key) => `${kind}-${key}`;
 
-/** Consumption is kept for a media and a condition, and production for a complexity as well. */
-export const combinationOf = (kind, { mediaTypeId, condition, complexity }) => ({
-  mediaTypeId,
-  condition,
-  complexity: kind === 'production' ? complexity : null,
-});
+/** The choices of a surface that a rate is kept, and suggested, for. */
+export const combinationOf = (kind, choices) => pick(choices, likeWorkOf(RATE_LIMIT[kind]));
 
+/** It also names the like work that finished jobs are looked up by. */
 export const keptRateId = (kind, choices) =>
   [kind, ...Object.values(combinationOf(kind, choices))].filter(Boolean).join('-');
 

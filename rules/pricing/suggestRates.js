@@ -8,8 +8,16 @@ const WORTH_SAYING = 0.1;
 
 /** The figure that teaches each rate, and how. */
 export const LEARNED_RATES = {
-  productionRate: { figure: 'blastHours', of: (job) => Big(job.areaSqft).div(job.blastHours) },
-  consumptionRate: { figure: 'mediaUsedLb', of: (job) => Big(job.mediaUsedLb).div(job.areaSqft) },
+  productionRate: {
+    kind: 'production',
+    figure: 'blastHours',
+    of: (job) => Big(job.areaSqft).div(job.blastHours),
+  },
+  consumptionRate: {
+    kind: 'consumption',
+    figure: 'mediaUsedLb',
+    of: (job) => Big(job.mediaUsedLb).div(job.areaSqft),
+  },
 };
 
 export const toRate = (exact) => exact.round(2, Big.roundHalfUp).toNumber();

@@ -13,6 +13,15 @@ import { LOCATION_MODES } from '../../rules/trade';
 const BLANK = { locationMode: 'address' };
 const MODES = Object.entries(LOCATION_MODES).map(([key, title]) => ({ key, title }));
 
+const RATES = {
+  laborRate: { hint: 'What you charge for an hour of blasting.', placeholder: '' },
+  travelFee: { hint: 'Added once to each job.' },
+  markupPct: { hint: 'On media, labor and travel. Customers never see it.' },
+  taxPct: {},
+  setupHours: { hint: 'Rigging, masking and clean-up on each job, billed as labor.' },
+  minimumCharge: { hint: 'The least that a job costs, before discounts and tax.' },
+};
+
 // Setup gives way to Today by itself, once there is a business.
 const SETUP = { title: 'Business setup', saveTitle: 'Save and start', afterSave: () => {} };
 const EDIT = { title: 'Business', afterSave: BACK_TO_TODAY };
@@ -29,36 +38,9 @@ export function BusinessScreen({ route }) {
             <LogoField {...field('logoId')} />
           </Panel>
           <Panel icon="pricetag" title="Your rates">
-            <RateField
-              rate="laborRate"
-              hint="What you charge for an hour of blasting."
-              {...field('laborRate')}
-            />
-            <RateField
-              rate="travelFee"
-              placeholder="0"
-              hint="Added once to each job."
-              {...field('travelFee')}
-            />
-            <RateField
-              rate="markupPct"
-              placeholder="0"
-              hint="On media, labor and travel. Customers never see it."
-              {...field('markupPct')}
-            />
-            <RateField rate="taxPct" placeholder="0" {...field('taxPct')} />
-            <RateField
-              rate="setupHours"
-              placeholder="0"
-              hint="Rigging, masking and clean-up on each job, billed as labor."
-              {...field('setupHours')}
-            />
-            <RateField
-              rate="minimumCharge"
-              placeholder="0"
-              hint="The least that a job costs, before discounts and tax."
-              {...field('minimumCharge')}
-            />
+            {Object.entries(RATES).map(([rate, props]) => (
+              <RateField key={rate} rate={rate} placeholder="0" {...props} {...field(rate)} />
+            ))}
           </Panel>
           <Panel icon="document-text" title="On your PDFs">
             <TextField label="Phone" kind="phone" {...field('phone')} />
