@@ -6,6 +6,11 @@ export async function readMemo(sql, key) {
   return row && JSON.parse(row.value);
 }
 
+export async function memoKeys(sql, prefix) {
+  const rows = await sql.all('SELECT key FROM memo WHERE instr(key, ?) = 1', prefix);
+  return rows.map(({ key }) => key);
+}
+
 /** Null forgets it. */
 export async function writeMemo(sql, key, value) {
   if (value === null) await sql.run('DELETE FROM memo WHERE key = ?', key);

@@ -1,19 +1,21 @@
 // Every form keeps what is typed in a draft store, which writes it on each keystroke so that it
 // outlives the app.
 import { create } from 'zustand';
-import { readMemo, writeMemo } from '../db/memos';
-import { upgradeDraft } from '../rules/form/upgradeDraft';
+import { memoKeys, readMemo, writeMemo } from '../db/memos';
 import { currentAccount } from './session';
 
 /** The memo that holds a form's draft, and the topic that announces it. */
 export const draftKey = (name) => `draft:${name}`;
 
-export async function findDraft(sql, name) {
-  const kept = await readMemo(sql, draftKey(name));
-  return kept && upgradeDraft(name, kept);
-}
+export const findDraft = (sql, name) => readMemo(sql, draftKey(name));
 
 export const readDraft = (name) => currentAccount().db.read(findDraft, name);
+
+/** The names of the kept drafts that begin with `prefix`. */
+export async function readDraftNames(prefix) {
+  const keys = await currentAccount().db.read(memoKeys, draftKey(prefix));
+  return keys.map((key) => key.slice(draftKey('').length));
+}
 
 // The latest text of each form whose write has yet to start. Keystrokes that outrun the disk share one.
 const unwritten = new Map();

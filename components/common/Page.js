@@ -1,5 +1,5 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
 import { useContext, useState } from 'react';
 import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,7 +21,12 @@ export function Page({ title, aside, fixed, attempts, actions, footer, children 
 
   // Android draws edge to edge, so it needs the padding as iOS does. The keyboard covers the inset.
   return (
-    <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-bottom} style={styles.ground}>
+    <KeyboardAvoidingView
+      testID={`screen:${useRoute().name}`}
+      behavior="padding"
+      keyboardVerticalOffset={-bottom}
+      style={styles.ground}
+    >
       <TopBar title={title} back={back} aside={aside} />
       {fixed ? (
         <Fill style={!actions && { paddingBottom: bottom }}>{children}</Fill>

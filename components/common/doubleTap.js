@@ -17,18 +17,19 @@ function touchOf(event) {
   return { x: pageX, y: pageY, time: timestamp ?? timeStamp };
 }
 
+const isSecondHalf = (touch) =>
+  touch &&
+  last &&
+  touch.time < last.until &&
+  Math.hypot(touch.x - last.x, touch.y - last.y) <= NEAR_PT;
+
 /**
  * False for the second half of a double tap. Any other press starts the wait anew. `repeatsAs`
  * names a control that is meant to repeat, and so may follow itself.
  */
 export function acceptTap(event, { step, repeatsAs } = {}) {
   const touch = touchOf(event);
-  const isSecond =
-    touch &&
-    last &&
-    touch.time < last.until &&
-    Math.hypot(touch.x - last.x, touch.y - last.y) <= NEAR_PT;
-  if (isSecond && !(repeatsAs && repeatsAs === last.repeatsAs)) return false;
+  if (isSecondHalf(touch) && !(repeatsAs && repeatsAs === last.repeatsAs)) return false;
   last = touch && { ...touch, repeatsAs, until: touch.time + (step ? STEP_WAIT_MS : WAIT_MS) };
   return true;
 }
@@ -41,12 +42,14 @@ export function endTapWait() {
   last = null;
 }
 
-// A browser's own fields have no press handler, and its scroll views report no drag.
+// A browser's scroll views report no drag, and it moves the focus and opens its own pickers unasked.
 if (Platform.OS === 'web') {
   for (const type of ['input', 'wheel', 'touchmove'])
     document.addEventListener(type, endTapWait, { capture: true, passive: true });
   document.addEventListener('mousedown', (nativeEvent) => {
-    const isField = nativeEvent.target.matches('input, textarea, select');
-    if (isField && !acceptFieldTap({ nativeEvent })) nativeEvent.preventDefault();
+    const event = { nativeEvent };
+    const onField = nativeEvent.target.matches('input, textarea, select');
+    if (onField ? !acceptFieldTap(event) : isSecondHalf(touchOf(event)))
+      nativeEvent.preventDefault();
   });
 }

@@ -1,10 +1,11 @@
 import { useNotesForm } from '../../hooks/useNotesForm';
 import { TextField } from '../common/fields/TextField';
 import { Tip } from '../common/Tip';
+import { showFailure } from '../common/Toasts';
 
-/** Saved on each keystroke. Text that is too long to save is kept as a draft until it is cut down. */
+/** Text that is too long to save is kept as a draft until it is cut down. */
 export function Notes({ job }) {
-  const { error, ...field } = useNotesForm(job).field('notes');
+  const { error, ...field } = useNotesForm(job, showFailure);
   return (
     <>
       <TextField

@@ -1,4 +1,5 @@
 // The built app in Chromium, on the real server, with stand-ins for mail and forecasts.
+import { readFileSync } from 'node:fs';
 import { chromium } from 'playwright-core';
 import { findChromium } from '../../scripts/programs.js';
 import { findFaults, scaleText } from './audit.js';
@@ -6,10 +7,16 @@ import { startForecastSource, ZONE } from './forecastSource.js';
 import { startMailServer } from './mailServer.js';
 import { pricedBusiness } from './records.js';
 import { startServer } from './server.js';
+import { installSpy } from './spies.js';
 import { pause, until } from './waiting.js';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 320, height: 568 };
+
+/** A new screen fails the walk and the sweep until they reach it. */
+export const SCREEN_NAMES = [
+  ...readFileSync('navigation/Routes.js', 'utf8').matchAll(/import \{ (\w+)Screen \}/g),
+].map(([, name]) => name);
 
 const API_ROUTES = /\/(sync|health|weather|account|auth\/|photos\/|jobs\/)/;
 
@@ -128,7 +135,7 @@ export async function startWorld(env) {
   const problems = [];
 
   /** Opens the app, signed in as `device` if there is one. `time` is where the phone's clock starts. */
-  async function openPhone(device, { time, context: given, ...options } = {}) {
+  async function openPhone(device, { time, spied, context: given, ...options } = {}) {
     const context =
       given ?? (await browser.newContext({ viewport: PHONE, timezoneId: ZONE, ...options }));
     context.setDefaultTimeout(20_000);
@@ -145,6 +152,7 @@ export async function startWorld(env) {
       );
     }
     const page = await context.newPage();
+    if (spied) await page.addInitScript(installSpy);
     await page.addInitScript(nudgeBeforeSingleClicks);
     page.on('pageerror', (error) => problems.push(error.stack ?? error.message));
     page.on(
