@@ -14,8 +14,8 @@ const BATCH_ROWS = MAX_CHANGES_PER_SYNC / 4;
 
 // The business says where numbers start, and a job goes before whatever belongs to it. After a
 // restore the highest number goes first, so that a new document cannot take one that is still to come.
-// A media is removed last, or a preset that had yet to let go of it would bring it back.
-const SENDING_ORDER = `entity != 'business', entity != 'job', entity = 'mediaType' AND deleted,
+// A customer or a media is deleted last, or a record that had yet to let go of it would bring it back.
+const SENDING_ORDER = `entity != 'business', entity != 'job', entity IN ('customer', 'mediaType') AND deleted,
   number IS NULL, number DESC, rowid`;
 
 const keyOf = ({ entity, id }) => `${entity}/${id}`;

@@ -9,6 +9,8 @@ const FORMAT_3 = `
   ALTER TABLE record ADD COLUMN writtenAt TEXT;
   -- What the sender typed above the document.
   ALTER TABLE send ADD COLUMN message TEXT;
+  -- This has the lists built again, and with them which rows cannot be read.
+  DELETE FROM memo WHERE key = 'lists';
   -- The server knows past versions of these by digests of their old shape. Sending it the version that
   -- an edit was made on lets it see, in the new shape, what the edit touched.
   UPDATE record SET resent = 1 WHERE base IS NOT NULL AND entity IN ('job', 'invoice', 'business');

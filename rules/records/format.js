@@ -1,10 +1,8 @@
 // Each change and record names the format that its writer knew.
 import { upgradePayload } from './migrations/format3.js';
+import { parseChange, parsePayload } from './validate.js';
 
 export const FORMAT = 3;
-
-/** The format of a change that names none: one from release 1.1 or before, or in the spec's own fields. */
-export const UNNAMED_FORMAT = 2;
 
 // An older writer would misread these kinds. In the rest it only meets fields that it passes on.
 const CHANGED_KINDS = ['job', 'invoice', 'payment', 'preset', 'keptRate'];
@@ -22,3 +20,11 @@ export const upgraded = (record) =>
   record.format >= FORMAT
     ? record
     : { ...record, payload: upgradePayload(record.entity, record.payload) };
+
+/** One entry of a sync call's `changes`, as a whole `change`, or else why it is `refused`. */
+export function readChange(sent) {
+  const { problem, fields: change } = parseChange(sent);
+  if (change?.format > FORMAT) return { refused: 'The server is older than this app. Update it.' };
+  const refused = problem ?? parsePayload(upgraded(change)).problem;
+  return refused ? { refused } : { change };
+}

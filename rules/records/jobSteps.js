@@ -55,7 +55,7 @@ export function jobClaims({ fields: job, changed }, other, base) {
     hasBilled ||
     (wrote('scheduledDate') && job.scheduledDate) ||
     (wrote('progress') && workRank(job) > 0);
-  const document = isDraft(job) ? [] : documentParts(job, other.fields, base);
+  const document = isDraft(job) ? [] : documentParts(job, other, base);
   // Money that changed hands on one revision outranks the acceptance of another.
   const rank = estimateRank(job) + (hasBilled ? LEVEL / 2 : 0);
   return {

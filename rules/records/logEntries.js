@@ -10,6 +10,8 @@ const CAME_BACK = {
   job: 'This job was deleted on one phone while another added work to it, so it is back. Photos that were already erased with it are not.',
   invoice:
     'This invoice was withdrawn on one phone while another was paid for it or changed it, so it is back.',
+  customer:
+    'This customer was deleted on one phone while another changed them or gave them a job, so they are back.',
   mediaType: 'This media was removed on one phone while another used or changed it, so it is back.',
 };
 

@@ -1,6 +1,6 @@
 import { diff3Merge, diffComm } from 'node-diff3';
 
-export const linesOf = (text) => (text ? text.split('\n') : []);
+export const linesOf = (text) => (text && typeof text === 'string' ? text.split('\n') : []);
 
 /** Where the two edits touch, the lines of both stand, less the old ones that either replaced. */
 function bothEdits({ a, o, b }) {

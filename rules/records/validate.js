@@ -9,13 +9,15 @@ const changeSchema = v.object({
   entity: exactly(KINDS),
   id: idSchema,
   changeId: idSchema,
-  baseChangeId: v.nullish(idSchema),
+  baseChangeId: v.nullish(idSchema, null),
   updatedAt: instant,
   writtenAt: v.nullish(v.record(v.string(), instant)),
-  format: v.nullish(counting),
-  deleted: v.optional(v.boolean()),
+  // Release 1.1 names no format, and nor does a caller that sends the spec's own fields.
+  format: v.nullish(counting, 2),
+  deleted: v.optional(v.boolean(), false),
   number: v.nullish(counting),
   resent: v.optional(v.boolean()),
+  payload: v.optional(v.unknown()),
 });
 
 function describeIssue({ input, kind, type, expected, requirement }) {
@@ -35,7 +37,7 @@ function parse(schema, value) {
     : { fields: output };
 }
 
-function parsePayload({ entity, id, payload }) {
+export function parsePayload({ entity, id, payload }) {
   const kind = kindOf(entity);
   if (!kind || id in Object.prototype) return { problem: 'record: is not a known kind' };
   const parsed = parse(kind.schema, payload);
@@ -68,12 +70,11 @@ function sizeProblem({ entity, payload = null }) {
 export const recordProblem = (record) =>
   sizeProblem(record) ?? parsePayload(record).problem ?? null;
 
-/** Why one entry of a sync call's `changes` is refused, or null. `upgrade` gives it in today's format. */
-export const changeProblem = (change, upgrade) =>
-  parse(changeSchema, change).problem ??
-  sizeProblem(change) ??
-  parsePayload(upgrade()).problem ??
-  null;
+/** The `fields` around a change's payload, or the `problem` with those or with the payload's size. */
+export function parseChange(sent) {
+  const parsed = parse(changeSchema, sent);
+  return { ...parsed, problem: parsed.problem ?? sizeProblem(sent) };
+}
 
 /** A record's payload with missing fields at their defaults, or undefined if this release cannot read it. */
 export const readPayload = (record) => parsePayload(record).fields;

@@ -18,7 +18,7 @@ export function recordQueries(db) {
     db.prepare(`SELECT ${columns} FROM record WHERE ownerId = ? AND ${where}`);
   const find = select('entity = ? AND id = ?');
   const ofJob = select('jobId = ?');
-  const liveOfKind = select('entity = ? AND NOT deleted');
+  const mentioning = select('entity = ? AND NOT deleted AND instr(payload, ?)');
   const withNumber = select('entity = ? AND number = ?');
   const since = select(`seq > ? ORDER BY seq LIMIT ${PAGE_RECORDS}`, SHARED);
   const lastNumber = select('entity = ? AND number IS NOT NULL', 'max(number)').pluck();
@@ -47,7 +47,7 @@ export function recordQueries(db) {
     ofJob: recordsOfJob,
     invoiceOf: (ownerId, jobId) =>
       recordsOfJob(ownerId, jobId).find(({ entity }) => entity === 'invoice'),
-    liveOfKind: (ownerId, entity) => liveOfKind.all(ownerId, entity).map(toRecord),
+    mentioning: (ownerId, entity, id) => mentioning.all(ownerId, entity, `"${id}"`).map(toRecord),
     withNumber: (ownerId, entity, number) => toRecord(withNumber.get(ownerId, entity, number)),
     // Rows are never removed, so the highest number is never given twice.
     lastNumber: (ownerId, entity) => lastNumber.get(ownerId, entity) ?? 0,

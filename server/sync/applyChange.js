@@ -3,35 +3,25 @@ import { randomUUID } from 'node:crypto';
 import { pick } from '../../rules/objects.js';
 import { formatProblem } from '../../rules/records/format.js';
 import { mergeParts } from '../../rules/records/merge.js';
-import { declaredName, DELETED, differingParts, partOfField } from '../../rules/records/parts.js';
+import { DELETED, partOfField } from '../../rules/records/parts.js';
 import { readPayload, recordProblem } from '../../rules/records/validate.js';
 import { lostParts } from './log.js';
 import { baseOfResent, withResent } from './restore.js';
-import {
-  baseOfEdit,
-  BEHIND,
-  historyOf,
-  notesOf,
-  outlineOf,
-  timeOfPart,
-  versionOf,
-} from './versions.js';
+import { baseOfEdit, BEHIND, historyOf, outlineOf, sideOf, withNotes } from './versions.js';
 
-/** The change as a record. A stamp from the future counts as now. */
-const recordOf = (change, { deviceId, now }) => ({
-  ...pick(change, ['entity', 'id', 'changeId', 'baseChangeId', 'format', 'deleted', 'payload']),
-  updatedAt: Date.parse(change.updatedAt) > now ? new Date(now).toISOString() : change.updatedAt,
-  deviceId,
-});
-
-/** When the change's sender wrote each part, for the parts whose fields it gives a time for. */
-function timesOf({ entity, writtenAt }, now) {
-  const times = {};
-  for (const [field, time] of Object.entries(writtenAt ?? {})) {
-    const part = partOfField(entity, field);
-    times[part] = Math.max(times[part] ?? -Infinity, Math.min(Date.parse(time), now));
+/** The change as a record, with a history of when its parts were written. The future counts as now. */
+function recordOf(change, { now, owner }) {
+  const timeOf = (instant) => Math.min(Date.parse(instant), now);
+  const writtenAt = {};
+  for (const [field, instant] of Object.entries(change.writtenAt ?? {})) {
+    const part = partOfField(change.entity, field);
+    writtenAt[part] = Math.max(writtenAt[part] ?? -Infinity, timeOf(instant));
   }
-  return times;
+  return {
+    ...pick(change, ['entity', 'id', 'changeId', 'baseChangeId', 'format', 'deleted', 'payload']),
+    updatedAt: Date.parse(change.updatedAt) > now ? new Date(now).toISOString() : change.updatedAt,
+    history: { epoch: owner.epoch, createdAt: timeOf(change.updatedAt), writtenAt, writers: {} },
+  };
 }
 
 function withWriter(call, history, change, baseSeq = 0) {
@@ -42,29 +32,15 @@ function withWriter(call, history, change, baseSeq = 0) {
   return { ...history, writers, ...(deleted && { deletedWithJob: false }) };
 }
 
-function create(call, numberFor, change, unreadable) {
-  const record = recordOf(change, call);
-  const history = {
-    epoch: call.owner.epoch,
-    createdAt: Date.parse(record.updatedAt),
-    writtenAt: timesOf(change, call.now),
-    writers: {},
-  };
-  const number = unreadable?.number ?? numberFor(record, change);
-  call.put({ ...record, number, history: withWriter(call, history, change) }, unreadable);
-  return { applied: true };
-}
-
-/** A stored record or a change, as a side of the merge. With no known base, all of it counts as changed. */
-const sideOf = (record, base, parts, writtenAt) => ({
-  ...versionOf(record),
-  of: record,
-  changed: base ? differingParts(base.digests, outlineOf(record).digests) : parts,
-  writtenAt,
-});
-
-function update(call, numberFor, change, stored) {
+function layOver(call, change, stored) {
   const { entity, id } = change;
+  if (formatProblem(change, stored)) return { refused: formatProblem(change, stored) };
+  const record = recordOf(change, call);
+  if (!stored || !outlineOf(stored)) {
+    call.put({ ...record, history: withWriter(call, record.history, change) }, stored, change);
+    return { applied: true };
+  }
+
   const findVersion = (changeId) =>
     changeId === stored.changeId
       ? { ...outlineOf(stored), seq: stored.seq }
@@ -73,75 +49,52 @@ function update(call, numberFor, change, stored) {
   const base = change.resent
     ? baseOfResent(change, past, findVersion)
     : baseOfEdit(change, past.writers[call.deviceId], findVersion);
-  if (base === BEHIND) return { applied: false };
+  if (base === BEHIND) return {};
 
-  const record = recordOf(change, call);
-  const times = timesOf(change, call.now);
-  const timeOf = (part) => times[declaredName(part)] ?? Date.parse(record.updatedAt);
-  const parts = differingParts(outlineOf(stored).digests, outlineOf(change).digests);
-  const sides = [
-    sideOf(stored, base, parts, timeOfPart(past)),
-    sideOf(change, base, parts, timeOf),
-  ];
-  const notes = base && notesOf(base, ...sides.map(({ fields }) => fields.notes));
-  const { version, taken, isMixed, writes } = mergeParts(
-    entity,
-    parts,
-    sides,
-    base && { ...base, notes },
-  );
-  if (isMixed) {
-    const mixed = { entity, id, payload: version.fields };
-    const refused = recordProblem(mixed);
+  const sides = [sideOf(stored, past), sideOf(change, record.history)];
+  const merged = mergeParts(entity, sides, base && withNotes(base, sides));
+  if (merged.isMixed) {
+    const { fields: payload, deleted } = merged.version;
+    const refused = recordProblem({ entity, id, payload });
     if (refused) return { refused };
-    const payload = readPayload(mixed);
-    Object.assign(record, { changeId: randomUUID(), deleted: version.deleted, payload });
+    const mixed = {
+      changeId: randomUUID(),
+      deleted,
+      payload: readPayload({ entity, id, payload }),
+    };
+    Object.assign(record, mixed);
   }
   // No phone deleted a record that only went with its job.
-  if (stored.deleted && past.deletedWithJob)
-    writes[0].parts = writes[0].parts.filter((part) => part !== DELETED);
-  for (const write of writes)
-    call.contested.push({ ...write, parts: lostParts(entity, write, version) });
+  const isWrite = (part) => part !== DELETED || !stored.deleted || !past.deletedWithJob;
+  for (const write of merged.writes)
+    call.contested.push({ ...write, parts: lostParts(write, merged.version).filter(isWrite) });
 
   const baseSeq = change.baseChangeId ? findVersion(change.baseChangeId)?.seq : 0;
   const history = withWriter(call, past, change, baseSeq);
+  history.writtenAt = { ...past.writtenAt, ...merged.writtenAt };
   const format = Math.max(stored.format, change.format);
-  if (isMixed || taken.length > 0 || sides[0].changed.length === 0) {
-    // A write is at least as late as the one that it replaces, whatever its phone's clock said.
-    const stamps = taken.map((part) => [part, Math.max(timeOf(part), timeOfPart(past)(part))]);
-    history.writtenAt = { ...past.writtenAt, ...Object.fromEntries(stamps) };
-    const number = stored.number ?? numberFor(record, change);
-    call.put({ ...record, baseChangeId: stored.changeId, format, number, history }, stored);
-  } else {
-    call.save({ ...stored, history });
-  }
-  return { applied: true, changed: base && sides[1].changed };
-}
-
-function store(call, numberFor, change, stored) {
-  const refused = formatProblem(change, stored);
-  if (refused) return { refused };
-  const isReadable = stored && versionOf(stored).fields;
-  return (isReadable ? update : create)(call, numberFor, change, stored);
+  if (merged.isAsStored) call.save({ ...stored, history });
+  else call.put({ ...record, baseChangeId: stored.changeId, format, history }, stored, change);
+  return { applied: true, changed: base && merged.writes[1].changed };
 }
 
 /**
- * Gives `{ applied }`, which is false for a repeat or a late copy, or else why it is `refused`. Where
- * the change's base is known, `changed` lists the parts that it touched.
+ * Says whether it was `applied`, which a repeat or a late copy is not, or else why it is `refused`.
+ * Where its base is known, `changed` lists the parts that it touched.
  */
-export function applyChange(call, numberFor, change) {
+export function applyChange(call, change) {
   const { records, owner } = call;
   const stored = call.find(change);
-  if (stored?.changeId === change.changeId) return { applied: false };
+  if (stored?.changeId === change.changeId) return {};
   const isRepeat = stored && records.hasSeen(owner.id, change);
-  const outcome = isRepeat ? { applied: false } : store(call, numberFor, change, stored);
+  const outcome = isRepeat ? {} : layOver(call, change, stored);
   if (outcome.refused) return outcome;
 
   // It is not the stored version, but its sender may still build on it.
   const { changeId, seq } = call.find(change);
   if (changeId !== change.changeId) {
     records.addVersion(owner.id, change, outlineOf(change), seq);
-    if (!isRepeat) call.addSeen(change);
+    if (!isRepeat) owner.mark = records.addSeen(owner.id, change, owner.cursor);
   }
   return outcome;
 }

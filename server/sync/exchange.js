@@ -1,15 +1,13 @@
 // One sync call: take a phone's changes, and answer with what it has not seen.
 import { pick } from '../../rules/objects.js';
-import { FORMAT, UNNAMED_FORMAT, upgraded } from '../../rules/records/format.js';
+import { FORMAT, readChange } from '../../rules/records/format.js';
 import { jobIdOf, KINDS } from '../../rules/records/kinds/index.js';
-import { changeProblem } from '../../rules/records/validate.js';
 import { accountGone } from '../errors.js';
 import { applyChange } from './applyChange.js';
 import { openCall } from './call.js';
+import { keepWhatIsInUse } from './inUse.js';
 import { logLosses } from './log.js';
-import { bearsOnMedia, bringBackMediaInUse } from './media.js';
-import { createNumbering } from './numbering.js';
-import { showsRestore, startOverAnswer } from './restore.js';
+import { showsRestore } from './restore.js';
 import { followStatus } from './specInvoice.js';
 import { settleThread } from './threads.js';
 
@@ -36,74 +34,52 @@ const nameOf = (change) =>
     ),
   );
 
-/** Makes the records that the `applied` changes bear on agree with them. */
-function settleRelated(call, numberFor, applied) {
+/** Applies the call's changes, and then makes the records that they bear on agree with them. */
+function takeChanges(call) {
+  const outcomes = new Map(call.changes.map((change) => [change, applyChange(call, change)]));
+  const applied = call.changes.filter((change) => outcomes.get(change).applied);
   // By the id of each job that was touched, whether work was added to it.
   const threads = new Map();
-  for (const { change, changed } of applied) {
-    if (change.entity === 'invoice' && change.format < FORMAT) followStatus(call, change, changed);
+  for (const change of applied) {
+    if (change.entity === 'invoice' && change.format < FORMAT)
+      followStatus(call, change, outcomes.get(change).changed);
     const jobId = jobIdOf(change);
     const addsWork = change.entity !== 'job' && !change.deleted && !change.resent;
     if (jobId) threads.set(jobId, threads.get(jobId) || addsWork);
   }
-  for (const [jobId, addsWork] of threads) settleThread(call, numberFor, jobId, addsWork);
-  if (applied.some(({ change }) => bearsOnMedia(change))) bringBackMediaInUse(call);
-}
-
-function entryOf(sent) {
-  const change = {
-    ...sent,
-    baseChangeId: sent?.baseChangeId ?? null,
-    format: sent?.format ?? UNNAMED_FORMAT,
-    deleted: sent?.deleted ?? false,
-  };
-  const refused =
-    changeProblem(sent, () => upgraded(change)) ??
-    (change.format > FORMAT ? 'The server is older than this app. Update the server.' : null);
-  return { change, refused };
-}
-
-function takeChanges(call, changes) {
-  const entries = changes.map(entryOf);
-  const valid = entries.filter(({ refused }) => !refused);
-  const numberFor = createNumbering(
-    call,
-    valid.map(({ change }) => change),
-  );
-  for (const entry of valid) Object.assign(entry, applyChange(call, numberFor, entry.change));
-  settleRelated(
-    call,
-    numberFor,
-    valid.filter(({ applied }) => applied),
-  );
+  for (const [jobId, addsWork] of threads) settleThread(call, jobId, addsWork);
+  // What a phone sends again after a restore may be out of date, and so shows no use.
+  for (const change of applied.filter(({ resent }) => !resent))
+    keepWhatIsInUse(call, jobIdOf(change) ? { entity: 'job', id: jobIdOf(change) } : change);
   logLosses(call);
-
-  return entries.map(({ change, refused }) =>
-    refused
-      ? { ...nameOf(change), refused }
-      : { ...nameOf(change), record: toWire(call.find(change)) },
-  );
+  return outcomes;
 }
 
 export function createExchange(store, now) {
   const { accounts, records, groupCommit } = store;
 
   return groupCommit(({ ownerId, deviceId }, request) => {
-    const { cursor, changes, epoch, limit } = request;
     const owner = accounts.findOwner(ownerId);
     if (!owner) throw accountGone();
-
     if (showsRestore(request, owner, records)) owner.epoch = accounts.newEpoch(ownerId);
-    if (epoch && epoch !== owner.epoch) return startOverAnswer(owner);
+    // Its changes wait, or a new job could take the number of one that is about to be sent again.
+    if (request.epoch && request.epoch !== owner.epoch)
+      return { results: [], changes: [], cursor: 0, more: true, epoch: owner.epoch, mark: null };
 
+    const entries = request.changes.map(readChange);
+    const changes = entries.flatMap(({ change }) => change ?? []);
+    const call = openCall(store, { owner, deviceId, now: now(), changes });
     const markBefore = owner.mark;
-    const results = takeChanges(openCall(store, owner, deviceId, now()), changes);
+    const outcomes = takeChanges(call);
     if (owner.mark !== markBefore) accounts.saveProgress(owner);
 
-    const page = records.since(ownerId, cursor, limit);
+    const page = records.since(ownerId, request.cursor, request.limit);
     const reached = page.at(-1)?.seq ?? owner.cursor;
     return {
-      results,
+      results: entries.map(({ change, refused = outcomes.get(change).refused }, index) => ({
+        ...nameOf(request.changes[index]),
+        ...(refused ? { refused } : { record: toWire(call.find(change)) }),
+      })),
       changes: page.map(toWire),
       cursor: reached,
       more: reached < owner.cursor,

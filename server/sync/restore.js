@@ -18,16 +18,6 @@ export const showsRestore = ({ cursor, epoch, mark }, owner, records) =>
   (!epoch || epoch === owner.epoch) &&
   (cursor > owner.cursor || (Boolean(mark) && !records.knowsMark(owner.id, mark)));
 
-/** The phone's changes wait, or a new job could take the number of one that is about to be sent again. */
-export const startOverAnswer = ({ epoch }) => ({
-  results: [],
-  changes: [],
-  cursor: 0,
-  more: true,
-  epoch,
-  mark: null,
-});
-
 /** The outline of the version to merge a resent one on. Nothing if that is not known, or BEHIND. */
 export function baseOfResent(change, { restored, createdAt }, findVersion) {
   const stamp = Date.parse(change.updatedAt);

@@ -2,7 +2,6 @@
 // money, so the server records, or removes, the payment that such a status stands for.
 import { amountPaid } from '../../rules/job/payments.js';
 import { settlingPayment } from '../../rules/records/migrations/format3.js';
-import { UNNAMED_FORMAT } from '../../rules/records/format.js';
 
 /** `changed` lists the parts that the change touched, if its base is known. */
 export function followStatus(call, change, changed) {
@@ -14,8 +13,8 @@ export function followStatus(call, change, changed) {
   const payment = settlingPayment(change, payments);
   const stored = call.find(payment);
   if (!payment.deleted) {
-    if (stored) call.revise(stored, { deleted: false, fields: payment.payload });
-    else call.add({ ...payment, format: UNNAMED_FORMAT });
+    if (stored) call.revise(stored, { ...payment.payload, deleted: false });
+    else call.put({ ...payment, format: change.format });
     return;
   }
   // An invoice that is unpaid because its total rose, or another payment went, keeps this one.

@@ -6,7 +6,7 @@ import { SEEDS } from '../../rules/pricing/settings.js';
 import { FORMAT, upgraded } from '../../rules/records/format.js';
 import { linesOf } from '../../rules/records/mergeLines.js';
 import { MERGE_RULES } from '../../rules/records/mergeRules.js';
-import { partTexts, ranksOf } from '../../rules/records/parts.js';
+import { declaredName, partTexts, ranksOf } from '../../rules/records/parts.js';
 import { readPayload } from '../../rules/records/validate.js';
 
 const DIGEST_CHARS = 10;
@@ -29,20 +29,19 @@ export const versionOf = memoize((record) => ({
 export const outlineOf = memoize((record) => {
   const version = versionOf(record);
   if (!version.fields) return null;
-  const { notes } = version.fields;
   return {
     digests: mapValues(partTexts(record.entity, version), digestOf),
     ranks: ranksOf(record.entity, version.fields),
-    noteLines: typeof notes === 'string' ? linesOf(notes).map(digestOf) : undefined,
+    noteLines: linesOf(version.fields.notes).map(digestOf),
   };
 });
 
-/** An outline's notes. A line that neither of these later texts has is gone, so its digest will do. */
-export function notesOf({ noteLines }, ...texts) {
-  if (!noteLines) return null;
-  const lines = texts.filter((text) => typeof text === 'string').flatMap(linesOf);
+/** An outline with its `notes`. A line that neither later side has is gone, so its digest will do. */
+export function withNotes(outline, sides) {
+  const lines = sides.flatMap(({ fields }) => linesOf(fields.notes));
   const byDigest = new Map(lines.map((line) => [digestOf(line), line]));
-  return noteLines.map((digest) => byDigest.get(digest) ?? digest).join('\n');
+  const notes = outline.noteLines?.map((digest) => byDigest.get(digest) ?? digest).join('\n');
+  return { ...outline, notes };
 }
 
 /**
@@ -62,17 +61,20 @@ export function historyOf(stored, epoch) {
   return history.epoch === epoch ? history : { ...history, epoch, restored: { changeId, stamp } };
 }
 
-export const timeOfPart = (history) => (part) => history.writtenAt?.[part] ?? history.createdAt;
+/** A record as one side of a merge. */
+export const sideOf = (record, { writtenAt = {}, createdAt }) => ({
+  record,
+  ...versionOf(record),
+  digests: outlineOf(record)?.digests,
+  timeOf: (part) => writtenAt[part] ?? writtenAt[declaredName(part)] ?? createdAt,
+});
 
-/** What a record with a fixed id was on every phone before anyone wrote it. Null for any other. */
-function startingOutline({ entity, id }) {
+/** The version that a change names. With none, what every phone has for its record until that is written. */
+export function namedBase({ entity, id, baseChangeId }, findVersion) {
+  if (baseChangeId) return findVersion(baseChangeId);
   const payload = SEEDS[entity]?.[id] ?? MERGE_RULES[entity]?.blank;
-  return payload ? outlineOf({ entity, id, format: FORMAT, payload, deleted: false }) : null;
+  return payload && outlineOf({ entity, id, format: FORMAT, payload, deleted: false });
 }
-
-/** The version that a change names, or with none the one that its record starts as. */
-export const namedBase = (change, findVersion) =>
-  change.baseChangeId ? findVersion(change.baseChangeId) : startingOutline(change);
 
 /** The outline of the version that an edit was made on. Nothing if that is not known, or BEHIND. */
 export function baseOfEdit(change, last, findVersion) {
