@@ -2,16 +2,15 @@
 import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { findCustomerToQuote } from '../db/estimates';
+import { followCustomer } from '../rules/form/customerAndSite';
 import { findItem } from '../rules/form/estimateForm';
 import { quote } from '../rules/form/quote';
 import { readEstimate } from '../rules/form/readEstimate';
 import { pick } from '../rules/objects';
 import { findDraft, draftKey } from '../store/drafts';
-import { currentForm, estimateDraftName, followCustomer, useEstimate } from '../store/estimate';
+import { currentForm, estimateDraftName, refreshForm, useEstimate } from '../store/estimate';
 import { useSettings } from '../store/settings';
 import { useLive } from './useLive';
-
-const NOTHING = {};
 
 /**
  * `select(form, settings)` may give a fresh object or array, so long as what it holds is the same.
@@ -27,19 +26,12 @@ export const useFormFields = (...keys) => useForm((form) => pick(form, keys));
 export const useFormErrors = (...keys) =>
   useForm((form, settings) => pick(readEstimate(form, settings).errors, keys));
 
-export const useSurface = (id) => useForm((form) => findItem(form, 'surfaces', id));
-
 export const useSurfaceFields = (id, ...keys) =>
   useForm((form) => pick(findItem(form, 'surfaces', id), keys));
 
 /** The errors of one surface or extra. */
 export const useItemErrors = (id, ...keys) =>
-  useForm((form, settings) => pick(quote(form, settings).items[id]?.errors ?? NOTHING, keys));
-
-export function useQuote() {
-  const settings = useSettings();
-  return useEstimate(({ draft }) => quote(draft.form, settings));
-}
+  useForm((form, settings) => pick(quote(form, settings).items[id]?.errors ?? {}, keys));
 
 /**
  * The form and its quote a frame behind the typing, for all that can wait until the total is painted.
@@ -63,7 +55,7 @@ export function useChosenCustomer(customerId) {
   const read = useLive(['customer'], readChosen, customerId);
   const customer = read?.id === customerId ? read.customer : undefined;
   useEffect(() => {
-    if (customer !== undefined) followCustomer(customer);
+    if (customer !== undefined) refreshForm(followCustomer, customer);
   }, [customer]);
   return customer;
 }

@@ -6,12 +6,6 @@ import { findCustomerToQuote, saveEstimate as saveJob } from '../db/estimates';
 import { editRecords } from '../db/records';
 import { findRecord } from '../db/rows';
 import * as forms from '../rules/form/estimateForm';
-import {
-  changeItem,
-  findItem,
-  priceLeadItem as withLeadItem,
-  withFields,
-} from '../rules/form/estimateForm';
 import { quote } from '../rules/form/quote';
 import { rateInUse, resetRate } from '../rules/form/surfaceForm';
 import { readEstimate } from '../rules/form/readEstimate';
@@ -49,9 +43,7 @@ export const useEstimateView = create(() => ({ ...FOLDED, purpose: null }));
 
 export const currentForm = () => useEstimate.getState().draft.form;
 
-export const currentSurface = (id) => findItem(currentForm(), 'surfaces', id);
-
-const isOpen = () => useEstimateView.getState().purpose !== null;
+export const currentSurface = (id) => forms.findItem(currentForm(), 'surfaces', id);
 
 export const estimateDraftName = ({ editId, copyId }) =>
   `estimate:${editId ? `edit:${editId}` : (copyId ?? 'new')}`;
@@ -136,26 +128,20 @@ export const hasUnsavedEdit = ({ draft }) => Boolean(draft?.before) && !isUnedit
 
 /** Applies one of the changes in rules/form/ to the form. */
 export function changeForm(change, ...args) {
-  if (!isOpen()) return;
+  if (!useEstimateView.getState().purpose) return;
   const { draft } = useEstimate.getState();
   const form = change(draft.form, ...args);
   if (form !== draft.form) useEstimate.change({ ...draft, form });
 }
 
 /** A change that is not the owner's typing, and so is no reason to keep a draft. */
-function refreshForm(change, ...args) {
-  const { draft } = useEstimate.getState();
-  const form = change(draft.form, ...args);
-  if (form !== draft.form) useEstimate.setState({ draft: { ...draft, form } });
-}
+export const refreshForm = (change, ...args) =>
+  useEstimate.setState(({ draft }) => ({ draft: { ...draft, form: change(draft.form, ...args) } }));
 
-export const setFields = (fields) => changeForm(withFields, fields);
+export const setFields = (fields) => changeForm(forms.withFields, fields);
 
 export const changeSurface = (id, change, ...args) =>
-  changeForm(changeItem, 'surfaces', id, change, ...args);
-
-export const setExtraFields = (id, fields) =>
-  changeForm(changeItem, 'extras', id, withFields, fields);
+  changeForm(forms.changeItem, 'surfaces', id, change, ...args);
 
 export const openSurface = (openSurfaceId) =>
   useEstimateView.setState({ openSurfaceId, openExtraId: null });
@@ -186,8 +172,6 @@ export async function chooseCustomer(customerId) {
 
 export const addCustomer = (search) => changeForm(sites.startCustomer, randomUUID(), search);
 
-export const followCustomer = (customer) => refreshForm(sites.followCustomer, customer);
-
 /** A fix can take many seconds, and belongs only to the estimate that asked for it. */
 export async function takeLocation({ unasked = false } = {}) {
   const { jobId } = useEstimate.getState().draft;
@@ -201,14 +185,6 @@ export async function takeLocation({ unasked = false } = {}) {
 export async function locateIfUsual() {
   const isUsual = useSettings.getState().business.locationMode === 'gps';
   if (isUsual && currentForm().lat === null) await takeLocation({ unasked: true });
-}
-
-/** Media prices follows each keystroke, so that it never holds a price that the owner has corrected. */
-export function typeMediaPrice(surface, typed) {
-  changeForm(forms.typeMediaPrice, surface.mediaTypeId, typed);
-  return currentAccount().db.write(editRecords, 'mediaType', {
-    [surface.mediaTypeId]: forms.mediaRecord(typed),
-  });
 }
 
 /** Makes a surface's adjusted rate the usual one for its choices. */

@@ -55,26 +55,16 @@ function Adjustment({ rate, usual, source, adjusted, change, ...props }) {
   );
 }
 
-function useJobRate(rate) {
+export function JobRate({ rate }) {
   const usual = useForm((form, settings) => jobRates(settings, isTaxExempt(form))[rate]);
   const { adjusted } = useFormFields('adjusted');
-  return { rate, usual, adjusted, error: useFormErrors(rate)[rate], change: changeForm };
-}
-
-export function JobRate({ rate }) {
-  return <Adjustment {...useJobRate(rate)} />;
-}
-
-export function MarkupStepper() {
-  const markup = useJobRate('markupPct');
-  const step = (direction) => () => changeForm(stepMarkup, markup.usual, direction);
-  return (
-    <Adjustment
-      {...markup}
-      before={<IconButton boxed repeats icon="remove" label="Less markup" onPress={step(-1)} />}
-      after={<IconButton boxed repeats icon="add" label="More markup" onPress={step(1)} />}
-    />
-  );
+  const error = useFormErrors(rate)[rate];
+  const step = (direction) => () => changeForm(stepMarkup, usual, direction);
+  const steppers = rate === 'markupPct' && {
+    before: <IconButton boxed repeats icon="remove" label="Less markup" onPress={step(-1)} />,
+    after: <IconButton boxed repeats icon="add" label="More markup" onPress={step(1)} />,
+  };
+  return <Adjustment {...{ rate, usual, adjusted, error }} change={changeForm} {...steppers} />;
 }
 
 export function KeepRateButton({ id, rate }) {

@@ -2,15 +2,15 @@ import { useState } from 'react';
 import { useForm, useItemErrors } from '../../hooks/useEstimateForm';
 import { EXTRA_FORM, extraTitle } from '../../rules/form/extraForm';
 import { includedExtras } from '../../rules/form/leadPaint';
-import { findItem, insertItem, removeItem } from '../../rules/form/estimateForm';
-import { extraAsShown, foldedExtras } from '../../rules/form/summaries';
 import {
-  changeForm,
-  currentForm,
-  openExtra,
-  setExtraFields,
-  useEstimateView,
-} from '../../store/estimate';
+  changeItem,
+  findItem,
+  insertItem,
+  removeItem,
+  withFields,
+} from '../../rules/form/estimateForm';
+import { extraAsShown, foldedExtras } from '../../rules/form/summaries';
+import { changeForm, currentForm, openExtra, useEstimateView } from '../../store/estimate';
 import { Button } from '../common/Button';
 import { Panel } from '../common/Panel';
 import { RemovableList, RemoveButton } from '../common/RemovableList';
@@ -24,7 +24,7 @@ function ExtraPanel({ id, index, onRemove }) {
   const field = (key) => ({
     value: extra[key],
     error: errors[key],
-    onChange: (value) => setExtraFields(id, { [key]: value }),
+    onChange: (value) => changeForm(changeItem, 'extras', id, withFields, { [key]: value }),
   });
   return (
     <Panel

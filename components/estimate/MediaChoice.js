@@ -1,11 +1,12 @@
 import { useFormFields, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
+import { typeMediaPrice } from '../../rules/form/estimateForm';
 import { asksMediaPrice } from '../../rules/form/mediaPrice';
 import { choose, waiveMedia, waivesMedia } from '../../rules/form/surfaceForm';
 import { mapValues } from '../../rules/objects';
 import { formatRate } from '../../rules/pricing/rateLabels';
 import { nameOfMedia } from '../../rules/pricing/settings';
 import { joinWithDots } from '../../rules/text/format';
-import { changeSurface, typeMediaPrice } from '../../store/estimate';
+import { changeForm, changeSurface } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
 import { MediaPriceField } from '../common/fields/MediaPriceField';
 import { SelectField } from '../common/fields/SelectField';
@@ -27,6 +28,7 @@ export function MediaChoice({ id, priceRef }) {
     text: '',
     boughtBy: settings.mediaType[mediaTypeId]?.boughtBy ?? 'lb',
   };
+  const type = (fields) => changeForm(typeMediaPrice, mediaTypeId, { ...typed, ...fields });
   const options = mapValues(settings.mediaType, withPrice);
   // A media that was removed stays on offer to the surface that has it.
   if (mediaTypeId) options[mediaTypeId] ??= name;
@@ -45,13 +47,13 @@ export function MediaChoice({ id, priceRef }) {
         <MediaPriceField
           ref={priceRef}
           label={`Price of ${name.toLowerCase()}`}
-          hint="Asked once, and kept in Media prices."
+          hint="Asked once. Save keeps it in Media prices."
           value={typed.text}
           error={errors.mediaPrice}
-          onChange={(text) => typeMediaPrice(surface, { ...typed, text })}
+          onChange={(text) => type({ text })}
           unit={{
             value: typed.boughtBy,
-            onChange: (boughtBy) => typeMediaPrice(surface, { ...typed, boughtBy }),
+            onChange: (boughtBy) => type({ boughtBy }),
           }}
         />
       )}

@@ -9,7 +9,7 @@ import { useEstimateView } from '../../store/estimate';
 import { AppText } from '../common/AppText';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { Panel } from '../common/Panel';
-import { FOLDED_JOB_RATES, JobRate, MarkupStepper, RatesButton, SurfaceRates } from './Adjustments';
+import { FOLDED_JOB_RATES, JobRate, RatesButton, SurfaceRates } from './Adjustments';
 import { Breakdown } from './Breakdown';
 import { SetPrice } from './SetPrice';
 
@@ -50,7 +50,7 @@ export function PricePanel() {
       {showsRates && loneId && <SurfaceRates id={loneId} />}
       {showsRates && FOLDED_JOB_RATES.map((rate) => <JobRate key={rate} rate={rate} />)}
       <SetPrice />
-      {showsMarkup && <MarkupStepper />}
+      {showsMarkup && <JobRate rate="markupPct" />}
       <LiveBreakdown />
     </Panel>
   );

@@ -1,15 +1,14 @@
 import { useForm } from '../../hooks/useEstimateForm';
-import { findItem, insertItem, removeItem } from '../../rules/form/estimateForm';
+import { insertItem, removeItem } from '../../rules/form/estimateForm';
 import { foldedSurfaces } from '../../rules/form/summaries';
 import { surfaceTitle } from '../../rules/form/surfaceForm';
-import { changeForm, currentForm, openSurface, useEstimateView } from '../../store/estimate';
+import { changeForm, currentSurface, openSurface, useEstimateView } from '../../store/estimate';
 import { RemovableList } from '../common/RemovableList';
 import { FoldedItem } from './FoldedItem';
 import { SurfacePanel } from './SurfacePanel';
 
 function remove(id) {
-  const surface = findItem(currentForm(), 'surfaces', id);
-  if (currentForm().surfaces.length === 1) return null;
+  const surface = currentSurface(id);
   changeForm(removeItem, 'surfaces', id);
   return surface;
 }

@@ -113,7 +113,6 @@ export const changeItem = (holder, list, id, change, ...args) => ({
 
 export function insertItem(holder, list, item, index = holder[list].length) {
   const items = holder[list];
-  if (findItem(holder, list, item.id)) return holder;
   const [most, message] = ROOM[list];
   refuseUnless(items.length < most, message);
   return { ...holder, [list]: [...items.slice(0, index), item, ...items.slice(index)] };
@@ -156,16 +155,14 @@ export const typeMediaPrice = (form, mediaTypeId, typed) => ({
   mediaPrices: { ...form.mediaPrices, [mediaTypeId]: typed },
 });
 
-export const mediaRecord = (typed) => ({
-  pricePerLb: readTypedPrice(typed).value ?? 0,
-  boughtBy: typed.boughtBy,
-});
-
 /** The changes to Media prices that Save makes. Pricing a media that was removed brings it back. */
 export const typedMediaPrices = ({ mediaPrices }) =>
   Object.fromEntries(
     Object.entries(mediaPrices)
-      .map(([id, typed]) => [id, mediaRecord(typed)])
+      .map(([id, typed]) => [
+        id,
+        { pricePerLb: readTypedPrice(typed).value, boughtBy: typed.boughtBy },
+      ])
       .filter(([, { pricePerLb }]) => pricePerLb > 0),
   );
 

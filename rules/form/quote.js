@@ -117,8 +117,8 @@ function readTerms(form, settings) {
 
 /**
  * - `errors` are the form's own by field, and `items` has each surface's and extra's `{ value, errors }` by id.
- * - `estimate` is what was priced, `price` its lines, and `job` the fields to store.
- * - Those three are null while something is `needed`, which says what in a few words.
+ * - `job` is the fields to store, and `price` its lines.
+ * - Those two are null while something is `needed`, which says what in a few words.
  */
 export const quote = memoize((form, settings) => {
   const parts = partsOf(form);
@@ -141,7 +141,6 @@ export const quote = memoize((form, settings) => {
     errors: { ...(!form.jobType && { jobType: 'Pick a job type.' }), ...terms.errors },
     items: Object.fromEntries([...surfaces, ...extras].map((read) => [read.value.id, read])),
     tons,
-    estimate: null,
     price: null,
     job: null,
   };
@@ -166,7 +165,7 @@ export const quote = memoize((form, settings) => {
     const toCheck = hasDiscount ? 'Check the discount' : 'See why under Price';
     return { ...unpriced, errors: { price: problem }, needed: toCheck };
   }
-  return { ...unpriced, estimate, price, job: storedPrice(estimate, price), needed: null };
+  return { ...unpriced, price, job: storedPrice(estimate, price), needed: null };
 });
 
 /** `{ price }`, or the `problem` with an estimate whose figures are each within their limits. */

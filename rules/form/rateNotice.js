@@ -36,7 +36,7 @@ function movesOf(job, form, settings) {
 
 /** What the form comes to at the saved rates and at today's, or null while it has no price. */
 function totalsOf(job, form, settings) {
-  const { estimate, price } = quote(form, settings);
+  const { job: estimate, price } = quote(form, settings);
   if (!price) return null;
   const moves = movesOf(job, form, settings);
   const savedRates = (id) =>

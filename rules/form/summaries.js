@@ -71,7 +71,7 @@ export function foldedExtras(form, settings, openId) {
 
 export function extraAsShown(form, settings, id) {
   const extra = findItem(form, 'extras', id);
-  return extra.quantity === null ? { ...extra, quantity: quote(form, settings).tons } : extra;
+  return { ...extra, quantity: extra.quantity ?? quote(form, settings).tons };
 }
 
 export function leadWaste(form, settings) {

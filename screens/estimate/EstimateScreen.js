@@ -14,7 +14,8 @@ import { PricePanel } from '../../components/estimate/PricePanel';
 import { SitePanel } from '../../components/estimate/SitePanel';
 import { Surfaces } from '../../components/estimate/Surfaces';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
-import { useQuote } from '../../hooks/useEstimateForm';
+import { useForm } from '../../hooks/useEstimateForm';
+import { quote } from '../../rules/form/quote';
 import { areaOf } from '../../rules/form/surfaceForm';
 import { totalCaption } from '../../rules/pricing/breakdown';
 import { formatMoney } from '../../rules/text/format';
@@ -34,7 +35,7 @@ import {
 const OPEN_JOB = (navigation, jobId) => navigation.replace('Job', { jobId });
 
 function LiveTotal() {
-  const { job, price, needed } = useQuote();
+  const { job, price, needed } = useForm(quote);
   return (
     <Reading
       label="Live total"

@@ -9,7 +9,7 @@ import { RemovableList } from '../../components/common/RemovableList';
 import { Offer } from '../../components/estimate/Offer';
 import { ShapePanel } from '../../components/estimate/ShapePanel';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
-import { useSurface } from '../../hooks/useEstimateForm';
+import { useForm } from '../../hooks/useEstimateForm';
 import {
   changeItem,
   findItem,
@@ -31,7 +31,7 @@ function waitingFor(shapes, { isFinished, soFar }) {
 /** Params: `surfaceId`, of the estimate being typed. */
 export function MeasureScreen({ navigation, route }) {
   const { surfaceId } = route.params;
-  const surface = useSurface(surfaceId);
+  const surface = useForm((form) => findItem(form, 'surfaces', surfaceId));
   const [attempts, setAttempts] = useState(0);
   const [addedId, setAddedId] = useState(null);
   const { shapes, area } = surface;

@@ -309,6 +309,9 @@ test('media is priced by the ton or the bag, and one can be added', async () => 
   await phone.choose('Price of garnet, bought by', 'ton');
   await showsLines(phone, { Garnet: '$187.50' });
   await fits(phone);
+  await phone.chooseCustomer('Harbor Boatyard');
+  await phone.tap('Save');
+  await phone.sees('Mark as sent');
   await phone.tap('Back');
   await phone.tab('Settings');
   await phone.open('Media prices');
