@@ -161,7 +161,7 @@ export function addExtra() {
 }
 
 export function priceLeadItem(item) {
-  changeForm(withLeadItem, item, randomUUID());
+  changeForm(forms.priceLeadItem, item, randomUUID());
   openExtra(currentForm().extras.find(({ leadItem }) => leadItem === item).id);
 }
 

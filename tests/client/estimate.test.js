@@ -181,7 +181,7 @@ describe("the owner's own rates", () => {
   const suggestions = async () =>
     suggestionsOn(
       estimate.currentSurface('first'),
-      (await read(readLikeJobs, ...Object.values(SODA))).jobs,
+      (await read(readLikeJobs, SODA)).jobs,
       settings(),
     );
   const ratesInUse = () => [quoted().job.productionRate, quoted().job.consumptionRate];
