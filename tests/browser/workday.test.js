@@ -1,3 +1,4 @@
+import { FORMAT } from '../../rules/records/format.js';
 import { hourlyPeriods } from '../support/forecastSource.js';
 import { drawPicture } from '../support/pictures.js';
 import { acceptedJob, crew, customer, editOf, invoice, job } from '../support/records.js';
@@ -79,7 +80,11 @@ test("another phone's notes show at once, even in a field that is being typed in
   await phone.type('Notes', 'Gate code');
   await until(async () => (await storedJob(phone)).notes);
   await phone.account.push([
-    editOf((await phone.account.records('job'))[0], { notes: 'Gate code 4411' }),
+    editOf(
+      (await phone.account.records('job'))[0],
+      { notes: 'Gate code 4411' },
+      { format: FORMAT },
+    ),
   ]);
   await phone.setOffline(true);
   await phone.setOffline(false);

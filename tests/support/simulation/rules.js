@@ -2,7 +2,7 @@
 // `server` is `{ records, earlier, log, call }`: its records by key, the same before this call, its
 // log entries, and this call's number.
 import { differingFacts, isDetailOfStep, isMember, valueOf } from './facts';
-import { areRivals } from './writes';
+import { areRivals, DOCUMENT } from './writes';
 
 const LEVELS = {
   draft: 0,
@@ -23,6 +23,15 @@ const isUndo = (write, history) => levelOf(history.startOf(write)) > levelOf(wri
 const describe = ({ key, fact, value, phone, because }) =>
   `${key} ${fact} = ${value}, ${because ? 'implied' : 'written'} by ${phone}`;
 
+/** True if a job that has got to `value` has gone on past this step. */
+function passes(value, write, history) {
+  const [status, revision] = write.value.split(' ');
+  if (levelOf(history.startOf(write)) > 0 || write.because) return false;
+  if (status === 'sent')
+    return levelOf(value) > 0 || Number(value.split(' ')[1]) > Number(revision);
+  return status === 'in_progress' && value === 'completed';
+}
+
 /** A step also stands where the job has gone on past it, and an undo where it has gone further back. */
 function stands(write, record, history) {
   const now = valueOf(record, write.fact);
@@ -30,8 +39,9 @@ function stands(write, record, history) {
   const [status, revision] = write.value.split(' ');
   if (status === 'draft') return now !== 'accepted' && record.fields.revision >= Number(revision);
   if (isUndo(write, history)) return levelOf(now) <= levelOf(write.value);
-  if (status === 'sent') return levelOf(now) > 0 || record.fields.revision > Number(revision);
-  return status === 'in_progress' && now === 'completed';
+  return status === 'sent'
+    ? levelOf(now) > 0 || record.fields.revision > Number(revision)
+    : passes(now, write, history);
 }
 
 const shows = (entry, { key, fact, value }) =>
@@ -56,16 +66,20 @@ const wasPutBack = (write, record, history) =>
         stands(rival, record, history),
     );
 
-/** A write that another phone had made too is no news to a phone that deleted the record. */
-const wasNoNews = ({ fact, because }, history) =>
-  fact === 'deleted' &&
-  because?.every(
-    (write) =>
-      !history.isLatest(write) ||
-      history
-        .ofSameFact(write)
-        .some((twin) => areRivals(write, twin) && twin.value === write.value),
-  );
+/** Two phones that take the same step have taken one step, so whoever saw either has seen both. */
+const twinsOf = (write, history) =>
+  history
+    .ofSameFact(write)
+    .filter((twin) => !twin.because && areRivals(write, twin))
+    .filter(
+      ({ value }) => value === write.value || (isStep(write) && passes(value, write, history)),
+    );
+
+function wasSeenInTwin(write, history) {
+  if (!write.because) return twinsOf(write, history).some((twin) => !history.isLatest(twin));
+  const causes = write.because.filter(history.isLatest);
+  return write.fact === 'deleted' && causes.every((cause) => twinsOf(cause, history).length > 0);
+}
 
 /** The latest writes that the server does not hold. */
 export const lostWrites = (server, history) =>
@@ -77,7 +91,7 @@ export const lostWrites = (server, history) =>
       !stands(write, record, history) &&
       history.isLatest(write) &&
       !wentWithJob(write, server, history) &&
-      !wasNoNews(write, history) &&
+      !wasSeenInTwin(write, history) &&
       !wasPutBack(write, record, history)
     );
   });
@@ -99,22 +113,22 @@ export function onlyLossesAreLogged({ records, earlier, log, call }, history) {
     const facts = differingFacts(entry.kept, entry.lost);
     const isJustLost = (write) =>
       shows(entry, write) &&
-      !stands(write, record, history) &&
+      !(isStep(write) && passes(valueOf(record, write.fact), write, history)) &&
       (history.arrivalOf(write) === call ||
         valueOf(earlier.get(write.key), write.fact) === write.value) &&
       (write.because || history.isLatest(write));
     const untrue = facts.filter((fact) => valueOf(entry.kept, fact) !== valueOf(record, fact));
     const [keptTotal, lostTotal] = [entry.kept, entry.lost].map(({ fields }) => fields.total);
     if (keptTotal !== lostTotal && keptTotal !== record.fields.total) untrue.push('total');
+    const wasLowered =
+      record.fields.settledBill && entry.lost.fields.amount > entry.kept.fields.amount;
     const subject = `${entry.key} (${entry.reason}: ${facts.join(', ')})`;
     return [
-      !history.all().some(isJustLost) && `rule 1, logged and not lost: ${subject}`,
+      !wasLowered && !history.all().some(isJustLost) && `rule 1, logged and not lost: ${subject}`,
       untrue.length > 0 && `rule 1, the log is wrong about the ${untrue} kept: ${subject}`,
     ].filter(Boolean);
   });
 }
-
-const PRINTED = ['price', 'customerId', 'site', 'description'];
 
 const isStepOnDocument = ({ fact, because }) => fact === 'price' && because;
 
@@ -168,7 +182,7 @@ function whyItShouldStand(write, { records }, history) {
   const isFirstInvoice =
     record.entity === 'invoice' &&
     rivals.some((other) => other.key === key && other.fact === 'deleted' && !other.because);
-  if (isFirstInvoice || (PRINTED.includes(fact) && [write, ...rivals].some(isStepOnDocument)))
+  if (isFirstInvoice || (DOCUMENT.includes(fact) && [write, ...rivals].some(isStepOnDocument)))
     return null;
   // A write is at least as late as those that it was built on, whatever its phone's clock says.
   const timeOf = (winner) =>
@@ -185,5 +199,5 @@ function whyItShouldStand(write, { records }, history) {
 export const rightWritesStand = (lost, server, history) =>
   lost.flatMap((write) => {
     const why = whyItShouldStand(write, server, history);
-    return why ? [`should stand, as ${why}: ${describe(write)}`] : [];
+    return why ? [`should stand, since ${why}: ${describe(write)}`] : [];
   });

@@ -3,6 +3,7 @@
 // A write is `{ key, fact, value, before, jobId, carrier, time, seen }`. `carrier` is the record whose
 // sync brings it to the server, and `seen` holds the writes that its phone knew of. One that is only
 // implied, as an edit implies that its record is not deleted, has the writes that imply it in `because`.
+// One that `isOptional` may be kept or logged, and need not be.
 import { SEEDS } from '../../../rules/pricing/settings';
 import { differingFacts, isDetailOfStep, keyOf, valueOf, withFacts } from './facts';
 
@@ -17,7 +18,9 @@ const POINTS_AT = { job: { customerId: 'customer' }, preset: { mediaTypeId: 'med
 
 /** The records that must be there for a write to mean anything. */
 function recordsNeededBy({ key, fact, value, jobId }, record) {
-  if (record.deleted || isDetailOfStep(fact)) return [];
+  // An owner never edits a payment. The app lowers one that would overpay.
+  const isLowering = record.entity === 'payment' && fact !== 'deleted';
+  if (record.deleted || isLowering || isDetailOfStep(fact)) return [];
   const entity = POINTS_AT[record.entity]?.[fact];
   const pointedAt = entity && `${entity}/${value}`;
   return [fact !== 'deleted' && key, jobId && `job/${jobId}`, pointedAt].filter(Boolean);
@@ -27,6 +30,11 @@ const isStepOnDocument = ({ key, fact, value, before }) =>
   fact === 'estimate'
     ? value === 'accepted' || (value.startsWith('sent') && before?.startsWith('draft'))
     : fact === 'deleted' && !value && /^(invoice|payment)\//.test(key);
+
+export const DOCUMENT = ['price', 'customerId', 'site', 'description'];
+
+const buildsOnDocument = (write) =>
+  isStepOnDocument(write) || /^(estimate|progress|scheduledDate|work)/.test(write.fact);
 
 /** `before` and `after` are the phone's records by key. */
 export function writesBetween(before, after) {
@@ -61,11 +69,16 @@ export function writesBetween(before, after) {
         direct.filter((write) => needs(write).includes(target)),
       ),
     );
-    const steps = direct.filter(isStepOnDocument);
     const job = after.get(`job/${where.jobId}`);
-    const shown = (steps.length > 0 ? ['price', 'customerId'] : []).map((fact) =>
-      implied(keyOf(job), fact, valueOf(job, fact), steps),
-    );
+    const showing = (facts, steps, isOptional) =>
+      (steps.length > 0 ? facts : []).map((fact) => ({
+        ...implied(keyOf(job), fact, valueOf(job, fact), steps),
+        isOptional,
+      }));
+    const shown = [
+      ...showing(['price', 'customerId'], direct.filter(isStepOnDocument), false),
+      ...showing([...DOCUMENT, 'estimate'], direct.filter(buildsOnDocument), true),
+    ];
     return [...direct, ...existing, ...shown];
   });
 }
@@ -89,7 +102,9 @@ export function createHistory() {
 
   /** A change that was taken back before it was synced is no write, nor is what it implied. */
   const counts = (write) =>
-    write.because ? write.because.some(isLatest) : startOf(write) !== write.value;
+    write.because
+      ? !write.isOptional && write.because.some(isLatest)
+      : startOf(write) !== write.value;
 
   /** True unless a phone that had seen it wrote the same fact again. */
   function isLatest(write) {
