@@ -16,21 +16,14 @@ function withSurfaceList(job) {
   const hasOwnLines = agreeIn(SPEC_FIGURES, job.lines, job);
   const isListed = others.length > 0 || job.addedWork?.length > 0 || !job.areaSqft;
   if (isListed || (hasOwnLines && agreeIn(SPEC_SURFACE, listed, job))) return job;
-  // The spec's fields alone are read as they are, so their writer gets back just what it sent.
-  if (!listed && !job.lines && !job.shapes && !job.surfaceName) return job;
 
   const read = readPayload({ entity: 'job', id: 'any', payload: { ...job, surfaces: null } });
   const surface = { ...read.surfaces[0], ...listed, ...pick(read, SPEC_SURFACE) };
+  const { surfaceName, shapes = surface.shapes, mediaName } = job;
+  const names = { name: surfaceName ?? surface.name, mediaName: mediaName ?? surface.mediaName };
   return {
     ...job,
-    surfaces: [
-      {
-        ...surface,
-        name: job.surfaceName ?? surface.name,
-        shapes: job.shapes ?? surface.shapes,
-        mediaName: job.mediaName ?? surface.mediaName,
-      },
-    ],
+    surfaces: [{ ...surface, ...names, shapes }],
     adjustedRates: read.adjustedRates,
     lines: hasOwnLines ? job.lines : read.lines,
   };
@@ -81,13 +74,10 @@ const withPlainExemption = (job) =>
     ? { ...job, adjustedRates: job.adjustedRates.filter((key) => key !== 'taxPct') }
     : job;
 
+const GONE_FROM_JOB = ['surfaceName', 'shapes', 'mediaName', 'removedWork'];
+
 const upgradeJob = (job) =>
-  omit(withPlainExemption(withAddedWorkApart(withSurfaceList(job))), [
-    'surfaceName',
-    'shapes',
-    'mediaName',
-    'removedWork',
-  ]);
+  omit(withPlainExemption(withAddedWorkApart(withSurfaceList(job))), GONE_FROM_JOB);
 
 const FLAT_WORK = ['areaSqft', 'mediaTypeId', 'mediaName', 'surfaceName'];
 
@@ -103,16 +93,12 @@ export function upgradeWork(work) {
   };
 }
 
-function upgradeInvoice({ issuedAs, ...invoice }) {
-  return {
-    ...omit(invoice, ['coveredByPayments']),
-    // An invoice is now paid whenever nothing is left to pay.
-    ...(invoice.total === 0 && { status: 'paid' }),
-    ...(issuedAs !== undefined && {
-      issuedAs: issuedAs && { ...issuedAs, work: upgradeWork(issuedAs.work) },
-    }),
-  };
-}
+const upgradeInvoice = ({ issuedAs, ...invoice }) => ({
+  ...omit(invoice, ['coveredByPayments']),
+  // An invoice is now paid whenever nothing is left to pay.
+  ...(invoice.total === 0 && { status: 'paid' }),
+  issuedAs: issuedAs ? { ...issuedAs, work: upgradeWork(issuedAs.work) } : null,
+});
 
 /** Format 1 printed one set of terms on both documents. */
 const upgradeBusiness = (business) =>
@@ -144,7 +130,7 @@ export function upgradePayload(entity, payload) {
 }
 
 /** Before format 3, Mark paid wrote this on the invoice and recorded no payment. */
-export const wasMarkedPaid = ({ deleted, payload }) =>
+const wasMarkedPaid = ({ deleted, payload }) =>
   !deleted && payload.status === 'paid' && !payload.coveredByPayments;
 
 /**
