@@ -202,6 +202,13 @@ describe('a phone that is still on 1.1', () => {
     expect(await onServer('conflict')).toHaveLength(1);
   });
 
+  test('can change, once updated, a job that it had set aside as unreadable', async () => {
+    installPhone(2, NO_FORECASTS, (phone) => phone.set('job', TRAILER, {}, { unreadable: 1 }));
+    await launch();
+    await app.editJob(TRAILER, { notes: 'Readable now' });
+    expect(await read(readBacklog)).toMatchObject({ unreadable: 0 });
+  });
+
   test('overwrites nothing, and its waiting change syncs after the update', async () => {
     server = await startStoredServer(2);
     const office = await server.signIn('owner@example.com');
