@@ -49,9 +49,9 @@ export async function editJob(sql, jobId, fields) {
 export async function stepJob(sql, jobId, step, details) {
   const found = await withParties(sql, await needJob(sql, jobId));
   const timeEntries = await recordsOfJob(sql, 'timeEntry', jobId);
-  const recordIds = (await sql.all('SELECT id FROM record WHERE jobId = ?', jobId)).map(
-    ({ id }) => id,
-  );
+  // A deletion names each record's version too, so that the server sees a change that it had not heard of.
+  const rows = await sql.all('SELECT id, changeId FROM record WHERE jobId = ?', jobId);
+  const recordIds = rows.flatMap(({ id, changeId }) => [id, changeId]);
   await editRecord(
     sql,
     'job',
