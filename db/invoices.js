@@ -16,7 +16,7 @@ export async function updateInvoice(sql, jobId) {
  * Changing the job too lets the server see that, if another phone has changed them meanwhile.
  */
 export async function recordMoneyStep(sql, jobId) {
-  await editJob(sql, jobId, { moneyMark: sql.newId() });
+  await editJob(sql, jobId, { moneyStepId: sql.newId() });
   await updateInvoice(sql, jobId);
 }
 

@@ -49,7 +49,7 @@ function documentParts(job, other, base) {
  */
 export function jobClaims({ fields: job, changed }, other, base) {
   const wrote = (part) => changed.includes(part);
-  const hasBilled = wrote('moneyMark') && Boolean(job.moneyMark);
+  const hasBilled = wrote('moneyStepId') && Boolean(job.moneyStepId);
   const hasStepped =
     wrote('estimate') ||
     hasBilled ||

@@ -39,7 +39,7 @@ export const MERGE_RULES = {
       site: { fields: ['siteAddress', 'lat', 'lon'] },
       estimate: ESTIMATE_PART,
       progress: PROGRESS_PART,
-      moneyMark: { isPassed: () => true },
+      moneyStepId: { isPassed: () => true },
       notes: NOTES_PART,
       crewIds: LIST_OF_IDS,
       deletedWith: { ...LIST_OF_IDS, isCopy: true },

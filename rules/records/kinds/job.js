@@ -48,14 +48,14 @@ export const job = {
     sentDate: orNull(day),
     sentAs: orNull(v.looseObject(parties)),
     // Each payment and invoice renews this, so that it counts as a step taken on the agreed price.
-    moneyMark: orNull(id),
+    moneyStepId: orNull(id),
     scheduledDate: orNull(day),
     completedDate: orNull(day),
     // Whether it was in progress when it was completed, which is where undoing that takes it.
     wasStarted: flag(true),
     crewIds: listOf(id, MAX_CREW_ON_JOB),
     notes: optionalText('page'),
-    // The time, photos and invoice that its deleter knew of. Any other brings the job back.
+    // The id and changeId of each of its records that its deleter held. Any other work brings it back.
     deletedWith: orNull(v.array(id)),
     blastHours: orNull(limited('blastHours')),
     mediaUsedLb: orNull(limited('mediaUsedLb')),

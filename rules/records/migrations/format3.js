@@ -74,10 +74,12 @@ const withPlainExemption = (job) =>
     ? { ...job, adjustedRates: job.adjustedRates.filter((key) => key !== 'taxPct') }
     : job;
 
-const GONE_FROM_JOB = ['surfaceName', 'shapes', 'mediaName', 'removedWork'];
+const GONE_FROM_JOB = ['surfaceName', 'shapes', 'mediaName', 'removedWork', 'moneyMark'];
 
-const upgradeJob = (job) =>
-  omit(withPlainExemption(withAddedWorkApart(withSurfaceList(job))), GONE_FROM_JOB);
+const upgradeJob = (job) => ({
+  ...omit(withPlainExemption(withAddedWorkApart(withSurfaceList(job))), GONE_FROM_JOB),
+  ...(job.moneyMark && { moneyStepId: job.moneyMark }),
+});
 
 const FLAT_WORK = ['areaSqft', 'mediaTypeId', 'mediaName', 'surfaceName'];
 
