@@ -62,7 +62,10 @@ const wasPutBack = (write, record, history) =>
     .some(
       (rival) =>
         areRivals(write, rival) &&
-        history.startOf(rival) === write.value &&
+        (history.startOf(rival) === write.value ||
+          (isStep(write) &&
+            isUndo(write, history) &&
+            levelOf(history.startOf(rival)) === levelOf(write.value))) &&
         stands(rival, record, history),
     );
 
@@ -75,9 +78,11 @@ const twinsOf = (write, history) =>
       ({ value }) => value === write.value || (isStep(write) && passes(value, write, history)),
     );
 
-function wasSeenInTwin(write, history) {
+function wasSeenInTwin(write, { records }, history) {
   if (!write.because) return twinsOf(write, history).some((twin) => !history.isLatest(twin));
-  const causes = write.because.filter(history.isLatest);
+  const causes = write.because.filter(
+    (cause) => history.isLatest(cause) && stands(cause, records.get(cause.key), history),
+  );
   return write.fact === 'deleted' && causes.every((cause) => twinsOf(cause, history).length > 0);
 }
 
@@ -91,10 +96,19 @@ export const lostWrites = (server, history) =>
       !stands(write, record, history) &&
       history.isLatest(write) &&
       !wentWithJob(write, server, history) &&
-      !wasSeenInTwin(write, history) &&
+      !wasSeenInTwin(write, server, history) &&
       !wasPutBack(write, record, history)
     );
   });
+
+/**
+ * A restore forgets that a phone sent a change whose answer it never heard. If it has since taken that
+ * change back, another phone's copy brings it back unnoticed.
+ */
+export const takesBackOwn = (write, history) =>
+  history
+    .ofSameFact(write)
+    .some((own) => own.phone === write.phone && write.seen.has(own) && own.before === write.value);
 
 /** Rule 1: whatever a phone wrote either stands or is in the log. */
 export const lossesAreLogged = (lost, { log }, history) =>
@@ -162,11 +176,9 @@ function whyItShouldStand(write, { records }, history) {
   const ofFact = history.ofSameFact(write);
   const rivals = history
     .all()
-    .filter(
-      (other) => areRivals(write, other) && (other.key === key || (jobId && other.jobId === jobId)),
-    );
+    .filter((other) => areRivals(write, other) && (!jobId || other.jobId === jobId));
   // The checks of a job's money say when a payment may be lowered.
-  if (record.fields.settledBill) return null;
+  if (record.entity === 'payment') return null;
   if (rivals.length === 0) return 'it had no rival';
   if (isStep(write)) {
     const isUndone = ofFact.some(

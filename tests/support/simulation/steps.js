@@ -125,7 +125,8 @@ const JOB_STEPS = {
   withdraw: onJob(withdrawInvoice),
   moveDueDate: (sql, { job }, n) => setDueDate(sql, job.id, addDays('2026-01-01', n)),
   correctInvoice: (sql, { job }, n) => correctInvoice(sql, job.id, { description: `Work ${n}` }),
-  markPaid: (sql, { job }) => markPaid(sql, job.id, PAID).then(() => ({ settles: job.total })),
+  markPaid: (sql, { job, invoice }) =>
+    markPaid(sql, job.id, PAID).then(() => ({ settles: invoice.total })),
   markUnpaid: onJob(markUnpaid),
   deposit: (sql, { job }, n) =>
     addPayment(sql, job.id, `payment-${n}`, { ...PAID, amount: 200 + n }),

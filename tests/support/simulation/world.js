@@ -31,8 +31,9 @@ async function caughtUp(sql, known) {
 async function waitingEmails(sql) {
   const emails = new Map();
   for (const { sendId, jobId, document } of await queuedSends(sql)) {
-    const { job } = (await findJob(sql, jobId)) ?? {};
-    emails.set(sendId, `$${document.total} (the job's is $${job?.total}) to ${job?.customerId}`);
+    const { job, invoice } = (await findJob(sql, jobId)) ?? {};
+    const { total } = (document.kind === 'invoice' ? invoice : job) ?? {};
+    emails.set(sendId, `$${document.total} of $${total} to ${job?.customerId}`);
   }
   return emails;
 }
@@ -100,7 +101,9 @@ export async function openWorld({ isBackedUp }) {
       for (const write of writes) {
         Object.assign(write, { seen, phone: phone.name, time: phone.now() });
         phone.knows.set(write.carrier, union(phone.knows.get(write.carrier), [write]));
-        if (noted?.settles && write.fact === 'amount') settled.set(write.key, noted.settles);
+        if (noted?.settles && write.fact === 'amount')
+          settled.set(write.key, { bill: noted.settles });
+        if (write.fact === 'settledBill' && !write.value) settled.get(write.key).isConfirmed = true;
       }
       return writes.length > 0;
     },
@@ -153,8 +156,11 @@ export async function openWorld({ isBackedUp }) {
     async finish() {
       // A restore can bring an entry back at any time, so only now can the log be read as a whole.
       const log = server.log.map((entry) => ({ ...entry, call: Infinity }));
+      const lost = rules
+        .lostWrites(server, history)
+        .filter((write) => !rules.takesBackOwn(write, history));
       world.breaches.push(
-        ...rules.lossesAreLogged(rules.lostWrites(server, history), { log }, history),
+        ...rules.lossesAreLogged(lost, { log }, history),
         ...rules.documentsWereSeen(server, history),
         ...markingPaidNeverOverpays(server, settled),
       );

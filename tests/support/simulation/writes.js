@@ -14,7 +14,11 @@ function seedOf({ entity, id }) {
   return payload && withFacts({ entity, id, payload, deleted: false });
 }
 
-const POINTS_AT = { job: { customerId: 'customer' }, preset: { mediaTypeId: 'mediaType' } };
+const POINTS_AT = {
+  job: { customerId: 'customer' },
+  preset: { mediaTypeId: 'mediaType' },
+  keptRate: { mediaTypeId: 'mediaType' },
+};
 
 /** The records that must be there for a write to mean anything. */
 function recordsNeededBy({ key, fact, value, jobId }, record) {
