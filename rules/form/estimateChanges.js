@@ -1,1 +1,0 @@
-export { blankForm } from './estimateForm.js';

@@ -1,1 +1,0 @@
-export { choose, newSurface, withArea } from './surfaceForm.js';
