@@ -51,13 +51,9 @@ export async function dropSend(sql, sendId) {
 export const dismissSend = (sql, sendId) => updateSend(sql, sendId, { dismissed: 1 });
 
 /** One that may have reached the server is stopping until the server says whether it went. */
-const stopSend = (
-  sql,
-  { sendId, posted },
-  { state = 'cancelled', reason = null, dismissed = false },
-) =>
-  updateSend(sql, sendId, {
-    state: posted ? 'stopping' : state,
+const stopSend = (sql, send, { state = 'cancelled', reason = null, dismissed = false }) =>
+  updateSend(sql, send.sendId, {
+    state: send.posted ? 'stopping' : state,
     reason,
     dismissed: Number(dismissed),
     failures: 0,

@@ -24,5 +24,3 @@ export function useSendForm(jobId, kind, customer) {
 
 /** The emails that did not go as the owner meant, and that the owner has not dealt with. */
 export const useEmailTrouble = () => useLive(['send', 'job', 'invoice'], readEmailTrouble) ?? [];
-
-export const useEmailTroubleCount = () => useEmailTrouble().length;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useEmailTroubleCount } from '../../hooks/emails';
+import { useEmailTrouble } from '../../hooks/emails';
 import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { countOf, joinWithDots } from '../../rules/text/format';
 import { eraseThisPhone, keepEarlierRecords, syncNow, useSession } from '../../store/session';
@@ -46,7 +46,7 @@ function Notice({ onPress, ...tip }) {
 }
 
 function AllClear({ words }) {
-  const troubled = useEmailTroubleCount();
+  const troubled = useEmailTrouble().length;
   return troubled > 0 ? (
     <Tip icon="mail-unread" lines={[`${countOf(troubled, 'email')} to look at, on Today`]} />
   ) : (

@@ -20,6 +20,8 @@ export const isOpen = ({ state }) => ['queued', 'stopping'].includes(state);
 
 export const went = ({ state }) => ['emailed', 'saved'].includes(state);
 
+export const wasRejected = ({ state }) => ['refused', 'failed'].includes(state);
+
 export const neverWent = ({ state }) => ['refused', 'failed', 'held', 'cancelled'].includes(state);
 
 /** What an email must still say when it goes. The server checks it against the job that it holds. */

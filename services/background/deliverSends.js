@@ -22,8 +22,8 @@ export async function logoDataUri({ db, files }, logoId) {
   return isHere ? files.pngDataUri(fileNameOf('logo', logoId)) : null;
 }
 
-const pdfOf = async (account, document, signal) =>
-  renderPdf(document, await logoDataUri(account, document.business.logoId), signal);
+const pdfOf = async (account, document) =>
+  renderPdf(document, await logoDataUri(account, document.business.logoId));
 
 export const shareDocument = async (account, document) =>
   sharePdf(documentFileName(document), await pdfOf(account, document));
@@ -49,7 +49,7 @@ async function post(account, { sendId, jobId, recipient, posted, found }, signal
     return db.write(finishSend, sendId, ending, 'The server refused a change to this job.');
   }
   await fetchLogo(account, document.business.logoId, signal);
-  const pdf = await pdfOf(account, document, signal);
+  const pdf = await pdfOf(account, document);
   if (!(await db.write(recordPosted, sendId, document))) return;
   const body = { sendId, kind: document.kind, to: recipient, pdf, figures: figuresOf(document) };
   const { delivered } = await postPdf(jobId, body, signal);

@@ -41,14 +41,6 @@ function printInTime(html) {
   }).finally(() => clearTimeout(timer));
 }
 
-/** The PDF in base64. Aborting `signal` rejects at once, and drops a print that has not begun. */
-export function renderPdf(document, logoUri, signal) {
-  let stop;
-  return new Promise((resolve, reject) => {
-    stop = () => reject(new Error('Printing was stopped.'));
-    if (signal?.aborted) stop();
-    signal?.addEventListener('abort', stop);
-    const html = documentHtml(document, logoUri);
-    inTurn(() => signal?.aborted || printInTime(html)).then(resolve, reject);
-  }).finally(() => signal?.removeEventListener('abort', stop));
-}
+/** The PDF in base64. */
+export const renderPdf = (document, logoUri) =>
+  inTurn(() => printInTime(documentHtml(document, logoUri)));

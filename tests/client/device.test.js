@@ -55,19 +55,6 @@ test('a print that hangs gives up, and the one behind it is made', async () => {
   expect(textOf(await next)).toBe('next');
 });
 
-test('stopping lets go of a hung print at once, and drops the one behind it', async () => {
-  jest.useFakeTimers();
-  device.printHangs = true;
-  const aborter = new AbortController();
-  const prints = ['hung', 'next'].map((page) => renderPdf(page, null, aborter.signal));
-  await jest.advanceTimersByTimeAsync(0);
-  aborter.abort();
-  for (const print of [...prints, renderPdf('late', null, aborter.signal)])
-    await expect(print).rejects.toThrow('stopped');
-  await jest.advanceTimersByTimeAsync(PRINT_PATIENCE_MS);
-  expect(device.printed).toMatchObject([{ html: 'hung' }]);
-});
-
 test('text is shared as UTF-8, and sharing again replaces the file', async () => {
   await shareText('Invoices.csv', 'A much longer first export', 'text/csv');
   await shareText('Invoices.csv', 'Peña,$5', 'text/csv');
