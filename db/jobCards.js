@@ -56,9 +56,6 @@ export async function searchJobCards(sql, text, filter, limit) {
 export const jobCardsOfCustomer = (sql, customerId, limit) =>
   selectCards(sql, 'WHERE customerId = ? ORDER BY createdAt DESC LIMIT ?', [customerId, limit]);
 
-export const countAwaitingAnswer = async (sql) =>
-  (await sql.first("SELECT count(*) AS count FROM jobList WHERE stage = 'sent'")).count;
-
 /** How many jobs each of the Jobs tab's filters holds. */
 export async function countJobs(sql) {
   const rows = await sql.all('SELECT stage, count(*) AS count FROM jobList GROUP BY stage');
@@ -68,5 +65,3 @@ export async function countJobs(sql) {
       .reduce((sum, { count }) => sum + count, 0),
   );
 }
-
-export const hasJobs = async (sql) => Boolean(await sql.first('SELECT 1 FROM jobList LIMIT 1'));

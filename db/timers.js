@@ -2,6 +2,7 @@ import { refuseUnless } from '../rules/refusal';
 import { isCompleted } from '../rules/job/steps';
 import { openTimersOf, stopTime, timeEntryProblem } from '../rules/job/timers';
 import { needJob, stepJob } from './jobs';
+import { RUNNING_TIMER } from './lists/jobList';
 import { editRecord } from './records';
 import { findRecord, recordsOfJob } from './rows';
 
@@ -62,5 +63,7 @@ export async function removeTimeEntry(sql, jobId, id) {
 
 /** Each timer that is running on a job that is still there, oldest first. */
 export const runningTimers = (sql) =>
-  sql.all(`SELECT timerList.*, (SELECT name FROM customerList WHERE id = customerId) AS customerName
-    FROM timerList CROSS JOIN jobList ON jobList.id = timerList.jobId ORDER BY start`);
+  sql.all(`SELECT record.id, jobId, payload ->> 'crewId' AS crewId, payload ->> 'start' AS start,
+      (SELECT name FROM customerList WHERE id = customerId) AS customerName
+    FROM record INDEXED BY runningTimer CROSS JOIN jobList ON jobList.id = jobId
+    WHERE ${RUNNING_TIMER} AND NOT unreadable ORDER BY start`);

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { readCrew } from '../db/crew';
-import { CARD_TOPICS, countAwaitingAnswer, hasJobs, openJobCards } from '../db/jobCards';
+import { CARD_TOPICS, countJobs, openJobCards } from '../db/jobCards';
 import { runningTimers } from '../db/timers';
 import { dayOf } from '../rules/text/days';
 import { emptyWords, todaySections } from '../rules/job/today';
@@ -13,9 +13,8 @@ const NO_FORECASTS = {};
 const readWork = async (sql) => ({
   cards: await openJobCards(sql),
   crew: await readCrew(sql),
-  hasJobs: await hasJobs(sql),
   timers: await runningTimers(sql),
-  awaiting: await countAwaitingAnswer(sql),
+  counts: await countJobs(sql),
 });
 
 /** Today's sections for one worker, or for all. Undefined until they are read. */
@@ -37,8 +36,9 @@ export function useToday(chosenId) {
       now,
       crew: work.crew,
       timers: work.timers.filter(({ crewId }) => !workerId || crewId === workerId),
-      awaiting: workerId ? 0 : work.awaiting,
-      empty: sections.length === 0 && emptyWords({ ...work, workerId }),
+      awaiting: workerId ? 0 : work.counts.sent,
+      empty:
+        sections.length === 0 && emptyWords({ ...work, workerId, hasJobs: work.counts.all > 0 }),
     };
   }, [work, forecasts, chosenId, now]);
 }

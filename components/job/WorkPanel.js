@@ -110,13 +110,9 @@ function Work(thread) {
 }
 
 function Status({ job }) {
-  if (!isAccepted(job)) return <AppText quiet>Dates after acceptance</AppText>;
   const stage = stageOf(job);
-  return stage === 'accepted' ? (
-    <AppText quiet>Needs a date</AppText>
-  ) : (
-    <StageBadge stage={stage} />
-  );
+  if (isAccepted(job) && stage !== 'accepted') return <StageBadge stage={stage} />;
+  return <AppText quiet>{isAccepted(job) ? 'Needs a date' : 'Dates after acceptance'}</AppText>;
 }
 
 /** The thread's Job panel. Notes and Before photos are there from Draft on. */

@@ -2,39 +2,34 @@ import { cardOf, jobSearchText, unreadableCard } from '../../rules/job/card';
 import { isShown } from '../../rules/job/steps';
 import { IN_LIST, selectRecords, upsertRows } from '../rows';
 
-const listOfIds = (ids) => JSON.stringify([...ids]);
+export const RUNNING_TIMER = "entity = 'timeEntry' AND NOT deleted AND payload ->> 'end' IS NULL";
+
+const idsOf = (records, key = 'id') => JSON.stringify(records.map((record) => record[key]));
 
 /** The jobs that were written, and those whose invoice or payments were, each with its money. */
-async function threadsOf(sql, { job: jobs = [], invoice: invoices = [], payment: payments = [] }) {
-  const threads = new Map(jobs.map((job) => [job.id, { job, invoice: null, payments: [] }]));
-  const otherIds = [...invoices, ...payments]
-    .map(({ jobId }) => jobId)
-    .filter((id) => !threads.has(id));
-  if (otherIds.length > 0) {
-    for (const job of await selectRecords(
-      sql,
-      `entity = 'job' AND id ${IN_LIST}`,
-      listOfIds(otherIds),
-    ))
-      threads.set(job.id, { job, invoice: null, payments: [] });
+async function threadsOf(sql, { job = [], invoice = [], payment = [] }) {
+  if (job.length + invoice.length + payment.length === 0) return [];
+  // What was just written is in hand, and reading it back would double a first pull's work.
+  async function withStored(inHand, where, ids) {
+    return [
+      ...inHand,
+      ...(await selectRecords(sql, `${where} AND id NOT ${IN_LIST}`, ids, idsOf(inHand))),
+    ];
   }
-  if (threads.size === 0) return [];
-
-  // The invoices just written are in hand, and reading them back would double a first pull's work.
-  const stored = (entity, except) =>
-    selectRecords(
-      sql,
-      `jobId ${IN_LIST} AND +entity = ? AND NOT deleted AND id NOT ${IN_LIST}`,
-      listOfIds(threads.keys()),
-      entity,
-      listOfIds(except.map(({ id }) => id)),
+  const jobs = await withStored(
+    job,
+    `entity = 'job' AND id ${IN_LIST}`,
+    idsOf([...invoice, ...payment], 'jobId'),
+  );
+  const threads = new Map(
+    jobs.map((each) => [each.id, { job: each, invoice: null, payments: [] }]),
+  );
+  const live = async (entity, inHand) =>
+    (await withStored(inHand, `jobId ${IN_LIST} AND +entity = '${entity}'`, idsOf(jobs))).filter(
+      ({ jobId, deleted }) => threads.has(jobId) && !deleted,
     );
-  for (const invoice of [...invoices, ...(await stored('invoice', invoices))]) {
-    if (!invoice.deleted && threads.has(invoice.jobId))
-      threads.get(invoice.jobId).invoice = invoice;
-  }
-  for (const payment of await stored('payment', []))
-    threads.get(payment.jobId).payments.push(payment);
+  for (const each of await live('invoice', invoice)) threads.get(each.jobId).invoice = each;
+  for (const each of await live('payment', payment)) threads.get(each.jobId).payments.push(each);
   return [...threads.values()];
 }
 
@@ -48,21 +43,6 @@ const rowOf = (job, card, invoiceNumber, search) => ({
   search,
   card: JSON.stringify(card),
 });
-
-async function listRunningTimers(sql, { timeEntry: entries }) {
-  if (!entries) return;
-  await sql.run(
-    `DELETE FROM timerList WHERE id ${IN_LIST}`,
-    listOfIds(entries.map(({ id }) => id)),
-  );
-  const running = entries.filter(({ end, deleted }) => !end && !deleted);
-  await upsertRows(
-    sql,
-    'timerList',
-    'id',
-    running.map(({ id, jobId, crewId, start }) => ({ id, jobId, crewId, start })),
-  );
-}
 
 export const jobList = {
   tables: {
@@ -81,21 +61,14 @@ export const jobList = {
       CREATE INDEX jobListByStage ON jobList (stage, createdAt);
       CREATE INDEX jobListByCustomer ON jobList (customerId, createdAt);
       CREATE INDEX jobListByNumber ON jobList (number);
-      CREATE INDEX jobListByInvoice ON jobList (invoiceNumber) WHERE invoiceNumber IS NOT NULL;`,
-    timerList:
-      'CREATE TABLE timerList (id TEXT PRIMARY KEY, jobId TEXT NOT NULL, crewId TEXT, start TEXT NOT NULL);',
+      CREATE INDEX jobListByInvoice ON jobList (invoiceNumber) WHERE invoiceNumber IS NOT NULL;
+      CREATE INDEX IF NOT EXISTS runningTimer ON record (jobId) WHERE ${RUNNING_TIMER};`,
   },
 
   async update(sql, written, unreadable) {
-    await listRunningTimers(sql, written);
     const threads = await threadsOf(sql, written);
     const newerJobs = unreadable.filter(({ entity }) => entity === 'job');
-    const gone = [
-      ...threads.filter(({ job, invoice }) => !isShown(job, invoice)).map(({ job }) => job.id),
-      ...newerJobs.filter(({ deleted }) => deleted).map(({ id }) => id),
-    ];
-    if (gone.length > 0) await sql.run(`DELETE FROM jobList WHERE id ${IN_LIST}`, listOfIds(gone));
-    await upsertRows(sql, 'jobList', 'id', [
+    const rows = [
       ...threads
         .filter(({ job, invoice }) => isShown(job, invoice))
         .map((thread) =>
@@ -104,6 +77,10 @@ export const jobList = {
       ...newerJobs
         .filter(({ deleted }) => !deleted)
         .map((row) => rowOf(row, unreadableCard(row), null, '')),
-    ]);
+    ];
+    const deleted = [...threads.map(({ job }) => job), ...newerJobs].filter((job) => job.deleted);
+    if (deleted.length > 0)
+      await sql.run(`DELETE FROM jobList WHERE id ${IN_LIST}`, idsOf(deleted));
+    await upsertRows(sql, 'jobList', 'id', rows);
   },
 };

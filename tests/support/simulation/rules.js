@@ -189,6 +189,14 @@ function whyItShouldStand(write, { records }, history) {
   }
   if (fact === 'deleted')
     return !value && /^(job|customer|mediaType)\//.test(key) && 'its deleter had not seen that';
+  // An edit of a Draft makes added work a part of its price, and the work then shares that price's fate.
+  if (
+    fact.startsWith('work') &&
+    history
+      .ofSameFact({ key, fact: 'price' })
+      .some((price) => !price.because && price.seen.has(write))
+  )
+    return null;
   if (isMember(fact)) return 'lists merge a member at a time';
 
   const isFirstInvoice =
