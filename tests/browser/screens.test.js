@@ -1,8 +1,7 @@
 // Walks every screen, offline, with the longest names and figures, at ordinary and 150% text.
 // SHOTS=folder saves a picture of each.
-import { readFileSync } from 'node:fs';
 import { findFaults, scaleText } from '../support/audit.js';
-import { PHONE, SMALL_PHONE } from '../support/browser.js';
+import { PHONE, SCREEN_NAMES, SMALL_PHONE } from '../support/browser.js';
 import { hourlyPeriods } from '../support/forecastSource.js';
 import { drawPicture } from '../support/pictures.js';
 import {
@@ -231,11 +230,7 @@ test.each([PHONE, SMALL_PHONE])(
     await visit('Lee', 'CrewMember', 'Active');
 
     expect(faults).toEqual([]);
-    // A new screen fails this until the walk reaches it.
-    const screens = [
-      ...readFileSync('navigation/Routes.js', 'utf8').matchAll(/import \{ (\w+)Screen \}/g),
-    ].map(([, name]) => name);
-    expect(screens.length).toBeGreaterThan(10);
-    expect(screens.filter((name) => !visited.has(name))).toEqual([]);
+    expect(SCREEN_NAMES.length).toBeGreaterThan(10);
+    expect(SCREEN_NAMES.filter((name) => !visited.has(name))).toEqual([]);
   },
 );

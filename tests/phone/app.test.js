@@ -227,3 +227,19 @@ test("the system's back button asks before it drops a change, and the first tap 
   await sees('Reminders');
   await onServer('mediaType', [{}, {}, { id: 'garnet', payload: { pricePerLb: 0.45 } }]);
 });
+
+test("a step's second tap is ignored for 1.2 s, unless it is elsewhere or the list was scrolled", async () => {
+  await openJob(job(harbor));
+  const tapAt = async (name, timestamp, pageY = 500) =>
+    fireEvent.press(await screen.findByRole('button', { name }), {
+      nativeEvent: { pageX: 100, pageY, timestamp },
+    });
+  await tapAt('Mark as sent', 1000);
+  await tapAt('Mark accepted', 2150, 535);
+  await tapAt('Mark declined', 2160, 545);
+  await sees('Declined');
+  fireEvent(screen.UNSAFE_getAllByType(ScrollView).at(-1), 'scrollBeginDrag');
+  await tapAt('Back to Sent', 2200, 545);
+  await tapAt('Mark accepted', 3410, 545);
+  await sees('Needs a date');
+});

@@ -4,10 +4,20 @@
  * Stands between the app and all that outlasts its screen. `window.spy.effects` lists each write to
  * the database, and each link or print that would have left the app. `waiting` counts the trips to
  * the database that are under way. A test may slow each by `delayMs`, or allow only `tripsLeft` more.
+ *
+ * Once the session has `rehearsal` set, each load of the page is offline and commits nothing, so
+ * that the next load starts from the same records.
  */
 export function installSpy() {
   const spy = { effects: [], waiting: 0, delayMs: 0, tripsLeft: Infinity };
   window.spy = spy;
+  const isRehearsal = Boolean(sessionStorage.getItem('rehearsal'));
+  const nested = {
+    BEGIN: 'SAVEPOINT never; SAVEPOINT write',
+    COMMIT: 'RELEASE write',
+    ROLLBACK: 'ROLLBACK TO write; RELEASE write',
+  };
+  if (isRehearsal) Object.defineProperty(navigator, 'onLine', { value: false });
   window.Worker = class extends Worker {
     constructor(...args) {
       super(...args);
@@ -16,6 +26,7 @@ export function installSpy() {
     postMessage(message) {
       const source = message.data?.source ?? '';
       if (/^\s*(INSERT|REPLACE|UPDATE|DELETE)/.test(source)) spy.effects.push(source.slice(0, 40));
+      if (isRehearsal && source in nested) message.data.source = nested[source];
       if (spy.tripsLeft <= 0) return;
       spy.tripsLeft -= 1;
       spy.waiting += 1;
@@ -27,6 +38,13 @@ export function installSpy() {
   navigator.permissions.query = async () => ({ state: 'granted' });
   navigator.geolocation.getCurrentPosition = (found) =>
     found({ coords: { latitude: 33.2, longitude: -87.5 }, timestamp: Date.now() });
+  for (const name of ['getUserMedia', 'enumerateDevices']) {
+    const ask = navigator.mediaDevices[name].bind(navigator.mediaDevices);
+    navigator.mediaDevices[name] = (...args) => {
+      spy.waiting += 1;
+      return ask(...args).finally(() => (spy.waiting -= 1));
+    };
+  }
   window.open = (url) => void spy.effects.push(url);
   window.print = () => spy.effects.push('print');
   window.navigation.addEventListener('navigate', (event) => {
@@ -43,8 +61,11 @@ export async function lookAtScreen() {
     [...within.querySelectorAll(selector)].filter(inSight);
   const nextFrame = () => new Promise((done) => requestAnimationFrame(() => setTimeout(done)));
 
-  // A browser draws a PDF in an overlay of its own.
-  const isBusy = () => window.spy.waiting > 0 || document.querySelector('.html2pdf__overlay');
+  // A browser draws a PDF in an overlay of its own, and a camera takes a moment to start.
+  const isBusy = () =>
+    window.spy.waiting > 0 ||
+    document.querySelector('.html2pdf__overlay') ||
+    all('video').some(({ readyState }) => readyState < 4);
 
   let html;
   while (isBusy() || html !== document.body.innerHTML) {

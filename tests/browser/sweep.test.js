@@ -1,0 +1,126 @@
+// Every control on every screen is tapped twice, offline. The sweep finds them by itself, so a new
+// one needs a line here only if it takes typing or a new kind of record to appear.
+import { addDays, dayOf } from '../../rules/text/days.js';
+import { PHONE, SCREEN_NAMES } from '../support/browser.js';
+import {
+  acceptedJob,
+  business,
+  change,
+  crew,
+  customer,
+  editOf,
+  extra,
+  invoice,
+  job,
+  payment,
+  pricedBusiness,
+  repriced,
+  surface,
+} from '../support/records.js';
+import { sweep } from '../support/sweep.js';
+import { sharedWorld } from '../support/world.js';
+
+const world = sharedWorld();
+const today = dayOf(Date.now());
+
+const REPEATS = /> (Back|(Less|More) markup)$|^Camera > Take photo$/;
+
+const harbor = customer('Harbor Boatyard', { email: 'yard@example.com', phone: '251-555-0142' });
+const [sam, lee] = [crew('Sam'), crew('Lee')];
+const working = acceptedJob(harbor, 'in_progress', {
+  scheduledDate: today,
+  lat: 33,
+  lon: -87,
+  crewIds: [sam.id, lee.id],
+});
+const billed = acceptedJob(harbor, 'completed');
+const RECORDS = [
+  ...pricedBusiness(),
+  harbor,
+  sam,
+  lee,
+  repriced(job(harbor), {
+    surfaces: [
+      surface({ name: 'Hull' }),
+      surface({ name: 'Deck', consumptionRate: 6, adjustedRates: ['consumptionRate'] }),
+    ],
+    extras: [extra('Primer', 1, 100), extra('Masking', 1, 50)],
+  }),
+  job(harbor, { estimateStatus: 'sent', sentDate: addDays(today, -10) }),
+  working,
+  change('timeEntry', {
+    jobId: working.id,
+    crewId: sam.id,
+    start: `${addDays(today, -2)}T15:00:00Z`,
+  }),
+  change('photo', { jobId: working.id, phase: 'before', takenAt: `${today}T15:00:00Z` }),
+  billed,
+  invoice(billed),
+  payment(billed, 200),
+];
+
+let device;
+beforeAll(async () => {
+  const account = await world.server.signIn();
+  await account.push([...RECORDS, editOf(lee, { phone: '555-0101' })]);
+  await (await world.server.signIn(account.email)).push([editOf(lee, { phone: '555-0102' })]);
+  device = await world.server.signIn(account.email);
+});
+
+/** Gives a way to open a phone at the same start each time. A reload is quicker than a new phone. */
+function rehearsing(openPhone) {
+  const stored = ({ page }) => page.evaluate(() => JSON.stringify({ ...localStorage }));
+  let phone, atFirst;
+  return async () => {
+    if (!phone || (await stored(phone)) !== atFirst) {
+      phone = await openPhone({ spied: true, permissions: ['camera'] });
+      phone.page.on('filechooser', () => {});
+      await phone.cutServer(true);
+      await phone.page.evaluate(() => sessionStorage.setItem('rehearsal', 'yes'));
+      atFirst = await stored(phone);
+    }
+    await phone.page.reload();
+    await phone.page
+      .getByTestId(/^screen:(?!Waiting)/)
+      .first()
+      .waitFor();
+    return phone;
+  };
+}
+
+async function openOn(words, account, options) {
+  const phone = await world.openPhone(account, options);
+  await phone.sees(words);
+  return phone;
+}
+
+async function openWithSync(answer, words, options) {
+  const context = await world.browser.newContext({ viewport: PHONE });
+  await context.route('**/sync', answer);
+  return openOn(words, await world.server.signIn(), { ...options, context });
+}
+
+async function withNewerBusiness(route) {
+  const json = await (await route.fetch()).json();
+  await route.fulfill({ json: { ...json, changes: [business({ currency: 'CAD' })] } });
+}
+
+const STARTS = {
+  Today: (options) => openOn('New estimate', device, options),
+  setup: async (options) => openOn('Save and start', await world.server.signIn(), options),
+  'the first pull': (options) => openWithSync((route) => route.abort(), 'Getting your', options),
+  'records of a newer app': (options) => openWithSync(withNewerBusiness, 'Update the app', options),
+};
+
+const progress = { repeats: (name) => REPEATS.test(name), swept: new Set(), routes: new Set() };
+
+test.each(Object.keys(STARTS))(
+  'from %s on, two taps on any control leave the same records and screen as one',
+  async (start) => expect(await sweep(rehearsing(STARTS[start]), progress)).toEqual([]),
+  400_000,
+);
+
+test('the sweep reached every screen that has a control', () => {
+  expect([...progress.routes, 'Waiting']).toEqual(expect.arrayContaining(SCREEN_NAMES));
+  expect(progress.swept.size).toBeGreaterThan(200);
+});

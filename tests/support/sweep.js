@@ -1,0 +1,114 @@
+// Finds every control that can be reached by tapping, and taps each one twice.
+import { isDeepStrictEqual } from 'node:util';
+import { aimAtControl, lookAtScreen } from './spies.js';
+import { pause } from './waiting.js';
+
+const GAPS_MS = [150, 600];
+
+// Controls that differ only in a figure, such as the rows of a list, are one control.
+const nameOf = ({ route, dialog }, { role, label }) =>
+  `${role === 'tab' ? 'Tabs' : (dialog ?? route)} > ${label}`.replace(/\d[\d,.]*/g, '#');
+
+// Those that tend to leave the rest in place go first, which saves starting again.
+const ORDER = [
+  /> (Cancel|Close|Keep editing)$/,
+  /^(?!.*> (Save|Mark|Delete|Sign out|Back$)|Tabs)/,
+  /./,
+];
+
+/**
+ * `open()` gives a phone on the screen to start from, the same each time. `repeats(name)` says that
+ * a control is meant to act twice. It adds to the sets of controls `swept` and of `routes` seen, and
+ * resolves to the first few faults.
+ *
+ * The app settles after the first tap, so that the most has moved under the finger. The second taps
+ * then follow, stamped 0.15 s and 0.6 s after the first, and must change nothing.
+ */
+export async function sweep(open, { repeats, swept, routes }) {
+  const faults = [];
+  // Two ways to each control seen: the taps that each uncovered the next, and every tap before it.
+  const ways = new Map();
+  let phone, screen, names, taps;
+  const isNew = (name) => !swept.has(name);
+
+  async function look() {
+    screen = await phone.page.evaluate(lookAtScreen);
+    routes.add(screen.route);
+    names = screen.controls.map((control) => nameOf(screen, control));
+    const short = taps.length > 0 ? [...ways.get(taps.at(-1)).short, taps.at(-1)] : [];
+    for (const name of names) if (!ways.has(name)) ways.set(name, { short, whole: [...taps] });
+  }
+
+  async function tap(name) {
+    const place = await phone.page.evaluate(aimAtControl, names.indexOf(name));
+    if (!place) throw new Error(`Something covers ${name}, after ${taps.join(', ')}`);
+    const touch = { ...place, time: Date.now() };
+    await phone.tapAt(touch);
+    taps.push(name);
+    await look();
+    return touch;
+  }
+
+  /** Starts again and makes these taps. Says whether the control is then on the screen. */
+  async function reach(name, way) {
+    phone = await open();
+    taps = [];
+    await look();
+    for (const step of way) if (names.includes(step)) await tap(step);
+    return names.includes(name);
+  }
+
+  async function changedBySecondTaps(name, { patient } = {}) {
+    const touch = await tap(name);
+    if (patient) await pause(1500).then(look);
+    if (repeats(name)) return [];
+    const once = screen.state;
+    for (const gap of GAPS_MS)
+      await phone.tapAt({ ...touch, time: touch.time + gap, clickCount: 2 });
+    await look();
+    return Object.keys(once).filter((key) => !isDeepStrictEqual(once[key], screen.state[key]));
+  }
+
+  async function test(name) {
+    swept.add(name);
+    const before = [...taps];
+    if ((await changedBySecondTaps(name)).length === 0) return;
+    // A toast may have ended, or a picture come, between the two looks. A real fault comes again.
+    const changed = (await reach(name, before))
+      ? await changedBySecondTaps(name, { patient: true })
+      : [];
+    if (changed.length > 0) faults.push(`${name}: a second tap changed ${changed.join(', ')}`);
+  }
+
+  /** Goes on for as long as a new control is on the screen, or one tap away. */
+  async function testAround() {
+    const reopened = new Set();
+    while (faults.length < 3) {
+      const [name] = ORDER.flatMap((kind) => names.filter((one) => isNew(one) && kind.test(one)));
+      if (name) {
+        const [from, others] = [screen.route, names];
+        await test(name);
+        const back = `${screen.route} > Back`;
+        if (screen.route !== from && others.some(isNew) && names.includes(back)) await tap(back);
+        continue;
+      }
+      const opener = [...ways]
+        .filter(([other]) => isNew(other) && !reopened.has(other))
+        .find(([, { short }]) => names.includes(short.at(-1)));
+      if (!opener) return;
+      reopened.add(opener[0]);
+      await tap(opener[1].short.at(-1));
+    }
+  }
+
+  await reach(null, []);
+  await testAround();
+  for (const [name, { short, whole }] of ways) {
+    if (!isNew(name) || repeats(name) || faults.length >= 3) continue;
+    if ((await reach(name, short)) || (await reach(name, whole))) {
+      await test(name);
+      await testAround();
+    } else faults.push(`${name}: seen once, after ${whole.join(', ')}, and not again`);
+  }
+  return faults;
+}
