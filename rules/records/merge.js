@@ -1,6 +1,6 @@
 // Which parts of two versions of a record stand. docs/sync.md gives the rules.
 import { MERGE_RULES } from './mergeRules.js';
-import { declaredName, DELETED, differingParts, rulesOfPart, withParts } from './parts.js';
+import { declaredName, DELETED, differingParts, isEdit, rulesOfPart, withParts } from './parts.js';
 
 const UNCLAIMED = -1;
 
@@ -12,9 +12,9 @@ const UNCLAIMED = -1;
 function withClaims(entity, side, other, base) {
   const { claims, staysDeleted } = MERGE_RULES[entity] ?? {};
   const changed = differingParts((base ?? other).digests, side.digests);
-  const isEdit = base && changed.some((part) => !rulesOfPart(entity, part).isCopy);
+  const keepsRecord = base && isEdit(entity, changed) && !side.deleted && !staysDeleted;
   const ranks = {
-    ...(isEdit && !side.deleted && !staysDeleted && { [DELETED]: 0 }),
+    ...(keepsRecord && { [DELETED]: 0 }),
     ...claims?.({ ...side, changed }, other.fields, base),
   };
   return { ...side, changed, claim: (part) => ranks[declaredName(part)] ?? UNCLAIMED };

@@ -1,6 +1,13 @@
 import { diff3Merge, diffComm } from 'node-diff3';
 
-export const linesOf = (text) => (text && typeof text === 'string' ? text.split('\n') : []);
+// Comparing takes time by the cube of the lines, where they repeat. Any past these count as one.
+const MOST_LINES = 300;
+
+export function linesOf(text) {
+  const lines = text && typeof text === 'string' ? text.split('\n') : [];
+  if (lines.length > MOST_LINES) lines.push(lines.splice(MOST_LINES).join('\n'));
+  return lines;
+}
 
 /** Where the two edits touch, the lines of both stand, less the old ones that either replaced. */
 function bothEdits({ a, o, b }) {
@@ -13,7 +20,13 @@ function bothEdits({ a, o, b }) {
   const runs = diffComm(a, b);
   // An old line that both sides still have was replaced by neither.
   runs.flatMap(({ common = [] }) => common).forEach(isNew);
-  return runs.flatMap((run) => run.common ?? [...run.buffer1, ...run.buffer2].filter(isNew));
+  return runs.flatMap(({ common, buffer1, buffer2 }) => {
+    // A reworded line keeps its place among the lines that the other side added around it.
+    const isSwapped = !common && (old.includes(buffer1[0]) || old.includes(buffer2.at(-1)));
+    return (
+      common ?? (isSwapped ? [...buffer2, ...buffer1] : [...buffer1, ...buffer2]).filter(isNew)
+    );
+  });
 }
 
 /** One text with both edits of `base`. Where both add lines at one place, those of `first` come first. */

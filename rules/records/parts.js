@@ -29,6 +29,9 @@ export const declaredName = (part) => (part.startsWith('.') ? part : part.split(
 /** What the kind declares about this part, if anything. */
 export const rulesOfPart = (entity, part) => DECLARED[entity][declaredName(part)] ?? {};
 
+/** False where only copies have changed, which no phone's owner wrote. */
+export const isEdit = (entity, parts) => parts.some((part) => !rulesOfPart(entity, part).isCopy);
+
 const itemsByPart = (list, { idOfItem }, items) =>
   new Map((items ?? []).map((item) => [`${list}/${idOfItem(item)}`, item]));
 

@@ -1,15 +1,28 @@
 // A job's time, photos, invoice and payments are records of their own. Once a call's changes are in,
 // this makes each job that they touched agree with them.
+import { differingParts, isEdit } from '../../rules/records/parts.js';
 import { reconcileThread } from '../../rules/records/thread.js';
-import { historyOf, versionOf } from './versions.js';
+import { historyOf, outlineOf, versionOf } from './versions.js';
+
+/** `deletedWith` lists the id and the changeId of each record that the job's deleter held. */
+function isUnheard(call, record, deletedWith) {
+  if (deletedWith.includes(record.changeId)) return false;
+  const hasChangedSince = (changeId) => {
+    const held = call.records.findVersion(call.owner.id, record, changeId);
+    return (
+      held && isEdit(record.entity, differingParts(held.digests, outlineOf(record)?.digests ?? {}))
+    );
+  };
+  return !deletedWith.includes(record.id) || deletedWith.some(hasChangedSince);
+}
 
 /** True if this deleted job has money on it, or work that its deleter had not heard of. */
 function isStillNeeded(call, job, records, addsWork) {
   const isDeleter = historyOf(job, call.owner.epoch).writers[call.deviceId]?.deleted;
   const deletedWith = versionOf(job).fields?.deletedWith;
-  const keepsJob = ({ entity, id, deleted }) =>
-    !deleted && (entity === 'payment' || (deletedWith && !deletedWith.includes(id)));
-  return (addsWork && !isDeleter) || records.some(keepsJob);
+  const keepsJob = (record) =>
+    record.entity === 'payment' || (deletedWith && isUnheard(call, record, deletedWith));
+  return (addsWork && !isDeleter) || records.some((record) => !record.deleted && keepsJob(record));
 }
 
 /** Deletes the job's records with it, or brings it and them back. Gives them as they then stand. */
