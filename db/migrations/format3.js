@@ -9,6 +9,7 @@ const FORMAT_3 = `
   ALTER TABLE record ADD COLUMN writtenAt TEXT;
   -- What the sender typed above the document.
   ALTER TABLE send ADD COLUMN message TEXT;
+  DROP TABLE IF EXISTS timerList;
   -- This has the lists built again, and with them which rows cannot be read.
   DELETE FROM memo WHERE key = 'lists';
   -- The server knows past versions of these by digests of their old shape. Sending it the version that

@@ -21,11 +21,13 @@ function bothEdits({ a, o, b }) {
   // An old line that both sides still have was replaced by neither.
   runs.flatMap(({ common = [] }) => common).forEach(isNew);
   return runs.flatMap(({ common, buffer1, buffer2 }) => {
+    if (common) return common;
     // A reworded line keeps its place among the lines that the other side added around it.
-    const isSwapped = !common && (old.includes(buffer1[0]) || old.includes(buffer2.at(-1)));
-    return (
-      common ?? (isSwapped ? [...buffer2, ...buffer1] : [...buffer1, ...buffer2]).filter(isNew)
+    const [firstAt, secondAt] = [buffer1, buffer2].map((lines) =>
+      lines.findIndex((line) => old.includes(line)),
     );
+    const isSwapped = firstAt === 0 || secondAt > 0;
+    return (isSwapped ? [...buffer2, ...buffer1] : [...buffer1, ...buffer2]).filter(isNew);
   });
 }
 

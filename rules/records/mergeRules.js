@@ -72,10 +72,10 @@ export const MERGE_RULES = {
   },
   payment: {
     parts: {
-      payment: { fields: ['amount', 'method', 'paidDate', 'settledBill'] },
+      payment: { fields: ['amount', 'method', 'paidDate'] },
       recordedAt: { isCopy: true },
     },
-    // Only the server edits a payment, and that is no reason to ignore Mark unpaid.
+    // Only the app's own rules edit a payment, and that is no reason to ignore Mark unpaid.
     staysDeleted: true,
   },
 };
