@@ -13,7 +13,7 @@ export function DayField({ label, value, error, today, onChange }) {
         value={value && formatDay(value)}
         placeholder="Choose a date"
         start={value ?? today}
-        onDone={onChange}
+        onChange={onChange}
         wheel={(day, turn) => (
           <DateTimePicker
             mode="date"

@@ -7,12 +7,12 @@ import { Row } from '../layout';
 import { AppText } from '../AppText';
 
 /** A control's label and `note` above it, and its hint or error below. An error waits for `eager` or for Save. */
-export function FieldFrame({ ref, label, note, hint, error, eager, submitted, children }) {
-  const { submitted: pageSubmitted, track } = useContext(FormContext);
+export function FieldFrame({ ref, label, note, hint, error, eager, children }) {
+  const { submitted, track } = useContext(FormContext);
   const ownFrame = useRef(null);
   const frame = ref ?? ownFrame;
   const isWrong = Boolean(error);
-  const showsError = isWrong && (eager || submitted || pageSubmitted);
+  const showsError = isWrong && (eager || submitted);
 
   useEffect(() => (isWrong ? track(frame) : undefined), [isWrong, track, frame]);
 

@@ -9,6 +9,8 @@ import { FieldFrame } from './FieldFrame';
 /** The TextInput's props. They pass around the box, so that a keystroke redraws the input alone. */
 export const InputProps = createContext(null);
 
+export const BOX_PROPS = ['note', 'icon', 'prefix', 'unit', 'large', 'short', 'before', 'after'];
+
 function Input({ large, short }) {
   const props = useContext(InputProps);
   return (

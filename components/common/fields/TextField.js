@@ -1,10 +1,11 @@
 import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { omit, pick } from '../../../rules/objects';
 import { RATE_LABELS } from '../../../rules/pricing/rateLabels';
 import { commaReading } from '../../../rules/text/numbers';
 import { acceptFieldTap, endTapWait } from '../doubleTap';
 import { FormContext } from '../FormScroll';
 import { selectText } from './selectText';
-import { InputProps, TextBox } from './TextBox';
+import { BOX_PROPS, InputProps, TextBox } from './TextBox';
 import { showFailure } from '../Toasts';
 
 // "1," on the way to "1,200" is no error, but a number left wrong should say why without a tap elsewhere.
@@ -21,13 +22,12 @@ const KEYBOARDS = {
 };
 
 /**
- * A text box. `bare` hides the label where a panel's title already says it. `before` and `after`
- * sit beside the box. The text is never reformatted.
+ * A TextInput in a TextBox, which between them take any other props. `bare` hides the label where a
+ * panel's title already says it. The text is never reformatted.
  */
 export function TextField({
   ref,
   label,
-  note,
   bare,
   value,
   onChange,
@@ -36,14 +36,6 @@ export function TextField({
   submitted,
   hint,
   kind = 'text',
-  icon,
-  prefix,
-  unit,
-  large,
-  multiline,
-  short,
-  before,
-  after,
   ...props
 }) {
   const { submitted: pageSubmitted, reveal, blur } = useContext(FormContext);
@@ -72,9 +64,8 @@ export function TextField({
     'aria-label': label,
     'aria-invalid': showsError,
     value,
-    multiline,
     // On iOS this also puts a Done key above the number pad, which has none.
-    enterKeyHint: multiline ? undefined : 'done',
+    enterKeyHint: props.multiline ? undefined : 'done',
     onPress: acceptFieldTap,
     onChangeText(text) {
       endTapWait();
@@ -93,7 +84,7 @@ export function TextField({
       onLeave?.();
     },
     ...KEYBOARDS[kind],
-    ...props,
+    ...omit(props, BOX_PROPS),
   };
 
   return (
@@ -102,7 +93,7 @@ export function TextField({
         ref={frame}
         label={!bare && label}
         hint={[kind === 'number' && commaReading(value), hint].filter(Boolean).join(' ')}
-        {...{ note, error, icon, prefix, unit, large, short, before, after, focused, showsError }}
+        {...{ error, focused, showsError, ...pick(props, BOX_PROPS) }}
       />
     </InputProps>
   );
