@@ -49,6 +49,20 @@ export default defineConfig([
     },
   },
   {
+    ignores: ['components/common/PressTarget.js', 'rules/**', 'tests/**'],
+    rules: {
+      'no-restricted-imports': [
+        'error',
+        {
+          name: 'react-native',
+          importNames: ['Pressable', 'TouchableOpacity', 'TouchableHighlight', 'Switch', 'Button'],
+          message:
+            'Build every control on PressTarget, which ignores the second half of a double tap.',
+        },
+      ],
+    },
+  },
+  {
     files: ['rules/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', 'node:*'] }],
