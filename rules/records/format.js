@@ -1,4 +1,5 @@
 // Each change and record names the format that its writer knew.
+import { memoize } from '../memoize.js';
 import { upgradePayload } from './migrations/format3.js';
 import { parseChange, parsePayload } from './validate.js';
 
@@ -21,10 +22,19 @@ export const upgraded = (record) =>
     ? record
     : { ...record, payload: upgradePayload(record.entity, record.payload) };
 
+// A sync call reads the same payload as a change, as a side of the merge and as the stored record.
+const parseOnce = memoize((payload, entity, id, format) =>
+  parsePayload(upgraded({ entity, id, format, payload })),
+);
+
+/** The `fields` of a change or a record in any format, or else their `problem`. */
+export const parseRecord = ({ payload, entity, id, format }) =>
+  parseOnce(payload, entity, id, format);
+
 /** One entry of a sync call's `changes`, as a whole `change`, or else why it is `refused`. */
 export function readChange(sent) {
   const { problem, fields: change } = parseChange(sent);
   if (change?.format > FORMAT) return { refused: 'The server is older than this app. Update it.' };
-  const refused = problem ?? parsePayload(upgraded(change)).problem;
+  const refused = problem ?? parseRecord(change).problem;
   return refused ? { refused } : { change };
 }

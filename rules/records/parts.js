@@ -24,7 +24,8 @@ const PART_OF_FIELD = mapValues(
 export const partOfField = (entity, field) => PART_OF_FIELD[entity].get(field) ?? `.${field}`;
 
 /** The name of the list, for one of its items. Any other part's own name. */
-export const declaredName = (part) => (part.startsWith('.') ? part : part.split('/')[0]);
+export const declaredName = (part) =>
+  part[0] !== '.' && part.includes('/') ? part.split('/')[0] : part;
 
 /** What the kind declares about this part, if anything. */
 export const rulesOfPart = (entity, part) => DECLARED[entity][declaredName(part)] ?? {};
@@ -40,16 +41,16 @@ const isBlank = (value) => value === null || value === undefined || value.length
 /** Each part of a version that holds anything, as text that is equal where the contents are. */
 export function partTexts(entity, { fields, deleted }) {
   const parts = deleted ? { [DELETED]: true } : {};
-  for (const [field, value] of Object.entries(fields)) {
-    if (isBlank(value)) continue;
+  for (const field in fields) {
+    if (isBlank(fields[field])) continue;
     const part = partOfField(entity, field);
-    const rules = rulesOfPart(entity, part);
-    if (rules.idOfItem) Object.assign(parts, Object.fromEntries(itemsByPart(part, rules, value)));
-    else (parts[part] ??= {})[field] = value;
+    const rules = DECLARED[entity][part];
+    if (!rules?.idOfItem) (parts[part] ??= {})[field] = fields[field];
+    else for (const [name, item] of itemsByPart(part, rules, fields[field])) parts[name] = item;
   }
-  return mapValues(parts, (held, part) =>
-    stringify(rulesOfPart(entity, part).written?.(held) ?? held),
-  );
+  for (const part in parts)
+    parts[part] = stringify(DECLARED[entity][part]?.written?.(parts[part]) ?? parts[part]);
+  return parts;
 }
 
 /** How far a version has got in each part that takes steps. */
@@ -67,10 +68,11 @@ export const differingParts = (a, b) =>
 /** A version with these parts taken from another. Items that a list gains go at its end. */
 export function withParts(entity, version, parts, source) {
   const fields = { ...version.fields };
+  const names = parts.map(declaredName);
   for (const field of Object.keys({ ...fields, ...source.fields })) {
     const name = partOfField(entity, field);
+    if (!names.includes(name)) continue;
     const rules = rulesOfPart(entity, name);
-    if (!parts.some((part) => declaredName(part) === name)) continue;
     if (rules.idOfItem) {
       const [own, other] = [version, source].map((of) =>
         itemsByPart(name, rules, of.fields[field]),

@@ -17,7 +17,7 @@ const changeSchema = v.object({
   deleted: v.optional(v.boolean(), false),
   number: v.nullish(counting),
   resent: v.optional(v.boolean()),
-  payload: v.optional(v.unknown()),
+  payload: v.custom((payload) => payload !== null && typeof payload === 'object', 'must be Object'),
 });
 
 function describeIssue({ input, kind, type, expected, requirement }) {
@@ -56,7 +56,7 @@ function structureProblem(value, depthLeft) {
   return null;
 }
 
-function sizeProblem({ entity, payload = null }) {
+export function sizeProblem({ entity, payload = null }) {
   // A log entry holds two whole payloads.
   const room = entity === 'conflict' ? 3 : 1;
   const limit = MAX_PAYLOAD_CHARS * room;

@@ -1,10 +1,10 @@
 // Lays one change over the stored record, a part at a time.
 import { randomUUID } from 'node:crypto';
 import { pick } from '../../rules/objects.js';
-import { formatProblem } from '../../rules/records/format.js';
+import { FORMAT, formatProblem, parseRecord } from '../../rules/records/format.js';
 import { mergeParts } from '../../rules/records/merge.js';
 import { DELETED, partOfField } from '../../rules/records/parts.js';
-import { readPayload, recordProblem } from '../../rules/records/validate.js';
+import { sizeProblem } from '../../rules/records/validate.js';
 import { lostParts } from './log.js';
 import { baseOfResent, withResent } from './restore.js';
 import { baseOfEdit, BEHIND, historyOf, outlineOf, sideOf, withNotes } from './versions.js';
@@ -33,7 +33,6 @@ function withWriter(call, history, change, baseSeq = 0) {
 }
 
 function layOver(call, change, stored) {
-  const { entity, id } = change;
   if (formatProblem(change, stored)) return { refused: formatProblem(change, stored) };
   const record = recordOf(change, call);
   if (!stored || !outlineOf(stored)) {
@@ -52,17 +51,13 @@ function layOver(call, change, stored) {
   if (base === BEHIND) return {};
 
   const sides = [sideOf(stored, past), sideOf(change, record.history)];
-  const merged = mergeParts(entity, sides, base && withNotes(base, sides));
+  const merged = mergeParts(change.entity, sides, base && withNotes(base, sides));
   if (merged.isMixed) {
-    const { fields: payload, deleted } = merged.version;
-    const refused = recordProblem({ entity, id, payload });
+    const { fields, deleted } = merged.version;
+    const mixed = { ...record, format: FORMAT, payload: fields };
+    const refused = sizeProblem(mixed) ?? parseRecord(mixed).problem;
     if (refused) return { refused };
-    const mixed = {
-      changeId: randomUUID(),
-      deleted,
-      payload: readPayload({ entity, id, payload }),
-    };
-    Object.assign(record, mixed);
+    Object.assign(record, { changeId: randomUUID(), deleted, payload: parseRecord(mixed).fields });
   }
   // No phone deleted a record that only went with its job.
   const isWrite = (part) => part !== DELETED || !stored.deleted || !past.deletedWithJob;

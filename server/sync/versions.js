@@ -3,11 +3,10 @@ import { hash } from 'node:crypto';
 import { memoize } from '../../rules/memoize.js';
 import { mapValues } from '../../rules/objects.js';
 import { SEEDS } from '../../rules/pricing/settings.js';
-import { FORMAT, upgraded } from '../../rules/records/format.js';
+import { FORMAT, parseRecord } from '../../rules/records/format.js';
 import { linesOf } from '../../rules/records/mergeLines.js';
 import { MERGE_RULES } from '../../rules/records/mergeRules.js';
 import { declaredName, partTexts, ranksOf } from '../../rules/records/parts.js';
-import { readPayload } from '../../rules/records/validate.js';
 
 const DIGEST_CHARS = 10;
 
@@ -17,10 +16,10 @@ export const BEHIND = Symbol('behind');
 const digestOf = (text) => hash('sha256', text, 'base64url').slice(0, DIGEST_CHARS);
 
 /** A record or a change as the rules read it. One that 1.0.0 took and this release would not has no fields. */
-export const versionOf = memoize((record) => ({
-  fields: readPayload(upgraded(record)),
+export const versionOf = (record) => ({
+  fields: parseRecord(record).fields,
   deleted: record.deleted,
-}));
+});
 
 /**
  * All that is kept of a past version, and none of its text: a digest of each part and of each line of
