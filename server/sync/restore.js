@@ -3,15 +3,18 @@
 // version that it was made on. The lost versions of a record stood in one line, with rising stamps, so
 // the newest to come back is the record. `history.restored` names the newest so far.
 //
-// | A resent version that is                            | is                                       |
-// | --------------------------------------------------- | ---------------------------------------- |
-// | one that the server has seen                        | skipped, like any repeat                 |
-// | of a record that the server lacks                   | stored, with its number (numbering.js)   |
-// | no newer than `restored`                            | skipped: that phone is only behind       |
-// | newer than `restored`                               | merged as an edit of `restored`          |
-// | the first of a record that was made again meanwhile | skipped, unless it is the later of them  |
-// | any other of such a record                          | merged as an edit of the base it names   |
-import { BEHIND, namedBase } from './versions.js';
+// | A resent version that is                       | is                                          |
+// | ---------------------------------------------- | ------------------------------------------- |
+// | one that the server has seen                   | skipped, like any repeat                    |
+// | of a record that the server lacks              | stored, with its number (numbering.js)      |
+// | no newer than `restored`                       | skipped: that phone is only behind          |
+// | newer than `restored`                          | merged as an edit of `restored`             |
+// | of a record that another phone has since made  | merged with it, as if neither had synced    |
+// | of a record that its own maker has sent afresh | skipped if older, or else merged as an edit |
+import { BEHIND, startOf } from './versions.js';
+
+// Like the settings that have a start, these have ids that any phone can give.
+const SHARED_IDS = ['invoice', 'keptRate'];
 
 /** A phone that has seen more than the server holds shows that a backup was put back. */
 export const showsRestore = ({ cursor, epoch, mark }, owner, records) =>
@@ -22,7 +25,9 @@ export const showsRestore = ({ cursor, epoch, mark }, owner, records) =>
 export function baseOfResent(change, { restored, createdAt }, findVersion) {
   const stamp = Date.parse(change.updatedAt);
   if (restored) return stamp > restored.stamp ? findVersion(restored.changeId) : BEHIND;
-  return !change.baseChangeId && stamp <= createdAt ? BEHIND : namedBase(change, findVersion);
+  const base = (change.baseChangeId && findVersion(change.baseChangeId)) || startOf(change);
+  const isOld = !change.baseChangeId && stamp <= createdAt && !SHARED_IDS.includes(change.entity);
+  return base ?? (isOld ? BEHIND : null);
 }
 
 /** Notes in the record's history that this version has come back. */

@@ -68,9 +68,8 @@ export const sideOf = (record, { writtenAt = {}, createdAt }) => ({
   timeOf: (part) => writtenAt[part] ?? writtenAt[declaredName(part)] ?? createdAt,
 });
 
-/** The version that a change names. With none, what every phone has for its record until that is written. */
-export function namedBase({ entity, id, baseChangeId }, findVersion) {
-  if (baseChangeId) return findVersion(baseChangeId);
+/** The outline of what every phone has for a setting until it is written. Nothing for any other record. */
+export function startOf({ entity, id }) {
   const payload = SEEDS[entity]?.[id] ?? MERGE_RULES[entity]?.blank;
   return payload && outlineOf({ entity, id, format: FORMAT, payload, deleted: false });
 }
@@ -81,7 +80,7 @@ export function baseOfEdit(change, last, findVersion) {
   const isLate = Date.parse(change.updatedAt) <= last?.stamp;
   // This phone never heard how its last change went, and has built on it all the same.
   if (last?.baseChangeId === baseChangeId) return isLate ? BEHIND : findVersion(last.changeId);
-  const named = namedBase(change, findVersion);
+  const named = baseChangeId ? findVersion(baseChangeId) : startOf(change);
   // A request that was held up on its way can arrive after the same phone's later ones.
   return isLate && (!baseChangeId || named?.seq < last.baseSeq) ? BEHIND : named;
 }

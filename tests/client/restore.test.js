@@ -176,6 +176,20 @@ describe.each(['a', 'b'])(
   },
 );
 
+test('a setting that was first changed after the backup merges with what another phone has set since', async () => {
+  const { a, b } = await restoredUnder({
+    before: [],
+    async since(phone) {
+      await phone.edit('mediaType', 'garnet', { pricePerLb: 0.4 });
+      await phone.sync();
+    },
+  });
+  await b.edit('mediaType', 'garnet', { boughtBy: 'ton' });
+  for (const phone of [b, a, b]) await phone.sync();
+  expect(await b.find('mediaType', 'garnet')).toMatchObject({ pricePerLb: 0.4, boughtBy: 'ton' });
+  expect(await b.db.read(readConflictLog, 10)).toEqual([]);
+});
+
 test('what is not a backup is never restored', () => {
   expect(() => backupTool(scratchFolder(), 'restore', 'package.json')).toThrow('not a database');
 });
