@@ -1,6 +1,6 @@
 // The pieces that each kind of record builds its schema from.
 import * as v from 'valibot';
-import { limitProblem, TEXT_LIMITS } from './limits.js';
+import { DEPOSIT_LIMIT, limitProblem, TEXT_LIMITS } from './limits.js';
 
 export const ID_PATTERN = /^[\w-]{1,80}$/;
 
@@ -58,3 +58,8 @@ export const listOf = (schema, most) => orElse(upTo(most, schema), () => []);
 export const text = (limit) => v.pipe(v.string(), v.maxLength(TEXT_LIMITS[limit]));
 export const name = v.pipe(text('name'), v.regex(/\S/, 'must not be blank'));
 export const optionalText = (limit) => orNull(text(limit));
+
+export const deposit = v.pipe(
+  v.looseObject({ by: exactly(DEPOSIT_LIMIT), value: v.number() }),
+  allowedBy(({ by, value }) => limitProblem(DEPOSIT_LIMIT[by], value)),
+);

@@ -35,6 +35,35 @@ export const COMPLEXITIES = {
   intricate: 'Intricate',
 };
 
+/** The SSPC/NACE grades of blast cleaning, from the lightest. */
+export const FINISHES = {
+  sp7: {
+    grade: 'SP 7',
+    name: 'SP 7 brush-off',
+    meaning: 'Loose rust and paint come off. What is tightly stuck may stay.',
+  },
+  sp14: {
+    grade: 'SP 14',
+    name: 'SP 14 industrial',
+    meaning: 'Tightly stuck rust or paint may stay on up to 10% of the surface.',
+  },
+  sp6: {
+    grade: 'SP 6',
+    name: 'SP 6 commercial',
+    meaning: 'All rust and paint come off. Stains may stay on up to 33% of the surface.',
+  },
+  sp10: {
+    grade: 'SP 10',
+    name: 'SP 10 near-white',
+    meaning: 'All rust and paint come off. Stains may stay on up to 5% of the surface.',
+  },
+  sp5: {
+    grade: 'SP 5',
+    name: 'SP 5 white metal',
+    meaning: 'All rust and paint come off, and no stain stays.',
+  },
+};
+
 export const LOOKS_LIKE = {
   light: 'Surface rust, one thin coat',
   medium: 'Sound paint, patchy rust',

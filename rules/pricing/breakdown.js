@@ -1,19 +1,20 @@
 // The owner's view of a price: each line with its working.
 import { Big } from 'big.js';
-import { countOf, formatMoney, formatNumber, joinWithDots } from '../text/format.js';
-import { BAG_LB, LEAD_ITEMS, mediaName } from '../trade.js';
+import { countOf, formatMoney, formatNumber, formatPounds, joinWithDots } from '../text/format.js';
+import { BAG_LB, FINISHES, LEAD_ITEMS, mediaName } from '../trade.js';
 import { billOf } from './bill.js';
 import { sum, toCents } from './money.js';
-import { bagsToLoad, pricePerSqft } from './priceJob.js';
+import { bagsToLoad, daysOf, pricePerSqft } from './priceJob.js';
 import { formatRate } from './rateLabels.js';
 import { totalArea } from './storedPrice.js';
 import { amountOf } from './totals.js';
 
 /** What goes above the live total. A set price must be said, since a new area will not move it. */
-export function totalCaption({ setPrice }, { surfaces, mediaLb, laborHours }) {
-  if (setPrice !== null) return `Price set at ${formatMoney(setPrice)}`;
-  if (surfaces.length === 0) return 'Extras alone';
-  return `${formatNumber(mediaLb)} lb · ${formatNumber(laborHours)} h`;
+export function totalCaption({ setPrice }, { mediaLb, laborHours, days, surfaces, optionAmounts }) {
+  const length = days > 1 && `about ${days} days`;
+  if (setPrice !== null) return joinWithDots(`Price set at ${formatMoney(setPrice)}`, length);
+  if (surfaces.length === Object.keys(optionAmounts).length) return 'Extras alone';
+  return joinWithDots(formatPounds(mediaLb), length || `${formatNumber(laborHours)} h`);
 }
 
 const line = (label, amount, ...working) => ({
@@ -27,8 +28,7 @@ const adjustedIn = (holders, ...keys) =>
   'adjusted';
 
 /** One line for each media, with what to load for all the surfaces that use it. */
-function mediaLines(surfaces, price) {
-  const loads = surfaces.map((surface, index) => ({ ...surface, ...price.surfaces[index] }));
+function mediaLines(loads, showsBags) {
   return [...new Set(loads.map(({ mediaTypeId }) => mediaTypeId))].map((id) => {
     const using = loads.filter(({ mediaTypeId }) => mediaTypeId === id);
     const [{ pricePerLb, mediaName: savedName }] = using;
@@ -37,8 +37,8 @@ function mediaLines(surfaces, price) {
     return line(
       mediaName(id, savedName),
       sum(using.map(({ mediaCost }) => mediaCost)),
-      `${formatNumber(pounds)} lb${isOnePrice ? ` × ${formatMoney(pricePerLb)}` : ''}`,
-      `${countOf(bagsToLoad(pounds), 'bag')} of ${BAG_LB} lb`,
+      `${formatPounds(pounds)}${isOnePrice ? ` × ${formatMoney(pricePerLb)}` : ''}`,
+      showsBags && `${countOf(bagsToLoad(pounds), 'bag')} of ${BAG_LB} lb`,
       adjustedIn(using, 'pricePerLb', 'consumptionRate'),
     );
   });
@@ -62,10 +62,11 @@ function markupLine(job, price) {
   return line(label, price.markupAmt, 'what the set price leaves');
 }
 
-export const extraWorking = ({ quantity, unit, unitPrice, taxable, added }) =>
+export const extraWorking = ({ quantity, unit, unitPrice, taxable, added, quotedQuantity }) =>
   joinWithDots(
     (quantity !== 1 || unit) &&
       `${formatNumber(quantity)}${unit ? ` ${unit}` : ''} × ${formatMoney(unitPrice)}`,
+    quotedQuantity && `${formatNumber(quotedQuantity)} quoted`,
     !taxable && 'not taxed',
     added && 'added work',
   );
@@ -75,10 +76,22 @@ const extraLines = (extras, most) =>
     ? [line(countOf(extras.length, 'extra'), amountOf(extras))]
     : extras.map((extra) => line(extra.description ?? 'Extra', extra.amount, extraWorking(extra)));
 
+const takenSurfaces = ({ options }) => options.filter(({ taken, surface }) => taken && surface);
+
+const optionWorking = ({ insteadOf, finish, mediaTypeId, mediaName: savedName }) =>
+  joinWithDots(
+    insteadOf ? 'another way' : 'option',
+    mediaName(mediaTypeId, savedName),
+    FINISHES[finish]?.grade,
+  );
+
 /** What the customer is charged for, which a plain estimate need not spell out. */
 function chargedLines(job, bill, mostExtras) {
   const price = job.lines;
   const others = [
+    ...takenSurfaces(bill).map(({ name, amount, surface }) =>
+      line(name, amount, optionWorking(surface)),
+    ),
     ...extraLines(bill.extras, mostExtras),
     ...job.notIncluded.map((item) => ({
       label: LEAD_ITEMS[item],
@@ -91,7 +104,7 @@ function chargedLines(job, bill, mostExtras) {
   ];
   const isSet = job.setPrice !== null;
   if (others.length === 0 && !isSet) return [];
-  const label = price.surfaces.length > 0 ? 'Blasting price' : 'Setup and travel';
+  const label = bill.surfaces.length > 0 ? 'Blasting price' : 'Setup and travel';
   return [{ ...line(label, price.blasting, isSet && 'set by you'), startsPart: true }, ...others];
 }
 
@@ -100,26 +113,35 @@ function chargedLines(job, bill, mostExtras) {
  * separator above. More than `mostExtras` extras are summed on one line.
  */
 export function breakdownOf(job, mostExtras = Infinity) {
-  const { surfaces, lines: price } = job;
+  const price = job.lines;
   const bill = billOf(job);
+  const { surfaces, taxPct } = bill;
+  const { visits } = daysOf(sum(surfaces.map(({ hours }) => hours)), job);
   const area = totalArea(job);
   const isAllArea = area > 0 && bill.extras.length === 0;
   return [
-    ...mediaLines(surfaces, price),
+    // The bags of the base would be the wrong ones to load once a surface's option is taken.
+    ...mediaLines(surfaces, takenSurfaces(bill).length === 0),
     line(
       'Labor',
       price.laborCost,
       `${formatNumber(price.laborHours)} h × ${formatMoney(job.laborRate)}`,
-      job.setupHours > 0 && `with ${formatNumber(job.setupHours)} h of setup`,
+      job.setupHours > 0 &&
+        `with ${formatNumber(job.setupHours)} h of setup${visits > 1 ? ' a day' : ''}`,
       adjustedIn([job, ...surfaces], 'laborRate', 'productionRate', 'setupHours'),
     ),
-    line('Travel', price.travelFee, adjustedIn([job], 'travelFee')),
+    line(
+      'Travel',
+      price.travelFee,
+      visits > 1 && `${visits} days × ${formatMoney(job.travelFee)}`,
+      adjustedIn([job], 'travelFee'),
+    ),
     { ...line('Subtotal', price.subtotal), startsPart: true },
     markupLine(job, price),
     ...chargedLines(job, bill, mostExtras),
-    job.taxExempt && job.taxPct === 0
+    bill.taxExempt && taxPct === 0
       ? line('Tax exempt', 0)
-      : line(`Tax ${formatRate('taxPct', job.taxPct)}`, bill.taxAmt, adjustedIn([job], 'taxPct')),
+      : line(`Tax ${formatRate('taxPct', taxPct)}`, bill.taxAmt, adjustedIn([job], 'taxPct')),
     {
       ...line(
         'Total',
@@ -131,21 +153,24 @@ export function breakdownOf(job, mostExtras = Infinity) {
   ];
 }
 
-/** What a set price works out to, and a warning where it is under cost. */
-export function setPriceWorking(job, price) {
-  const { blasting, mediaCost, travelFee, laborHours, markupAmt, subtotal } = price;
-  const per = (amount, units) => formatMoney(toCents(Big(amount).div(units)));
+/** What a set price works out to after any discount, and a warning where that is under the job's own rates. */
+export function setPriceWorking(job) {
+  const { blasting, mediaCost, travelFee, laborHours, subtotal } = job.lines;
+  const discount = amountOf(billOf(job).extras.filter(({ amount }) => amount < 0));
+  const charged = discount.plus(blasting);
+  const markupAmt = charged.minus(subtotal).toNumber();
+  const per = (amount, units) => formatMoney(toCents(amount.div(units)));
   const area = totalArea(job);
-  const left = markupLeft(price);
-  const forLabor = Big(blasting).minus(mediaCost).minus(travelFee);
+  const left = markupLeft({ markupAmt, subtotal });
+  const forLabor = charged.minus(mediaCost).minus(travelFee);
   return {
     working: joinWithDots(
-      area > 0 && `${per(blasting, area)} per sq ft`,
+      area > 0 && charged.gt(0) && `${per(charged, area)} per sq ft`,
       laborHours > 0 && forLabor.gt(0) && `${per(forLabor, laborHours)}/h after media and travel`,
       markupAmt >= 0 && left !== null && `leaves ${formatPercent(left)} markup`,
     ),
     warning:
       markupAmt < 0 &&
-      `That is ${formatMoney(-markupAmt)} under your cost of ${formatMoney(subtotal)}.`,
+      `${discount.lt(0) ? 'With the discount, that' : 'That'} is ${formatMoney(-markupAmt)} under the ${formatMoney(subtotal)} that media, labor and travel come to at your rates.`,
   };
 }

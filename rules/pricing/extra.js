@@ -8,13 +8,15 @@ import {
   limited,
   name,
   optionalText,
-  orNull,
+  listOf,
   signedAmount,
 } from '../schemas.js';
 import { formatMoney, formatNumber, yesOrNo } from '../text/format.js';
 import { LEAD_ITEMS } from '../trade.js';
 import { fieldsWith, schemaOf, schemasOf } from './fieldTable.js';
 import { toCents } from './money.js';
+
+export const leadItems = listOf(exactly(LEAD_ITEMS), Object.keys(LEAD_ITEMS).length);
 
 /** Its columns are those of SURFACE_FIELDS. */
 export const EXTRA_FIELDS = {
@@ -29,7 +31,14 @@ export const EXTRA_FIELDS = {
   unit: { schema: optionalText('unit'), label: 'Unit', prints: true },
   unitPrice: { schema: limited('unitPrice'), label: 'Price', write: formatMoney, prints: true },
   taxable: { schema: flag(true), label: 'Taxed', write: yesOrNo, prints: true },
-  leadItem: { schema: orNull(exactly(LEAD_ITEMS)), prints: true },
+  optional: { schema: flag(false), label: 'Optional', write: (is) => is && 'yes' },
+  // What this line covers on a lead job.
+  leadItems: {
+    schema: leadItems,
+    label: 'Covers',
+    write: (items) => items.map((item) => LEAD_ITEMS[item]).join(' and '),
+    prints: true,
+  },
 };
 
 export const PRINTED_EXTRA = fieldsWith(EXTRA_FIELDS, 'prints');

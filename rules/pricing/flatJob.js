@@ -2,13 +2,22 @@
 import { Big } from 'big.js';
 import { mapValues, pick } from '../objects.js';
 import { roundOnLargest } from './money.js';
-import { priceBeforeTax } from './priceJob.js';
+import { daysOf, priceBeforeTax } from './priceJob.js';
 import { SPEC_SURFACE, SURFACE_RATES } from './surface.js';
 
 /** The figures that the spec puts on every job. */
 export const SPEC_FIGURES = ['mediaLb', 'laborHours', 'subtotal', 'markupAmt', 'taxAmt', 'total'];
 
-const isPlain = ({ surfaces, extras, notIncluded, setupHours, minimumCharge, setPrice }) =>
+const isPlain = ({
+  surfaces,
+  extras,
+  notIncluded,
+  setupHours,
+  minimumCharge,
+  setPrice,
+  chargesEachDay,
+}) =>
+  !chargesEachDay &&
   surfaces.length === 1 &&
   extras.length + notIncluded.length + setupHours + minimumCharge === 0 &&
   setPrice === null;
@@ -35,7 +44,9 @@ export function fromFlatJob(job) {
       laborCost,
       blasting: priceBeforeTax(job),
       topUp: 0,
+      days: daysOf(job.laborHours, job).days,
       extraAmounts: [],
+      optionAmounts: {},
       surfaces: [{ mediaLb: job.mediaLb, hours: job.laborHours, mediaCost }],
     },
   };

@@ -2,10 +2,16 @@
 import { Big } from 'big.js';
 
 export const ZERO = Big(0);
+const HUNDREDTH = Big(0.01);
 
 export const toCents = (amount) => Big(amount).round(2, Big.roundHalfUp);
 
-export const percentOf = (amount, percent) => amount.times(percent).times(0.01);
+export const percentOf = (amount, percent) => amount.times(percent).times(HUNDREDTH);
+
+// Its division stops at the whole number above, where Big's own would work out twenty decimals.
+const WholeUp = Object.assign(Big(), { DP: 0, RM: Big.roundUp });
+
+export const divideUp = (dividend, divisor) => Big(WholeUp(dividend).div(divisor));
 
 export const sum = (amounts) => amounts.reduce((total, amount) => total.plus(amount), ZERO);
 
@@ -17,7 +23,7 @@ function roundToTotal(amounts, total) {
   const rounded = amounts.map(toCents);
   let odd = Big(total).minus(sum(rounded));
   return rounded.map((amount) => {
-    const taken = amount.plus(odd).lt(0) ? amount.neg() : odd;
+    const taken = amount.plus(odd).lt(ZERO) ? amount.neg() : odd;
     odd = odd.minus(taken);
     return amount.plus(taken);
   });

@@ -1,13 +1,13 @@
 // How a job stores its price: the estimate that was priced, and the lines that it came to.
 import { pick } from '../objects.js';
-import { NOTHING_ON_TOP } from './bill.js';
+import { NOTHING_ON_TOP, workloadOf } from './bill.js';
 import { flatCopyOf, SPEC_FIGURES } from './flatJob.js';
-import { sum } from './money.js';
 import { JOB_RATES, priceJob } from './priceJob.js';
 import { SPEC_SURFACE } from './surface.js';
 
 const ESTIMATE_FIELDS = [
   'jobType',
+  'presetId',
   'surfaces',
   'extras',
   'notIncluded',
@@ -15,6 +15,7 @@ const ESTIMATE_FIELDS = [
   'adjustedRates',
   'setPrice',
   'taxExempt',
+  'pricesEachSurface',
 ];
 
 /** These are worked out from the lines and what is on top of them, whenever a job is read. */
@@ -28,7 +29,7 @@ export const PRICE_FIELDS = [
   ...SPEC_FIGURES.filter((key) => !TOTAL_FIELDS.includes(key)),
 ];
 
-export const totalArea = ({ surfaces }) => sum(surfaces.map(({ areaSqft }) => areaSqft)).toNumber();
+export const totalArea = (job) => workloadOf(job).areaSqft;
 
 /** A saved job as storedPrice takes it. Added work becomes an ordinary extra, since all is on offer again. */
 export const estimateOf = (job) => ({

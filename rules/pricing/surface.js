@@ -1,9 +1,19 @@
 // One area to be blasted, with the choices and the rates that price it.
 import * as v from 'valibot';
 import { MAX_SHAPES } from '../limits.js';
-import { exactly, id, limited, listOf, oneOf, optionalText, text } from '../schemas.js';
+import {
+  exactly,
+  flag,
+  id,
+  limited,
+  listOf,
+  oneOf,
+  optionalText,
+  orNull,
+  text,
+} from '../schemas.js';
 import { formatArea } from '../text/format.js';
-import { COMPLEXITIES, CONDITIONS, mediaName } from '../trade.js';
+import { COMPLEXITIES, CONDITIONS, FINISHES, mediaName } from '../trade.js';
 import { fieldsWith, schemaOf } from './fieldTable.js';
 import { SHAPES } from './measure.js';
 import { formatRate, RATE_LABELS } from './rateLabels.js';
@@ -72,6 +82,16 @@ export const SURFACE_FIELDS = {
     likeWork: ['productionRate'],
     inSpec: true,
   },
+  finish: {
+    schema: orNull(exactly(FINISHES)),
+    label: 'Finish',
+    write: (key) => FINISHES[key].name,
+    prints: true,
+    likeWork: BOTH_RATES,
+  },
+  optional: { schema: flag(false), label: 'Optional', write: (is) => is && 'yes' },
+  // The surface of the base that this option would replace.
+  insteadOf: { schema: orNull(id) },
   pricePerLb: rate('pricePerLb'),
   consumptionRate: rate('consumptionRate'),
   productionRate: rate('productionRate'),
@@ -94,6 +114,8 @@ export const RATE_OF_CHOICE = Object.fromEntries(
 /** The choices that two surfaces must share for this rate to carry from one to the other. */
 export const likeWorkOf = (rateKey) =>
   CHOICES.filter((key) => SURFACE_FIELDS[key].likeWork.includes(rateKey));
+
+export const surfaceTitle = ({ name }, index) => name?.trim() || `Surface ${index + 1}`;
 
 export const surfaceSchema = schemaOf(SURFACE_FIELDS);
 

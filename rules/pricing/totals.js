@@ -17,7 +17,9 @@ export function totalUp(blasting, topUp, charges, taxPct) {
   const [taxAmt, total] = [toCents(tax), toCents(atLeastZero(beforeTax).plus(tax))];
   const problem =
     (beforeTax.lt(0) && 'The discount is more than the price.') ||
-    (taxed.lt(0) && 'The discount is more than the taxed part of the price.') ||
+    (taxPct > 0 &&
+      taxed.lt(0) &&
+      'The discount is more than the taxed part of the price. Switch off its tax.') ||
     null;
   return { blasting: total.minus(taxAmt).minus(others), topUp, taxAmt, total, problem };
 }

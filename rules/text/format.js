@@ -17,6 +17,12 @@ export function formatMoney(value) {
 
 export const formatArea = (areaSqft) => `${formatNumber(areaSqft)} sq ft`;
 
+/** Nobody loads a fraction of a pound. */
+export const formatPounds = (pounds) => `${formatNumber(Big(pounds).round(0, Big.roundHalfUp))} lb`;
+
+export const formatDeposit = ({ by, value }) =>
+  by === 'percent' ? `${formatNumber(value)}%` : formatMoney(value);
+
 export const countOf = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? '' : 's'}`;
 
 export const yesOrNo = (value) => (value ? 'yes' : 'no');

@@ -6,9 +6,13 @@ const AREA = String.raw`(?:sq(?:uare)?\.? ?f(?:ee|oo)?t\.?|sf|ft[²2])`;
 const PER = String.raw`(?:(?:/|per |an? ) ?(?:h(?:ou)?r?|lb|${AREA}))`;
 const UNITS = new RegExp(String.raw`^\$ ?| ?(?:%|\$|(?:${AREA}|lbs?)? ?${PER}?)$`, 'gi');
 const HOURS = / ?h(?:(?:ou)?rs?)?\.?\s*$/i;
+const DAYS = / ?days?\s*$/i;
 const OWN_UNITS = {
   setupHours: HOURS,
   blastHours: HOURS,
+  hoursPerDay: HOURS,
+  validDays: DAYS,
+  daysToPay: DAYS,
   feet: / ?(?:f(?:ee|oo)?t\.?|['’′])\s*$/i,
   inches: / ?(?:in(?:ch(?:es)?)?\.?|["”″])\s*$/i,
 };
@@ -27,6 +31,9 @@ const FITTING_UNITS = {
   laborRate: only(`[$]|${per(HOUR)}`),
   markupPct: only('%'),
   taxPct: only('%'),
+  effort: only('%'),
+  usePct: only('%'),
+  depositPct: only('%'),
   extraQuantity: only(`${AREA}|lbs?`),
   mediaUsedLb: only('lbs?'),
   travelFee: MONEY,
@@ -58,6 +65,15 @@ export function readNumber(text) {
   return match ? Number(`0${match[1].replace(/\D/g, '')}.${match[2] ?? ''}0`) : null;
 }
 
+/** Inches as a tape gives them: "6 5/8", "6-5/8", "6⅝" or "5/8". Null for anything else, such as "65/8". */
+function readFraction(text) {
+  const spelled = text.replace(/[¼-¾⅐-⅞]/, (glyph) => ` ${glyph.normalize('NFKD')}`).trim();
+  const match = /^(?:(\d{1,4})[\s-]+)?(\d{1,2}) ?[/⁄] ?(\d{1,2})$/.exec(spelled);
+  if (!match) return null;
+  const [whole, above, below] = match.slice(1).map((digits) => Number(digits ?? 0));
+  return above < below ? Number((whole + above / below).toFixed(LIMITS.inches.decimals)) : null;
+}
+
 /** Says how a number was read, where its comma was taken for a decimal point. Otherwise null. */
 export function commaReading(text) {
   if (!/,\d/.test(text)) return null;
@@ -72,7 +88,8 @@ function whyUnreadable(key, text) {
     return 'Enter one number. For length × height, use Measure.';
   }
   if (/^\s*[-−]/.test(text) || !text.trim()) return limitProblem(key, NaN);
-  if (key === 'feet' || key === 'inches') return `Enter one number of ${key}, such as 12.5.`;
+  if (key === 'feet') return 'Enter one number of feet, such as 12.5.';
+  if (key === 'inches') return 'Enter one number of inches, such as 12.5 or 6 5/8.';
   return 'Enter one number, such as 12.5.';
 }
 
@@ -87,7 +104,7 @@ function wrongUnit(key, text) {
 /** Reads a field that is held to LIMITS[key]. Gives `{ value }` or `{ error }`. */
 export function readLimited(key, text) {
   const figure = key in OWN_UNITS ? text.replace(OWN_UNITS[key], '') : text;
-  const value = readNumber(figure);
+  const value = (key === 'inches' && readFraction(figure)) || readNumber(figure);
   const error =
     value === null
       ? whyUnreadable(key, text)

@@ -1,6 +1,7 @@
 import * as fc from 'fast-check';
 import { tryPrice } from '../../rules/form/quote.js';
 import { bagsToLoad, priceJob, pricePerSqft } from '../../rules/pricing/priceJob.js';
+import bids from '../cases/bids.json';
 import cases from '../cases/estimates.json';
 import jobs from '../cases/jobs.json';
 
@@ -8,7 +9,7 @@ test.each(cases)('$name', ({ input, expected }) => {
   expect(priceJob(input)).toMatchObject(expected);
 });
 
-test.each(jobs)('$name', ({ input, expected }) => {
+test.each([...jobs, ...bids])('$name', ({ input, expected }) => {
   if (expected) expect(priceJob(input)).toMatchObject(expected);
   else expect(() => priceJob(input)).toThrow(RangeError);
 });

@@ -107,16 +107,17 @@ export const extra = (description, quantity, unitPrice, fields) => ({
   unit: null,
   unitPrice,
   taxable: true,
-  leadItem: null,
+  optional: false,
+  leadItems: [],
   ...fields,
 });
 
 /** A job priced again with other surfaces, extras or rates, and with any `addedWork` on top. */
-export function repriced(made, { addedWork = [], ...estimate }) {
+export function repriced(made, { addedWork = [], takenIds = [], ...estimate }) {
   const price = storedPrice({ ...estimateOf(readPayload(made)), ...estimate });
   return {
     ...made,
-    payload: readPayload({ ...made, payload: { ...made.payload, ...price, addedWork } }),
+    payload: readPayload({ ...made, payload: { ...made.payload, ...price, addedWork, takenIds } }),
   };
 }
 

@@ -3,6 +3,43 @@ import { acceptedJob, extra, job, repriced, surface } from './records.js';
 
 const many = (count, make) => Array.from({ length: count }, (_, n) => make(n + 1));
 
+/** 640 sq ft of beams at SP 6 for $3,035.88, with SP 10, SP 7, a rail and primer on offer. */
+export function beamsBid(made, takenIds = []) {
+  const beams = (id, finish, consumptionRate, productionRate, more) =>
+    surface({
+      id,
+      name: 'Beams',
+      areaSqft: 640,
+      mediaTypeId: 'coal-slag',
+      complexity: 'complex',
+      pricePerLb: 0.15,
+      finish,
+      consumptionRate,
+      productionRate,
+      ...more,
+    });
+  const otherWay = { optional: true, insteadOf: 'beams' };
+  return repriced(made, {
+    surfaces: [
+      beams('beams', 'sp6', 5, 60),
+      beams('sp10', 'sp10', 8, 37.5, otherWay),
+      beams('sp7', 'sp7', 2.5, 120, otherWay),
+      beams('rail', null, 5, 30, {
+        name: 'Rail',
+        areaSqft: 90,
+        complexity: 'intricate',
+        optional: true,
+      }),
+    ],
+    extras: [extra('Primer', 640, 1.75, { id: 'primer', unit: 'sq ft', optional: true })],
+    setupHours: 1,
+    laborRate: 150,
+    travelFee: 100,
+    taxPct: 8,
+    takenIds,
+  });
+}
+
 export function sampleJobs(forCustomer) {
   const priced = (estimate, fields) => repriced(job(forCustomer, fields), estimate);
   const wheels = extra('Wheels', 4, 45, { unit: 'each' });
@@ -32,7 +69,7 @@ export function sampleJobs(forCustomer) {
     }),
     lead: priced({
       surfaces: [surface({ name: 'Porch rail', condition: 'lead_paint' })],
-      extras: [extra('Disposal', 0.64, 350, { unit: 'ton', leadItem: 'disposal' })],
+      extras: [extra('Disposal', 0.64, 350, { unit: 'ton', leadItems: ['disposal'] })],
       notIncluded: ['containment'],
     }),
     minimum: priced({ surfaces: [surface({ areaSqft: 10 })], minimumCharge: 350 }),
