@@ -41,8 +41,8 @@ const FACTS = {
   }),
   // Its total and whether it is paid are copies, which the checks of a job's money cover.
   invoice: (invoice) => ({
-    ...pick(invoice, ['issueDate', 'dueDate']),
-    billedTo: pick(invoice.issuedAs, ['business', 'customer']),
+    dueDate: invoice.dueDate,
+    issued: [invoice.issueDate, pick(invoice.issuedAs, ['business', 'customer'])],
   }),
   customer: (customer) => ({
     ...omit(customer, ['notes']),

@@ -79,11 +79,13 @@ const twinsOf = (write, history) =>
     );
 
 function wasSeenInTwin(write, { records }, history) {
-  if (!write.because) return twinsOf(write, history).some((twin) => !history.isLatest(twin));
-  const causes = write.because.filter(
-    (cause) => history.isLatest(cause) && stands(cause, records.get(cause.key), history),
-  );
-  return write.fact === 'deleted' && causes.every((cause) => twinsOf(cause, history).length > 0);
+  const isReplaced = (each) => twinsOf(each, history).some((twin) => !history.isLatest(twin));
+  if (!write.because) return isReplaced(write);
+  const causes = write.because.filter(history.isLatest);
+  if (write.fact !== 'deleted') return causes.every(isReplaced);
+  const isNews = (cause) =>
+    stands(cause, records.get(cause.key), history) && twinsOf(cause, history).length === 0;
+  return !causes.some(isNews);
 }
 
 /** The latest writes that the server does not hold. */
@@ -102,13 +104,11 @@ export const lostWrites = (server, history) =>
   });
 
 /**
- * A restore forgets that a phone sent a change whose answer it never heard. If it has since taken that
- * change back, another phone's copy brings it back unnoticed.
+ * A restore forgets that a phone sent a change whose answer it never heard. If that change has since
+ * been taken back, another copy of it brings it back unnoticed.
  */
-export const takesBackOwn = (write, history) =>
-  history
-    .ofSameFact(write)
-    .some((own) => own.phone === write.phone && write.seen.has(own) && own.before === write.value);
+export const takesBack = (write, history) =>
+  history.ofSameFact(write).some((other) => write.seen.has(other) && other.before === write.value);
 
 /** Rule 1: whatever a phone wrote either stands or is in the log. */
 export const lossesAreLogged = (lost, { log }, history) =>
@@ -189,14 +189,14 @@ function whyItShouldStand(write, { records }, history) {
   }
   if (fact === 'deleted')
     return !value && /^(job|customer|mediaType)\//.test(key) && 'its deleter had not seen that';
-  // An edit of a Draft makes added work a part of its price, and the work then shares that price's fate.
-  if (
-    fact.startsWith('work') &&
-    history
-      .ofSameFact({ key, fact: 'price' })
-      .some((price) => !price.because && price.seen.has(write))
-  )
-    return null;
+  // Added work shares the fate of the price that it was added to, or that an edit made it part of.
+  const isRepriced = history
+    .ofSameFact({ key, fact: 'price' })
+    .some(
+      (price) =>
+        !price.because && (!write.seen.has(price) || rivals.some(({ seen }) => !seen.has(price))),
+    );
+  if (fact.startsWith('work') && isRepriced) return null;
   if (isMember(fact)) return 'lists merge a member at a time';
 
   const isFirstInvoice =

@@ -5,7 +5,7 @@ import * as fc from 'fast-check';
 import { takeAnswer } from '../../../db/outbox';
 import { keyOf } from './facts';
 import { chooseStep, openBusiness, takeStep } from './steps';
-import { openWorld } from './world';
+import { OPENING_TIME, openWorld } from './world';
 
 const EVENTS = 120;
 
@@ -56,12 +56,13 @@ const WEIGHTED = [
 export function storyOf(seed) {
   const dice = fc.sample(fc.noBias(fc.nat(9999)), { seed, numRuns: EVENTS * 7 + 2 });
   const oneOf = (choices) => choices[dice.pop() % choices.length];
+  let time = OPENING_TIME;
   const story = Array.from({ length: EVENTS }, (_, index) => ({
     // No two events have the same `n`, so no two write the same value.
     n: index + 1,
     who: oneOf(['A', 'B', 'C']),
     what: oneOf(WEIGHTED),
-    afterMs: oneOf([1000, 60_000, 3_600_000]),
+    time: (time += oneOf([1000, 60_000, 3_600_000])),
     dice: dice.splice(-4),
     // Every fourth story has many deletions, and every fourth dwells on Drafts and settings.
     leaning: ['deleting', 'working', 'quoting', 'working'][seed % 4],
@@ -107,7 +108,7 @@ export async function play(story) {
     for (const event of story) {
       if (world.breaches.length > 0) break;
       played.push(event);
-      world.time += event.afterMs ?? 0;
+      world.time = event.time ?? world.time;
       await { ...HAPPENINGS, ...OF_THE_SERVER }[event.what](world, world.phones[event.who], event);
     }
     if (world.breaches.length === 0) {

@@ -12,6 +12,8 @@ import * as rules from './rules';
 import { markingPaidNeverOverpays, stepsCouldHaveMadeIt } from './threads';
 import { createHistory, writesBetween } from './writes';
 
+export const OPENING_TIME = Date.parse('2025-01-01T12:00:00Z');
+
 const CLOCK_ERRORS_MS = { A: -3_600_300, B: 0, C: 3_600_300 };
 
 const withRows = (records, rows) =>
@@ -48,7 +50,7 @@ const union = (first = [], second = []) => [...new Set([...first, ...second])];
 export async function openWorld({ isBackedUp }) {
   newDevice();
   const account = await startAccount({ isBackedUp });
-  const world = { time: Date.parse('2025-01-01T12:00:00Z'), phones: {}, breaches: [] };
+  const world = { time: OPENING_TIME, phones: {}, breaches: [] };
   for (const [name, error] of Object.entries(CLOCK_ERRORS_MS)) {
     const now = () => world.time + error;
     const phone = await barePhone(account.devices.pop(), { now });
@@ -75,12 +77,12 @@ export async function openWorld({ isBackedUp }) {
   }
 
   function checkServer() {
-    world.breaches.push(...stepsCouldHaveMadeIt(server));
     // Until every phone has sent its records again, a restored server holds only some of them.
     if (world.wasRestored) return;
     const lost = rules.lostWrites(server, history);
     world.breaches.push(
       ...rules.lossesAreLogged(lost, server, history),
+      ...stepsCouldHaveMadeIt(server),
       ...rules.onlyLossesAreLogged(server, history),
       ...rules.documentsWereSeen(server, history),
       ...rules.rightWritesStand(lost, server, history),
@@ -158,9 +160,10 @@ export async function openWorld({ isBackedUp }) {
       const log = server.log.map((entry) => ({ ...entry, call: Infinity }));
       const lost = rules
         .lostWrites(server, history)
-        .filter((write) => !rules.takesBackOwn(write, history));
+        .filter((write) => !rules.takesBack(write, history));
       world.breaches.push(
         ...rules.lossesAreLogged(lost, { log }, history),
+        ...stepsCouldHaveMadeIt(server),
         ...rules.documentsWereSeen(server, history),
         ...markingPaidNeverOverpays(server, settled),
       );

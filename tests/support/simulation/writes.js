@@ -96,25 +96,26 @@ export function createHistory() {
   const ofSameFact = (write) => byFact.get(nameOf(write)) ?? [];
   const direct = (writes) => writes.filter(({ because }) => !because);
 
-  /** The first of the writes that a phone made to a fact between two syncs. */
-  const firstOfBatch = (write) =>
-    direct(ofSameFact(write)).find(
+  /** The writes that a phone made to one fact between two syncs. */
+  const batchOf = (write) =>
+    direct(ofSameFact(write)).filter(
       (other) => arrivals.get(other) === arrivals.get(write) && other.phone === write.phone,
     );
 
-  const startOf = (write) => (write.because ? write : firstOfBatch(write)).before;
+  const startOf = (write) => (write.because ? write : batchOf(write)[0]).before;
 
   /** A change that was taken back before it was synced is no write, nor is what it implied. */
   const counts = (write) =>
     write.because
-      ? !write.isOptional && write.because.some(isLatest)
-      : startOf(write) !== write.value;
+      ? !write.isOptional &&
+        !batchOf(write).some(({ seen }) => seen.has(write)) &&
+        write.because.some(isLatest)
+      : startOf(write) !== batchOf(write).at(-1).value;
 
   /** True unless a phone that had seen it wrote the same fact again. */
   function isLatest(write) {
     const replaces = (other) =>
-      other.seen.has(write) &&
-      (other.because ? other.value !== write.value && counts(other) : true);
+      other.seen.has(write) && !(other.because && other.value === write.value) && counts(other);
     return counts(write) && !ofSameFact(write).some(replaces);
   }
 
