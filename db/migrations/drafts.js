@@ -1,9 +1,10 @@
 // Brings half-typed forms to format 3. A field that is merely new needs nothing here, since a form
 // fills in whatever its draft lacks.
+import { newExtra } from '../../rules/form/extraForm';
 import { readTypedPrice } from '../../rules/form/mediaPrice';
 import { mapValues, omit, pick } from '../../rules/objects';
 import { measure } from '../../rules/pricing/measure';
-import { upgradePayload } from '../../rules/records/migrations/format3';
+import { upgradePayload, withLeadItems } from '../../rules/records/migrations/format3';
 import { readPayload } from '../../rules/records/validate';
 
 const SURFACE_RATES = ['pricePerLb', 'consumptionRate', 'productionRate'];
@@ -31,6 +32,7 @@ function fromFormat1({ area, shapes, siteSource, adjusted, mediaPrices, ...form 
     pastAddress: isPast ? form.siteAddress : '',
     surfaces: [{ name: '', mediaName: null, ...surface }],
     extras: [],
+    notIncluded: [],
     adjusted: jobAdjusted,
     mediaPrices: mapValues(mediaPrices, (text) => ({ text, boughtBy: 'lb', isKept: false })),
   };
@@ -46,8 +48,17 @@ function fromFormat2(form, savedPrices) {
       ? { ...surface, adjusted: { pricePerLb: String(price), ...surface.adjusted } }
       : surface;
   }
+  // An extra for a lead item that was then left out waited unseen. It now waits to be put back.
+  const isLeftOut = ({ leadItem }) => form.notIncluded.includes(leadItem);
   return {
     ...form,
+    presetId: form.jobType,
+    extras: form.extras.filter((extra) => !isLeftOut(extra)).map(withLeadItems),
+    removed: form.extras.filter(isLeftOut).map((extra) => ({
+      list: 'extras',
+      item: { ...newExtra(), ...withLeadItems(extra) },
+      index: 0,
+    })),
     surfaces: form.surfaces.map(upgradeSurface),
     mediaPrices: mapValues(form.mediaPrices, (typed) => omit(typed, ['isKept'])),
   };

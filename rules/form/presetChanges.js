@@ -1,7 +1,8 @@
 // What picking a job type does to the surfaces.
-import { pick } from '../objects.js';
+import { mapValues, pick } from '../objects.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
+import { asTyped } from './fieldReaders.js';
 import { choose } from './surfaceForm.js';
 import { CHOICES, SURFACE_FIELDS } from '../pricing/surface.js';
 
@@ -10,13 +11,14 @@ import { CHOICES, SURFACE_FIELDS } from '../pricing/surface.js';
  * unless there are several surfaces, each of which was chosen for by hand.
  */
 export function applyPreset(form, preset) {
-  if (preset.jobType === form.jobType) return form;
+  const presetId = preset.id ?? preset.jobType;
+  if (presetId === form.presetId) return form;
   const replaces = form.jobType !== null && form.surfaces.length === 1;
   const surfaces = form.surfaces.map((surface) => {
-    const open = CHOICES.filter((key) => replaces || surface[key] === null);
+    const open = CHOICES.filter((key) => key in preset && (replaces || surface[key] === null));
     return choose(surface, pick(preset, open));
   });
-  return { ...form, jobType: preset.jobType, surfaces };
+  return { ...form, jobType: preset.jobType, presetId, surfaces };
 }
 
 /** All that a preset can change on a surface. */
@@ -32,3 +34,7 @@ export function presetEffects(before, after, settings) {
     return `${label}: ${words(before)} is now ${words(after)}.${reset}`;
   });
 }
+
+/** The job rates that a preset adjusts, as they are typed. */
+export const presetRates = (settings, presetId) =>
+  mapValues(settings.preset[presetId]?.rates ?? {}, asTyped);

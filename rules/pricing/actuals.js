@@ -1,7 +1,7 @@
 // How a finished job went, beside how it was estimated. Nothing here changes a price.
 import { Big } from 'big.js';
-import { formatMoney, formatNumber } from '../text/format.js';
-import { billOf } from './bill.js';
+import { formatMoney, formatNumber, formatPounds } from '../text/format.js';
+import { billOf, workloadOf } from './bill.js';
 import { toCents } from './money.js';
 import { priceBeforeTax } from './priceJob.js';
 import { amountOf } from './totals.js';
@@ -19,34 +19,41 @@ export function timedBlastHours(job, timeEntries, now) {
     covered += Math.max(0, end - Math.max(start, upTo));
     upTo = Math.max(upTo, end);
   }
-  const hours = Big(covered).div(HOUR_MS).minus(job.setupHours).round(2, Big.roundHalfUp);
+  const { setupHours } = workloadOf(job);
+  const hours = Big(covered).div(HOUR_MS).minus(setupHours).round(2, Big.roundHalfUp);
   return hours.gt(0) ? hours.toNumber() : null;
 }
 
-export const estimatedFigures = (job) => ({
-  blastHours: Big(job.laborHours).minus(job.setupHours).toNumber(),
-  mediaUsedLb: job.mediaLb,
-});
+export function estimatedFigures(job) {
+  const { blastHours, mediaLb } = workloadOf(job);
+  return { blastHours, mediaUsedLb: mediaLb };
+}
+
+/** The one surface that was blasted, or null. Figures for several cannot be told apart, and teach no rate. */
+export function teachingSurface(job) {
+  const { surfaces } = workloadOf(job);
+  return surfaces.length === 1 ? surfaces[0] : null;
+}
 
 // Extras are other work, with hours and costs of their own, unless they are all that the job is.
 function earnedLine(job) {
-  const price = job.lines;
+  const { surfaces, mediaLb, mediaCost, setupHours } = workloadOf(job);
   const bill = billOf(job);
-  const hasSurface = price.surfaces.length > 0;
+  const hasSurface = surfaces.length > 0;
   const otherWork = hasSurface ? amountOf(bill.extras.filter(({ amount }) => amount > 0)) : 0;
   const charged = Big(priceBeforeTax(bill)).minus(otherWork);
   const media =
-    job.mediaUsedLb && job.mediaLb > 0
-      ? toCents(Big(price.mediaCost).times(job.mediaUsedLb).div(job.mediaLb))
-      : Big(price.mediaCost);
-  const hours = Big(job.blastHours).plus(job.setupHours);
+    job.mediaUsedLb && mediaLb > 0
+      ? toCents(Big(mediaCost).times(job.mediaUsedLb).div(mediaLb))
+      : Big(mediaCost);
+  const hours = Big(job.blastHours).plus(setupHours);
   return {
     label: 'Earned an hour',
     amount: formatMoney(toCents(charged.minus(media).div(hours))),
     working: [
       `${formatMoney(charged)} ${hasSurface ? 'for blasting' : 'before tax'}`,
       ...(media.gt(0) ? [`less ${formatMoney(media)} of media`] : []),
-      `over ${formatNumber(hours)} h${job.setupHours > 0 ? ' with setup' : ''}`,
+      `over ${formatNumber(hours)} h${setupHours > 0 ? ' with setup' : ''}`,
     ].join(', '),
   };
 }
@@ -54,15 +61,15 @@ function earnedLine(job) {
 /** A line for each figure that the job has, with the estimate's beside it. */
 export function actualLines(job) {
   const estimated = estimatedFigures(job);
-  const compared = (label, figure, unit) =>
+  const compared = (label, figure, write) =>
     job[figure] && {
       label,
-      amount: `${formatNumber(job[figure])} ${unit}`,
-      working: estimated[figure] > 0 && `Estimated ${formatNumber(estimated[figure])} ${unit}`,
+      amount: write(job[figure]),
+      working: estimated[figure] > 0 && `Estimated ${write(estimated[figure])}`,
     };
   return [
-    compared('Blasting hours', 'blastHours', 'h'),
-    compared('Media used', 'mediaUsedLb', 'lb'),
+    compared('Blasting hours', 'blastHours', (hours) => `${formatNumber(hours)} h`),
+    compared('Media used', 'mediaUsedLb', formatPounds),
     job.blastHours && earnedLine(job),
   ].filter(Boolean);
 }

@@ -1,8 +1,24 @@
 import * as v from 'valibot';
-import { JOB_RATES } from '../../pricing/priceJob.js';
+import { NOZZLE_PRESSURES, NOZZLES, nameOfNozzle, STARTING_PSI } from '../../pricing/nozzle.js';
+import { JOB_RATES, STARTING_HOURS_PER_DAY } from '../../pricing/priceJob.js';
+import {
+  deposit,
+  flag,
+  id,
+  limited,
+  name,
+  oneOf,
+  optionalText,
+  orElse,
+  orNull,
+} from '../../schemas.js';
+import { countOf, formatDeposit } from '../../text/format.js';
 import { LOCATION_MODES } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
-import { id, limited, name, oneOf, optionalText, orElse, orNull } from '../../schemas.js';
+
+const STARTING_DAYS_TO_PAY = 14;
+
+const inDays = (days) => countOf(days, 'day');
 
 export const business = {
   schema: v.looseObject({
@@ -18,6 +34,13 @@ export const business = {
     taxPct: limited('taxPct'),
     setupHours: orElse(limited('setupHours'), 0),
     minimumCharge: orElse(limited('minimumCharge'), 0),
+    hoursPerDay: orElse(limited('hoursPerDay'), STARTING_HOURS_PER_DAY),
+    chargesEachDay: flag(false),
+    nozzle: orNull(v.picklist(NOZZLES)),
+    nozzlePsi: orElse(v.picklist(NOZZLE_PRESSURES), STARTING_PSI),
+    validDays: orNull(limited('validDays')),
+    deposit: orNull(deposit),
+    daysToPay: orElse(limited('daysToPay'), STARTING_DAYS_TO_PAY),
     firstEstimateNumber: orElse(limited('firstNumber'), 1),
     firstInvoiceNumber: orElse(limited('firstNumber'), 1),
     currency: orElse(v.literal('USD'), 'USD'),
@@ -33,6 +56,13 @@ export const business = {
     terms: ['Estimate terms'],
     invoiceTerms: ['Invoice terms'],
     ...rateLabels(JOB_RATES),
+    nozzle: ['Nozzle', nameOfNozzle],
+    nozzlePsi: ['Nozzle pressure', (psi) => `${psi} psi`],
+    validDays: ['Valid for', inDays],
+    deposit: ['Deposit', formatDeposit],
+    daysToPay: ['Days to pay', inDays],
+    firstEstimateNumber: ['Next estimate number'],
+    firstInvoiceNumber: ['Next invoice number'],
     locationMode: ['Site location', labelFrom(LOCATION_MODES)],
   },
 };

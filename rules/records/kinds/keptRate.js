@@ -1,16 +1,18 @@
 import * as v from 'valibot';
-import { RATE_LIMIT } from '../../limits.js';
 import { keptRateId } from '../../pricing/settings.js';
-import { COMPLEXITIES, CONDITIONS, mediaName } from '../../trade.js';
+import { COMPLEXITIES, CONDITIONS, FINISHES, mediaName } from '../../trade.js';
 import { exactly, id, orNull } from '../../schemas.js';
 import { rateValueProblem } from './rateTable.js';
 
 export const keptRate = {
   schema: v.looseObject({
-    kind: exactly(RATE_LIMIT),
+    kind: v.picklist(['consumption', 'production']),
+    // Null on a rate that applies under every preset.
+    presetId: orNull(id),
     mediaTypeId: id,
     condition: exactly(CONDITIONS),
     complexity: orNull(exactly(COMPLEXITIES)),
+    finish: orNull(exactly(FINISHES)),
     value: v.number(),
   }),
   problem: (rate, recordId) =>

@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import { AS_USUAL_PCT } from '../../pricing/settings.js';
 import { MEDIA_UNITS } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
 import { exactly, limited, name, orElse } from '../../schemas.js';
@@ -8,12 +9,13 @@ export const mediaType = {
     name,
     pricePerLb: limited('pricePerLb'),
     boughtBy: orElse(exactly(MEDIA_UNITS), 'lb'),
+    usePct: orElse(limited('usePct'), AS_USUAL_PCT),
     sortOrder: orElse(v.number(), 0),
   }),
   title: (media) => `Price of ${media.name.toLowerCase()}`,
   labels: {
     name: ['Name'],
-    ...rateLabels(['pricePerLb']),
+    ...rateLabels(['pricePerLb', 'usePct']),
     boughtBy: ['Bought by', labelFrom(MEDIA_UNITS)],
   },
 };

@@ -1,22 +1,100 @@
 import * as v from 'valibot';
-import { SEEDS } from '../../pricing/settings.js';
+import { MAX_EXTRAS, MAX_SURFACES } from '../../limits.js';
+import { mapValues, omit, pick } from '../../objects.js';
+import { EXTRA_FIELDS, leadItems } from '../../pricing/extra.js';
+import { schemasOf } from '../../pricing/fieldTable.js';
+import { JOB_RATES } from '../../pricing/priceJob.js';
+import { formatCombination, formatRate, RATE_LABELS } from '../../pricing/rateLabels.js';
+import { nameOfPreset, SEEDS } from '../../pricing/settings.js';
+import { SURFACE_FIELDS, SURFACE_RATES } from '../../pricing/surface.js';
+import {
+  flag,
+  id,
+  limited,
+  listOf,
+  name,
+  oneOf,
+  optionalText,
+  orElse,
+  orNull,
+  upTo,
+} from '../../schemas.js';
+import { formatArea, formatMoney, joinWithDots, yesOrNo } from '../../text/format.js';
 import { COMPLEXITIES, CONDITIONS, JOB_TYPES, mediaName } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
-import { id, oneOf } from '../../schemas.js';
 
+// Its consumption and production are kept rates, and its media's price is today's.
+const surface = v.looseObject({
+  ...schemasOf(omit(SURFACE_FIELDS, [...SURFACE_RATES, 'adjustedRates'])),
+  areaSqft: orNull(limited('areaSqft')),
+});
+
+// With no quantity, an extra follows the tons of media.
+const extra = v.looseObject({
+  ...schemasOf(EXTRA_FIELDS),
+  quantity: orNull(limited('extraQuantity')),
+});
+
+const adjustedRates = v.looseObject(
+  mapValues(pick({}, JOB_RATES), (_, key) =>
+    v.optional(key === 'chargesEachDay' ? v.boolean() : limited(key)),
+  ),
+);
+
+const listed = (write) => (items, names) => items.map((item) => write(item, names)).join('; ');
+
+/** One of the five job types has only the spec's fields. One of the owner's own has a name, and the rest. */
 export const preset = {
   schema: v.looseObject({
     jobType: oneOf(JOB_TYPES),
     mediaTypeId: id,
     condition: oneOf(CONDITIONS),
     complexity: oneOf(COMPLEXITIES),
+    name: orNull(name),
+    surfaces: orNull(upTo(MAX_SURFACES, surface)),
+    extras: listOf(extra, MAX_EXTRAS),
+    notIncluded: leadItems,
+    rates: orElse(adjustedRates, () => ({})),
+    pricesEachSurface: flag(false),
+    outdoor: orNull(v.boolean()),
+    description: optionalText('paragraph'),
+    terms: optionalText('page'),
   }),
   problem: ({ jobType }, recordId) =>
     SEEDS.preset[recordId] && recordId !== jobType ? 'jobType: does not match the id' : null,
-  title: ({ jobType }) => `${JOB_TYPES[jobType]} preset`,
+  title: (record) => `${nameOfPreset(record)} preset`,
   labels: {
+    name: ['Name'],
+    jobType: ['Job type', labelFrom(JOB_TYPES)],
     mediaTypeId: ['Media', (mediaTypeId, names) => mediaName(mediaTypeId, names[mediaTypeId])],
     condition: ['Condition', labelFrom(CONDITIONS)],
     complexity: ['Complexity', labelFrom(COMPLEXITIES)],
+    surfaces: [
+      'Surfaces',
+      listed((item, names) =>
+        joinWithDots(
+          item.name,
+          item.areaSqft && formatArea(item.areaSqft),
+          formatCombination(mediaName(item.mediaTypeId, names[item.mediaTypeId]), item),
+        ),
+      ),
+    ],
+    extras: [
+      'Extras',
+      listed(
+        ({ description, quantity, unitPrice }) =>
+          `${description}, ${quantity ?? 'tons'} × ${formatMoney(unitPrice)}`,
+      ),
+    ],
+    rates: [
+      'Rates',
+      (rates) =>
+        JOB_RATES.filter((key) => key in rates)
+          .map((key) => `${RATE_LABELS[key].label} ${formatRate(key, rates[key])}`)
+          .join('; '),
+    ],
+    outdoor: ['Outdoor', yesOrNo],
+    description: ['Work description'],
+    terms: ['Terms'],
   },
 };

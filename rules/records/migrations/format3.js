@@ -42,11 +42,15 @@ function exactBlasting({ surfaces, lines, setPrice, laborRate, markupPct }) {
   return cost.plus(percentOf(cost, markupPct));
 }
 
+/** An extra covered one lead item at most. */
+export const withLeadItems = ({ leadItem, ...extra }) =>
+  leadItem ? { ...extra, leadItems: [leadItem] } : extra;
+
 /** Added work stood among the extras, and was counted in the lines. They go back to what was agreed. */
 function withAddedWorkApart(job) {
   if (!job.extras) return job;
   const { lines } = job;
-  const stored = (list) => list.map((extra) => omit(extra, ['amount', 'added']));
+  const stored = (list) => list.map((extra) => omit(withLeadItems(extra), ['amount', 'added']));
   if (!job.extras.some(({ added }) => added)) return { ...job, extras: stored(job.extras) };
 
   const extras = job.extras.map((extra, index) => ({
@@ -89,7 +93,7 @@ export function upgradeWork(work) {
   return {
     ...omit(work, FLAT_WORK),
     surfaces: work.surfaces ?? [{ name, areaSqft, mediaTypeId, mediaName }],
-    extras: work.extras ?? [],
+    extras: (work.extras ?? []).map(withLeadItems),
     notIncluded: work.notIncluded ?? [],
     topUp: work.topUp ?? 0,
   };
