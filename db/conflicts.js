@@ -26,6 +26,7 @@ export async function readConflictLog(sql, limit) {
   const names = namesOf([
     ...(await allRecords(sql, 'crew')),
     ...(await allRecords(sql, 'mediaType')),
+    ...(await allRecords(sql, 'preset')),
   ]);
   const log = [];
   for (const row of await selectRows(
@@ -48,6 +49,13 @@ export async function readConflictLog(sql, limit) {
   }
   return log;
 }
+
+/** Whether readConflictLog would give anything. */
+export const hasConflictLog = async (sql) =>
+  Boolean(
+    await sql.first(`SELECT 1 FROM record WHERE syncState = 'conflict'
+      UNION ALL SELECT 1 FROM record WHERE entity = 'conflict' AND NOT deleted LIMIT 1`),
+  );
 
 export const dismissConflict = (sql, id) => editRecord(sql, 'conflict', id, { deleted: true });
 

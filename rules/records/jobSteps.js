@@ -3,6 +3,7 @@ import { dequal } from 'dequal';
 import { isAccepted, isDraft, statusBeforeWork } from '../job/steps.js';
 import { pick } from '../objects.js';
 import { NOTHING_ON_TOP } from '../pricing/bill.js';
+import { PRICE_FIELDS } from '../pricing/storedPrice.js';
 
 const ESTIMATE_LEVELS = { draft: 0, sent: 1, declined: 1, accepted: 2 };
 const WORK_LEVELS = { none: 0, scheduled: 0, in_progress: 1, completed: 2 };
@@ -32,42 +33,52 @@ export const PROGRESS_PART = {
     workRank(own) === workRank(result) || workRank(own) >= (baseRank ?? 0),
 };
 
+/** What an estimate prints beside its price. A reference is left out, since one may be added later. */
+export const WORDING = ['description', 'title', 'validDays', 'deposit', 'terms'];
+
+const hasSamePrice = (a, b) => dequal(pick(a, PRICE_FIELDS), pick(b, PRICE_FIELDS));
+
 /** The parts that make up the document, as far as the other side may have parted from it. */
 function documentParts(job, other, base) {
-  const samePrice = dequal(job.lines, other.lines);
-  // Once both phones knew of the acceptance, new wording is a correction and changes no agreement.
+  // Once both phones knew of the acceptance, these may be corrected, which changes no agreement.
   const isCorrectable =
     base?.ranks.estimate >= ESTIMATE_LEVELS.accepted * LEVEL && [job, other].every(isAccepted);
   // Coordinates are not printed, so a fix taken at the same address may stand.
-  const wording = job.siteAddress === other.siteAddress ? ['description'] : ['description', 'site'];
-  return ['price', 'customerId', ...(samePrice ? [] : ON_TOP), ...(isCorrectable ? [] : wording)];
+  const site = job.siteAddress === other.siteAddress ? [] : ['site'];
+  return [
+    'price',
+    'customerId',
+    ...(hasSamePrice(job, other) ? [] : [...ON_TOP, 'revisedDate']),
+    ...(isCorrectable ? [] : [...WORDING, ...site, 'takenIds']),
+  ];
 }
 
 /**
  * The parts that one side's steps were taken on, each with how far that side has got. Sending and
- * answering are taken on the document. Booking, working and billing are taken on its acceptance too.
+ * answering are taken on the document. Booking, working and billing are taken on its acceptance too,
+ * and on its being still on, though calling it off outranks them there.
  */
 export function jobClaims({ fields: job, changed }, other, base) {
   const wrote = (part) => changed.includes(part);
-  const hasBilled = wrote('moneyStepId') && Boolean(job.moneyStepId);
+  const hasSet = (field) => wrote(field) && Boolean(job[field]);
   const hasStepped =
     wrote('estimate') ||
-    hasBilled ||
-    (wrote('scheduledDate') && job.scheduledDate) ||
+    ['scheduledDate', 'workedDate', 'calledOffDate', 'moneyStepId'].some(hasSet) ||
     (wrote('progress') && workRank(job) > 0);
   const document = isDraft(job) ? [] : documentParts(job, other, base);
   // Money that changed hands on one revision outranks the acceptance of another.
-  const rank = estimateRank(job) + (hasBilled ? LEVEL / 2 : 0);
+  const rank = estimateRank(job) + (hasSet('moneyStepId') ? LEVEL / 2 : 0);
   return {
     ...(hasStepped && Object.fromEntries(['estimate', ...document].map((part) => [part, rank]))),
+    ...(hasStepped && isAccepted(job) && !job.calledOffDate && { calledOffDate: 0 }),
+    ...(hasSet('calledOffDate') && { calledOffDate: 1 }),
     ...(wrote('progress') && { progress: workRank(job) }),
   };
 }
 
 /** Work that two phones put on one bill makes a document that neither had, which is a new revision. */
 function mergedRevision(job, sides) {
-  if (!sides.every((side) => isAccepted(side) && dequal(side.lines, job.lines)))
-    return job.revision;
+  if (!sides.every((side) => isAccepted(side) && hasSamePrice(side, job))) return job.revision;
   const latest = Math.max(...sides.map(({ revision }) => revision));
   const isKnown = (side) =>
     side.revision === latest && dequal(pick(side, ON_TOP), pick(job, ON_TOP));

@@ -18,7 +18,12 @@ const CAME_BACK = {
 const REASONS = {
   later: ({ kept, lost }) =>
     `The edit of ${formatMoment(kept.updatedAt)} replaced the one of ${formatMoment(lost.updatedAt)}.`,
-  step: () => 'This was changed on a phone that had not heard how far the job had got.',
+  step: ({ kept, lost }) =>
+    kept.payload.calledOffDate && !lost.payload.calledOffDate
+      ? 'This job was called off on one phone while another went on with it. It stays called off, and keeps its time and payments.'
+      : 'This was changed on a phone that had not heard how far the job had got.',
+  stopped: () =>
+    'This timer was running on a job that another phone had called off, so it was stopped.',
   restored: ({ entity }) =>
     CAME_BACK[entity] ?? 'This was deleted on one phone while another changed it, so it is back.',
   overpaid: () =>

@@ -3,7 +3,7 @@
 import { TEXT_LIMITS } from '../limits.js';
 import { omit } from '../objects.js';
 import { PRICE_FIELDS, TOTAL_FIELDS } from '../pricing/storedPrice.js';
-import { derivedJobFields, ESTIMATE_PART, jobClaims, PROGRESS_PART } from './jobSteps.js';
+import { derivedJobFields, ESTIMATE_PART, jobClaims, PROGRESS_PART, WORDING } from './jobSteps.js';
 import { mergeLines } from './mergeLines.js';
 
 const NOTES_PART = {
@@ -13,6 +13,7 @@ const NOTES_PART = {
   },
 };
 
+const COPY = { isCopy: true };
 const LIST_OF_IDS = { idOfItem: (id) => id };
 const LIST_OF_LINES = { idOfItem: ({ id }) => id };
 
@@ -30,12 +31,25 @@ export const MERGE_RULES = {
     // Two phones can each fill in Setup, and what one left blank must not replace what the other typed.
     blank: { name: 'Business', laborRate: 0, travelFee: 0, markupPct: 0, taxPct: 0 },
   },
+  preset: {
+    // Saving over a preset writes these as one piece of work.
+    parts: {
+      work: {
+        fields: ['jobType', 'surfaces', 'extras', 'notIncluded', 'rates', 'pricesEachSurface'],
+      },
+    },
+  },
   customer: { parts: { notes: NOTES_PART } },
   job: {
     parts: {
       price: { fields: PRICE_FIELDS },
       totals: { fields: TOTAL_FIELDS, isCopy: true },
       addedWork: LIST_OF_LINES,
+      billedQuantities: LIST_OF_LINES,
+      // Options that each phone took could not be added together, where two are ways to do one surface.
+      takenIds: {},
+      billedTax: {},
+      ...Object.fromEntries(WORDING.map((field) => [field, {}])),
       site: { fields: ['siteAddress', 'lat', 'lon'] },
       estimate: ESTIMATE_PART,
       progress: PROGRESS_PART,
@@ -44,8 +58,11 @@ export const MERGE_RULES = {
       crewIds: LIST_OF_IDS,
       deletedWith: { ...LIST_OF_IDS, isCopy: true },
       customerId: {},
-      description: {},
-      scheduledDate: {},
+      scheduledDate: { fields: ['scheduledDate', 'lastDate'] },
+      calledOffDate: { isPassed: (own, result) => own.calledOffDate && result.calledOffDate },
+      workedDate: COPY,
+      revisedDate: COPY,
+      undeliveredRevision: COPY,
     },
     claims: jobClaims,
     derive: derivedJobFields,
@@ -64,7 +81,8 @@ export const MERGE_RULES = {
         // The work is a copy of the job's, which is made again after the merge.
         written: (part) => ({ ...part, issuedAs: omit(part.issuedAs ?? {}, ['work']) }),
       },
-      total: { isCopy: true },
+      total: COPY,
+      lastSent: COPY,
       paid: { fields: ['status', 'method', 'paidDate'], isCopy: true },
       dueDate: {},
     },
@@ -73,7 +91,7 @@ export const MERGE_RULES = {
   payment: {
     parts: {
       payment: { fields: ['amount', 'method', 'paidDate'] },
-      recordedAt: { isCopy: true },
+      recordedAt: COPY,
     },
     // Only the app's own rules edit a payment, and that is no reason to ignore Mark unpaid.
     staysDeleted: true,

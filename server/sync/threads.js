@@ -42,23 +42,28 @@ const read = (record) => ({ ...versionOf(record).fields, id: record.id, deleted:
 /** `addsWork` says that this call wrote one of the job's other records, and not to delete it. */
 export function settleThread(call, jobId, addsWork) {
   const findJob = () => call.find({ entity: 'job', id: jobId });
-  if (!findJob()) return;
-  const records = followDeletion(call, findJob(), addsWork);
+  const records = findJob() ? followDeletion(call, findJob(), addsWork) : [];
+  if (records.length === 0) return;
   const job = findJob();
   const readable = (entity) =>
     records.filter((record) => record.entity === entity && versionOf(record).fields);
   const invoice = readable('invoice').find(({ deleted }) => !deleted) ?? readable('invoice')[0];
-  const payments = readable('payment').filter(({ deleted }) => !deleted);
-  if (job.deleted || (!invoice && payments.length === 0) || !versionOf(job).fields) return;
+  const [payments, timeEntries] = ['payment', 'timeEntry'].map((entity) =>
+    readable(entity).filter(({ deleted }) => !deleted),
+  );
+  if (job.deleted || !versionOf(job).fields) return;
 
-  const thread = {
+  const changes = reconcileThread({
     job: read(job),
     invoice: invoice && read(invoice),
     payments: payments.map(read),
-  };
-  const changes = reconcileThread(thread);
+    timeEntries: timeEntries.map(read),
+    now: call.now,
+  });
   call.revise(job, changes.job, 'step');
   if (invoice) call.revise(invoice, changes.invoice, 'step');
   for (const payment of payments)
     call.revise(payment, changes.payments[payment.id] ?? {}, 'overpaid');
+  for (const entry of timeEntries)
+    call.revise(entry, changes.timeEntries?.[entry.id] ?? {}, 'stopped');
 }
