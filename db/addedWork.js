@@ -1,12 +1,26 @@
-import { addingWork, removingWork } from '../rules/job/addedWork';
+import {
+  addingWork,
+  billingWhatWasUsed,
+  lettingRestGo,
+  removingWork,
+  takingOptions,
+} from '../rules/job/billChanges';
+import { dayOf } from '../rules/text/days';
 import { updateInvoice } from './invoices';
 import { editJob, needJob } from './jobs';
 
-const changingWork = (rule) => async (sql, jobId, extraOrId) => {
-  await editJob(sql, jobId, rule(await needJob(sql, jobId), extraOrId));
+const changingBill = (rule) => async (sql, jobId, details) => {
+  const thread = { ...(await needJob(sql, jobId)), today: dayOf(sql.now()) };
+  await editJob(sql, jobId, rule(thread, details));
   await updateInvoice(sql, jobId);
 };
 
-export const addWork = changingWork(addingWork);
+export const addWork = changingBill(addingWork);
 
-export const removeAddedWork = changingWork(removingWork);
+export const removeAddedWork = changingBill(removingWork);
+
+export const letRestGo = changingBill(lettingRestGo);
+
+export const takeOptions = changingBill(takingOptions);
+
+export const billWhatWasUsed = changingBill(billingWhatWasUsed);

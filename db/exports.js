@@ -1,29 +1,44 @@
+import { billOf } from '../rules/pricing/bill';
 import { UNKNOWN_CUSTOMER } from './customers';
-import { allRecords } from './rows';
+import { allRecords, IN_LIST, selectRecords } from './rows';
 
-/** Each job that has an invoice or a payment. Of the job itself, only what an export prints is read. */
-export async function readBilledJobs(sql) {
-  const { jobs } = await sql.first(`
-    SELECT json_group_array(json_array(
-      jobList.id, jobList.number, (SELECT name FROM customerList WHERE id = customerId),
-      payload ->> 'total', payload ->> 'taxAmt', payload ->> 'siteAddress')) AS jobs
-    FROM jobList CROSS JOIN record ON entity = 'job' AND record.id = jobList.id
-    WHERE stage NOT IN ('draft', 'sent', 'declined', 'unreadable')`);
-  const threads = new Map(
-    JSON.parse(jobs).map(([id, number, name, total, taxAmt, siteAddress]) => [
-      id,
-      {
-        job: { id, number, total, taxAmt, siteAddress },
-        customerName: name ?? UNKNOWN_CUSTOMER.name,
-        invoice: null,
-        payments: [],
-      },
-    ]),
+/** Only what an export needs of each, since reading years of whole jobs takes seconds. */
+async function jobsInBrief(sql, ids) {
+  const { jobs } = await sql.first(
+    `SELECT json_group_array(json_array(id, number, deleted,
+       (SELECT name FROM customerList WHERE id = payload ->> 'customerId'))) AS jobs
+     FROM record WHERE entity = 'job' AND id ${IN_LIST}`,
+    JSON.stringify(ids),
   );
-  for (const invoice of await allRecords(sql, 'invoice')) {
-    if (threads.has(invoice.jobId)) threads.get(invoice.jobId).invoice = invoice;
+  return JSON.parse(jobs).map(([id, number, deleted, name]) => ({
+    job: { id, number, deleted: deleted === 1 },
+    customerName: name ?? UNKNOWN_CUSTOMER.name,
+    invoice: null,
+    payments: [],
+  }));
+}
+
+/** Each job that has a payment or ever had an invoice, as `{ job, invoice, payments, customerName }`. */
+export async function readBilledJobs(sql) {
+  // Withdrawn ones come first, so that a standing one takes their place.
+  const invoices = await selectRecords(sql, "entity = 'invoice' ORDER BY deleted DESC");
+  const payments = await allRecords(sql, 'payment');
+  const jobIds = [...invoices, ...payments].map(({ jobId }) => jobId);
+  const threads = new Map((await jobsInBrief(sql, jobIds)).map((one) => [one.job.id, one]));
+  for (const payment of payments) threads.get(payment.jobId)?.payments.push(payment);
+
+  // An invoice that holds only the spec's fields froze no work, so its job's bill speaks for it.
+  const unfrozen = invoices.filter(({ issuedAs }) => !issuedAs).map(({ jobId }) => jobId);
+  const whole = await selectRecords(
+    sql,
+    `entity = 'job' AND id ${IN_LIST}`,
+    JSON.stringify(unfrozen),
+  );
+  for (const job of whole) threads.get(job.id).job = { ...job, ...billOf(job) };
+
+  for (const invoice of invoices) {
+    const thread = threads.get(invoice.jobId);
+    if (thread && (invoice.issuedAs || thread.job.extras)) thread.invoice = invoice;
   }
-  for (const payment of await allRecords(sql, 'payment'))
-    threads.get(payment.jobId)?.payments.push(payment);
-  return [...threads.values()].filter(({ invoice, payments }) => invoice || payments.length > 0);
+  return [...threads.values()];
 }

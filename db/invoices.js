@@ -1,8 +1,8 @@
+import { followingExemption } from '../rules/job/billChanges';
 import { checkDueDate, invoiceDates, invoiceIdOf } from '../rules/job/invoice';
 import { invoicedAs, reconcileThread } from '../rules/records/thread';
-import { editJob, needJob, withParties } from './jobs';
+import { editJob, needJob, withdrawnInvoice, withParties } from './jobs';
 import { editRecord } from './records';
-import { selectRecords } from './rows';
 
 /** Brings the invoice, if there is one, into line with its job and payments. */
 export async function updateInvoice(sql, jobId) {
@@ -23,13 +23,13 @@ export async function recordMoneyStep(sql, jobId) {
 export async function createInvoice(sql, jobId) {
   const thread = await needJob(sql, jobId, 'createInvoice');
   if (thread.invoice) return;
-  const { job, parties, today } = await withParties(sql, thread, 'invoice');
+  const { job, business, parties, today } = await withParties(sql, thread, 'invoice');
   // One that was withdrawn is issued again, so that its number stays with the job.
-  const [withdrawn] = await selectRecords(sql, "jobId = ? AND entity = 'invoice'", jobId);
+  const withdrawn = await withdrawnInvoice(sql, jobId);
   await editRecord(sql, 'invoice', withdrawn?.id ?? invoiceIdOf(jobId), {
     jobId,
     status: 'unpaid',
-    ...invoiceDates(today),
+    ...invoiceDates(today, business),
     ...invoicedAs(job, parties),
   });
   await recordMoneyStep(sql, jobId);
@@ -41,12 +41,21 @@ export async function setDueDate(sql, jobId, dueDate) {
   await editRecord(sql, 'invoice', invoice.id, { dueDate });
 }
 
-/** Issues it afresh under the same number and dates. `wording` corrects the job's own site and description. */
+/**
+ * Issues it afresh under the same number and dates, to the customer as they now are.
+ * `wording` corrects the job's own site, description and reference.
+ */
 export async function correctInvoice(sql, jobId, wording = {}) {
-  const thread = await needJob(sql, jobId, 'correctInvoice');
-  const { job, invoice, parties } = await withParties(sql, thread, 'invoice');
-  await editJob(sql, jobId, wording);
-  await editRecord(sql, 'invoice', invoice.id, invoicedAs({ ...job, ...wording }, parties));
+  const thread = await withParties(sql, await needJob(sql, jobId, 'correctInvoice'), 'invoice');
+  await editJob(sql, jobId, { ...wording, ...followingExemption(thread) });
+  const { job, invoice } = await needJob(sql, jobId);
+  await editRecord(sql, 'invoice', invoice.id, invoicedAs(job, thread.parties));
+  await updateInvoice(sql, jobId);
+}
+
+export async function setReference(sql, jobId, reference) {
+  await needJob(sql, jobId, 'setReference');
+  await editJob(sql, jobId, { reference });
   await updateInvoice(sql, jobId);
 }
 

@@ -4,10 +4,11 @@ import { BUSINESS_ID } from '../rules/pricing/settings';
 import { freezeParties } from '../rules/document/content';
 import { isShown, refuseUnlessCan, takeStep } from '../rules/job/steps';
 import { inPaidOrder } from '../rules/job/payments';
+import { reconcileThread } from '../rules/records/thread';
 import { UNKNOWN_CUSTOMER } from './customers';
 import { readMemo } from './memos';
-import { editRecord } from './records';
-import { findRecord, recordsOfJob } from './rows';
+import { editRecord, editRecords } from './records';
+import { findRecord, recordsOfJob, selectRecords } from './rows';
 
 /** A job with its invoice and payments, or null if it is gone. */
 export async function findJob(sql, jobId) {
@@ -25,6 +26,9 @@ export async function needJob(sql, jobId, action) {
   return found;
 }
 
+export const withdrawnInvoice = async (sql, jobId) =>
+  (await selectRecords(sql, "jobId = ? AND entity = 'invoice' AND deleted", jobId))[0] ?? null;
+
 export const customerOf = async (sql, job) =>
   (await findRecord(sql, 'customer', job.customerId)) ?? UNKNOWN_CUSTOMER;
 
@@ -35,7 +39,9 @@ export async function withParties(sql, found, kind = 'estimate') {
   const email = (await readMemo(sql, 'account'))?.email ?? null;
   return {
     ...found,
-    parties: freezeParties(kind, { business, email, customer }),
+    customer,
+    business,
+    parties: freezeParties(kind, { business, email, customer, job: found.job }),
     today: dayOf(sql.now()),
   };
 }
@@ -58,6 +64,13 @@ export async function stepJob(sql, jobId, step, details) {
     jobId,
     takeStep(step, { ...found, timeEntries, recordIds, ...details }),
   );
+}
+
+export async function callOffJob(sql, jobId) {
+  await stepJob(sql, jobId, 'callOff');
+  const timeEntries = await recordsOfJob(sql, 'timeEntry', jobId);
+  const thread = { ...(await needJob(sql, jobId)), timeEntries, now: sql.now() };
+  await editRecords(sql, 'timeEntry', reconcileThread(thread).timeEntries);
 }
 
 export async function assignCrew(sql, jobId, crewId, assigned) {

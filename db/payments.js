@@ -1,9 +1,11 @@
 import {
   balanceOf,
+  isRefunded,
   isSettling,
   nextRecordedAt,
   paidDateProblem,
   paymentToUndo,
+  refundProblem,
 } from '../rules/job/payments';
 import { refuseUnless } from '../rules/refusal';
 import { dayOf } from '../rules/text/days';
@@ -39,9 +41,22 @@ export async function markPaid(sql, jobId, { method, paidDate }) {
   return recordPayment(sql, thread, sql.newId(), { amount, settledBill, method, paidDate });
 }
 
+/** `amount` is what was given back, above zero. */
+export async function addRefund(sql, jobId, id, { amount, method, paidDate }) {
+  const thread = await needJob(sql, jobId, 'refund');
+  const problem = refundProblem(thread, amount);
+  refuseUnless(!problem, problem);
+  await recordPayment(sql, thread, id, { amount: -amount, method, paidDate });
+}
+
 export async function removePayment(sql, jobId, id) {
   const { job, payments } = await needJob(sql, jobId);
-  if (!payments.some((payment) => payment.id === id)) return;
+  const payment = payments.find((other) => other.id === id);
+  if (!payment) return;
+  refuseUnless(
+    !isRefunded(payments, payment),
+    'This payment was refunded. Remove the refund first.',
+  );
   // A job that another phone deleted shows only while it is paid, and must not vanish at this tap.
   if (job.deleted) await editJob(sql, jobId, { deleted: false });
   await editRecord(sql, 'payment', id, { deleted: true });

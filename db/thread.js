@@ -1,8 +1,9 @@
 import { invoiceIdOf } from '../rules/job/invoice';
 import { stageOf } from '../rules/job/steps';
+import { BUSINESS_ID } from '../rules/pricing/settings';
 import { readCrew } from './crew';
-import { customerOf, findJob } from './jobs';
-import { isUnreadable, recordsOfJob } from './rows';
+import { customerOf, findJob, withdrawnInvoice } from './jobs';
+import { findRecord, isUnreadable, recordsOfJob } from './rows';
 import { sendsOfJob } from './sends';
 
 export const THREAD_TOPICS = [
@@ -10,6 +11,7 @@ export const THREAD_TOPICS = [
   'invoice',
   'payment',
   'customer',
+  'business',
   'crew',
   'timeEntry',
   'photo',
@@ -27,6 +29,8 @@ export async function readThread(sql, jobId) {
   return {
     ...found,
     customer: await customerOf(sql, job),
+    business: await findRecord(sql, 'business', BUSINESS_ID),
+    withdrawn: invoice ? null : await withdrawnInvoice(sql, jobId),
     invoiceNeedsUpdate: await isUnreadable(sql, 'invoice', invoiceIdOf(jobId)),
     stage: stageOf(job, invoice),
     crew: await readCrew(sql),

@@ -7,6 +7,8 @@ export const STAGES = {
   scheduled: { label: 'Scheduled', tone: 'info' },
   in_progress: { label: 'In progress', tone: 'caution' },
   completed: { label: 'Completed', tone: 'good' },
+  called_off: { label: 'Called off', tone: 'plain' },
+  expired: { label: 'Expired', tone: 'caution' },
   invoiced: { label: 'Unpaid', tone: 'caution' },
   overdue: { label: 'Overdue', tone: 'bad' },
   unreadable: { label: 'Update the app', tone: 'plain' },

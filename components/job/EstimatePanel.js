@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { formatDay } from '../../rules/text/days';
+import { isExpired, sentInWords, validUntil } from '../../rules/job/offer';
 import { can, isAccepted, isDraft } from '../../rules/job/steps';
 import { stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
@@ -9,7 +10,8 @@ import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
 import { Tip } from '../common/Tip';
 import { SavedEstimate } from '../estimate/SavedEstimate';
-import { AddedWork } from './AddedWork';
+import { BillChanges } from './BillChanges';
+import { OptionsButton } from './OptionsButton';
 import { SendStatus } from './SendStatus';
 
 function Steps(thread) {
@@ -26,7 +28,16 @@ function Steps(thread) {
   return (
     <>
       {isDraft(job) && <Button look="main" icon="paper-plane" {...sendPdf} />}
-      {stepButton('accept', 'Mark accepted', { look: 'main', icon: 'checkmark-circle' })}
+      {can('accept', thread) && (
+        <OptionsButton
+          job={job}
+          look="main"
+          icon="checkmark-circle"
+          title="Mark accepted"
+          answer="Mark it accepted"
+          onPress={(takenIds) => stepJob(job.id, 'accept', { takenIds })}
+        />
+      )}
       <Row wrap>
         {can('edit', thread) ? (
           <Button
@@ -57,7 +68,23 @@ function Steps(thread) {
   );
 }
 
+function Age({ job, today }) {
+  const lastDay = validUntil(job);
+  const expired = isExpired(job, today);
+  return (
+    <Tip
+      tone={expired ? 'caution' : 'info'}
+      icon="time"
+      lines={[
+        sentInWords(job, today),
+        lastDay && `${expired ? 'Expired. It was valid' : 'Valid'} until ${formatDay(lastDay)}.`,
+      ]}
+    />
+  );
+}
+
 export function EstimatePanel(thread) {
+  const navigation = useNavigation();
   const { job, sends } = thread;
   const [unfolded, setUnfolded] = useState(false);
   // Once the work is won, the day's buttons matter more than the working.
@@ -83,7 +110,15 @@ export function EstimatePanel(thread) {
         )
       }
     >
+      {can('accept', thread) && <Age {...thread} />}
       {open && <SavedEstimate job={job} />}
+      {open && can('setReference', thread) && (
+        <Button
+          look="link"
+          title={job.reference ? `Change reference: ${job.reference}` : 'Add a PO or reference'}
+          onPress={() => navigation.navigate('Reference', { jobId: job.id })}
+        />
+      )}
       {open && job.sentDate && (
         <Tip icon="lock-closed">Rates fixed when sent on {formatDay(job.sentDate)}</Tip>
       )}
@@ -93,7 +128,7 @@ export function EstimatePanel(thread) {
           <Steps {...thread} />
         </>
       )}
-      <AddedWork {...thread} />
+      <BillChanges showsAll={open} {...thread} />
     </Panel>
   );
 }

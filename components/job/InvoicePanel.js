@@ -1,14 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMarkPaidForm } from '../../hooks/jobForms';
 import { labelOf } from '../../rules/text/label';
-import { paidInWords, shownStage } from '../../rules/job/invoice';
-import { paymentToUndo } from '../../rules/job/payments';
-import { can, isPaid } from '../../rules/job/steps';
+import { invoiceDates, isBehindCustomer, paidInWords, shownStage } from '../../rules/job/invoice';
+import { balanceOf, paymentToUndo } from '../../rules/job/payments';
+import { can, isCalledOff, isPaid } from '../../rules/job/steps';
 import { trackedTime } from '../../rules/job/timers';
+import { workloadOf } from '../../rules/pricing/bill';
 import { NEEDS_UPDATE } from '../../rules/records/validate';
 import { formatDay } from '../../rules/text/days';
 import { formatDuration, formatHours, formatMoney } from '../../rules/text/format';
-import { createInvoice, markUnpaid, setDueDate, withdrawInvoice } from '../../store/jobs';
+import {
+  createInvoice,
+  letRestGo,
+  markUnpaid,
+  setDueDate,
+  withdrawInvoice,
+} from '../../store/jobs';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
@@ -23,11 +30,12 @@ import { Payments } from './Payments';
 import { SendStatus } from './SendStatus';
 
 function TrackedTime({ job, timeEntries, now }) {
+  const { blastHours, setupHours } = workloadOf(job);
   return (
     <LineItem
       label="Time tracked"
       amount={formatDuration(trackedTime(timeEntries, now))}
-      working={`Estimated ${formatHours(job.laborHours)}. The price does not change.`}
+      working={`Estimated ${formatHours(blastHours + setupHours)}. The price does not change.`}
     />
   );
 }
@@ -43,27 +51,53 @@ function AddPaymentButton({ jobId }) {
   );
 }
 
+function CreateInvoice(thread) {
+  const { job, business, withdrawn, today } = thread;
+  const button = {
+    step: true,
+    look: 'main',
+    title: 'Create invoice',
+    disabled: !can('createInvoice', thread),
+    onPress: () => createInvoice(job.id),
+  };
+  const { issueDate, dueDate } = invoiceDates(today, business);
+  const keepsDates = withdrawn?.issueDate === issueDate && withdrawn.dueDate === dueDate;
+  if (!withdrawn || keepsDates) return <Button {...button} />;
+  return (
+    <AskingButton
+      {...button}
+      question={`Issue invoice ${labelOf(withdrawn)} again?`}
+      message={`It keeps its number, and takes new dates: issued ${formatDay(issueDate)}, due ${formatDay(dueDate)}.`}
+      answer="Issue it again"
+    />
+  );
+}
+
 function NoInvoice(thread) {
-  const { job, sends } = thread;
+  const { job, sends, payments, withdrawn } = thread;
   const completed = can('createInvoice', thread);
+  const calledOff = isCalledOff(job);
+  if (calledOff && payments.length === 0 && !withdrawn) return null;
   return (
     <Panel
       icon="receipt"
-      title="Invoice"
-      aside={!completed && <AppText quiet>Once completed</AppText>}
+      title={calledOff ? 'Payments' : 'Invoice'}
+      aside={!completed && !calledOff && <AppText quiet>Once completed</AppText>}
     >
+      {withdrawn && (
+        <Tip
+          lines={[
+            `Invoice ${labelOf(withdrawn)} was withdrawn`,
+            `It was for ${formatMoney(withdrawn.total)}, issued ${formatDay(withdrawn.issueDate)}.`,
+          ]}
+        />
+      )}
       {completed && <TrackedTime {...thread} />}
       <Payments {...thread} />
       <SendStatus sends={sends.filter(({ state }) => state !== 'emailed')} kind="invoice" />
       {can('addPayment', thread) && (
         <>
-          <Button
-            step
-            look="main"
-            title="Create invoice"
-            disabled={!completed}
-            onPress={() => createInvoice(job.id)}
-          />
+          <CreateInvoice {...thread} />
           <AddPaymentButton jobId={job.id} />
         </>
       )}
@@ -80,6 +114,20 @@ function MarkPaid({ job, today }) {
       <PaidFields field={form.field} today={today} />
       <Button step look="main" icon="cash" title="Mark paid" onPress={form.save} />
     </>
+  );
+}
+
+function LetRestGo(thread) {
+  const rest = formatMoney(balanceOf(thread));
+  return (
+    <AskingButton
+      step
+      title="Let the rest go"
+      question={`Let ${rest} go?`}
+      message="It comes off the invoice as a discount, and is not counted as received. The invoice is then paid, and its tax stays as it is."
+      answer="Let it go"
+      onPress={() => letRestGo(thread.job.id)}
+    />
   );
 }
 
@@ -162,6 +210,14 @@ export function InvoicePanel(thread) {
           onChange={(day) => setDueDate(job.id, day)}
         />
       )}
+      {can('correctInvoice', thread) && isBehindCustomer(thread) && (
+        <Tip
+          lines={[
+            'The customer’s details or tax have changed.',
+            'Correct brings the invoice up to date.',
+          ]}
+        />
+      )}
       <SendStatus sends={sends} kind="invoice" job={job} />
       <Button
         icon="paper-plane-outline"
@@ -170,6 +226,7 @@ export function InvoicePanel(thread) {
       />
       {can('markPaid', thread) && <MarkPaid {...thread} />}
       {can('addPayment', thread) && <AddPaymentButton jobId={job.id} />}
+      {can('letRestGo', thread) && <LetRestGo {...thread} />}
       {can('markUnpaid', thread) && <MarkUnpaid {...thread} />}
       {can('correctInvoice', thread) && <Corrections {...thread} />}
     </Panel>

@@ -1,48 +1,71 @@
 // Invoices and payments for a spreadsheet or an accountant.
+import { Big } from 'big.js';
 import Papa from 'papaparse';
-import { labelOf } from '../text/label.js';
 import { priceBeforeTax } from '../pricing/priceJob.js';
+import { amountOf } from '../pricing/totals.js';
+import { labelOf } from '../text/label.js';
 import { PAYMENT_METHODS } from '../trade.js';
 import { amountPaid, balanceOf } from './payments.js';
+import { isPaid, isShown } from './steps.js';
 
 // Papa's own pattern misses a formula that runs over several lines.
 const FORMULA = /^(?:\s*[=+\-@]|[\t\r])/;
 
 // Excel reads a file as UTF-8 only if it starts with a byte order mark.
-const toCsv = (fields, data) =>
-  `\uFEFF${Papa.unparse({ fields, data }, { escapeFormulae: FORMULA })}`;
+const toCsv = (columns, data) =>
+  `\uFEFF${Papa.unparse({ fields: columns.split(','), data }, { escapeFormulae: FORMULA })}`;
 
 const byNumber = (a, b) => (a.invoice.number ?? Infinity) - (b.invoice.number ?? Infinity) || 0;
 
-function invoicesCsv(threads) {
-  const rows = threads
-    .filter(({ invoice }) => invoice)
-    .sort(byNumber)
-    .map((thread) => {
-      const { job, invoice, payments, customerName } = thread;
-      const { total, issueDate, dueDate, status, paidDate, method, issuedAs } = invoice;
-      const { taxAmt, siteAddress } = issuedAs?.work ?? job;
-      return [
-        labelOf(invoice),
-        labelOf(job),
-        issuedAs?.customer.name ?? customerName,
-        siteAddress,
-        issueDate,
-        dueDate,
-        priceBeforeTax({ total, taxAmt }),
-        taxAmt,
-        total,
-        amountPaid(payments),
-        balanceOf(thread),
-        status === 'paid' ? 'Paid' : 'Unpaid',
-        paidDate,
-        PAYMENT_METHODS[method],
-      ];
-    });
-  const columns =
-    'Invoice,Estimate,Customer,Site,Issued,Due,Before tax,Tax,Total,Paid,Balance,Status,Paid on,Paid by';
-  return toCsv(columns.split(','), rows);
+const isStanding = ({ job, invoice }) => invoice && !invoice.deleted && isShown(job, invoice);
+
+const billedTo = ({ invoice, customerName }) => invoice?.issuedAs?.customer.name ?? customerName;
+
+function moneyColumns(thread, { taxAmt, taxPct, taxExempt, extras }) {
+  const { total, paidDate, method } = thread.invoice;
+  const beforeTax = priceBeforeTax({ total, taxAmt });
+  const untaxed = taxPct > 0 ? amountOf(extras.filter(({ taxable }) => !taxable)) : Big(beforeTax);
+  return {
+    'Before tax': beforeTax,
+    Tax: taxAmt,
+    Total: total,
+    Paid: amountPaid(thread.payments),
+    Balance: balanceOf(thread),
+    Status: isPaid(thread.invoice) ? 'Paid' : 'Unpaid',
+    'Paid on': paidDate,
+    'Paid by': PAYMENT_METHODS[method],
+    Taxable: Big(beforeTax).minus(untaxed).toNumber(),
+    Untaxed: untaxed.toNumber(),
+    'Tax rate': taxPct,
+    'Tax exempt': taxExempt ? 'Yes' : 'No',
+  };
 }
+
+/** One that was withdrawn or deleted accounts for its number, and adds nothing to any sum. */
+function invoiceRow(thread) {
+  const { job, invoice } = thread;
+  const work = invoice.issuedAs?.work ?? job;
+  return {
+    Invoice: labelOf(invoice),
+    Estimate: labelOf(job),
+    Customer: billedTo(thread),
+    Site: work.siteAddress,
+    Issued: invoice.issueDate,
+    Due: invoice.dueDate,
+    ...(isStanding(thread)
+      ? moneyColumns(thread, work)
+      : { Status: job.deleted ? 'Deleted' : 'Withdrawn' }),
+  };
+}
+
+const invoicesCsv = (threads) =>
+  toCsv(
+    'Invoice,Estimate,Customer,Site,Issued,Due,Before tax,Tax,Total,Paid,Balance,Status,Paid on,Paid by,Taxable,Untaxed,Tax rate,Tax exempt',
+    threads
+      .filter((thread) => isStanding(thread) || thread.invoice?.number)
+      .sort(byNumber)
+      .map(invoiceRow),
+  );
 
 function paymentsCsv(threads) {
   const rows = threads.flatMap((thread) =>
@@ -50,14 +73,14 @@ function paymentsCsv(threads) {
       paidDate,
       amount,
       PAYMENT_METHODS[method],
-      thread.invoice?.issuedAs?.customer.name ?? thread.customerName,
-      thread.invoice && labelOf(thread.invoice),
+      billedTo(thread),
+      isStanding(thread) ? labelOf(thread.invoice) : null,
       labelOf(thread.job),
     ]),
   );
   rows.sort(([a], [b]) => Number(a > b) - Number(a < b));
-  return toCsv(['Date', 'Amount', 'Paid by', 'Customer', 'Invoice', 'Estimate'], rows);
+  return toCsv('Date,Amount,Paid by,Customer,Invoice,Estimate', rows);
 }
 
-/** Each takes the jobs that have money on them, as `{ job, invoice, payments, customerName }`. */
+/** Each takes what readBilledJobs gives. */
 export const CSV_EXPORTS = { invoices: invoicesCsv, payments: paymentsCsv };

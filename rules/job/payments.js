@@ -2,6 +2,7 @@
 // "settling": it stands for whatever was left of the bill, whose total it holds as `settledBill`.
 import { Big } from 'big.js';
 import { sum } from '../pricing/money.js';
+import { formatMoney } from '../text/format.js';
 
 // The id breaks a tie, so that every phone and the server put payments in the same order.
 const sortedBy = (keyOf) => (payments) =>
@@ -17,11 +18,22 @@ export const isSettling = ({ settledBill }) => settledBill !== null;
 
 export const amountPaid = (payments) => sum(payments.map(({ amount }) => amount)).toNumber();
 
-/** What is left to pay, which is below zero if the customer has overpaid. */
-export const balanceOf = ({ job, invoice, payments }) =>
-  Big((invoice ?? job).total)
+/** What is left to pay, which is below zero if the customer has overpaid. A job that was called off owes nothing. */
+export function balanceOf({ job, invoice, payments }) {
+  if (!invoice && job.calledOffDate) return 0;
+  return Big((invoice ?? job).total)
     .minus(amountPaid(payments))
     .toNumber();
+}
+
+/** The most that can be given back: an overpayment, or all that is held for a job that was called off. */
+export function refundable(thread) {
+  const { job, invoice, payments } = thread;
+  return Math.max(0, !invoice && job.calledOffDate ? amountPaid(payments) : -balanceOf(thread));
+}
+
+/** Without this payment, more would have been refunded than was ever received. */
+export const isRefunded = (payments, { amount }) => amount > 0 && amount > amountPaid(payments);
 
 /** The payment that was recorded last, whatever day it is dated. Refunds do not count. */
 export const lastPayment = (payments) =>
@@ -37,7 +49,8 @@ export const nextRecordedAt = (payments, now) =>
 export function paymentToUndo(thread) {
   const { payments } = thread;
   const payment = lastPayment(payments.filter(isSettling)) ?? lastPayment(payments);
-  return payment && payment.amount > -balanceOf(thread) ? payment : null;
+  if (!payment || isRefunded(payments, payment)) return null;
+  return payment.amount > -balanceOf(thread) ? payment : null;
 }
 
 /**
@@ -61,3 +74,8 @@ export function loweredPayments(payments, total) {
 
 export const paidDateProblem = (paidDate, today) =>
   paidDate > today ? 'A payment cannot be dated after today.' : null;
+
+export function refundProblem(thread, amount) {
+  const most = refundable(thread);
+  return amount > most ? `Refund ${formatMoney(most)} at most.` : null;
+}

@@ -1,6 +1,7 @@
 // Where a job stands, what may be done to it there, and what each step changes.
+import { billProblem } from '../pricing/bill.js';
 import { refuseUnless } from '../refusal.js';
-import { balanceOf, paymentToUndo } from './payments.js';
+import { balanceOf, paymentToUndo, refundable } from './payments.js';
 
 export const isDraft = (job) => job.estimateStatus === 'draft';
 
@@ -8,11 +9,14 @@ export const isAccepted = (job) => job.estimateStatus === 'accepted';
 
 export const isCompleted = (job) => job.jobStatus === 'completed';
 
+export const isCalledOff = (job) => isAccepted(job) && Boolean(job.calledOffDate);
+
 export const isPaid = (invoice) => invoice?.status === 'paid';
 
 /** Where a thread stands, in one word. */
 export function stageOf(job, invoice) {
   if (invoice) return isPaid(invoice) ? 'paid' : 'invoiced';
+  if (isCalledOff(job)) return 'called_off';
   return isAccepted(job) && job.jobStatus !== 'none' ? job.jobStatus : job.estimateStatus;
 }
 
@@ -42,6 +46,7 @@ const estimateIs =
 
 const ALREADY_PAID = 'This invoice is already paid.';
 const accepted = estimateIs('accepted');
+const stillOn = needs(({ job }) => !isCalledOff(job), 'This job was called off.');
 const invoiced = needs(({ invoice }) => invoice, 'This invoice was withdrawn.');
 const unpaid = needs(({ invoice }) => !isPaid(invoice), ALREADY_PAID);
 
@@ -53,7 +58,7 @@ const isPaidInFull = (thread) =>
 const CONDITIONS = {
   edit: [estimateIs('draft')],
   send: [estimateIs('draft')],
-  sendPdf: [estimateIs('draft', 'sent', 'accepted')],
+  sendPdf: [estimateIs('draft', 'sent', 'accepted'), stillOn],
   accept: [estimateIs('sent')],
   decline: [estimateIs('sent')],
   backToDraft: [estimateIs('sent')],
@@ -64,38 +69,67 @@ const CONDITIONS = {
       'This job already has a date, time worked or a payment.',
     ),
   ],
-  schedule: [accepted],
+  schedule: [accepted, stillOn],
   start: [
     accepted,
+    stillOn,
     needs(({ job }) => !isCompleted(job), 'This job is completed. Reopen it to track more time.'),
   ],
   unstart: [],
-  complete: [accepted, needs(({ job }) => !isCompleted(job), 'This job is already completed.')],
+  complete: [
+    accepted,
+    stillOn,
+    needs(({ job }) => !isCompleted(job), 'This job is already completed.'),
+  ],
   reopen: [
     needs(
       ({ job, invoice }) => stageOf(job, invoice) === 'completed',
       'Only a completed job with no invoice can be reopened.',
     ),
   ],
+  callOff: [accepted, stillOn, needs(({ invoice }) => !invoice, 'Withdraw the invoice first.')],
+  resume: [needs(({ job }) => isCalledOff(job), 'This job is already back on.')],
   remove: [
     needs(({ invoice }) => !isPaid(invoice), 'A job with a paid invoice cannot be deleted.'),
     needs(({ payments }) => payments.length === 0, 'A job with a payment cannot be deleted.'),
   ],
   changeBill: [
+    stillOn,
     needs(
       (thread) => isAccepted(thread.job) && !isPaidInFull(thread),
       'Work can be changed from acceptance until the job is paid.',
     ),
   ],
-  createInvoice: [needs(({ job }) => isCompleted(job), 'Complete the job before you invoice it.')],
+  setReference: [
+    estimateIs('sent', 'accepted'),
+    stillOn,
+    needs((thread) => !isPaidInFull(thread), ALREADY_PAID),
+  ],
+  createInvoice: [
+    stillOn,
+    needs(({ job }) => isCompleted(job), 'Complete the job before you invoice it.'),
+  ],
   setDueDate: [invoiced, unpaid],
   correctInvoice: [invoiced, needs((thread) => !isPaidInFull(thread), ALREADY_PAID)],
   withdrawInvoice: [
     invoiced,
     needs(({ invoice, payments }) => !isPaid(invoice) || payments.length === 0, ALREADY_PAID),
   ],
-  addPayment: [needs(({ job }) => isAccepted(job), 'Mark the estimate accepted first.'), unpaid],
+  addPayment: [
+    needs(({ job }) => isAccepted(job), 'Mark the estimate accepted first.'),
+    stillOn,
+    unpaid,
+  ],
   markPaid: [invoiced, unpaid],
+  letRestGo: [
+    invoiced,
+    unpaid,
+    needs(
+      (thread) => thread.payments.length > 0 && balanceOf(thread) > 0,
+      'Add what the customer paid first.',
+    ),
+  ],
+  refund: [needs((thread) => refundable(thread) > 0, 'There is nothing to refund.')],
   markUnpaid: [
     needs(({ invoice }) => isPaid(invoice), 'This invoice is already unpaid.'),
     needs(paymentToUndo, 'Remove the payments that are wrong, one by one.'),
@@ -114,22 +148,39 @@ export const can = (action, thread) => whyNot(action, thread) === null;
 export const refuseUnlessCan = (action, thread) =>
   refuseUnless(can(action, thread), whyNot(action, thread));
 
+function withOptions(job, takenIds) {
+  const problem = billProblem({ ...job, takenIds });
+  refuseUnless(!problem, problem);
+  return { takenIds };
+}
+
 const STEPS = {
-  send: ({ today, parties }) => ({ estimateStatus: 'sent', sentDate: today, sentAs: parties }),
-  accept: () => ({ estimateStatus: 'accepted', jobStatus: 'none' }),
+  send: ({ today, parties }) => ({
+    estimateStatus: 'sent',
+    sentDate: today,
+    sentAs: parties,
+    revisedDate: null,
+  }),
+  accept: ({ job, takenIds = [] }) => ({
+    estimateStatus: 'accepted',
+    jobStatus: 'none',
+    calledOffDate: null,
+    ...withOptions(job, takenIds),
+  }),
   decline: () => ({ estimateStatus: 'declined' }),
-  backToSent: () => ({ estimateStatus: 'sent' }),
+  backToSent: ({ job }) => ({ estimateStatus: 'sent', ...withOptions(job, []) }),
   backToDraft: ({ job }) => ({
     estimateStatus: 'draft',
     revision: job.revision + 1,
     sentDate: null,
     sentAs: null,
+    revisedDate: null,
   }),
   schedule: ({ job, day }) => ({
     scheduledDate: day,
     ...(['none', 'scheduled'].includes(job.jobStatus) && { jobStatus: statusBeforeWork(day) }),
   }),
-  start: () => ({ jobStatus: 'in_progress' }),
+  start: ({ today }) => ({ jobStatus: 'in_progress', workedDate: today }),
   /** The last of its time has been removed, so no work was done after all. */
   unstart: ({ job }) =>
     job.jobStatus === 'in_progress' ? { jobStatus: statusBeforeWork(job.scheduledDate) } : {},
@@ -142,6 +193,8 @@ const STEPS = {
     jobStatus: statusBeforeCompleted(job, timeEntries),
     completedDate: null,
   }),
+  callOff: ({ today }) => ({ calledOffDate: today }),
+  resume: () => ({ calledOffDate: null }),
   remove: ({ recordIds }) => ({ deleted: true, deletedWith: recordIds }),
 };
 
@@ -164,4 +217,5 @@ export const JOB_FILTERS = {
   invoiced: { label: 'Unpaid', stages: ['invoiced'] },
   paid: { label: 'Paid', stages: ['paid'] },
   declined: { label: 'Declined', stages: ['declined'] },
+  called_off: { label: 'Called off', stages: ['called_off'] },
 };

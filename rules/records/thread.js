@@ -3,6 +3,8 @@
 import { dequal } from 'dequal';
 import { workOf } from '../document/content.js';
 import { amountPaid, lastPayment, loweredPayments } from '../job/payments.js';
+import { isCalledOff } from '../job/steps.js';
+import { stopTime } from '../job/timers.js';
 
 const changedFields = (record, fields) =>
   Object.fromEntries(Object.entries(fields).filter(([key, value]) => !dequal(record[key], value)));
@@ -25,22 +27,28 @@ function copiedStatus(total, payments) {
   return { status: isPaid ? 'paid' : 'unpaid', method, paidDate };
 }
 
-/** A payment shows that the job was accepted, and an invoice that it was completed too. */
+/** A payment shows that the job was accepted, and an invoice that it was completed and not called off. */
 function provenSteps(job, invoice, payments) {
   if (!invoice) return payments.length > 0 ? { estimateStatus: 'accepted' } : {};
-  if (job.jobStatus === 'completed') return { estimateStatus: 'accepted' };
-  return { estimateStatus: 'accepted', jobStatus: 'completed', completedDate: invoice.issueDate };
+  const agreed = { estimateStatus: 'accepted', calledOffDate: null };
+  if (job.jobStatus === 'completed') return agreed;
+  return { ...agreed, jobStatus: 'completed', completedDate: invoice.issueDate };
 }
 
 /** A phone does not withdraw an invoice that it knows was paid, so whichever did this had not heard. */
 const wasPaidWhenWithdrawn = (invoice, payments) =>
   invoice.status === 'paid' && payments.length > 0 && amountPaid(payments) >= invoice.total;
 
+const stoppedTimers = (timeEntries, now) =>
+  Object.fromEntries(
+    timeEntries.filter(({ end }) => !end).map((entry) => [entry.id, { end: stopTime(entry, now) }]),
+  );
+
 /**
- * Takes a job, its invoice (withdrawn or not) or null, and its live payments. Gives the fields to
- * change as `{ job, invoice, payments }`, with the payments' by id. `deleted` counts as a field.
+ * Takes a job, its invoice (withdrawn or not) or null, and its live payments and time entries. Gives
+ * the fields to change under the same names, the last two by id. `deleted` counts as a field.
  */
-export function reconcileThread({ job, invoice: stored, payments }) {
+export function reconcileThread({ job, invoice: stored, payments, timeEntries = [], now }) {
   const isLive = stored && (!stored.deleted || wasPaidWhenWithdrawn(stored, payments));
   const invoice = isLive ? { ...stored, deleted: Boolean(stored.deleted) } : null;
   const bill = invoice ? copiedBill(job, invoice) : { total: job.total };
@@ -56,5 +64,6 @@ export function reconcileThread({ job, invoice: stored, payments }) {
     payments: Object.fromEntries(
       lowered.map(({ id, amount }) => [id, amount === 0 ? { deleted: true } : { amount }]),
     ),
+    timeEntries: !invoice && isCalledOff(job) ? stoppedTimers(timeEntries, now) : {},
   };
 }

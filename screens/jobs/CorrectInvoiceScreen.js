@@ -6,16 +6,22 @@ import { LineItem } from '../../components/common/LineItem';
 import { Panel } from '../../components/common/Panel';
 import { useCorrectionForm } from '../../hooks/jobForms';
 import { useThread } from '../../hooks/queries';
+import { asExempted } from '../../rules/job/billChanges';
+import { isBehindCustomer } from '../../rules/job/invoice';
+import { totalsOf } from '../../rules/pricing/bill';
 import { formatMoney, joinWithDots } from '../../rules/text/format';
 
 export function CorrectInvoiceScreen({ navigation, route }) {
   const { jobId } = route.params;
-  const { job, customer } = useThread(jobId) ?? {};
+  const thread = useThread(jobId);
+  const { job, customer } = thread ?? {};
+  const form = useCorrectionForm(jobId, job);
   return (
     <FormPage
       title="Correct invoice"
       saveTitle="Save the correction"
-      form={useCorrectionForm(jobId, job)}
+      // The screen shows the customer as they now are, so Back must not drop that without asking.
+      form={form && { ...form, isDirty: form.isDirty || isBehindCustomer(thread) }}
     >
       {(field) => (
         <>
@@ -26,8 +32,12 @@ export function CorrectInvoiceScreen({ navigation, route }) {
             </AppText>
             <LineItem
               label={customer.name}
-              amount={formatMoney(job.total)}
-              working={joinWithDots(customer.billingAddress, customer.email)}
+              amount={formatMoney(totalsOf({ ...job, ...asExempted(thread) }).total)}
+              working={joinWithDots(
+                customer.billingAddress,
+                customer.email,
+                customer.taxExempt && 'Tax exempt',
+              )}
             />
             <Button
               icon="create-outline"
@@ -38,6 +48,7 @@ export function CorrectInvoiceScreen({ navigation, route }) {
           <Panel>
             <TextField label="Site address" kind="name" {...field('siteAddress')} />
             <TextField multiline label="Work description" {...field('description')} />
+            <TextField label="PO or reference" {...field('reference')} />
           </Panel>
         </>
       )}

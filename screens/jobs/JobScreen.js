@@ -8,6 +8,7 @@ import { Page } from '../../components/common/Page';
 import { StageBadge } from '../../components/common/Pills';
 import { UnsavedTyping } from '../../components/estimate/UnsavedTyping';
 import { Actuals } from '../../components/job/Actuals';
+import { CalledOffNotice, CallOffButton } from '../../components/job/CallOff';
 import { EstimatePanel } from '../../components/job/EstimatePanel';
 import { InvoicePanel } from '../../components/job/InvoicePanel';
 import { ReachCustomer } from '../../components/job/ReachCustomer';
@@ -70,6 +71,7 @@ export function JobScreen({ navigation, route }) {
         <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
         <AppText ink={paint.paper}>{joinWithDots(workInWords(job), job.siteAddress)}</AppText>
       </NavyBand>
+      <CalledOffNotice {...thread} />
       <UnsavedTyping job={job} />
       <ReachCustomer job={job} customer={customer} />
       <EstimatePanel {...panel} />
@@ -81,6 +83,7 @@ export function JobScreen({ navigation, route }) {
         title="Duplicate at today's rates"
         onPress={() => navigation.navigate('Estimate', { copyId: jobId })}
       />
+      <CallOffButton {...thread} />
       <DeleteButton
         title="Delete job"
         whyNot={whyNot('remove', thread)}

@@ -1,3 +1,4 @@
+import { Button } from '../../components/common/Button';
 import { TextField } from '../../components/common/fields/TextField';
 import { FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
@@ -5,6 +6,7 @@ import { PaidFields } from '../../components/job/PaidFields';
 import { usePaymentForm } from '../../hooks/jobForms';
 import { useThread } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
+import { depositLeft } from '../../rules/job/offer';
 import { balanceOf } from '../../rules/job/payments';
 import { dayOf } from '../../rules/text/days';
 import { formatMoney } from '../../rules/text/format';
@@ -14,8 +16,9 @@ export function PaymentScreen({ route }) {
   const today = dayOf(useNow());
   const thread = useThread(jobId);
   const balance = thread?.job && balanceOf(thread);
+  const deposit = thread?.job && depositLeft(thread);
   return (
-    <FormPage title="Add payment" form={usePaymentForm(jobId, today)}>
+    <FormPage title="Add payment" form={usePaymentForm(jobId, thread, today)}>
       {(field) => (
         <Panel>
           <TextField
@@ -27,6 +30,13 @@ export function PaymentScreen({ route }) {
             hint={balance > 0 && `${formatMoney(balance)} is left to pay.`}
             {...field('amount')}
           />
+          {deposit > 0 && !field('amount').value && (
+            <Button
+              look="tinted"
+              title={`Deposit: ${formatMoney(deposit)}`}
+              onPress={() => field('amount').onChange(deposit.toFixed(2))}
+            />
+          )}
           <PaidFields field={field} today={today} />
         </Panel>
       )}

@@ -165,7 +165,7 @@ test("the export's sums equal the app's", async () => {
   const rowsOf = (name) => CSV_EXPORTS[name](threads).split('\r\n').slice(1);
   const name = `"'@Harbor, ""the"" yard"`;
   expect(rowsOf('invoices')).toEqual([
-    `1,2,${name},1 Mill Lane,2026-01-06,2026-01-20,630,51.98,681.98,200.2,481.78,Unpaid,,`,
+    `1,2,${name},1 Mill Lane,2026-01-06,2026-01-20,630,51.98,681.98,200.2,481.78,Unpaid,,,630,0,8.25,No`,
   ]);
   expect(rowsOf('payments').sort()).toEqual([
     `2026-01-06,100.1,Cash,${name},,1`,

@@ -10,7 +10,13 @@ const threads = fc
     paid: fc.array(fc.record({ amount: dollars, bill: fc.option(dollars) }), { maxLength: 6 }),
   })
   .map(({ total, paid }) => ({
-    job: { total, revision: 1, estimateStatus: 'accepted', jobStatus: 'completed' },
+    job: {
+      total,
+      revision: 1,
+      estimateStatus: 'accepted',
+      jobStatus: 'completed',
+      calledOffDate: null,
+    },
     invoice: { total, status: 'unpaid', method: null, paidDate: null, issuedAs: null },
     payments: paid.map(({ amount, bill }, index) => ({
       id: `p${index}`,
@@ -48,7 +54,12 @@ test('settling never overpays, unpays an invoice, or touches a typed payment', (
 
 test('reconciling twice changes nothing more, and the order of the payments does not matter', () =>
   check((thread) => {
-    expect(reconcileThread(reconciled(thread))).toEqual({ job: {}, invoice: {}, payments: {} });
+    expect(reconcileThread(reconciled(thread))).toEqual({
+      job: {},
+      invoice: {},
+      payments: {},
+      timeEntries: {},
+    });
     expect(reconcileThread({ ...thread, payments: thread.payments.toReversed() })).toEqual(
       reconcileThread(thread),
     );

@@ -1,16 +1,11 @@
 import * as fc from 'fast-check';
+import { readPayload } from '../../rules/records/validate.js';
 import { Refusal } from '../../rules/refusal.js';
 import { can, STEP_NAMES, takeStep } from '../../rules/job/steps.js';
 import { runsLong, trackedTime } from '../../rules/job/timers.js';
+import { job as quoted } from '../support/records.js';
 
-const draft = {
-  estimateStatus: 'draft',
-  jobStatus: 'none',
-  revision: 1,
-  scheduledDate: null,
-  sentAs: null,
-  total: 312,
-};
+const draft = readPayload(quoted({ id: 'harbor' }));
 const context = {
   today: '2027-03-01',
   day: '2027-03-02',
@@ -60,7 +55,7 @@ test('no run of steps reprices a job, or works on one that is not accepted', () 
       const thread = { ...context, job };
       if (can(step, thread)) job = { ...job, ...takeStep(step, thread) };
       else expect(() => takeStep(step, thread)).toThrow(Refusal);
-      expect(job.total).toBe(312);
+      expect(job.total).toBe(681.98);
       expect(job.jobStatus === 'none' || job.estimateStatus === 'accepted').toBe(true);
       expect(job.sentAs === null).toBe(job.estimateStatus === 'draft');
     }

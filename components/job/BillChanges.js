@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { canRemoveWork } from '../../rules/job/billChanges';
+import { can } from '../../rules/job/steps';
+import { billOf } from '../../rules/pricing/bill';
+import { formatMoney } from '../../rules/text/format';
+import { removeAddedWork, takeOptions } from '../../store/jobs';
+import { Button } from '../common/Button';
+import { Row } from '../common/layout';
+import { OptionsButton } from './OptionsButton';
+import { RemovableLine } from './RemovableLine';
+
+/** What can change from acceptance until the job is paid. `showsAll` adds what is seldom needed yet. */
+export function BillChanges({ showsAll, ...thread }) {
+  const navigation = useNavigation();
+  const { job } = thread;
+  const open = (screen) => () => navigation.navigate(screen, { jobId: job.id });
+  const { extras, options } = billOf(job);
+  const removable = extras.filter((extra) => extra.added && canRemoveWork(thread, extra));
+  return (
+    <>
+      {removable.map(({ id, description, amount }) => (
+        <RemovableLine
+          key={id}
+          label={`Added: ${description}`}
+          amount={formatMoney(amount)}
+          name={description}
+          message="It comes off the total and the invoice, and the revision goes up."
+          onRemove={() => removeAddedWork(job.id, id)}
+        />
+      ))}
+      {can('changeBill', thread) && (
+        <Row wrap>
+          <Button grow icon="add" title="Add work" onPress={open('AddWork')} />
+          {options.length > 0 && (
+            <OptionsButton
+              grow
+              job={job}
+              title="Change options"
+              message="A change goes on the invoice, and raises the revision."
+              answer="Save options"
+              onPress={(takenIds) => takeOptions(job.id, takenIds)}
+            />
+          )}
+          {(showsAll || extras.length > 0 || Boolean(thread.invoice)) && (
+            <Button grow title="Bill what was used" onPress={open('BillUsed')} />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}
