@@ -31,9 +31,10 @@ const FACTS = {
     ...pick(job, ['sentDate', 'sentAs', 'completedDate']),
     price: priceOf(job).join(', '),
     site: [job.siteAddress, job.lat, job.lon],
-    // Added work raises an accepted job's revision, which is then no step of the estimate's.
-    estimate:
-      job.estimateStatus === 'accepted' ? 'accepted' : `${job.estimateStatus} ${job.revision}`,
+    // An answer is the same answer whatever the revision, which added work goes on raising.
+    estimate: ['draft', 'sent'].includes(job.estimateStatus)
+      ? `${job.estimateStatus} ${job.revision}`
+      : job.estimateStatus,
     progress: ['none', 'scheduled'].includes(job.jobStatus) ? 'waiting' : job.jobStatus,
     ...members('notes', noteLines(job)),
     ...members('crew', job.crewIds),

@@ -55,7 +55,7 @@ function wentWithJob({ key, fact, jobId }, { records }, history) {
 }
 
 /** A phone that put back what another had started from changed nothing that the other could miss. */
-const wasPutBack = (write, record, history) =>
+const wasPutBack = (write, history) =>
   !write.because &&
   history
     .ofSameFact(write)
@@ -65,8 +65,7 @@ const wasPutBack = (write, record, history) =>
         (history.startOf(rival) === write.value ||
           (isStep(write) &&
             isUndo(write, history) &&
-            levelOf(history.startOf(rival)) === levelOf(write.value))) &&
-        stands(rival, record, history),
+            levelOf(history.startOf(rival)) === levelOf(write.value))),
     );
 
 /** Two phones that take the same step have taken one step, so whoever saw either has seen both. */
@@ -78,14 +77,25 @@ const twinsOf = (write, history) =>
       ({ value }) => value === write.value || (isStep(write) && passes(value, write, history)),
     );
 
-function wasSeenInTwin(write, { records }, history) {
+function wasSeenInTwin(write, history) {
   const isReplaced = (each) => twinsOf(each, history).some((twin) => !history.isLatest(twin));
-  if (!write.because) return isReplaced(write);
-  const causes = write.because.filter(history.isLatest);
-  if (write.fact !== 'deleted') return causes.every(isReplaced);
+  return (write.because?.filter(history.isLatest) ?? [write]).every(isReplaced);
+}
+
+/** A deletion need give way only to what its phone did not show, and which is still there. */
+function wasNoNewsToDeleter(write, { records }, history) {
+  if (write.fact !== 'deleted' || !write.because) return false;
+  const deletionsOf = ({ key }) =>
+    history.ofSameFact({ key, fact: 'deleted' }).filter(({ value }) => value);
   const isNews = (cause) =>
-    stands(cause, records.get(cause.key), history) && twinsOf(cause, history).length === 0;
-  return !causes.some(isNews);
+    history.isLatest(cause) &&
+    !wasPutBack(cause, history) &&
+    stands(cause, records.get(cause.key), history) &&
+    !deletionsOf(cause).some(({ seen }) => seen.has(cause)) &&
+    deletionsOf(write).every(
+      ({ shown }) => valueOf(shown.get(cause.key), cause.fact) !== cause.value,
+    );
+  return !write.because.some(isNews);
 }
 
 /** The latest writes that the server does not hold. */
@@ -98,8 +108,9 @@ export const lostWrites = (server, history) =>
       !stands(write, record, history) &&
       history.isLatest(write) &&
       !wentWithJob(write, server, history) &&
-      !wasSeenInTwin(write, server, history) &&
-      !wasPutBack(write, record, history)
+      !wasSeenInTwin(write, history) &&
+      !wasNoNewsToDeleter(write, server, history) &&
+      !wasPutBack(write, history)
     );
   });
 
@@ -108,6 +119,7 @@ export const lostWrites = (server, history) =>
  * been taken back, another copy of it brings it back unnoticed.
  */
 export const takesBack = (write, history) =>
+  (isStep(write) && isUndo(write, history)) ||
   history.ofSameFact(write).some((other) => write.seen.has(other) && other.before === write.value);
 
 /** Rule 1: whatever a phone wrote either stands or is in the log. */

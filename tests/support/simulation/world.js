@@ -101,7 +101,7 @@ export async function openWorld({ isBackedUp }) {
       const seen = new Set([...phone.knows.values()].flat());
       const writes = writesBetween(before, phone.records);
       for (const write of writes) {
-        Object.assign(write, { seen, phone: phone.name, time: phone.now() });
+        Object.assign(write, { seen, shown: before, phone: phone.name, time: phone.now() });
         phone.knows.set(write.carrier, union(phone.knows.get(write.carrier), [write]));
         if (noted?.settles && write.fact === 'amount')
           settled.set(write.key, { bill: noted.settles });

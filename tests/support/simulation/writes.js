@@ -1,7 +1,8 @@
 // What a step wrote, found by comparing the phone's records before and after it.
 //
-// A write is `{ key, fact, value, before, jobId, carrier, time, seen }`. `carrier` is the record whose
-// sync brings it to the server, and `seen` holds the writes that its phone knew of. One that is only
+// A write is `{ key, fact, value, before, jobId, carrier, time, seen, shown }`. `carrier` is the record whose
+// sync brings it to the server, and `seen` holds the writes that its phone knew of and `shown` its
+// records. One that is only
 // implied, as an edit implies that its record is not deleted, has the writes that imply it in `because`.
 // One that `isOptional` may be kept or logged, and need not be.
 import { SEEDS } from '../../../rules/pricing/settings';
