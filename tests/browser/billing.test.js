@@ -70,7 +70,7 @@ test('a $640 deposit and $400 of added work bill $1,715.76 with $1,075.76 due, o
   await phone.page.clock.fastForward(15 * 86_400_000);
   await phone.sees('Overdue invoices');
   expect(await phone.role('button', /^=1\+1/).innerText()).toMatch(
-    /\$1,075\.76[^]*Left to pay of \$1,715\.76/,
+    /\$1,075\.76\s+left of \$1,715\.76/,
   );
 
   await phone.setOffline(true);
@@ -128,12 +128,16 @@ test('an unpaid invoice is corrected, withdrawn and issued again under its own n
   await phone.tap('Withdraw invoice');
   await phone.answer('Withdraw it');
   await until(async () => (await stored()).deleted);
+  await phone.sees('Invoice 1 was withdrawn');
+  await phone.page.clock.fastForward(86_400_000);
   await phone.tap('Create invoice');
+  await phone.sees('takes new dates: issued Mar 3, 2027, due Mar 17, 2027.');
+  await phone.answer('Issue it again');
   await phone.sees(/^Invoice 1$/);
   await phone.choose('Paid by', 'cash');
   await phone.tap('Mark paid');
   await phone.tap('Mark unpaid');
-  await phone.sees('This erases “Paid by Cash on Mar 2, 2027”.');
+  await phone.sees('This erases “Paid by Cash on Mar 3, 2027”.');
   await phone.answer('Cancel');
   await until(async () => (await stored()).payload.status === 'paid');
   expect(await phone.account.records('invoice')).toMatchObject([{ number: 1, deleted: false }]);

@@ -6,6 +6,7 @@ import { addPayment, markPaid, markUnpaid, removePayment } from '../../db/paymen
 import { CSV_EXPORTS } from '../../rules/job/csv';
 import { shownStage } from '../../rules/job/invoice';
 import { amountPaid, balanceOf } from '../../rules/job/payments';
+import { exported } from '../support/exports';
 import { acceptedJob, customer, extra, pricedBusiness } from '../support/records';
 import { twoPhones } from '../support/twoPhones';
 
@@ -31,11 +32,6 @@ async function invoiced({ deposit } = {}) {
   await pair.settle();
   return pair;
 }
-
-const exported = async (phone, name) =>
-  CSV_EXPORTS[name](await phone.db.read(readBilledJobs))
-    .split('\r\n')
-    .slice(1);
 
 describe.each(['a', 'b'])('B has not heard what A did, and %s syncs first', (first) => {
   async function bothShow(expected) {
@@ -101,7 +97,7 @@ describe.each(['a', 'b'])('B has not heard what A did, and %s syncs first', (fir
     await b.act(withdrawInvoice, done.id);
     await bothShow(PAID);
     expect([await exported(b, 'invoices'), await logged()]).toEqual([
-      [expect.stringContaining('681.98,681.98,0,Paid')],
+      [expect.objectContaining({ Total: 681.98, Paid: 681.98, Status: 'Paid' })],
       1,
     ]);
   });
@@ -193,6 +189,6 @@ test('a withdrawn invoice stays so when payments cover it afterwards', async () 
 test("the export takes the invoice's tax, not the job's", async () => {
   const { a } = await invoiced();
   const [thread] = await a.db.read(readBilledJobs);
-  const job = { ...thread.job, total: 630, taxAmt: 0 };
+  const job = { ...thread.job, total: 630, taxAmt: 0, taxPct: 0, extras: [] };
   expect(CSV_EXPORTS.invoices([{ ...thread, job }])).toContain(',630,51.98,681.98,');
 });
