@@ -25,7 +25,7 @@ export const openSends = (sql) => selectSends(sql, "state IN ('queued', 'stoppin
 
 export const sendsOfJob = (sql, jobId) => selectSends(sql, 'jobId = ?', jobId);
 
-const sendsOfKind = (sql, jobId, kind) =>
+export const sendsOfKind = (sql, jobId, kind) =>
   selectSends(sql, "jobId = ? AND document ->> 'kind' = ?", jobId, kind);
 
 /** What the owner has yet to hear of. A failure no longer matters once its job is deleted. */
@@ -65,15 +65,15 @@ export async function cancelSend(sql, sendId) {
   if (send?.state === 'queued') await stopSend(sql, send, { dismissed: true });
 }
 
-const contentOf = (document) => stringify({ ...document, label: null });
+const contentOf = ({ document, message }) => stringify({ ...document, label: null, message });
 
 /** Queues an email, which deals with whatever went wrong with the earlier ones of this kind. */
-export async function queueSend(sql, { jobId, recipient, document, madeSent }) {
+export async function queueSend(sql, { jobId, recipient, document, message, madeSent }) {
   const earlier = await sendsOfKind(sql, jobId, document.kind);
   const waiting = earlier.find((send) => send.state === 'queued' && send.recipient === recipient);
   // Its reply may have been lost, and a new sendId would mail it twice.
-  if (waiting && (!waiting.posted || contentOf(waiting.document) === contentOf(document)))
-    return updateSend(sql, waiting.sendId, { failures: 0, retryAt: 0 });
+  if (waiting && (!waiting.posted || contentOf(waiting) === contentOf({ document, message })))
+    return updateSend(sql, waiting.sendId, { message, failures: 0, retryAt: 0 });
 
   if (waiting)
     await stopSend(sql, waiting, { reason: 'A newer one took its place.', dismissed: true });
@@ -83,12 +83,13 @@ export async function queueSend(sql, { jobId, recipient, document, madeSent }) {
   }
   const isFirstSending = (send) => send.madeSent && send.document.revision === document.revision;
   await sql.run(
-    `INSERT INTO send (sendId, jobId, recipient, document, state, updatedAt, madeSent)
-     VALUES (?, ?, ?, ?, 'queued', ?, ?)`,
+    `INSERT INTO send (sendId, jobId, recipient, document, message, state, updatedAt, madeSent)
+     VALUES (?, ?, ?, ?, ?, 'queued', ?, ?)`,
     sql.newId(),
     jobId,
     recipient,
     JSON.stringify(document),
+    message,
     sql.timestamp(),
     Number(madeSent || earlier.some(isFirstSending)),
   );
@@ -119,16 +120,16 @@ export async function finishSend(sql, sendId, state, reason = null) {
   await updateSend(sql, sendId, ending);
 }
 
-/** After a try that failed, waits longer for the next, or ends the email if there is to be none. */
-export async function postponeSend(sql, tried, { reason, fault, isFinal, isFromServer }) {
-  const send = await findSend(sql, tried.sendId);
-  if (send?.state !== tried.state) return;
+/** After a failed try of one in this `state`, waits longer for the next, or ends the email if there is to be none. */
+export async function postponeSend(sql, sendId, { state, reason, fault, isFinal, isFromServer }) {
+  const send = await findSend(sql, sendId);
+  if (send?.state !== state) return;
   const failures = send.failures + 1;
   const isQueued = send.state === 'queued';
   const mayHaveGone = !isQueued || fault === 'unknown' || (send.posted && !isFromServer);
   const ending = mayHaveGone ? 'unknown' : fault === 'address' ? 'refused' : 'failed';
-  if (isFinal || failures >= MOST_TRIES) return finishSend(sql, send.sendId, ending, reason);
-  await updateSend(sql, send.sendId, {
+  if (isFinal || failures >= MOST_TRIES) return finishSend(sql, sendId, ending, reason);
+  await updateSend(sql, sendId, {
     failures,
     retryAt: sql.now() + backoffMs(failures),
     ...(isQueued && { reason, posted: Number(mayHaveGone) }),

@@ -9,4 +9,5 @@ export const unsendEstimate = action(documents.unsendEstimate);
 export const cancelSend = action(sends.cancelSend);
 export const dismissSend = action(sends.dismissSend);
 
-export const shareDocument = (document) => outgoing.shareDocument(currentAccount(), document);
+export const shareDocument = (jobId, document) =>
+  outgoing.shareDocument(currentAccount(), jobId, document);

@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { Fragment } from 'react';
-import { noteOn } from '../../rules/document/sendNotes';
+import { useSendNote } from '../../hooks/emails';
+import { isUndelivered } from '../../rules/document/delivery';
 import { canUnsend, went } from '../../rules/document/sends';
-import { can, isDraft } from '../../rules/job/steps';
+import { can, isAccepted, isDraft } from '../../rules/job/steps';
 import { cancelSend, sendDocument, unsendEstimate } from '../../store/emails';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
@@ -10,9 +11,13 @@ import { Tip } from '../common/Tip';
 
 const ON_PREVIEW = { refused: 'Correct the address', held: 'Check and send' };
 
+function SendNote({ send }) {
+  return <Tip {...useSendNote(send)} />;
+}
+
 function Remedy({ send, isOnOffer }) {
   const navigation = useNavigation();
-  const { sendId, jobId, recipient, state, dismissed } = send;
+  const { sendId, jobId, recipient, state, dismissed, message } = send;
   const { kind } = send.document;
   if (state === 'queued')
     return <Button title="Cancel this email" onPress={() => cancelSend(sendId)} />;
@@ -26,26 +31,42 @@ function Remedy({ send, isOnOffer }) {
     );
   }
   if (state === 'failed' || (state === 'unknown' && !dismissed))
-    return <Button title="Send again" onPress={() => sendDocument(jobId, kind, recipient)} />;
+    return (
+      <Button
+        title="Send again"
+        onPress={() => sendDocument(jobId, kind, recipient, { message })}
+      />
+    );
   return null;
 }
 
-// What went with an earlier revision is past, unless the owner has yet to hear of it.
-const isCurrent = ({ state, dismissed, document }, revision) =>
-  document.revision === revision || state === 'stopping' || !(dismissed || went({ state }));
+// What was tried with an earlier offer is past, unless the owner has yet to hear of it. Once a job is
+// accepted, a revision is a change to the same offer, so the email that went is still shown.
+function isCurrent(send, job) {
+  const { kind, revision } = send.document;
+  if (kind === 'invoice' || revision === job.revision || send.state === 'stopping') return true;
+  return went(send) ? isAccepted(job) : !send.dismissed;
+}
 
 /** What became of this phone's emails of one kind of document, and what can be done about each. */
-export function SendStatus({ sends, kind, revision, job }) {
-  const shown = sends.filter((send) => send.document.kind === kind && isCurrent(send, revision));
+export function SendStatus({ sends, kind, job }) {
+  const shown = sends.filter((send) => send.document.kind === kind && isCurrent(send, job));
   const isOnOffer = Boolean(job) && !isDraft(job) && can('sendPdf', { job });
   return (
     <>
       {shown.map((send) => (
         <Fragment key={send.sendId}>
-          <Tip {...noteOn(send)} />
+          <SendNote send={send} />
           <Remedy send={send} isOnOffer={isOnOffer} />
         </Fragment>
       ))}
+      {kind === 'estimate' && shown.length === 0 && isUndelivered(job) && (
+        <Tip
+          tone="bad"
+          icon="alert-circle"
+          lines={['Not sent', 'Its email, from another phone, did not go.']}
+        />
+      )}
       {kind === 'estimate' && job && canUnsend(job, sends) && (
         <AskingButton
           icon="arrow-undo-outline"

@@ -1,11 +1,24 @@
 // The one template for estimate and invoice, preview and PDF. The sheet is a flat run of blocks, so
 // that a browser can deal them onto pages, and its style says where a page may end.
 import escapeHtml from 'escape-html';
-import { formatDay } from '../text/days.js';
-import { JOB_TYPES } from '../trade.js';
-import { bottomLineOf, chargesOf, paymentsOf, subtotalOf, taxOf, totalOf } from './lines.js';
-import { documentTitle } from './name.js';
-import { DOCUMENT_CSS } from './style.js';
+import { joinWithDots } from '../text/format.js';
+import {
+  bottomLineOf,
+  chargesOf,
+  depositLineOf,
+  endsAtTotal,
+  factsOf,
+  finishesOf,
+  hasFirstWording,
+  optionLinesOf,
+  optionsNoteOf,
+  paymentsOf,
+  subtotalOf,
+  taxOf,
+  totalOf,
+} from './lines.js';
+import { documentTitle, isolated } from './name.js';
+import { DOCUMENT_CSS, FOOTER_STYLE } from './style.js';
 
 // A run of empty lines prints as one, or enough of them would make a blank page.
 const paragraphs = (style, ...texts) =>
@@ -22,38 +35,41 @@ const paragraphs = (style, ...texts) =>
     .join('');
 
 // A label such as D-4F09A2 would otherwise break at its hyphen.
-const titleOf = (kind, label) =>
-  documentTitle({ kind, label: `<span class="label">${escapeHtml(label)}</span>` });
+const titleOf = ({ kind, label, isRevised }) =>
+  documentTitle({ kind, isRevised, label: `<span class="label">${escapeHtml(label)}</span>` });
 
 const headed = (title, body) => (body ? `<h2>${title}</h2>${body}` : '');
 
 const row = ({ label, amount }, style = '') =>
   `<p class="row ${style}"><span>${escapeHtml(label)}</span><span>${escapeHtml(amount)}</span></p>`;
 
-function facts({ kind, date, dueDate, revision, work }) {
-  const dates =
-    kind === 'invoice'
-      ? { Issued: formatDay(date), Due: formatDay(dueDate) }
-      : { Date: formatDay(date), Revision: revision > 1 && revision };
-  return Object.entries({ ...dates, 'Job type': JOB_TYPES[work.jobType] })
-    .filter(([, fact]) => fact)
-    .map(([label, amount]) => row({ label, amount }))
-    .join('');
+const charge = (line, style = '') =>
+  row(line, `charge ${style}`) + paragraphs('detail', ...line.details);
+
+function offers(document) {
+  const lines = optionLinesOf(document).map(
+    (line) => charge(line, 'option') + row(line.total, 'detail with-option'),
+  );
+  return lines.length > 0 && paragraphs('note', optionsNoteOf(document)) + lines.join('');
 }
 
-const charge = (line) =>
-  row(line, 'charge') +
-  line.details.map((detail) => `<p class="detail">${escapeHtml(detail)}</p>`).join('');
+const finish = ({ name, meaning }) => `<p><b>${name}.</b> ${meaning}</p>`;
+
+const SIGNATURE = '<div class="signature"><p>Accepted by</p><p>Date</p></div>';
+
+const isToSign = (document) =>
+  document.kind === 'estimate' && !document.calledOffDate && !hasFirstWording(document);
 
 function sums(document, charges) {
-  const payments = paymentsOf(document);
+  const deposit = depositLineOf(document);
   return [
     '<p class="end"></p>',
     charges.length > 1 && row(subtotalOf(document), 'sum'),
     row(taxOf(document), 'sum'),
-    payments.length > 0 && row(totalOf(document), 'sum total'),
-    ...payments.map((payment) => row(payment, 'sum payment')),
+    !endsAtTotal(document) && row(totalOf(document), 'sum total'),
+    ...paymentsOf(document).map((payment) => row(payment, 'sum payment')),
     row(bottomLineOf(document), 'sum bottom'),
+    deposit && row(deposit, 'sum deposit'),
     document.status === 'paid' && '<p class="sum paid">Paid in full</p>',
   ]
     .filter(Boolean)
@@ -62,7 +78,7 @@ function sums(document, charges) {
 
 /** The sheet alone. Its style is inside it, since a browser's PDF maker drops any that is not. */
 export function documentSheet(document, logoUri, { onPhone = false } = {}) {
-  const { kind, label, business, customer, work } = document;
+  const { kind, business, customer, work } = document;
   const charges = chargesOf(document);
   const addressee =
     paragraphs('name', customer.name) +
@@ -73,23 +89,42 @@ export function documentSheet(document, logoUri, { onPhone = false } = {}) {
     ${logoUri ? `<img alt="Logo" src="${escapeHtml(logoUri)}">` : ''}
     <h1>${escapeHtml(business.name)}</h1>${paragraphs('', business.address, business.phone, business.email)}
   </div>
-  <div><p class="title">${titleOf(kind, label)}</p>${facts(document)}</div>
+  <div><p class="title">${titleOf(document)}</p>${factsOf(document)
+    .map((fact) => row(fact))
+    .join('')}</div>
 </div>
 <div class="columns">
   <div>${headed(kind === 'invoice' ? 'Bill to' : 'Prepared for', addressee)}</div>
   <div>${headed('Job site', paragraphs('', work.siteAddress))}</div>
 </div>
-${headed('Work', paragraphs('prose', work.description) + charges.map(charge).join(''))}
+${headed('Work', paragraphs('name', work.title) + paragraphs('prose', work.description) + charges.map((line) => charge(line)).join(''))}
 ${sums(document, charges)}
+${headed('Options', offers(document))}
+${headed('Finish', finishesOf(document).map(finish).join(''))}
 ${headed('Terms', paragraphs('prose terms', business.terms))}
+${isToSign(document) ? SIGNATURE : ''}
 </div>`;
 }
+
+/** What stands at the foot of each page after the first, before "2 of 3". */
+export const footerOf = (document) =>
+  joinWithDots(isolated(document.business.name), documentTitle(document), 'page ');
+
+// Escaped by code point, so that a name can end neither the string nor the style.
+const cssString = (text) =>
+  `"${text.replace(/[^\w ]/gu, (character) => `\\${character.codePointAt(0).toString(16)} `)}"`;
+
+// WebKit skips these rules, so an iPhone prints no footer.
+const footerCss = (document) => `@page { @bottom-center { ${FOOTER_STYLE}
+  content: ${cssString(footerOf(document).replace(/\s/g, ' '))} counter(page) " of " counter(pages); } }
+@page :first { @bottom-center { content: none; } }`;
 
 /** A whole page, for printing or for a preview. */
 export const documentHtml = (document, logoUri, options) => `<!DOCTYPE html>
 <html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1">
 <title>${escapeHtml(documentTitle(document))}</title>
-<style>@page { size: letter; margin: ${PAGE.margin}pt; } body { margin: 0; background: #fff; }</style></head>
+<style>${footerCss(document)}
+@page { size: letter; margin: ${PAGE.margin}pt; } body { margin: 0; background: #fff; }</style></head>
 <body>${documentSheet(document, logoUri, options)}</body></html>`;
 
 /** US Letter, in points. */

@@ -10,7 +10,7 @@
 //   failed     it could not go for another reason
 //   held       its total is not the one that its sender saw, so it waits to be sent again
 //   cancelled  by the owner, or by a change to the job
-import { isShown } from '../job/steps.js';
+import { isCalledOff, isShown } from '../job/steps.js';
 import { pick } from '../objects.js';
 
 /** These stay on Today until the owner sends again or dismisses them. */
@@ -25,17 +25,21 @@ export const wasRejected = ({ state }) => ['refused', 'failed'].includes(state);
 export const neverWent = ({ state }) => ['refused', 'failed', 'held', 'cancelled'].includes(state);
 
 /** What an email must still say when it goes. The server checks it against the job that it holds. */
-export const figuresOf = (document) =>
-  pick(
-    document,
-    document.kind === 'invoice' ? ['total', 'balance', 'dueDate'] : ['total', 'revision'],
-  );
+export function figuresOf(document) {
+  if (document.kind === 'invoice') return pick(document, ['total', 'balance', 'dueDate']);
+  return pick(document, [
+    'total',
+    'revision',
+    ...(document.calledOffDate ? ['calledOffDate'] : []),
+  ]);
+}
 
 /** Why a queued document is no longer on offer, or null. */
-export function whyWithdrawn({ kind, revision, customerId }, job, invoice) {
+export function whyWithdrawn({ kind, revision, customerId, calledOffDate }, job, invoice) {
   if (!job || !isShown(job, invoice)) return 'The job was deleted';
   if (customerId && customerId !== job.customerId) return 'The job was given to another customer';
   if (kind === 'invoice') return invoice ? null : 'The invoice was withdrawn';
+  if (isCalledOff(job) && !calledOffDate) return 'The job was called off';
   // Added work raises an accepted job's revision, which is no new offer.
   if (job.estimateStatus === 'accepted') return null;
   if (job.estimateStatus === 'declined') return 'The estimate was marked declined';

@@ -24,11 +24,12 @@ import { space } from '../../styles/theme';
 export function PreviewScreen({ navigation, route }) {
   const { jobId, kind } = route.params;
   const preview = usePreview(jobId, kind);
-  const { document, job, customer } = preview ?? {};
+  const { document, job } = preview ?? {};
   const logoUri = useInlineLogo(document?.business.logoId ?? null);
-  const form = useSendForm(jobId, kind, customer);
+  const form = useSendForm(jobId, kind, preview);
   const [asking, setAsking] = useState(null);
   const [shared, setShared] = useState(false);
+  const [writing, setWriting] = useState(false);
   const html = useMemo(
     () => document && logoUri !== undefined && documentHtml(document, logoUri, { onPhone: true }),
     [document, logoUri],
@@ -48,16 +49,17 @@ export function PreviewScreen({ navigation, route }) {
     );
   }
   const { address } = form;
-  const { error, submitted, ...field } = form.field;
+  const { error, submitted, ...field } = form.to;
 
   async function send(choices = {}) {
     const question = address && nextQuestion(preview, address, choices);
-    if (question) setAsking({ question, choices });
+    if (form.message.error) setWriting(true);
+    else if (question) setAsking({ question, choices });
     else if (await form.send(choices)) navigation.goBack();
   }
 
   async function share() {
-    await shareDocument(document);
+    await shareDocument(jobId, document);
     // A phone does not say whether the share went through.
     setShared(kind === 'estimate' && can('send', preview));
   }
@@ -83,13 +85,30 @@ export function PreviewScreen({ navigation, route }) {
   );
 
   return (
-    <Page fixed title="PDF preview" actions={actions}>
+    <Page
+      fixed
+      title="PDF preview"
+      aside={
+        <Button
+          look="link"
+          title="Message"
+          label="Edit the message"
+          onPress={() => setWriting(true)}
+        />
+      }
+      actions={actions}
+    >
       {kind === 'estimate' && (
         <ScrollView style={styles.notices} contentContainerStyle={styles.noticeList}>
           <UnsavedTyping job={job} />
         </ScrollView>
       )}
       <SheetView html={html} label="The customer's document" />
+      {writing && (
+        <Dialog title="The email's message" closeTitle="Done" onClose={() => setWriting(false)}>
+          <TextField bare multiline label="Message" rows={9} {...form.message} submitted />
+        </Dialog>
+      )}
       {asking && (
         <SendQuestion
           question={asking.question}

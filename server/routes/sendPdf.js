@@ -2,8 +2,10 @@ import { dequal } from 'dequal';
 import { documentOf } from '../../rules/document/content.js';
 import { letterFor } from '../../rules/document/letter.js';
 import { figuresOf, whyWithdrawn } from '../../rules/document/sends.js';
+import { TEXT_LIMITS } from '../../rules/limits.js';
 import { BUSINESS_ID } from '../../rules/pricing/settings.js';
 import { ID_PATTERN } from '../../rules/schemas.js';
+import { dayOf } from '../../rules/text/days.js';
 import { readEmail } from '../../rules/text/email.js';
 import { demand } from '../errors.js';
 import { MailError, outcomeUnknown } from '../mailErrors.js';
@@ -28,6 +30,7 @@ const options = {
         kind: { enum: ['estimate', 'invoice'] },
         to: { type: 'string', maxLength: 320 },
         pdf: { type: 'string' },
+        message: { type: 'string', maxLength: TEXT_LIMITS.page },
         figures: { type: 'object' },
         stop: { const: true },
       },
@@ -88,6 +91,8 @@ export async function sendPdfRoutes(app, { store: { records, sends }, mailer, no
         business: find('business', BUSINESS_ID),
         customer: find('customer', job.customerId),
       },
+      // The owner's time zone is not known here, and no invoice may be called overdue early.
+      today: dayOf(now() - DAY_MS),
     });
     const isCurrent = () =>
       !whyWithdrawn(document, job, invoice) && dequal(figures, figuresOf(document));
@@ -110,7 +115,7 @@ export async function sendPdfRoutes(app, { store: { records, sends }, mailer, no
     if (!recipient) throw new MailError(422, 'address', 'The recipient must be one email address.');
     demand(content.length <= MAX_PDF_BYTES, 413, 'The PDF is over the limit of 10 MB.');
     demand(content.toString('latin1', 0, 5) === '%PDF-', 422, 'pdf must be a PDF file in base64.');
-    const { filename, ...letter } = letterFor(documentFor(ownerId, jobId, body));
+    const { filename, ...letter } = letterFor(documentFor(ownerId, jobId, body), body.message);
     const attempt = { ownerId, sendId: body.sendId, sender: hashOf(email), at: now() };
     demand(
       sends.triesSince(attempt.sender, now() - DAY_MS) < TRIES_PER_DAY,

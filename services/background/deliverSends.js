@@ -1,9 +1,10 @@
 import { isOffline, reasonOf, statusOf } from '../../api/http';
 import { faultOf, postPdf, stopPdf } from '../../api/jobs';
-import { readDocument } from '../../db/documents';
+import { readDocument, recordCopySent, recordOutcome } from '../../db/documents';
 import { isOnPhone, pictureState } from '../../db/pictures';
 import { findSend, finishSend, openSends, postponeSend, recordPosted } from '../../db/sends';
 import { LONGEST_WAIT_MS } from '../../rules/backoff';
+import { messageOf, usualTemplate } from '../../rules/document/letter';
 import { documentFileName } from '../../rules/document/name';
 import { figuresOf } from '../../rules/document/sends';
 import { fileNameOf } from '../../rules/pictures';
@@ -25,8 +26,11 @@ export async function logoDataUri({ db, files }, logoId) {
 const pdfOf = async (account, document) =>
   renderPdf(document, await logoDataUri(account, document.business.logoId));
 
-export const shareDocument = async (account, document) =>
-  sharePdf(documentFileName(document), await pdfOf(account, document));
+/** A phone does not say whether a share went through, so the customer may have it from here on. */
+export async function shareDocument(account, jobId, document) {
+  await sharePdf(documentFileName(document), await pdfOf(account, document));
+  await account.db.write(recordCopySent, jobId, document);
+}
 
 async function fetchLogo(account, id, signal) {
   if (!id || (await account.db.read(pictureState, id)) !== 'download') return;
@@ -41,31 +45,41 @@ const hasRecordIn = (state, { document, job, invoice, payments }) =>
     ({ syncState }) => syncState === state,
   );
 
-async function post(account, { sendId, jobId, recipient, posted, found }, signal) {
+async function post(account, send, signal) {
   const { db } = account;
+  const { sendId, jobId, recipient, posted, found } = send;
   const { document } = found;
   if (hasRecordIn('conflict', found)) {
     const ending = posted ? 'unknown' : 'failed';
-    return db.write(finishSend, sendId, ending, 'The server refused a change to this job.');
+    return db.write(
+      recordOutcome,
+      finishSend,
+      send,
+      ending,
+      'The server refused a change to this job.',
+    );
   }
   await fetchLogo(account, document.business.logoId, signal);
   const pdf = await pdfOf(account, document);
   if (!(await db.write(recordPosted, sendId, document))) return;
-  const body = { sendId, kind: document.kind, to: recipient, pdf, figures: figuresOf(document) };
+  const message = messageOf(send.message ?? usualTemplate(document), document);
+  const figures = figuresOf(document);
+  const body = { sendId, kind: document.kind, to: recipient, pdf, message, figures };
   const { delivered } = await postPdf(jobId, body, signal);
-  await db.write(finishSend, sendId, delivered ? 'emailed' : 'saved');
+  await db.write(recordOutcome, finishSend, send, delivered ? 'emailed' : 'saved');
 }
 
-async function stop({ db }, { sendId, jobId }, signal) {
-  const { delivered } = await stopPdf(jobId, sendId, signal);
-  await db.write(finishSend, sendId, delivered ? 'emailed' : 'cancelled');
+async function stop({ db }, send, signal) {
+  const { delivered } = await stopPdf(send.jobId, send.sendId, signal);
+  await db.write(recordOutcome, finishSend, send, delivered ? 'emailed' : 'cancelled');
 }
 
 function recordFailure(sql, send, error) {
   const status = statusOf(error);
   // An edit starts a sync, which brings this phone up to date for the next try.
   if (status === OUT_OF_DATE) sql.announce('edit');
-  return postponeSend(sql, send, {
+  return recordOutcome(sql, postponeSend, send, {
+    state: send.state,
     reason:
       reasonOf(error) ??
       lastingCauseOf(error) ??

@@ -1,7 +1,9 @@
-import { documentSheet, PAGE } from '../../rules/document/html';
+import { documentSheet, footerOf, PAGE } from '../../rules/document/html';
+import { FOOTER_STYLE } from '../../rules/document/style';
 
 const PX_PER_PT = 96 / 72;
 const WIDTH_PX = (PAGE.width - 2 * PAGE.margin) * PX_PER_PT;
+const FOOTER_PT = 30;
 // A little short, since a picture one pixel too tall would spill onto a page of its own.
 const HEIGHT_PX = (PAGE.height - 2 * PAGE.margin) * PX_PER_PT - 2;
 
@@ -46,6 +48,16 @@ function pageOf(sheet, blocks, start, end) {
   return page;
 }
 
+/** The page with a line under it, in the room that is taken from the bottom margin. */
+function withFooter(page, words) {
+  const framed = window.document.createElement('div');
+  framed.style.cssText = `position: relative; height: ${HEIGHT_PX + FOOTER_PT * PX_PER_PT}px`;
+  const footer = Object.assign(window.document.createElement('div'), { textContent: words });
+  footer.style.cssText = `position: absolute; left: 0; right: 0; bottom: 4px; ${FOOTER_STYLE}`;
+  framed.append(page, footer);
+  return framed;
+}
+
 // Each page is drawn by itself, since a browser leaves a canvas blank once it is too tall.
 async function pagesOf(html) {
   const sheet = new DOMParser().parseFromString(html, 'text/html').querySelector('.sheet');
@@ -65,14 +77,17 @@ export async function renderPdf(document, logoUri) {
   // In the bundle so that it works offline, but too large to evaluate at start-up.
   const html2pdf = require('html2pdf.js/dist/html2pdf.bundle.min.js');
   const maker = html2pdf().set({
-    margin: PAGE.margin,
+    margin: [PAGE.margin, PAGE.margin, PAGE.margin - FOOTER_PT, PAGE.margin],
     image: { type: 'jpeg', quality: 0.85 },
     html2canvas: { scale: 2, logging: false, ignoreElements: ({ id }) => id === 'root' },
     jsPDF: { unit: 'pt', format: 'letter' },
     pagebreak: { mode: [] },
   });
   let pdf = null;
-  for (const page of await pagesOf(documentSheet(document, logoUri))) {
+  const pages = await pagesOf(documentSheet(document, logoUri));
+  for (const [index, sheet] of pages.entries()) {
+    const footer = `${footerOf(document)}${index + 1} of ${pages.length}`;
+    const page = index > 0 ? withFooter(sheet, footer) : sheet;
     pdf?.addPage();
     pdf = await maker.from(page).toContainer().toCanvas().toPdf().get('pdf');
   }
