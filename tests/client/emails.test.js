@@ -346,7 +346,7 @@ test.each([
 
   mail.reset();
   await queue();
-  await deliver();
+  await goOnline();
   expect([await states(), pdfs().length]).toEqual([['emailed'], 1]);
 });
 

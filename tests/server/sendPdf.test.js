@@ -118,8 +118,8 @@ test('the email names the customer and the amount', async () => {
   await send({ sendId: 'three', kind: 'invoice' });
   expect(mail.to(to).map(({ text }) => text.split('\n\n', 2).join(' '))).toEqual([
     'Hello Harbor Boatyard, Estimate 1 is attached, for $681.98.',
-    'Hello Harbor Boatyard, Invoice 1 is attached, for $681.98. It is due by Jan 15, 2020.',
-    'Hello Harbor Boatyard, Invoice 1 is attached, for $681.98. The balance of $481.98 is due by Jan 15, 2020.',
+    'Hello Harbor Boatyard, Invoice 1 is attached, for $681.98. It is overdue: it was due by Jan 15, 2020.',
+    'Hello Harbor Boatyard, Invoice 1 is attached, for $681.98. The balance of $481.98 is overdue: it was due by Jan 15, 2020.',
   ]);
 });
 
