@@ -124,7 +124,7 @@ export function EstimatePanel(thread) {
       )}
       {(open || hasLooseEnd) && (
         <>
-          <SendStatus sends={sends} kind="estimate" revision={job.revision} job={job} />
+          <SendStatus sends={sends} kind="estimate" job={job} />
           <Steps {...thread} />
         </>
       )}

@@ -58,7 +58,7 @@ const isPaidInFull = (thread) =>
 const CONDITIONS = {
   edit: [estimateIs('draft')],
   send: [estimateIs('draft')],
-  sendPdf: [estimateIs('draft', 'sent', 'accepted'), stillOn],
+  sendPdf: [estimateIs('draft', 'sent', 'accepted')],
   accept: [estimateIs('sent')],
   decline: [estimateIs('sent')],
   backToDraft: [estimateIs('sent')],

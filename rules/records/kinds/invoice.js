@@ -4,7 +4,7 @@ import { formatMoney } from '../../text/format.js';
 import { PAYMENT_METHODS } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
 import { amount, day, id, oneOf, orNull } from '../../schemas.js';
-import { parties, work } from '../../document/schemas.js';
+import { lastSent, parties, work } from '../../document/schemas.js';
 
 // Its total and work are copies of its job's. Its status, method and paid date follow from the job's
 // payments. rules/records/thread.js keeps them so.
@@ -18,6 +18,7 @@ export const invoice = {
     method: orNull(oneOf(PAYMENT_METHODS)),
     total: amount,
     issuedAs: orNull(v.looseObject({ ...parties, work })),
+    lastSent,
   }),
   belongsToJob: true,
   firstNumber: 'firstInvoiceNumber',
