@@ -62,14 +62,7 @@ async function reprice(phone, { id }, areaSqft) {
 
 describe.each(['a', 'b'])('when phone %s syncs first', (first) => {
   const settle = () => pair.settle(pair[first]);
-  /** Both phones show this, and the log holds just these entries. */
-  async function bothShow(forJob, thread, log = []) {
-    await settle();
-    for (const phone of [pair.a, pair.b]) {
-      expect(await phone.thread(forJob)).toMatchObject(thread);
-      expect(await phone.log()).toMatchObject(log);
-    }
-  }
+  const bothShow = (...shown) => pair.bothShow(pair[first], ...shown);
 
   test("A accepts, books, completes, invoices and is paid; B's note undoes none of it", async () => {
     const { a, b } = pair;

@@ -26,6 +26,12 @@ export function twoPhones(records) {
     async settle(first = pair.a, second = first === pair.a ? pair.b : pair.a) {
       for (const phone of [first, second, first]) await phone.sync();
     },
+    /** Once they have settled, both phones show this of the job, and the log holds just these entries. */
+    async bothShow(first, job, thread, log = []) {
+      await pair.settle(first);
+      for (const phone of [pair.a, pair.b])
+        expect([await phone.thread(job), await phone.log()]).toMatchObject([thread, log]);
+    },
   };
   beforeAll(async () => {
     pair.server = await startServer();
