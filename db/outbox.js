@@ -14,8 +14,9 @@ const BATCH_ROWS = MAX_CHANGES_PER_SYNC / 4;
 
 // The business says where numbers start, and a job goes before whatever belongs to it. After a
 // restore the highest number goes first, so that a new document cannot take one that is still to come.
-// A customer or a media is deleted last, or a record that had yet to let go of it would bring it back.
-const SENDING_ORDER = `entity != 'business', entity != 'job', entity IN ('customer', 'mediaType') AND deleted,
+// What other records use is deleted after them, or one that had yet to let go of it would bring it back.
+const SENDING_ORDER = `entity != 'business', entity != 'job',
+  deleted AND entity IN ('customer', 'mediaType'), deleted AND entity = 'preset',
   number IS NULL, number DESC, rowid`;
 
 const keyOf = ({ entity, id }) => `${entity}/${id}`;

@@ -12,6 +12,8 @@ const CAME_BACK = {
     'This invoice was withdrawn on one phone while another was paid for it or changed it, so it is back.',
   customer:
     'This customer was deleted on one phone while another changed them or gave them a job, so they are back.',
+  preset:
+    'This preset was removed on one phone while another changed it or kept a rate for it, so it is back.',
   mediaType: 'This media was removed on one phone while another used or changed it, so it is back.',
 };
 

@@ -4,8 +4,9 @@ import { hasConflictLog } from '../../db/conflicts';
 import { createInvoice } from '../../db/invoices';
 import { callOffJob, editJob, stepJob } from '../../db/jobs';
 import { addPayment, addRefund } from '../../db/payments';
-import { editRecord } from '../../db/records';
+import { editRecord, editRecords } from '../../db/records';
 import { startTimer, stopTimer } from '../../db/timers';
+import { keptRateOf } from '../../rules/pricing/settings';
 import { estimateOf, storedPrice } from '../../rules/pricing/storedPrice';
 import {
   acceptedJob,
@@ -27,6 +28,8 @@ const booked = acceptedJob(harbor, 'scheduled', { scheduledDate: '2026-01-08' })
 const done = repriced(acceptedJob(harbor, 'completed'), {
   extras: [extra('Masking', 16, 10, { id: 'masking' }), extra('Tarps', 2, 20, { id: 'tarps' })],
 });
+const wheels = surface({ name: 'Wheels', areaSqft: 20 });
+const WHEELS = { ...wheels, jobType: 'auto', name: 'Wheels', surfaces: [wheels] };
 const CASH = { method: 'cash', paidDate: '2026-01-06' };
 
 const pair = twoPhones([...pricedBusiness(), harbor, draft, bid, won, booked, done]);
@@ -186,11 +189,26 @@ describe.each(['a', 'b'])('when phone %s syncs first', (first) => {
     });
   });
 
+  test('A removes a preset; B keeps a rate for it: it is back', async () => {
+    const { a, b } = pair;
+    await a.act(editRecord, 'preset', 'wheels', WHEELS);
+    await pair.settle();
+    await a.act(editRecord, 'preset', 'wheels', { deleted: true });
+    await b.act(
+      editRecords,
+      'keptRate',
+      keptRateOf('consumptionRate', { ...wheels, presetId: 'wheels' }, 2),
+    );
+    await pair.settle(pair[first]);
+    expect((await a.find('preset', 'wheels')).deleted).toBe(false);
+    expect(await a.log()).toMatchObject([
+      { title: 'Wheels preset', why: expect.stringContaining('it is back') },
+    ]);
+  });
+
   test('both save over a preset, and A renames it: the later work stands whole, under that name', async () => {
     const { a, b } = pair;
-    const wheels = surface({ name: 'Wheels', areaSqft: 20 });
-    const preset = { ...wheels, jobType: 'auto', name: 'Wheels', surfaces: [wheels] };
-    await a.act(editRecord, 'preset', 'wheels', preset);
+    await a.act(editRecord, 'preset', 'wheels', WHEELS);
     await pair.settle();
     await a.act(editRecord, 'preset', 'wheels', { name: 'Rims', extras: [extra('Primer', 1, 40)] });
     await b.act(editRecord, 'preset', 'wheels', { surfaces: [{ ...wheels, areaSqft: 30 }] });
