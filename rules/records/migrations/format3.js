@@ -1,6 +1,7 @@
 // Brings what formats 1 and 2 stored, and what a caller with no format sends, to format 3. An old app
 // may hold a format 3 record, or hand one back with its own edits, so each step leaves alone what is done.
 import { Big } from 'big.js';
+import { sentCopyOf } from '../../document/delivery.js';
 import { omit, pick } from '../../objects.js';
 import { SPEC_FIGURES } from '../../pricing/flatJob.js';
 import { percentOf, sum, toCents } from '../../pricing/money.js';
@@ -99,12 +100,21 @@ export function upgradeWork(work) {
   };
 }
 
-const upgradeInvoice = ({ issuedAs, ...invoice }) => ({
-  ...omit(invoice, ['coveredByPayments']),
-  // An invoice is now paid whenever nothing is left to pay.
-  ...(invoice.total === 0 && { status: 'paid' }),
-  issuedAs: issuedAs ? { ...issuedAs, work: upgradeWork(issuedAs.work) } : null,
-});
+function upgradeInvoice(invoice) {
+  const issuedAs = invoice.issuedAs && {
+    ...invoice.issuedAs,
+    work: upgradeWork(invoice.issuedAs.work),
+  };
+  // Nothing recorded whether it went. Taking it as sent makes a later change print as revised.
+  const isUnrecorded = issuedAs && !issuedAs.wording && !invoice.lastSent;
+  return {
+    ...omit(invoice, ['coveredByPayments']),
+    // An invoice is now paid whenever nothing is left to pay.
+    ...(invoice.total === 0 && { status: 'paid' }),
+    ...(isUnrecorded && { lastSent: sentCopyOf({ ...invoice, ...issuedAs }) }),
+    issuedAs,
+  };
+}
 
 /** Format 1 printed one set of terms on both documents. */
 const upgradeBusiness = (business) =>
