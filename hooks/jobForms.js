@@ -1,5 +1,5 @@
 // The forms about a job's money. Each is null until it, and the job that it needs, have been read.
-import { addWork, billWhatWasUsed } from '../db/addedWork';
+import { addWork, billWhatWasUsed } from '../db/billChanges';
 import { correctInvoice, setReference } from '../db/invoices';
 import { addPayment, addRefund, markPaid } from '../db/payments';
 import { BLANK_EXTRA, EXTRA_FORM, extraFrom } from '../rules/form/extraForm';

@@ -1,5 +1,5 @@
 // What the owner can do to a job. Each action refuses, with a reason, where the rules forbid it.
-import * as addedWork from '../db/addedWork';
+import * as billChanges from '../db/billChanges';
 import * as conflicts from '../db/conflicts';
 import * as customers from '../db/customers';
 import * as invoices from '../db/invoices';
@@ -23,9 +23,9 @@ export const setDueDate = action(invoices.setDueDate);
 export const markUnpaid = action(payments.markUnpaid);
 export const withdrawInvoice = action(invoices.withdrawInvoice);
 export const removePayment = action(payments.removePayment);
-export const takeOptions = action(addedWork.takeOptions);
-export const letRestGo = action(addedWork.letRestGo);
-export const removeAddedWork = action(addedWork.removeAddedWork);
+export const takeOptions = action(billChanges.takeOptions);
+export const letRestGo = action(billChanges.letRestGo);
+export const removeAddedWork = action(billChanges.removeAddedWork);
 export const removeTimeEntry = action(timers.removeTimeEntry);
 export const dismissConflict = action(conflicts.dismissConflict);
 export const removePhoto = action(photos.removePhoto);

@@ -5,7 +5,7 @@ import {
   letRestGo,
   removeAddedWork,
   takeOptions,
-} from '../../db/addedWork';
+} from '../../db/billChanges';
 import { correctInvoice, createInvoice, setReference, withdrawInvoice } from '../../db/invoices';
 import { editJob, stepJob } from '../../db/jobs';
 import { addPayment, markPaid } from '../../db/payments';

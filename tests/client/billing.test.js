@@ -1,5 +1,5 @@
 import { readBilledJobs } from '../../db/exports';
-import { addWork, removeAddedWork } from '../../db/addedWork';
+import { addWork, removeAddedWork } from '../../db/billChanges';
 import { searchCustomers } from '../../db/customers';
 import { createInvoice, setDueDate, withdrawInvoice } from '../../db/invoices';
 import { searchJobCards } from '../../db/jobCards';

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { cpSync, readFileSync } from 'node:fs';
 import { AxiosError } from 'axios';
 import { http, setTokenKeeper } from '../../api/http';
-import { addWork } from '../../db/addedWork';
+import { addWork } from '../../db/billChanges';
 import { readConflictLog } from '../../db/conflicts';
 import { openDatabase } from '../../db/database';
 import { readEmailTrouble, sendDocument, unsendEstimate } from '../../db/documents';

@@ -1,5 +1,5 @@
 // States of release 1.1 that tests/releases does not hold, written into copies of it in 1.1's own shape.
-import { removeAddedWork } from '../../db/addedWork';
+import { removeAddedWork } from '../../db/billChanges';
 import { readConflictLog } from '../../db/conflicts';
 import { readBacklog } from '../../db/outbox';
 import { markUnpaid } from '../../db/payments';

@@ -1,5 +1,5 @@
 // A and B are two phones. B has not heard what A did, and acts later.
-import { addWork, removeAddedWork } from '../../db/addedWork';
+import { addWork, removeAddedWork } from '../../db/billChanges';
 import { dismissConflict } from '../../db/conflicts';
 import { removeCustomer } from '../../db/customers';
 import { sendDocument } from '../../db/documents';

@@ -1,5 +1,5 @@
 // Options, details, presets and jobs that change, on two phones. B has not heard what A did, and acts later.
-import { addWork, billWhatWasUsed, takeOptions } from '../../db/addedWork';
+import { addWork, billWhatWasUsed, takeOptions } from '../../db/billChanges';
 import { hasConflictLog } from '../../db/conflicts';
 import { createInvoice } from '../../db/invoices';
 import { callOffJob, editJob, stepJob } from '../../db/jobs';

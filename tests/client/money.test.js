@@ -1,5 +1,5 @@
 // Payments and the invoice that copies them, on one phone and on two. The job is $681.98.
-import { addWork, removeAddedWork } from '../../db/addedWork';
+import { addWork, removeAddedWork } from '../../db/billChanges';
 import { readBilledJobs } from '../../db/exports';
 import { correctInvoice, createInvoice, withdrawInvoice } from '../../db/invoices';
 import { addPayment, markPaid, markUnpaid, removePayment } from '../../db/payments';

@@ -1,5 +1,5 @@
 // One odd record is refused or set aside, and never takes the rest with it.
-import { addWork } from '../../db/addedWork';
+import { addWork } from '../../db/billChanges';
 import { searchCustomers } from '../../db/customers';
 import { createInvoice } from '../../db/invoices';
 import { searchJobCards } from '../../db/jobCards';

@@ -23,7 +23,7 @@ import {
 } from '../../schemas.js';
 import { formatDay } from '../../text/days.js';
 import { countOf, formatDeposit, formatMoney, formatNumber, yesOrNo } from '../../text/format.js';
-import { JOB_TYPES } from '../../trade.js';
+import { JOB_TYPES, LEAD_ITEMS } from '../../trade.js';
 import { asWords, labelFrom, nameOf, rateLabels } from '../fieldLabels.js';
 import { pricedJob } from '../priceSchema.js';
 
@@ -38,7 +38,9 @@ const itemsInWords = (table, noun, items) =>
 
 function itemLabels(fields) {
   const { options, extras } = billOf(fields);
-  const taken = options.filter((option) => option.taken).map(({ name }) => name);
+  const taken = options
+    .filter((option) => option.taken)
+    .map(({ name, amount }) => `${name} (${formatMoney(amount)})`);
   return Object.fromEntries([
     ...itemsInWords(SURFACE_FIELDS, 'surface', fields.surfaces),
     ...itemsInWords(EXTRA_FIELDS, 'extra', fields.extras),
@@ -114,6 +116,8 @@ export const job = {
     billedTax: ['Billed tax', ({ taxPct }) => formatRate('taxPct', taxPct)],
     jobType: ['Job type', labelFrom(JOB_TYPES)],
     ...rateLabels(JOB_RATES),
+    taxExempt: ['Tax exempt', yesOrNo],
+    notIncluded: ['Not included', (items) => items.map(labelFrom(LEAD_ITEMS)).join(', ')],
     setPrice: ['Set price', formatMoney],
     total: ['Total', formatMoney],
     estimateStatus: ['Estimate'],

@@ -1,5 +1,5 @@
 // What an owner does, through the app's own code. `n` is different for each step of a story.
-import { addWork, removeAddedWork } from '../../../db/addedWork';
+import { addWork, removeAddedWork } from '../../../db/billChanges';
 import { removeCustomer } from '../../../db/customers';
 import { sendDocument } from '../../../db/documents';
 import { saveEstimate } from '../../../db/estimates';
