@@ -35,9 +35,13 @@ export const findSameCustomer = (sql, name, email, phone) =>
     phoneDigits(dialable(phone)) || null,
   );
 
+/** The customer's latest job that has a site, or else their latest. */
 export async function lastJobOf(sql, customerId) {
   const row = await sql.first(
-    'SELECT id FROM jobList WHERE customerId = ? ORDER BY createdAt DESC LIMIT 1',
+    `SELECT jobList.id FROM jobList JOIN record ON entity = 'job' AND record.id = jobList.id
+     WHERE jobList.customerId = ?
+     ORDER BY coalesce(nullif(payload ->> 'siteAddress', ''), payload ->> 'lat') IS NULL, createdAt DESC
+     LIMIT 1`,
     customerId,
   );
   return row && findRecord(sql, 'job', row.id);

@@ -3,14 +3,19 @@ import { useEffect, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { findCustomerToQuote } from '../db/estimates';
 import { followCustomer } from '../rules/form/customerAndSite';
-import { findItem } from '../rules/form/estimateForm';
+import { formSettings } from '../rules/form/estimateForm';
+import { findItem } from '../rules/form/lists';
 import { quote } from '../rules/form/quote';
 import { readEstimate } from '../rules/form/readEstimate';
 import { pick } from '../rules/objects';
+import { CHOICES } from '../rules/pricing/surface';
 import { findDraft, draftKey } from '../store/drafts';
 import { currentForm, estimateDraftName, refreshForm, useEstimate } from '../store/estimate';
 import { useSettings } from '../store/settings';
 import { useLive } from './useLive';
+
+// Longer than the gap between two keys of one number.
+const PAUSE_MS = 300;
 
 /**
  * `select(form, settings)` may give a fresh object or array, so long as what it holds is the same.
@@ -29,21 +34,35 @@ export const useFormErrors = (...keys) =>
 export const useSurfaceFields = (id, ...keys) =>
   useForm((form) => pick(findItem(form, 'surfaces', id), keys));
 
+/** All that a surface's rates follow from. */
+export const useChoices = (id) =>
+  useForm((form) => ({
+    ...pick(findItem(form, 'surfaces', id), [...CHOICES, 'mediaName', 'adjusted']),
+    presetId: form.presetId,
+  }));
+
+export const useFormSettings = () => useForm(formSettings);
+
 /** The errors of one surface or extra. */
 export const useItemErrors = (id, ...keys) =>
   useForm((form, settings) => pick(quote(form, settings).items[id]?.errors ?? {}, keys));
 
-/**
- * The form and its quote a frame behind the typing, for all that can wait until the total is painted.
- * useDeferredValue would not do, since it also draws its component once before that paint.
- */
+/** The form and its quote as of the last pause in typing, for all that need not follow each key as the total does. */
 export function useSettledQuote() {
   const settings = useSettings();
   const [form, setForm] = useState(currentForm);
   useEffect(() => {
-    const catchUp = () => setForm(currentForm());
-    catchUp();
-    return useEstimate.subscribe(() => requestAnimationFrame(() => setTimeout(catchUp)));
+    let timer;
+    function catchUpLater() {
+      clearTimeout(timer);
+      timer = setTimeout(() => setForm(currentForm()), PAUSE_MS);
+    }
+    catchUpLater();
+    const unsubscribe = useEstimate.subscribe(catchUpLater);
+    return () => {
+      clearTimeout(timer);
+      unsubscribe();
+    };
   }, []);
   return { form, settings, ...quote(form, settings) };
 }

@@ -6,7 +6,11 @@ import { findCustomerToQuote, saveEstimate as saveJob } from '../db/estimates';
 import { editRecords } from '../db/records';
 import { findRecord } from '../db/rows';
 import * as forms from '../rules/form/estimateForm';
+import { coverOf, priceLeadItem as withLeadItem, rememberCovers } from '../rules/form/leadPaint';
+import { changeItem, findItem, withFields } from '../rules/form/lists';
+import { offerAnotherWay as withAnotherWay } from '../rules/form/otherWays';
 import { quote } from '../rules/form/quote';
+import { isSurfaceAside } from '../rules/form/summaries';
 import { rateInUse, resetRate } from '../rules/form/surfaceForm';
 import { readEstimate } from '../rules/form/readEstimate';
 import { rebaseForm } from '../rules/form/rebaseForm';
@@ -34,8 +38,9 @@ export const useEstimate = createDraftStore(isUneditedDraft);
 const FOLDED = {
   openSurfaceId: null,
   openExtraId: null,
+  // The rate of the open surface whose working is shown.
+  openRate: null,
   showsRates: false,
-  showsSurfaceRates: false,
 };
 
 /** What is unfolded, and what the form was opened for. Its `purpose` is null once there is nothing to keep. */
@@ -43,7 +48,7 @@ export const useEstimateView = create(() => ({ ...FOLDED, purpose: null }));
 
 export const currentForm = () => useEstimate.getState().draft.form;
 
-export const currentSurface = (id) => forms.findItem(currentForm(), 'surfaces', id);
+export const currentSurface = (id) => findItem(currentForm(), 'surfaces', id);
 
 export const estimateDraftName = ({ editId, copyId }) =>
   `estimate:${editId ? `edit:${editId}` : (copyId ?? 'new')}`;
@@ -96,16 +101,13 @@ export async function openEstimate(purpose) {
     const customer = await currentAccount().db.read(findCustomerToQuote, draft.form.customerId);
     return { ...draft, form: sites.followCustomer(draft.form, customer) };
   });
-  const { adjusted, surfaces } = currentForm();
-  const hiddenRates = {
-    ...omit(adjusted, ['markupPct']),
-    ...(surfaces.length === 1 && surfaces[0].adjusted),
-  };
+  const form = currentForm();
   useEstimateView.setState({
     ...FOLDED,
     purpose,
-    openSurfaceId: surfaces.at(-1).id,
-    showsRates: !isEmpty(hiddenRates),
+    // A lone surface is open unless it is set aside, which it can only be while it is not chosen here.
+    openSurfaceId: form.surfaces.length > 1 ? form.surfaces.at(-1).id : null,
+    showsRates: !isEmpty(omit(form.adjusted, ['markupPct', 'chargesEachDay'])),
   });
   return !useEstimate.getState().resumed && !purpose.editId && !purpose.copyId;
 }
@@ -130,7 +132,7 @@ export const hasUnsavedEdit = ({ draft }) => Boolean(draft?.before) && !isUnedit
 export function changeForm(change, ...args) {
   if (!useEstimateView.getState().purpose) return;
   const { draft } = useEstimate.getState();
-  const form = change(draft.form, ...args);
+  const form = rememberCovers(draft.form, change(draft.form, ...args));
   if (form !== draft.form) useEstimate.change({ ...draft, form });
 }
 
@@ -138,13 +140,16 @@ export function changeForm(change, ...args) {
 export const refreshForm = (change, ...args) =>
   useEstimate.setState(({ draft }) => ({ draft: { ...draft, form: change(draft.form, ...args) } }));
 
-export const setFields = (fields) => changeForm(forms.withFields, fields);
+export const setFields = (fields) => changeForm(withFields, fields);
 
-export const changeSurface = (id, change, ...args) =>
-  changeForm(forms.changeItem, 'surfaces', id, change, ...args);
+export function changeSurface(id, change, ...args) {
+  // Clearing the area must not fold the surface that is being typed in.
+  if (!useEstimateView.getState().openSurfaceId) useEstimateView.setState({ openSurfaceId: id });
+  changeForm(changeItem, 'surfaces', id, change, ...args);
+}
 
 export const openSurface = (openSurfaceId) =>
-  useEstimateView.setState({ openSurfaceId, openExtraId: null });
+  useEstimateView.setState({ openSurfaceId, openExtraId: null, openRate: null });
 
 export const openExtra = (openExtraId) => useEstimateView.setState({ openExtraId });
 
@@ -154,15 +159,22 @@ export function addSurface() {
   openSurface(id);
 }
 
+export function offerAnotherWay(surfaceId) {
+  const id = randomUUID();
+  changeForm(withAnotherWay, surfaceId, id);
+  openSurface(id);
+}
+
 export function addExtra() {
   const id = randomUUID();
   changeForm(forms.addExtra, id);
+  if (isSurfaceAside(currentForm(), useSettings.getState())) openSurface(null);
   openExtra(id);
 }
 
 export function priceLeadItem(item) {
-  changeForm(forms.priceLeadItem, item, randomUUID());
-  openExtra(currentForm().extras.find(({ leadItem }) => leadItem === item).id);
+  changeForm(withLeadItem, item, randomUUID());
+  openExtra(coverOf(currentForm(), item).id);
 }
 
 export async function chooseCustomer(customerId) {
@@ -189,7 +201,7 @@ export async function locateIfUsual() {
 
 /** Makes a surface's adjusted rate the usual one for its choices. */
 export async function keepRate(surfaceId, key) {
-  const surface = currentSurface(surfaceId);
+  const surface = { ...currentSurface(surfaceId), presetId: currentForm().presetId };
   const { value } = rateInUse(surface, key, useSettings.getState());
   await editSettings('keptRate', keptRateOf(key, surface, value));
   changeSurface(surfaceId, resetRate, key);
@@ -204,7 +216,8 @@ export async function saveEstimate() {
     return null;
   }
   await useEstimate.save(async (sql) => {
-    await editRecords(sql, 'mediaType', forms.typedMediaPrices(form));
+    for (const [entity, changes] of Object.entries(forms.typedSettings(form)))
+      await editRecords(sql, entity, changes);
     await saveJob(sql, { jobId, before, fields, newCustomer });
   });
   useEstimateView.setState({ purpose: null });

@@ -1,51 +1,38 @@
-import { useEffect } from 'react';
 import {
+  useChoices,
   useForm,
   useFormErrors,
   useFormFields,
+  useFormSettings,
   useItemErrors,
-  useSurfaceFields,
 } from '../../hooks/useEstimateForm';
+import { isTaxExempt } from '../../rules/form/customerAndSite';
+import { stepMarkup } from '../../rules/form/estimateForm';
 import { asTyped } from '../../rules/form/fieldReaders';
 import { adjustRate, canKeepRate, resetRate } from '../../rules/form/surfaceForm';
-import { stepMarkup } from '../../rules/form/estimateForm';
-import { isTaxExempt } from '../../rules/form/customerAndSite';
-import { CHOICES, SURFACE_RATES } from '../../rules/pricing/surface';
-import { JOB_RATES } from '../../rules/pricing/priceJob';
+import { formatRate, RATE_LABELS, RATE_SOURCES } from '../../rules/pricing/rateLabels';
 import {
-  formatCombination,
-  formatRate,
-  RATE_LABELS,
-  RATE_SOURCES,
-} from '../../rules/pricing/rateLabels';
-import {
-  combinationOf,
+  describeLikeWork,
   jobRates,
-  nameOfMedia,
+  rateWorking,
   surfaceRates,
   TABLE_OF_RATE,
-  usualRate,
 } from '../../rules/pricing/settings';
 import { changeForm, changeSurface, keepRate, useEstimateView } from '../../store/estimate';
-import { useSettings } from '../../store/settings';
 import { Button, IconButton } from '../common/Button';
 import { RateField } from '../common/fields/TextField';
+import { Toggle } from '../common/fields/Toggle';
 
-/** Markup has its own stepper, always in sight. */
-export const FOLDED_JOB_RATES = JOB_RATES.filter((rate) => rate !== 'markupPct');
-
-/** A rate of the form or of a surface, to which `change` applies a change. */
-function Adjustment({ rate, usual, source, adjusted, change, ...props }) {
+/** A rate of the form or of a surface, to which `change` applies a change. `working` is how the usual one came about. */
+function Adjustment({ rate, usual, working, adjusted, change, ...props }) {
   const isAdjusted = rate in adjusted;
-  const hint = isAdjusted
-    ? usual !== undefined && `${RATE_SOURCES.adjusted}. Usually ${formatRate(rate, usual)}.`
-    : source && `${RATE_SOURCES[source]}.`;
+  const usually = usual !== undefined && `${RATE_SOURCES.adjusted}. Usually ${formatRate(rate, usual)}`;
   const label = `Reset ${RATE_LABELS[rate].label.toLowerCase()}`;
   return (
     <RateField
       rate={rate}
       value={adjusted[rate] ?? asTyped(usual)}
-      hint={hint}
+      hint={isAdjusted ? usually && `${[usually, working].filter(Boolean).join(': ')}.` : working}
       onChange={(text) => change(adjustRate, rate, text)}
       after={
         isAdjusted && <Button title="Reset" label={label} onPress={() => change(resetRate, rate)} />
@@ -59,6 +46,15 @@ export function JobRate({ rate }) {
   const usual = useForm((form, settings) => jobRates(settings, isTaxExempt(form))[rate]);
   const { adjusted } = useFormFields('adjusted');
   const error = useFormErrors(rate)[rate];
+  if (typeof usual === 'boolean') {
+    return (
+      <Toggle
+        label={RATE_LABELS[rate].label}
+        value={adjusted[rate] ?? usual}
+        onChange={(on) => changeForm(on === usual ? resetRate : adjustRate, rate, on)}
+      />
+    );
+  }
   const step = (direction) => () => changeForm(stepMarkup, usual, direction);
   const steppers = rate === 'markupPct' && {
     before: <IconButton boxed repeats icon="remove" label="Less markup" onPress={step(-1)} />,
@@ -67,52 +63,57 @@ export function JobRate({ rate }) {
   return <Adjustment {...{ rate, usual, adjusted, error }} change={changeForm} {...steppers} />;
 }
 
-export function KeepRateButton({ id, rate }) {
-  const settings = useSettings();
-  const surface = useSurfaceFields(id, ...CHOICES, 'mediaName', 'adjusted');
-  if (!canKeepRate(surface, rate, settings)) return null;
-  const { kind } = TABLE_OF_RATE[rate];
-  const like = formatCombination(nameOfMedia(settings, surface), combinationOf(kind, surface));
+function KeepRateButton({ id, rate }) {
+  const settings = useFormSettings();
+  const choices = useChoices(id);
+  if (!(rate in TABLE_OF_RATE) || !canKeepRate(choices, rate, settings)) return null;
   return (
     <Button
       look="tinted"
       icon="bookmark-outline"
-      title={`Keep this ${kind} for ${like.toLowerCase()}`}
+      title={`Keep this ${TABLE_OF_RATE[rate].kind} for ${describeLikeWork(settings, rate, choices)}`}
       onPress={() => keepRate(id, rate)}
     />
   );
 }
 
-export function SurfaceRates({ id }) {
-  const settings = useSettings();
-  const surface = useSurfaceFields(id, ...CHOICES, 'adjusted');
-  const errors = useItemErrors(id, ...SURFACE_RATES);
-  const usual = surfaceRates(settings, surface);
-  return SURFACE_RATES.flatMap((rate) => [
-    <Adjustment
-      key={rate}
-      rate={rate}
-      usual={usual[rate]}
-      source={rate in TABLE_OF_RATE && usualRate(settings, rate, surface).source}
-      adjusted={surface.adjusted}
-      error={errors[rate]}
-      change={(...change) => changeSurface(id, ...change)}
-    />,
-    rate in TABLE_OF_RATE && <KeepRateButton key={`keep ${rate}`} id={id} rate={rate} />,
-  ]);
+export function SurfaceRate({ id, rate, ...props }) {
+  const settings = useFormSettings();
+  const choices = useChoices(id);
+  const error = useItemErrors(id, rate)[rate];
+  return (
+    <>
+      <Adjustment
+        {...{ rate, error }}
+        usual={surfaceRates(settings, choices)[rate]}
+        working={rate in TABLE_OF_RATE && rateWorking(settings, rate, choices)}
+        adjusted={choices.adjusted}
+        change={(...change) => changeSurface(id, ...change)}
+        {...props}
+      />
+      <KeepRateButton id={id} rate={rate} />
+    </>
+  );
 }
 
-/** Folds and unfolds rates by a `setting` of the view. A rate that is wrong is never put out of sight. */
-export function RatesButton({ of, setting, hasError }) {
-  const shown = useEstimateView((view) => view[setting]);
-  useEffect(() => {
-    if (hasError && !shown) useEstimateView.setState({ [setting]: true });
-  }, [hasError, shown, setting]);
-  return (
-    <Button
-      look="link"
-      title={[shown ? 'Hide' : 'Adjust', of, 'rates'].filter(Boolean).join(' ')}
-      onPress={() => useEstimateView.setState({ [setting]: !shown || hasError })}
-    />
-  );
+export const toggleRate = (rate) =>
+  useEstimateView.setState(({ openRate }) => ({ openRate: openRate === rate ? null : rate }));
+
+/**
+ * A rate's working and field, under the choice that it follows, once it is tapped or while it is wrong.
+ * Adjust rates lists a lone surface's other rates, so that none is ever in two places.
+ */
+export function RateUnderChoice({ id, rate }) {
+  const isOpen = useEstimateView(({ openRate }) => openRate === rate);
+  const showsRates = useEstimateView((view) => view.showsRates);
+  const isAlone = useForm(({ surfaces }) => surfaces.length === 1);
+  const error = useItemErrors(id, rate)[rate];
+  if (!isOpen && showsRates && isAlone) return null;
+  if (!isOpen && !error) return <KeepRateButton id={id} rate={rate} />;
+  // Putting it right must not close it.
+  function change(...how) {
+    if (!isOpen) toggleRate(rate);
+    changeSurface(id, ...how);
+  }
+  return <SurfaceRate {...{ id, rate, change }} />;
 }

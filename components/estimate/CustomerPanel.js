@@ -1,13 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
-import { useChosenCustomer, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { useChosenCustomer, useForm, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import { isTaxExempt, typeCustomer } from '../../rules/form/customerAndSite';
+import { resetRate } from '../../rules/form/surfaceForm';
 import { joinWithDots } from '../../rules/text/format';
-import { chooseCustomer, setFields } from '../../store/estimate';
+import { changeForm, chooseCustomer } from '../../store/estimate';
+import { Button } from '../common/Button';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { PickerButton } from '../common/fields/PickerButton';
 import { Toggle } from '../common/fields/Toggle';
 import { Panel } from '../common/Panel';
 import { AlreadyThere } from '../customers/AlreadyThere';
 import { ContactFields } from '../customers/ContactFields';
+import { Offer } from './Offer';
+
+/** The tax may have been typed before the customer became exempt, or on purpose. */
+function TaxOnExempt() {
+  const tax = useForm((form) => isTaxExempt(form) && form.adjusted.taxPct);
+  if (!tax || !/[1-9]/.test(tax)) return null;
+  return (
+    <Offer label="Tax on an exempt customer" tone="caution" lines={['This customer is tax exempt.', 'A tax that was typed on this estimate still applies.']}>
+      <Button grow title="Take the tax off" onPress={() => changeForm(resetRate, 'taxPct')} />
+    </Offer>
+  );
+}
 
 export function CustomerPanel() {
   const navigation = useNavigation();
@@ -22,7 +37,7 @@ export function CustomerPanel() {
   const field = (key) => ({
     value: newCustomer[key],
     error: errors[key],
-    onChange: (value) => setFields({ newCustomer: { ...newCustomer, [key]: value } }),
+    onChange: (value) => changeForm(typeCustomer, { [key]: value }),
   });
 
   return (
@@ -44,6 +59,7 @@ export function CustomerPanel() {
           <Toggle label="Tax exempt" {...field('taxExempt')} />
         </Panel>
       )}
+      <TaxOnExempt />
     </>
   );
 }

@@ -1,18 +1,54 @@
 import { useForm, useFormErrors } from '../../hooks/useEstimateForm';
-import { hasLead, leadAnswer } from '../../rules/form/leadPaint';
-import { leaveOutLeadItem } from '../../rules/form/estimateForm';
+import { extraTitle } from '../../rules/form/extraForm';
+import {
+  coverLeadItem,
+  coverOf,
+  hasLead,
+  keepStrayExtra,
+  leadAnswer,
+  leaveOutLeadItem,
+  strayLeadExtras,
+} from '../../rules/form/leadPaint';
+import { removeItem } from '../../rules/form/lists';
 import { leadWaste } from '../../rules/form/summaries';
 import { LEAD_ITEMS } from '../../rules/trade';
 import { changeForm, priceLeadItem } from '../../store/estimate';
 import { AppText } from '../common/AppText';
+import { Button } from '../common/Button';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { OptionCards } from '../common/fields/OptionCards';
+import { SelectField } from '../common/fields/SelectField';
 import { Panel } from '../common/Panel';
+import { Offer } from './Offer';
 
 const ANSWERS = [
   { key: 'priced', title: 'Price it' },
   { key: 'notIncluded', title: 'Not included' },
 ];
+
+const coverOptions = ({ extras }) =>
+  Object.fromEntries(
+    extras.flatMap((extra, index) =>
+      extra.discount ? [] : [[extra.id, `Covered by ${extraTitle(extra, index)}`]],
+    ),
+  );
+
+function Cover({ item }) {
+  const options = useForm(coverOptions);
+  const coverId = useForm((form) => coverOf(form, item)?.id);
+  if (Object.keys(options).every((id) => id === coverId && options[id].endsWith(LEAD_ITEMS[item])))
+    return null;
+  return (
+    <SelectField
+      bare
+      label={`${LEAD_ITEMS[item]} is covered by`}
+      placeholder="Or choose an extra that covers it"
+      options={options}
+      value={coverId}
+      onChange={(id) => changeForm(coverLeadItem, item, id)}
+    />
+  );
+}
 
 function LeadItem({ item }) {
   const answer = useForm((form) => leadAnswer(form, item));
@@ -28,13 +64,31 @@ function LeadItem({ item }) {
           key === 'priced' ? priceLeadItem(item) : changeForm(leaveOutLeadItem, item)
         }
       />
+      <Cover item={item} />
     </FieldFrame>
   );
 }
 
+function StrayCharges() {
+  const extras = useForm(strayLeadExtras);
+  const errors = useFormErrors('strayLead');
+  return extras.map((extra) => {
+    const { id } = extra;
+    const name = extra.description.trim() || 'Lead work';
+    return (
+      <FieldFrame key={id} error={errors.strayLead}>
+        <Offer label={`${name} without lead`} tone="caution" lines={['There is no lead paint now.', `${name} is still charged.`]}>
+          <Button grow title="Keep it" label={`Keep ${name}`} onPress={() => changeForm(keepStrayExtra, id)} />
+          <Button grow title="Remove it" label={`Remove ${name}`} onPress={() => changeForm(removeItem, 'extras', id)} />
+        </Offer>
+      </FieldFrame>
+    );
+  });
+}
+
 export function LeadPanel() {
   const isLeadJob = useForm((form) => hasLead(form.surfaces));
-  if (!isLeadJob) return null;
+  if (!isLeadJob) return <StrayCharges />;
   return (
     <Panel icon="warning" title="Lead work">
       <AppText quiet>

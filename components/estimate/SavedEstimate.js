@@ -1,8 +1,12 @@
 import { Fragment } from 'react';
-import { surfaceTitle } from '../../rules/form/surfaceForm';
+import { detailsInWords } from '../../rules/form/details';
+import { optionInWords, optionRole } from '../../rules/form/summaries';
+import { isAccepted } from '../../rules/job/steps';
+import { billOf, workloadOf } from '../../rules/pricing/bill';
+import { surfaceTitle } from '../../rules/pricing/surface';
 import { measure, SHAPES } from '../../rules/pricing/measure';
 import { formatCombination } from '../../rules/pricing/rateLabels';
-import { formatArea, formatNumber, joinWithDots } from '../../rules/text/format';
+import { formatArea, formatMoney, formatNumber, joinWithDots } from '../../rules/text/format';
 import { mediaName } from '../../rules/trade';
 import { AppText } from '../common/AppText';
 import { Separator } from '../common/layout';
@@ -23,21 +27,46 @@ function Measurements({ surface }) {
   ));
 }
 
-/** A saved job's work and its stored lines. */
+const workOn = (surface) =>
+  formatCombination(mediaName(surface.mediaTypeId, surface.mediaName), surface);
+
+function Options({ job, options }) {
+  return (
+    <>
+      <AppText as="heading" role="heading">On offer, before tax</AppText>
+      {options.map(({ id, name, amount, surface }) => (
+        <LineItem
+          key={id}
+          label={name}
+          amount={optionInWords(amount)}
+          working={surface && joinWithDots(optionRole(job.surfaces, surface), formatArea(surface.areaSqft), workOn(surface))}
+        />
+      ))}
+    </>
+  );
+}
+
+/** A saved job's work and its stored lines. Once it is accepted, options that were not taken are left out. */
 export function SavedEstimate({ job }) {
-  const { surfaces, lines: price } = job;
+  const { surfaces } = workloadOf(job);
+  const bill = billOf(job);
   const isAlone = surfaces.length === 1;
+  const details = detailsInWords(job);
+  const position = (id) => job.surfaces.findIndex((surface) => surface.id === id);
+  const shareOf = (id) => bill.surfaces.find((surface) => surface.id === id)?.amount;
   return (
     <>
       {Boolean(job.description) && <AppText>{job.description}</AppText>}
-      {surfaces.map((surface, index) => (
+      {Boolean(details) && <AppText quiet>{details}</AppText>}
+      {surfaces.map((surface) => (
         <Fragment key={surface.id}>
           <LineItem
-            label={isAlone ? (surface.name ?? 'Surface') : surfaceTitle(surface, index)}
+            label={isAlone ? (surface.name ?? 'Surface') : surfaceTitle(surface, position(surface.id))}
             amount={formatArea(surface.areaSqft)}
             working={joinWithDots(
-              formatCombination(mediaName(surface.mediaTypeId, surface.mediaName), surface),
-              !isAlone && `${formatNumber(price.surfaces[index].hours)} h`,
+              workOn(surface),
+              !isAlone && `${formatNumber(surface.hours)} h`,
+              shareOf(surface.id) !== undefined && formatMoney(shareOf(surface.id)),
             )}
           />
           <Measurements surface={surface} />
@@ -45,6 +74,7 @@ export function SavedEstimate({ job }) {
       ))}
       {surfaces.length > 0 && <Separator />}
       <Breakdown job={job} />
+      {!isAccepted(job) && bill.options.length > 0 && <Options job={job} options={bill.options} />}
     </>
   );
 }

@@ -15,7 +15,7 @@ export function SetPrice() {
   const { job, price } = useSettledQuote();
   const isSet = setPrice !== null;
   const { working, warning } =
-    isSet && price && job.setPrice !== null ? setPriceWorking(job, price) : {};
+    isSet && price && job.setPrice !== null ? setPriceWorking(job) : {};
   const original =
     Number.isFinite(copiedSetPrice) &&
     `The job you copied was set at ${formatMoney(copiedSetPrice)}.`;

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { TEXT_LIMITS } from '../../rules/limits';
 import { inchesKey, SHAPES, sizesOf } from '../../rules/pricing/measure';
 import { formatArea } from '../../rules/text/format';
@@ -8,9 +9,15 @@ import { TextField } from '../common/fields/TextField';
 import { Toggle } from '../common/fields/Toggle';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
-import { RemoveButton } from '../common/RemovableList';
+import { RemoveButton } from './ItemList';
 
 const ENDS = ['No ends', '1 end', '2 ends'].map((title, key) => ({ key, title }));
+
+// A number pad has no slash for 6 5/8. iOS has a keyboard that opens on its figures, and Android a phone pad with one.
+const FRACTIONS = {
+  inputMode: undefined,
+  keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'phone-pad' }),
+};
 
 /** `part` is what `measure` made of this shape. */
 export function ShapePanel({ shape, part, position, isNew, onChange, onRemove }) {
@@ -24,6 +31,7 @@ export function ShapePanel({ shape, part, position, isNew, onChange, onRemove })
   function sizeField([key, { label, unit, limit }], index) {
     const first = { ...box(key), label, unit, autoFocus: isNew && index === 0 };
     const error = part.errors[key];
+    if (limit === 'inches') return <TextField key={key} error={error} {...first} {...FRACTIONS} />;
     if (limit !== 'feet') return <TextField key={key} error={error} {...first} />;
     // "0" is on the way to "0 ft 6 in", so only text that cannot be a size is pointed out at once.
     const isStarted = /[^\s0.,]/.test(first.value + box(inchesKey(key)).value);
@@ -31,7 +39,7 @@ export function ShapePanel({ shape, part, position, isNew, onChange, onRemove })
       <FieldFrame key={key} label={label} error={error} eager={isStarted}>
         <FieldPair narrow>
           <TextField bare {...first} />
-          <TextField bare label={`${label}, inches`} unit="in" {...box(inchesKey(key))} />
+          <TextField bare label={`${label}, inches`} unit="in" {...box(inchesKey(key))} {...FRACTIONS} />
         </FieldPair>
       </FieldFrame>
     );

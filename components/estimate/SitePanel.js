@@ -9,6 +9,7 @@ import { TextField } from '../common/fields/TextField';
 import { Toggle } from '../common/fields/Toggle';
 import { Row } from '../common/layout';
 import { Panel } from '../common/Panel';
+import { Details } from './Details';
 import { Offer } from './Offer';
 
 function Location() {
@@ -54,14 +55,15 @@ export function SitePanel() {
   });
   return (
     <Panel>
-      <TextField label="Site address" kind="name" {...field('siteAddress')} />
-      <Location />
-      <Button
-        look="tinted"
-        icon="locate"
-        title="I'm at the site: use GPS"
-        onPress={() => takeLocation()}
+      <TextField
+        label="Site address"
+        kind="name"
+        after={
+          <Button look="tinted" icon="locate" title="GPS" label="I'm at the site: use GPS" onPress={() => takeLocation()} />
+        }
+        {...field('siteAddress')}
       />
+      <Location />
       <Toggle label="Outdoor" hint="Watch for flash rust weather" {...field('outdoor')} />
       <TextField
         multiline
@@ -70,6 +72,7 @@ export function SitePanel() {
         placeholder="The customer sees this."
         {...field('description')}
       />
+      <Details />
     </Panel>
   );
 }

@@ -1,20 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
-import { withFields } from '../../rules/form/estimateForm';
+import { findItem, withFields } from '../../rules/form/lists';
 import { areaSummary } from '../../rules/form/summaries';
 import { isBlankSurface, typeArea } from '../../rules/form/surfaceForm';
-import { SURFACE_RATES } from '../../rules/pricing/surface';
+import { originalOf } from '../../rules/form/otherWays';
 import { formatArea } from '../../rules/text/format';
-import { changeSurface, currentSurface, useEstimateView } from '../../store/estimate';
+import { COMPLEXITIES, CONDITIONS } from '../../rules/trade';
+import { changeSurface, currentSurface, offerAnotherWay } from '../../store/estimate';
 import { Button } from '../common/Button';
 import { TextField } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
-import { RemoveButton } from '../common/RemovableList';
-import { RatesButton, SurfaceRates } from './Adjustments';
+import { FinishChoice } from './FinishChoice';
 import { MediaChoice } from './MediaChoice';
-import { RatedChoices } from './RatedChoices';
+import { RatedChoice } from './RatedChoice';
 import { Suggestion } from './Suggestion';
+import { OptionalSurface, OtherWayPrice, RemoveSurfaceButton } from './SurfaceOptions';
 import { UsedBefore } from './UsedBefore';
 
 // Apart from its panel, so that a keystroke redraws neither that nor the Measure button.
@@ -33,7 +34,7 @@ function AreaField({ id, ...props }) {
   );
 }
 
-function NameField({ id, autoFocus }) {
+function NameField({ id, autoFocus, isOtherWay }) {
   const { name = '' } = useSurfaceFields(id, 'name');
   const errors = useItemErrors(id, 'name');
   // The offers stay for as long as the name is the last thing typed, so they never move the area's field.
@@ -50,7 +51,7 @@ function NameField({ id, autoFocus }) {
     <>
       <TextField
         label="Surface name"
-        placeholder="Optional"
+        placeholder={isOtherWay ? 'The same' : 'Optional'}
         autoFocus={autoFocus}
         value={name}
         error={errors.name}
@@ -59,7 +60,7 @@ function NameField({ id, autoFocus }) {
           setOffers(true);
         }}
       />
-      {offers && (
+      {offers && !isOtherWay && (
         <UsedBefore
           kind="surface"
           text={name}
@@ -71,28 +72,15 @@ function NameField({ id, autoFocus }) {
   );
 }
 
-/** A lone surface has its rates under Price, with the rest. One of several has them here. */
-function OwnRates({ id }) {
-  const shown = useEstimateView(({ showsSurfaceRates }) => showsSurfaceRates);
-  const hasError = Object.values(useItemErrors(id, ...SURFACE_RATES)).some(Boolean);
-  return (
-    <>
-      <RatesButton of="this surface's" setting="showsSurfaceRates" hasError={hasError} />
-      {shown && <SurfaceRates id={id} />}
-    </>
-  );
-}
-
-export function SurfacePanel({ id, index, isAlone, areaRef, onRemove }) {
+export function SurfacePanel({ id, index, isAlone, areaRef }) {
   const navigation = useNavigation();
   const priceRef = useRef(null);
   const [opening] = useState(() => currentSurface(id));
   const [isNaming, setIsNaming] = useState(false);
   const hasName =
     !isAlone || isNaming || Boolean(opening.name) || Boolean(currentSurface(id)?.name);
-  const showsRates = useEstimateView((view) =>
-    isAlone ? view.showsRates : view.showsSurfaceRates,
-  );
+  const isOtherWay = useForm((form) => Boolean(originalOf(form.surfaces, findItem(form, 'surfaces', id))));
+  const { optional } = useSurfaceFields(id, 'optional');
 
   const aside = isAlone ? (
     !hasName && (
@@ -104,7 +92,7 @@ export function SurfacePanel({ id, index, isAlone, areaRef, onRemove }) {
       />
     )
   ) : (
-    <RemoveButton name={`surface ${index + 1}`} onPress={onRemove} />
+    <RemoveSurfaceButton id={id} index={index} />
   );
   return (
     <Panel
@@ -114,9 +102,9 @@ export function SurfacePanel({ id, index, isAlone, areaRef, onRemove }) {
       aside={aside}
     >
       {hasName && (
-        <NameField id={id} autoFocus={isNaming || (!isAlone && isBlankSurface(opening))} />
+        <NameField id={id} isOtherWay={isOtherWay} autoFocus={isNaming || (!isAlone && isBlankSurface(opening))} />
       )}
-      <AreaField
+      {isOtherWay ? <OtherWayPrice id={id} /> : <AreaField
         id={id}
         bare={!hasName}
         ref={areaRef}
@@ -130,11 +118,15 @@ export function SurfacePanel({ id, index, isAlone, areaRef, onRemove }) {
             onPress={() => navigation.navigate('Measure', { surfaceId: id })}
           />
         }
-      />
+      />}
       <MediaChoice id={id} priceRef={priceRef} />
-      <RatedChoices id={id} offersKeep={!showsRates} />
+      <RatedChoice id={id} title="Coating condition" names={CONDITIONS} rate="consumptionRate" />
+      <RatedChoice id={id} title="Complexity" names={COMPLEXITIES} rate="productionRate" />
       <Suggestion id={id} />
-      {!isAlone && <OwnRates id={id} />}
+      <FinishChoice id={id}>
+        {(!optional || isOtherWay) && <Button grow title="Offer another way" onPress={() => offerAnotherWay(id)} />}
+      </FinishChoice>
+      {!isOtherWay && <OptionalSurface id={id} />}
     </Panel>
   );
 }

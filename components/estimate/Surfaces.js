@@ -1,39 +1,34 @@
 import { useForm } from '../../hooks/useEstimateForm';
-import { insertItem, removeItem } from '../../rules/form/estimateForm';
+import { putBackSurface } from '../../rules/form/otherWays';
 import { foldedSurfaces } from '../../rules/form/summaries';
-import { surfaceTitle } from '../../rules/form/surfaceForm';
-import { changeForm, currentSurface, openSurface, useEstimateView } from '../../store/estimate';
-import { RemovableList } from '../common/RemovableList';
+import { surfaceTitle } from '../../rules/pricing/surface';
+import { changeForm, openSurface, useEstimateView } from '../../store/estimate';
 import { FoldedItem } from './FoldedItem';
+import { ItemList } from './ItemList';
 import { SurfacePanel } from './SurfacePanel';
 
-function remove(id) {
-  const surface = currentSurface(id);
-  changeForm(removeItem, 'surfaces', id);
-  return surface;
-}
-
-function putBack(surface, index) {
-  changeForm(insertItem, 'surfaces', surface, index);
+function putBack(surface) {
+  changeForm(putBackSurface, surface);
   openSurface(surface.id);
 }
 
 /** One surface is open at a time, and the rest fold to a row each. */
 export function Surfaces({ areaRef }) {
   const ids = useForm(({ surfaces }) => surfaces.map(({ id }) => id));
+  const removed = useForm((form) => form.removed);
   const openId = useEstimateView(({ openSurfaceId }) => openSurfaceId);
   // One selector serves every row, since each runs on every keystroke.
   const folded = useForm((form, settings) => foldedSurfaces(form, settings, openId));
   const isAlone = ids.length === 1;
   return (
-    <RemovableList ids={ids} nameOf={surfaceTitle} onRemove={remove} onPutBack={putBack}>
-      {(id, index, onRemove) =>
-        !folded[index] ? (
-          <SurfacePanel {...{ id, index, isAlone, areaRef, onRemove }} />
-        ) : (
+    <ItemList list="surfaces" {...{ ids, removed }} nameOf={surfaceTitle} onPutBack={putBack}>
+      {(id, index) =>
+        folded[index] ? (
           <FoldedItem {...folded[index]} id={id} onOpen={openSurface} />
+        ) : (
+          <SurfacePanel {...{ id, index, isAlone, areaRef }} />
         )
       }
-    </RemovableList>
+    </ItemList>
   );
 }

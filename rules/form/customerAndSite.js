@@ -1,7 +1,7 @@
 // Whom an estimate is for, and where.
 import { omit, pick } from '../objects.js';
 import { readEmail } from '../text/email.js';
-import { isPhoneNumber, searchText } from '../text/search.js';
+import { isPhoneNumber, searchText, searchWords } from '../text/search.js';
 import { asTyped } from './fieldReaders.js';
 
 export const NO_CUSTOMER = {
@@ -71,7 +71,7 @@ function siteForCustomer(form, lastJob) {
   return form.fix ? omit(NO_SITE, Object.keys(NO_LOCATION)) : NO_SITE;
 }
 
-/** A tax typed for this estimate waits while an exempt customer is chosen. */
+/** A tax typed for this estimate waits while its customer is exempt. */
 function taxFor({ adjusted, setAsideTax }, { taxExempt }) {
   const taxPct = adjusted.taxPct ?? setAsideTax ?? null;
   if (taxExempt) return { adjusted: omit(adjusted, ['taxPct']), setAsideTax: taxPct };
@@ -96,13 +96,35 @@ function fieldFor(search) {
   return readEmail(search) ? 'email' : 'name';
 }
 
-/** Goes on with any half-typed customer. What was searched for fills its field, if that is blank. */
+function isSearchedFor({ name, email, phone }, search) {
+  const words = [name, email, phone].flatMap(searchWords).join(' ');
+  return searchWords(search).every((word) => words.includes(word));
+}
+
+/** Goes on with a half-typed customer whom the search would find. Otherwise it starts one from the search. */
 export function startCustomer(form, id, search) {
-  const typed = form.newCustomer ?? form.setAsideCustomer ?? { name: '', email: '', phone: '' };
-  const field = fieldFor(search);
-  const newCustomer = { ...typed, [field]: typed[field] || search.trim() };
-  if (form.newCustomer) return { ...form, newCustomer };
-  return { ...form, ...siteForCustomer(form, null), ...NO_CUSTOMER, customerId: id, newCustomer };
+  const halfTyped = [form.newCustomer, form.setAsideCustomer].filter(Boolean);
+  const newCustomer = halfTyped.find((typed) => isSearchedFor(typed, search)) ?? {
+    name: '',
+    email: '',
+    phone: '',
+    [fieldFor(search)]: search.trim(),
+  };
+  if (newCustomer === form.newCustomer) return form;
+  return {
+    ...form,
+    ...siteForCustomer(form, null),
+    ...taxFor(form, newCustomer),
+    customerId: id,
+    taxExempt: false,
+    newCustomer,
+    setAsideCustomer: halfTyped.find((typed) => typed !== newCustomer) ?? null,
+  };
+}
+
+export function typeCustomer(form, fields) {
+  const newCustomer = { ...form.newCustomer, ...fields };
+  return { ...form, newCustomer, ...('taxExempt' in fields && taxFor(form, newCustomer)) };
 }
 
 /** Brings the form up to date with its stored customer, who is null once deleted. */

@@ -1,58 +1,74 @@
 // The estimate as it is being typed, and what the owner can do to it as a whole. Numbers stay text
-// here. One surface's actions are in surfaceForm.js, and the customer's in customerAndSite.js.
+// here. The files that it imports each hold one subject's part of the form, with its actions.
 import { Big } from 'big.js';
 import { dequal } from 'dequal';
-import { LIMITS, MAX_EXTRAS, MAX_SHAPES, MAX_SURFACES } from '../limits.js';
-import { omit, pick } from '../objects.js';
+import { LIMITS } from '../limits.js';
+import { memoize } from '../memoize.js';
+import { isEmpty, mapValues, omit, pick } from '../objects.js';
+import { isInBase } from '../pricing/options.js';
+import { effortOf, rateId } from '../pricing/settings.js';
 import { estimateOf } from '../pricing/storedPrice.js';
-import { refuseUnless } from '../refusal.js';
 import { readLimited } from '../text/numbers.js';
-import { LEAD_ITEMS } from '../trade.js';
 import { NO_CUSTOMER, NO_SITE, siteOf } from './customerAndSite.js';
+import { copiedDetails, NO_DETAILS, typedDetails } from './details.js';
 import { newExtra, typedExtra } from './extraForm.js';
 import { asTyped } from './fieldReaders.js';
-import { isNamedAs, leadAnswer, tonsOfWaste } from './leadPaint.js';
-import { readTypedPrice } from './mediaPrice.js';
+import { tonsOfWaste } from './leadPaint.js';
+import { insertItem } from './lists.js';
+import { priceDoubt, readTypedPrice } from './mediaPrice.js';
+import { withoutCopiedNames } from './otherWays.js';
 import { adjustRate, newSurface, resetRate, typedRates, typedSurface } from './surfaceForm.js';
+
+export { changeItem, findItem, insertItem, removeItem, withFields } from './lists.js';
 
 const MARKUP_STEP = 5;
 
-const ROOM = {
-  surfaces: [MAX_SURFACES, `An estimate holds ${MAX_SURFACES} surfaces at most.`],
-  extras: [MAX_EXTRAS, `An estimate holds ${MAX_EXTRAS} extras at most.`],
-  shapes: [MAX_SHAPES, `A surface holds ${MAX_SHAPES} shapes at most. Use Quantity for repeats.`],
-};
+const AS_STORED = [
+  'customerId',
+  'outdoor',
+  'jobType',
+  'presetId',
+  'notIncluded',
+  'taxExempt',
+  'pricesEachSurface',
+];
 
 export const blankForm = () => ({
   ...NO_CUSTOMER,
   ...NO_SITE,
+  ...NO_DETAILS,
   outdoor: true,
   description: '',
   jobType: null,
+  presetId: null,
   // There is always one to type in. Left blank beside extras, it is not priced.
   surfaces: [newSurface('first')],
   extras: [],
+  removed: [],
   notIncluded: [],
+  pricesEachSurface: false,
   setPrice: null,
   adjusted: {},
   setAsideTax: null,
-  // Prices typed for media that had none, by id, as rules/form/mediaPrice.js reads them.
+  // The first use of a media asks its price, and of a finish its effort. Save keeps them in Settings.
   mediaPrices: {},
+  efforts: {},
 });
 
 export function formEditing(job, settings) {
   const { surfaces, extras } = estimateOf(job);
-  const isLeadJob = job.notIncluded.length > 0 || extras.some(({ leadItem }) => leadItem);
-  const followsTons = ({ leadItem, quantity }) =>
-    leadItem === 'disposal' && surfaces.length > 0 && quantity === tonsOfWaste(surfaces);
+  const isLeadJob = job.notIncluded.length > 0 || extras.some(({ leadItems }) => leadItems.length > 0);
+  const followsTons = ({ leadItems, unit, quantity }) =>
+    leadItems.includes('disposal') && unit !== null && surfaces.length > 0 && quantity === tonsOfWaste(surfaces);
   return {
     ...blankForm(),
-    ...pick(job, ['customerId', 'outdoor', 'jobType', 'notIncluded', 'taxExempt']),
+    ...pick(job, AS_STORED),
     ...siteOf(job),
+    ...typedDetails(job),
     description: asTyped(job.description),
     surfaces:
       surfaces.length > 0
-        ? surfaces.map(typedSurface)
+        ? withoutCopiedNames(surfaces.map(typedSurface))
         : [
             newSurface('first', {
               ...settings.preset[job.jobType],
@@ -68,23 +84,25 @@ export function formEditing(job, settings) {
   };
 }
 
-/** A job's work, ready to be priced again at today's rates. */
+/** A job's work, ready to be priced again at today's rates, or at those that its preset sets. */
 export function formCopying(job, settings) {
   const form = formEditing(job, settings);
   return {
     ...form,
     surfaces: form.surfaces.map((surface) => ({ ...surface, adjusted: {} })),
-    adjusted: {},
+    ...copiedDetails(job),
+    adjusted: mapValues(settings.preset[job.presetId]?.rates ?? {}, asTyped),
     setPrice: null,
     copiedSetPrice: job.setPrice,
   };
 }
 
 /**
- * A form as it was left, with any field that it lacks at its default. A typed media price gives way
- * to one that has since been set in Settings.
+ * A form as it was left, with any field that it lacks at its default. A typed media price or effort
+ * gives way to one that has since been set in Settings.
  */
 export function formResuming(form, settings) {
+  const { efforts = {} } = form;
   const outdated = Object.keys(form.mediaPrices).filter((id) => {
     const price = settings.mediaType[id]?.pricePerLb;
     return price > 0 && price !== readTypedPrice(form.mediaPrices[id]).value;
@@ -92,8 +110,14 @@ export function formResuming(form, settings) {
   return {
     ...blankForm(),
     ...form,
+    presetId: form.presetId ?? form.jobType,
     surfaces: form.surfaces.map((surface) => ({ ...newSurface(), ...surface })),
     extras: form.extras.map((extra) => ({ ...newExtra(), ...extra })),
+    removed: (form.removed ?? []).map((removal) => ({
+      ...removal,
+      item: { ...(removal.list === 'extras' ? newExtra() : newSurface()), ...removal.item },
+    })),
+    efforts: omit(efforts, Object.keys(efforts).filter((finish) => effortOf(settings, finish))),
     mediaPrices: omit(form.mediaPrices, outdated),
   };
 }
@@ -101,70 +125,54 @@ export function formResuming(form, settings) {
 /** The customer's tax switch is not the owner's typing, so it does not count. */
 export const isSameTyping = (form, other) => dequal({ ...form, taxExempt: other.taxExempt }, other);
 
-export const withFields = (holder, fields) => ({ ...holder, ...fields });
-
-/** The form holds the lists 'surfaces' and 'extras', and a surface holds 'shapes'. */
-export const findItem = (holder, list, id) => holder[list].find((item) => item.id === id);
-
-export const changeItem = (holder, list, id, change, ...args) => ({
-  ...holder,
-  [list]: holder[list].map((item) => (item.id === id ? change(item, ...args) : item)),
-});
-
-export function insertItem(holder, list, item, index = holder[list].length) {
-  const items = holder[list];
-  const [most, message] = ROOM[list];
-  refuseUnless(items.length < most, message);
-  return { ...holder, [list]: [...items.slice(0, index), item, ...items.slice(index)] };
-}
-
-export const removeItem = (holder, list, id) => ({
-  ...holder,
-  [list]: holder[list].filter((item) => item.id !== id),
-});
-
 export const addSurface = (form, id) =>
-  insertItem(form, 'surfaces', newSurface(id, form.surfaces.at(-1)));
+  insertItem(form, 'surfaces', newSurface(id, form.surfaces.findLast(isInBase) ?? form.surfaces[0]));
 
 export const addExtra = (form, id) => insertItem(form, 'extras', newExtra(id));
 
-export const leaveOutLeadItem = (form, item) => ({
-  ...form,
-  extras: form.extras.map((extra) =>
-    isNamedAs(extra, item) ? { ...extra, leadItem: item } : extra,
-  ),
-  notIncluded: Object.keys(LEAD_ITEMS).filter(
-    (key) => key === item || form.notIncluded.includes(key),
-  ),
-});
-
-export function priceLeadItem(form, item, id) {
-  const included = { ...form, notIncluded: form.notIncluded.filter((key) => key !== item) };
-  if (leadAnswer(included, item)) return included;
-  return insertItem(included, 'extras', {
-    ...newExtra(id),
-    description: LEAD_ITEMS[item],
-    leadItem: item,
-    // A quantity of null follows the tons of media until the owner types one.
-    ...(item === 'disposal' && { quantity: null, unit: 'ton' }),
-  });
-}
-
+/** `typed` is as rules/form/mediaPrice.js reads it, with `isConfirmed` once the owner has stood by a high price. */
 export const typeMediaPrice = (form, mediaTypeId, typed) => ({
   ...form,
   mediaPrices: { ...form.mediaPrices, [mediaTypeId]: typed },
 });
 
-/** The changes to Media prices that Save makes. Pricing a media that was removed brings it back. */
-export const typedMediaPrices = ({ mediaPrices }) =>
+export const typeEffort = (form, finish, text) => ({
+  ...form,
+  efforts: { ...form.efforts, [finish]: text },
+});
+
+const effortRecords = (efforts) =>
   Object.fromEntries(
-    Object.entries(mediaPrices)
-      .map(([id, typed]) => [
-        id,
-        { pricePerLb: readTypedPrice(typed).value, boughtBy: typed.boughtBy },
-      ])
-      .filter(([, { pricePerLb }]) => pricePerLb > 0),
+    Object.entries(efforts).flatMap(([key, text]) => {
+      const { value } = readLimited('effort', text);
+      return value ? [[rateId('effort', key), { kind: 'effort', key, value }]] : [];
+    }),
   );
+
+const mediaRecords = (mediaPrices) =>
+  Object.fromEntries(
+    Object.entries(mediaPrices).flatMap(([id, typed]) => {
+      const { value } = readTypedPrice(typed);
+      const isSound = value > 0 && (typed.isConfirmed || !priceDoubt(typed));
+      return isSound ? [[id, { pricePerLb: value, boughtBy: typed.boughtBy }]] : [];
+    }),
+  );
+
+/** What Save keeps in Settings, by kind and id. Pricing a media that was removed brings it back. */
+export const typedSettings = (form) => ({
+  mediaType: mediaRecords(form.mediaPrices),
+  rateTable: effortRecords(form.efforts),
+});
+
+const withEfforts = memoize((efforts, settings) => ({
+  ...settings,
+  efforts,
+  rateTable: { ...settings.rateTable, ...effortRecords(efforts) },
+}));
+
+/** The settings that price this form: the saved ones, with the `efforts` typed here laid over them. */
+export const formSettings = ({ efforts }, settings) =>
+  isEmpty(efforts) || settings.efforts === efforts ? settings : withEfforts(efforts, settings);
 
 export function stepMarkup(form, usualPct, direction) {
   const { min, max } = LIMITS.markupPct;

@@ -3,26 +3,29 @@ import { memoize } from '../memoize.js';
 import { isEmpty, mapValues, omit, pick } from '../objects.js';
 import { measure } from '../pricing/measure.js';
 import { JOB_RATES, priceJob } from '../pricing/priceJob.js';
+import { isInBase } from '../pricing/options.js';
 import { SURFACE_RATES } from '../pricing/surface.js';
 import { RATE_LABELS } from '../pricing/rateLabels.js';
-import { jobRates, nameOfMedia, surfaceRates } from '../pricing/settings.js';
+import { effortOf, jobRates, nameOfMedia, surfaceRates } from '../pricing/settings.js';
 import { storedPrice } from '../pricing/storedPrice.js';
 import { readLimited } from '../text/numbers.js';
-import { MEDIA } from '../trade.js';
+import { FINISHES, MEDIA } from '../trade.js';
 import { EXTRA_FORM, extraFrom, PLAIN_EXTRA } from './extraForm.js';
-import { asTyped, readFields } from './fieldReaders.js';
-import { hasLead, includedExtras, leadAnswer, tonsOfWaste } from './leadPaint.js';
-import { asksMediaPrice, readTypedPrice } from './mediaPrice.js';
+import { asSwitched, asTyped, readFields } from './fieldReaders.js';
+import { formSettings } from './estimateForm.js';
+import { extrasWithCovers, hasLead, leadAnswer, namesLeadItem, tonsOfWaste } from './leadPaint.js';
+import { resolvedSurfaces } from './otherWays.js';
+import { asksMediaPrice, priceDoubt, readTypedPrice } from './mediaPrice.js';
 import { isTaxExempt } from './customerAndSite.js';
 import { areaOf, isBlankSurface, isTyped, PLAIN_SURFACE, SURFACE_FORM } from './surfaceForm.js';
 
 // These stop Save, but not the total.
-const WORDS = ['name', 'description', 'unit'];
+const WORDS = ['name', 'description', 'unit', 'priceDoubt'];
 
 /** The `usual` rates, with those that were adjusted read over them. */
 function readRates(keys, usual, adjusted) {
   const adjustedRates = keys.filter((key) => key in adjusted);
-  const readers = mapValues(pick({}, adjustedRates), (_, key) => (text) => readLimited(key, text));
+  const readers = mapValues(pick({}, adjustedRates), (_, key) => typeof usual[key] === 'boolean' ? asSwitched : (text) => readLimited(key, text));
   const { values, errors } = readFields(readers, adjusted);
   return { values: { ...usual, ...values, adjustedRates }, errors };
 }
@@ -39,19 +42,29 @@ function readMediaPrice(typed, name) {
   return { error: `Enter what ${name.toLowerCase()} costs, or choose No charge for media.` };
 }
 
-const readSurface = memoize((surface, mediaPrices, settings) => {
-  const { mediaTypeId, adjusted } = surface;
+function readEffort(finish, settings) {
+  const text = settings.efforts?.[finish];
+  if (text?.trim()) return readLimited('effort', text);
+  const isKnown = text === undefined && effortOf(settings, finish);
+  return isKnown ? {} : { error: `Say how long ${FINISHES[finish].grade} takes, or tap The same.` };
+}
+
+const readSurface = memoize((surface, mediaPrices, presetId, settings) => {
+  const { mediaTypeId, finish, adjusted } = surface;
+  const typedPrice = mediaPrices[mediaTypeId];
   const mediaName = nameOfMedia(settings, surface);
   const asks = asksMediaPrice(mediaTypeId, mediaPrices, settings) && !('pricePerLb' in adjusted);
   const typed = readFields(
     {
       area: () => readArea(surface),
       ...SURFACE_FORM,
-      ...(asks && { mediaPrice: () => readMediaPrice(mediaPrices[mediaTypeId], mediaName) }),
+      ...(asks && { mediaPrice: () => readMediaPrice(typedPrice, mediaName) }),
+      ...(asks && typedPrice && !typedPrice.isConfirmed && { priceDoubt: () => ({ error: priceDoubt(typedPrice, mediaName) }) }),
+      ...(finish && { effort: () => readEffort(finish, settings) }),
     },
     surface,
   );
-  const rates = readRates(SURFACE_RATES, surfaceRates(settings, surface), adjusted);
+  const rates = readRates(SURFACE_RATES, surfaceRates(settings, { ...surface, presetId }), adjusted);
   return {
     errors: { ...typed.errors, ...rates.errors },
     value: {
@@ -74,17 +87,18 @@ const readExtra = memoize((extra, quantity) => {
   };
 });
 
-const isBlankExtra = ({ description, unitPrice, leadItem }) =>
-  !leadItem && !description.trim() && !unitPrice.trim();
+const isBlankExtra = ({ description, unitPrice, leadItems }) =>
+  leadItems.length === 0 && !description.trim() && !unitPrice.trim();
 
 /** The surfaces and extras that count. A lone blank surface does not, beside an extra that is work. */
 function partsOf(form) {
-  const extras = includedExtras(form).filter((extra) => !isBlankExtra(extra));
+  const isLeadJob = hasLead(form.surfaces);
+  const typed = isLeadJob ? extrasWithCovers(form) : form.extras;
+  const extras = typed.filter((extra) => !isBlankExtra(extra));
+  const isWork = (extra) => isInBase(extra) && !extra.discount && !(isLeadJob && namesLeadItem(extra));
   const isExtrasAlone =
-    form.surfaces.length === 1 &&
-    isBlankSurface(form.surfaces[0]) &&
-    extras.some(({ discount, leadItem }) => !discount && !leadItem);
-  return { surfaces: isExtrasAlone ? [] : form.surfaces, extras };
+    form.surfaces.length === 1 && isBlankSurface(form.surfaces[0]) && extras.some(isWork);
+  return { surfaces: isExtrasAlone ? [] : resolvedSurfaces(form.surfaces), extras };
 }
 
 const firstFigureIn = (errors) => Object.keys(errors).find((field) => !WORDS.includes(field));
@@ -92,9 +106,10 @@ const firstFigureIn = (errors) => Object.keys(errors).find((field) => !WORDS.inc
 function surfaceNeeds({ errors }, surface, index, count) {
   const field = firstFigureIn(errors);
   if (!field) return null;
+  if (field === 'effort') return `How long is ${FINISHES[surface.finish].grade}?`;
   if (count > 1) return `Finish surface ${index + 1}`;
   if (field === 'area')
-    return isBlankSurface({ ...surface, name: '' }) ? 'Enter the area' : 'Check the area';
+    return isBlankSurface({ ...surface, name: '', awaitsArea: false }) ? 'Enter the area' : 'Check the area';
   return field === 'mediaPrice' ? 'Enter the media price' : checkRate(field);
 }
 
@@ -120,9 +135,10 @@ function readTerms(form, settings) {
  * - `job` is the fields to store, and `price` its lines.
  * - Those two are null while something is `needed`, which says what in a few words.
  */
-export const quote = memoize((form, settings) => {
+export const quote = memoize((form, savedSettings) => {
+  const settings = formSettings(form, savedSettings);
   const parts = partsOf(form);
-  const surfaces = parts.surfaces.map((each) => readSurface(each, form.mediaPrices, settings));
+  const surfaces = parts.surfaces.map((each) => readSurface(each, form.mediaPrices, form.presetId, settings));
   const surfaceNeed = form.jobType
     ? surfaces
         .map((read, index) => surfaceNeeds(read, parts.surfaces[index], index, surfaces.length))
@@ -151,7 +167,8 @@ export const quote = memoize((form, settings) => {
   if (needed) return { ...unpriced, needed };
 
   const estimate = {
-    jobType: form.jobType,
+    ...pick(form, ['jobType', 'presetId']),
+    pricesEachSurface: form.pricesEachSurface && parts.surfaces.filter(isInBase).length > 1,
     surfaces: valuesOf(surfaces),
     extras: valuesOf(extras),
     notIncluded: form.notIncluded.filter(
@@ -162,7 +179,8 @@ export const quote = memoize((form, settings) => {
   const { price, problem } = tryPrice(estimate);
   if (problem) {
     const hasDiscount = estimate.extras.some(({ unitPrice }) => unitPrice < 0);
-    const toCheck = hasDiscount ? 'Check the discount' : 'See why under Price';
+    const hasBase = [...parts.surfaces, ...parts.extras].some(isInBase);
+    const toCheck = hasDiscount && hasBase ? 'Check the discount' : 'See why under Price';
     return { ...unpriced, errors: { price: problem }, needed: toCheck };
   }
   return { ...unpriced, price, job: storedPrice(estimate, price), needed: null };

@@ -1,14 +1,14 @@
 // Why a saved Draft's total has moved by the time that it is edited.
+import { dequal } from 'dequal';
 import { memoize } from '../memoize.js';
 import { JOB_RATES } from '../pricing/priceJob.js';
-import { SURFACE_RATES, CHOICES } from '../pricing/surface.js';
+import { SURFACE_RATES, CHOICES, surfaceTitle } from '../pricing/surface.js';
 import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import { jobRates, surfaceRates } from '../pricing/settings.js';
 import { formatMoney } from '../text/format.js';
 import { findItem, formEditing } from './estimateForm.js';
 import { quote, tryPrice } from './quote.js';
 import { isTaxExempt } from './customerAndSite.js';
-import { surfaceTitle } from './surfaceForm.js';
 
 /** The rates that were not adjusted, then or now, and that today differ from the saved ones. */
 const movedRates = (keys, saved, typed, today) =>
@@ -22,9 +22,9 @@ const movedRates = (keys, saved, typed, today) =>
 function movesOf(job, form, settings) {
   const onSurfaces = job.surfaces.flatMap((saved, index, all) => {
     const typed = findItem(form, 'surfaces', saved.id);
-    if (!typed || CHOICES.some((key) => typed[key] !== saved[key])) return [];
+    if (!typed || form.presetId !== job.presetId || CHOICES.some((key) => typed[key] !== saved[key])) return [];
     const of = all.length > 1 ? `, ${surfaceTitle(saved, index)}` : '';
-    return movedRates(SURFACE_RATES, saved, typed, surfaceRates(settings, typed)).map((move) => ({
+    return movedRates(SURFACE_RATES, saved, typed, surfaceRates(settings, { ...typed, presetId: form.presetId })).map((move) => ({
       ...move,
       surfaceId: saved.id,
       of,
@@ -56,7 +56,7 @@ function totalsOf(job, form, settings) {
 // Judged on the job as saved, so that the notice does not come and go above the field being typed in.
 const movesSavedTotal = memoize((job, settings, taxExempt) => {
   const { price } = quote({ ...formEditing(job, settings), taxExempt }, settings);
-  return price?.total !== job.total;
+  return price?.total !== job.total || !dequal(price.optionAmounts, job.lines.optionAmounts);
 });
 
 /** The lines of the notice, true of the form as it now stands, or null where there is nothing to say. */
@@ -67,6 +67,7 @@ export function rateNotice(job, form, settings) {
       `${RATE_LABELS[key].label}${of}: ${formatRate(key, was)} is now ${formatRate(key, is)}.`,
   );
   if (job.addedWork.length > 0) reasons.push('Added work is now priced with the rest.');
+  if (job.takenIds.length > 0) reasons.push('The options that were taken are on offer again.');
   if (reasons.length === 0) return null;
   const [then, now] = totalsOf(job, form, settings)?.map(formatMoney) ?? [];
   if (!now) return [...reasons, 'The new total will show here.'];

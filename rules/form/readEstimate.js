@@ -7,9 +7,10 @@ import { NOTHING_ON_TOP } from '../pricing/bill.js';
 import { estimateOf, PRICE_FIELDS, TOTAL_FIELDS } from '../pricing/storedPrice.js';
 import { refuseUnless } from '../refusal.js';
 import { LEAD_ITEMS } from '../trade.js';
-import { findItem } from './estimateForm.js';
+import { DETAILS_FORM, readDetails } from './details.js';
+import { findItem } from './lists.js';
 import { optionalText, readFields } from './fieldReaders.js';
-import { hasLead, leadAnswer } from './leadPaint.js';
+import { hasLead, leadAnswer, strayLeadExtras } from './leadPaint.js';
 import { CUSTOMER_FORM } from './plainForms.js';
 import { quote } from './quote.js';
 import { isLocationInDoubt } from './customerAndSite.js';
@@ -20,9 +21,7 @@ const WORDS = { siteAddress: optionalText('address'), description: optionalText(
 const FIELD_GROUPS = [
   [...PRICE_FIELDS, ...TOTAL_FIELDS, ...Object.keys(NOTHING_ON_TOP)],
   ['siteAddress', 'lat', 'lon'],
-  ['customerId'],
-  ['outdoor'],
-  ['description'],
+  ...['customerId', 'outdoor', 'description', ...Object.keys(DETAILS_FORM)].map((key) => [key]),
 ];
 
 const unansweredLead = (form) =>
@@ -35,18 +34,21 @@ export const readEstimate = memoize((form, settings) => {
   const priced = quote(form, settings);
   const customer = form.newCustomer && readFields(CUSTOMER_FORM, form.newCustomer);
   const words = readFields(WORDS, form);
+  const details = readDetails(form, settings, priced.price?.total);
   const errors = {
     ...(form.customerId ? customer?.errors : { customerId: 'Choose a customer.' }),
     ...priced.errors,
     ...Object.fromEntries(unansweredLead(form)),
+    ...(strayLeadExtras(form).length > 0 && { strayLead: 'Keep this charge, or remove it.' }),
     ...words.errors,
+    ...details.errors,
     ...(isLocationInDoubt(form) && { location: 'Keep the GPS location, or remove it.' }),
   };
   const isWhole = [{ errors }, ...Object.values(priced.items)].every((read) =>
     isEmpty(read.errors),
   );
   const fields = isWhole
-    ? { ...priced.job, ...words.values, ...pick(form, ['customerId', 'lat', 'lon', 'outdoor']) }
+    ? { ...priced.job, ...words.values, ...details.values, ...pick(form, ['customerId', 'lat', 'lon', 'outdoor']) }
     : null;
   return { errors, fields, newCustomer: customer?.values };
 });

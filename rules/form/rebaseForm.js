@@ -4,12 +4,13 @@ import { dequal } from 'dequal';
 import { omit, pick } from '../objects.js';
 import { EXTRA_FIELDS } from '../pricing/extra.js';
 import { estimateOf } from '../pricing/storedPrice.js';
-import { CHOICES, SURFACE_FIELDS } from '../pricing/surface.js';
+import { CHOICES, SURFACE_FIELDS, surfaceTitle } from '../pricing/surface.js';
 import { job as jobKind } from '../records/kinds/job.js';
 import { NO_SITE } from './customerAndSite.js';
-import { findItem, formEditing } from './estimateForm.js';
+import { formEditing } from './estimateForm.js';
+import { findItem } from './lists.js';
 import { extraTitle } from './extraForm.js';
-import { choose, surfaceTitle } from './surfaceForm.js';
+import { choose } from './surfaceForm.js';
 
 // Fields that mean something only together, by the stored field that they make.
 const GROUPS = {
@@ -17,6 +18,8 @@ const GROUPS = {
   areaSqft: ['area', 'typedOver', 'shapes'],
   mediaTypeId: ['mediaTypeId', 'mediaName'],
   unitPrice: ['unitPrice', 'discount'],
+  deposit: ['deposit', 'depositBy'],
+  jobType: ['jobType', 'presetId'],
 };
 
 const NEVER_STORED = ['pastAddress', 'locatedAddress', 'fix'];
@@ -60,7 +63,7 @@ const LISTS = {
 const clashLine = (what, theirs) => `${what}: the other phone has ${theirs}.`;
 
 const inWords = (value, write = String, ...more) =>
-  value === null || value === undefined ? 'none' : write(value, ...more);
+  value === null || value === undefined ? 'none' : write(value, ...more) || 'none';
 
 function rebaseList(list, forms, job, tell) {
   const { fields, titleOf, rebase } = LISTS[list];

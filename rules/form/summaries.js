@@ -5,12 +5,13 @@ import { measure } from '../pricing/measure.js';
 import { extraAmount } from '../pricing/extra.js';
 import { formatCombination } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
-import { countOf, formatArea, formatMoney } from '../text/format.js';
-import { includedExtras } from './leadPaint.js';
-import { findItem } from './estimateForm.js';
+import { surfaceTitle } from '../pricing/surface.js';
+import { countOf, formatArea, formatMoney, joinWithDots } from '../text/format.js';
 import { extraTitle } from './extraForm.js';
+import { findItem } from './lists.js';
+import { originalOf, resolvedSurfaces } from './otherWays.js';
 import { quote } from './quote.js';
-import { areaOf, isTyped, surfaceTitle } from './surfaceForm.js';
+import { adjustRate, areaOf, isBlankSurface, isTyped } from './surfaceForm.js';
 
 const firstError = (read) => Object.values(read?.errors ?? {})[0];
 
@@ -35,38 +36,87 @@ export function areaSummary(form, settings, id) {
   };
 }
 
-const summarizeSurface = memoize((surface, read, settings, index) => ({
-  title: surfaceTitle(surface, index),
-  amount: read.value.areaSqft && formatArea(read.value.areaSqft),
-  detail: surface.mediaTypeId && formatCombination(nameOfMedia(settings, surface), surface),
-  error: firstError(read),
-}));
+/** What an option does to the price, before tax. */
+export const optionInWords = (amount) =>
+  `${amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(amount))}`;
 
-/** A summary of each surface, with null for the one that is open. Each stays the same object until it changes. */
-export function foldedSurfaces(form, settings, openId) {
-  const { items } = quote(form, settings);
-  const isOpen = ({ id }) => id === openId || form.surfaces.length === 1;
-  return form.surfaces.map((surface, index) =>
-    isOpen(surface) ? null : summarizeSurface(surface, items[surface.id], settings, index),
-  );
+/** "Optional", or "Instead of Beams" */
+export function optionRole(surfaces, surface) {
+  const original = originalOf(surfaces, surface);
+  return original ? `Instead of ${surfaceTitle(original, surfaces.indexOf(original))}` : 'Optional';
 }
 
-const summarizeExtra = memoize((extra, read, index) => {
-  const isPriced = read?.value.quantity !== undefined && read.value.unitPrice !== undefined;
+/** The `label` and live `amount` of an optional surface. */
+export function optionSummary(form, settings, id) {
+  const amount = quote(form, settings).price?.optionAmounts[id];
   return {
-    title: extraTitle(extra, index),
-    amount: isPriced && formatMoney(extraAmount(read.value)),
-    detail: read ? isPriced && extraWorking(read.value) : 'Blank, so left out',
+    label: optionRole(form.surfaces, findItem(form, 'surfaces', id)),
+    amount: amount === undefined ? '' : optionInWords(amount),
+  };
+}
+
+const summarizeSurface = memoize((surface, read, settings, index, role, amount) => {
+  const area = read.value.areaSqft && formatArea(read.value.areaSqft);
+  const work = surface.mediaTypeId && formatCombination(nameOfMedia(settings, surface), surface);
+  return {
+    title: surfaceTitle(surface, index),
+    amount: role ? amount !== undefined && optionInWords(amount) : area,
+    detail: joinWithDots(role, role && area, work),
     error: firstError(read),
   };
 });
 
-/** As foldedSurfaces, for the extras that are in sight. */
-export function foldedExtras(form, settings, openId) {
+const NO_SURFACE = { title: 'No surface', detail: 'Extras alone. Tap to add an area.' };
+
+/** A summary of each surface, with null for the one that is open. Each stays the same object until it changes. */
+export function foldedSurfaces(form, settings, openId) {
+  const { items, price } = quote(form, settings);
+  const surfaces = resolvedSurfaces(form.surfaces);
+  return surfaces.map((surface, index) => {
+    const { id, optional } = surface;
+    if (id === openId) return null;
+    if (surfaces.length === 1) return isSurfaceAside(form, settings) ? NO_SURFACE : null;
+    const role = optional && optionRole(surfaces, surface);
+    return summarizeSurface(surface, items[id], settings, index, role, price?.optionAmounts[id]);
+  });
+}
+
+/** True where the one surface is left blank beside extras, which may then be all that is quoted. */
+export function isSurfaceAside(form, settings) {
+  const [surface, ...more] = form.surfaces;
+  if (more.length > 0 || !isBlankSurface(surface)) return false;
   const { items } = quote(form, settings);
-  return includedExtras(form).map((extra, index) =>
-    extra.id === openId ? null : summarizeExtra(extra, items[extra.id], index),
-  );
+  return !items[surface.id] || form.extras.some(({ id }) => !items[id]);
+}
+
+const summarizeExtra = memoize((extra, read, index) => {
+  const isPriced = read?.value.quantity !== undefined && read.value.unitPrice !== undefined;
+  const inWords = extra.optional ? optionInWords : formatMoney;
+  return {
+    title: extraTitle(extra, index),
+    amount: isPriced && inWords(extraAmount(read.value).toNumber()),
+    detail: read
+      ? joinWithDots(extra.optional && 'Optional', isPriced && extraWorking(read.value))
+      : 'Blank, so left out',
+    error: firstError(read),
+  };
+});
+
+export function extraSummary(form, settings, index) {
+  const extra = form.extras[index];
+  return summarizeExtra(extra, quote(form, settings).items[extra.id], index);
+}
+
+/** As foldedSurfaces, for the extras. */
+export const foldedExtras = (form, settings, openId) =>
+  form.extras.map(({ id }, index) => (id === openId ? null : extraSummary(form, settings, index)));
+
+/** `{ days, total }` where charging travel and setup for each day would raise the total, or else null. */
+export function eachDayOffer(form, settings) {
+  const { job, price } = quote(form, settings);
+  if (!job || price.days < 2 || job.chargesEachDay) return null;
+  const total = quote(adjustRate(form, 'chargesEachDay', true), settings).price?.total;
+  return total > price.total ? { days: price.days, total } : null;
 }
 
 export function extraAsShown(form, settings, id) {

@@ -2,7 +2,7 @@
 import { mapValues, omit, pick } from '../objects.js';
 import { measure } from '../pricing/measure.js';
 import { usualRate } from '../pricing/settings.js';
-import { CHOICES, RATE_OF_CHOICE, SURFACE_FIELDS, SURFACE_RATES } from '../pricing/surface.js';
+import { CHOICES, likeWorkOf, RATE_OF_CHOICE, SURFACE_FIELDS, SURFACE_RATES } from '../pricing/surface.js';
 import { readLimited } from '../text/numbers.js';
 import { asTyped, defaultsOf, optionalName } from './fieldReaders.js';
 
@@ -29,6 +29,7 @@ export const newSurface = (id, like = {}) => ({
   area: '',
   typedOver: null,
   shapes: [],
+  removed: [],
   adjusted: like.adjusted ?? {},
 });
 
@@ -73,11 +74,14 @@ export function typedSurface(stored) {
   return withArea(surface, asTyped(stored.areaSqft), stored.shapes);
 }
 
-/** Another media, condition or complexity drops the adjustment of its rate. */
+/** A rate that was adjusted for one kind of work does not follow to another. A choice that was yet to be made is no other work. */
 export function choose(surface, choices) {
   const changed = Object.keys(choices).filter((key) => choices[key] !== surface[key]);
   if (changed.length === 0) return surface;
-  const dropped = changed.filter((key) => surface[key]).map((key) => RATE_OF_CHOICE[key]);
+  const remade = changed.filter((key) => surface[key] || !(key in RATE_OF_CHOICE));
+  const dropped = SURFACE_RATES.filter((rate) =>
+    remade.some((key) => RATE_OF_CHOICE[key] === rate || likeWorkOf(rate).includes(key)),
+  );
   return {
     ...surface,
     ...choices,
@@ -111,7 +115,6 @@ export const waivesMedia = (surface) => surface.adjusted.pricePerLb === '0';
 export const waiveMedia = (surface, waived) =>
   waived ? adjustRate(surface, 'pricePerLb', '0') : resetRate(surface, 'pricePerLb');
 
+/** A preset's surface that `awaitsArea` is not blank, so its extras are not quoted without it. */
 export const isBlankSurface = (surface) =>
-  !surface.name.trim() && !surface.area.trim() && surface.shapes.length === 0;
-
-export const surfaceTitle = ({ name }, index) => name?.trim() || `Surface ${index + 1}`;
+  !surface.awaitsArea && !surface.name.trim() && !surface.area.trim() && surface.shapes.length === 0;

@@ -16,6 +16,7 @@ import { Surfaces } from '../../components/estimate/Surfaces';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
 import { useForm } from '../../hooks/useEstimateForm';
 import { quote } from '../../rules/form/quote';
+import { isSurfaceAside } from '../../rules/form/summaries';
 import { areaOf } from '../../rules/form/surfaceForm';
 import { totalCaption } from '../../rules/pricing/breakdown';
 import { formatMoney } from '../../rules/text/format';
@@ -27,10 +28,12 @@ import {
   hasUnsavedEdit,
   locateIfUsual,
   openEstimate,
+  openSurface,
   saveEstimate,
   startOver,
   useEstimate,
 } from '../../store/estimate';
+import { useSettings } from '../../store/settings';
 
 const OPEN_JOB = (navigation, jobId) => navigation.replace('Job', { jobId });
 
@@ -71,6 +74,7 @@ function SaveBar({ isEdit }) {
 export function EstimateScreen({ route }) {
   const { editId, copyId } = route.params ?? {};
   const [openings, setOpenings] = useState(0);
+  const [areaOffers, setAreaOffers] = useState(0);
   const attempts = useEstimate((estimate) => estimate.attempts);
   const areaInput = useRef(null);
   const title = editId ? 'Edit estimate' : 'New estimate';
@@ -84,11 +88,20 @@ export function EstimateScreen({ route }) {
     openEstimate({ editId, copyId }).then(opened, showFailure);
   }, [editId, copyId]);
 
+  // After the draw, since a preset may bring a surface of its own.
+  useEffect(() => {
+    if (areaOffers > 0) areaInput.current?.focus();
+  }, [areaOffers]);
+
   // An area kept from last time is likely another job's, so typing replaces it too.
   function offerArea() {
-    const { surfaces } = currentForm();
-    const isWanted = useEstimate.getState().resumed || !areaOf(surfaces[0]);
-    if (surfaces.length === 1 && isWanted) areaInput.current.focus();
+    const form = currentForm();
+    const { surfaces } = form;
+    const isLeftOver = useEstimate.getState().resumed && surfaces.length === 1;
+    const wanting = surfaces.find((surface) => !surface.insteadOf && (isLeftOver || !areaOf(surface)));
+    const id = isSurfaceAside(form, useSettings.getState()) ? null : (wanting?.id ?? null);
+    openSurface(id);
+    if (id) setAreaOffers((count) => count + 1);
   }
 
   if (openings === 0) return <Page title={title} />;

@@ -5,7 +5,7 @@ import { FieldFrame } from '../../components/common/fields/FieldFrame';
 import { Row } from '../../components/common/layout';
 import { Page } from '../../components/common/Page';
 import { Panel } from '../../components/common/Panel';
-import { RemovableList } from '../../components/common/RemovableList';
+import { ItemList } from '../../components/estimate/ItemList';
 import { Offer } from '../../components/estimate/Offer';
 import { ShapePanel } from '../../components/estimate/ShapePanel';
 import { Reading, TotalBar } from '../../components/estimate/TotalBar';
@@ -14,9 +14,10 @@ import {
   changeItem,
   findItem,
   insertItem,
+  putBackItem,
   removeItem,
   withFields,
-} from '../../rules/form/estimateForm';
+} from '../../rules/form/lists';
 import { followShapes, isTyped } from '../../rules/form/surfaceForm';
 import { measure, newShape, SHAPES } from '../../rules/pricing/measure';
 import { countOf, formatArea } from '../../rules/text/format';
@@ -46,11 +47,6 @@ export function MeasureScreen({ navigation, route }) {
     setAttempts(0);
   }
 
-  function remove(id) {
-    change(removeItem, id);
-    return findItem(surface, 'shapes', id);
-  }
-
   const footer = (
     <TotalBar
       actionTitle="Done"
@@ -67,23 +63,23 @@ export function MeasureScreen({ navigation, route }) {
 
   return (
     <Page title="Measure" attempts={attempts} footer={footer}>
-      <RemovableList
+      <ItemList
+ list="shapes" removed={surface.removed}
         ids={shapes.map(({ id }) => id)}
         nameOf={(shape, index) => `shape ${index + 1}, ${SHAPES[shape.kind].label}`}
-        onRemove={remove}
-        onPutBack={(shape, index) => change(insertItem, shape, index)}
+        onPutBack={(shape) => change(putBackItem, shape)}
       >
-        {(id, index, onRemove) => (
+        {(id, index) => (
           <ShapePanel
             shape={shapes[index]}
             part={parts[index]}
             position={index + 1}
             isNew={id === addedId}
             onChange={(fields) => change(changeItem, id, withFields, fields)}
-            onRemove={onRemove}
+            onRemove={() => change(removeItem, id)}
           />
         )}
-      </RemovableList>
+      </ItemList>
       {isFinished && problem && <FieldFrame eager error={problem} />}
       {areaSqft && isTyped(surface) && area !== String(areaSqft) && (
         <Offer
