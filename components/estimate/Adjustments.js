@@ -26,7 +26,8 @@ import { Toggle } from '../common/fields/Toggle';
 /** A rate of the form or of a surface, to which `change` applies a change. `working` is how the usual one came about. */
 function Adjustment({ rate, usual, working, adjusted, change, ...props }) {
   const isAdjusted = rate in adjusted;
-  const usually = usual !== undefined && `${RATE_SOURCES.adjusted}. Usually ${formatRate(rate, usual)}`;
+  const usually =
+    usual !== undefined && `${RATE_SOURCES.adjusted}. Usually ${formatRate(rate, usual)}`;
   const label = `Reset ${RATE_LABELS[rate].label.toLowerCase()}`;
   return (
     <RateField

@@ -1,5 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useChosenCustomer, useForm, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
+import {
+  useChosenCustomer,
+  useForm,
+  useFormErrors,
+  useFormFields,
+} from '../../hooks/useEstimateForm';
 import { isTaxExempt, typeCustomer } from '../../rules/form/customerAndSite';
 import { resetRate } from '../../rules/form/surfaceForm';
 import { joinWithDots } from '../../rules/text/format';
@@ -18,7 +23,14 @@ function TaxOnExempt() {
   const tax = useForm((form) => isTaxExempt(form) && form.adjusted.taxPct);
   if (!tax || !/[1-9]/.test(tax)) return null;
   return (
-    <Offer label="Tax on an exempt customer" tone="caution" lines={['This customer is tax exempt.', 'A tax that was typed on this estimate still applies.']}>
+    <Offer
+      label="Tax on an exempt customer"
+      tone="caution"
+      lines={[
+        'This customer is tax exempt.',
+        'A tax that was typed on this estimate still applies.',
+      ]}
+    >
       <Button grow title="Take the tax off" onPress={() => changeForm(resetRate, 'taxPct')} />
     </Offer>
   );

@@ -1,6 +1,11 @@
 import { useState } from 'react';
 import { useForm, useFormErrors } from '../../hooks/useEstimateForm';
-import { DETAILS_FORM, detailsAsShown, detailsInWords, readDetails } from '../../rules/form/details';
+import {
+  DETAILS_FORM,
+  detailsAsShown,
+  detailsInWords,
+  readDetails,
+} from '../../rules/form/details';
 import { pick } from '../../rules/objects';
 import { setFields } from '../../store/estimate';
 import { Button } from '../common/Button';
@@ -49,7 +54,12 @@ export function Details() {
   if (isOpen) {
     return (
       <>
-        <Button look="link" icon="chevron-up" title="Hide details" onPress={() => setIsOpen(false)} />
+        <Button
+          look="link"
+          icon="chevron-up"
+          title="Hide details"
+          onPress={() => setIsOpen(false)}
+        />
         <DetailFields errors={errors} />
       </>
     );

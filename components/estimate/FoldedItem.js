@@ -9,9 +9,22 @@ import { PressTarget } from '../common/PressTarget';
  * A part of the form that is not being typed in. What is wrong with it stays in sight. It is as
  * few views as can be, since a form may hold seventy and each adds to the cost of every frame.
  */
-export const FoldedItem = memo(function FoldedItem({ id, label, title, amount, note, detail, error, onOpen }) {
+export const FoldedItem = memo(function FoldedItem({
+  id,
+  label,
+  title,
+  amount,
+  note,
+  detail,
+  error,
+  onOpen,
+}) {
   const row = (
-    <PressTarget label={label} onPress={() => onOpen(id)} style={[styles.row, Boolean(error) && styles.wrong]}>
+    <PressTarget
+      label={label}
+      onPress={() => onOpen(id)}
+      style={[styles.row, Boolean(error) && styles.wrong]}
+    >
       <AppText as="strong">{title}</AppText>
       {Boolean(amount) && <AppText as="strong">{amount}</AppText>}
       {Boolean(note) && <AppText quiet>{note}</AppText>}

@@ -77,9 +77,23 @@ function StrayCharges() {
     const name = extra.description.trim() || 'Lead work';
     return (
       <FieldFrame key={id} error={errors.strayLead}>
-        <Offer label={`${name} without lead`} tone="caution" lines={['There is no lead paint now.', `${name} is still charged.`]}>
-          <Button grow title="Keep it" label={`Keep ${name}`} onPress={() => changeForm(keepStrayExtra, id)} />
-          <Button grow title="Remove it" label={`Remove ${name}`} onPress={() => changeForm(removeItem, 'extras', id)} />
+        <Offer
+          label={`${name} without lead`}
+          tone="caution"
+          lines={['There is no lead paint now.', `${name} is still charged.`]}
+        >
+          <Button
+            grow
+            title="Keep it"
+            label={`Keep ${name}`}
+            onPress={() => changeForm(keepStrayExtra, id)}
+          />
+          <Button
+            grow
+            title="Remove it"
+            label={`Remove ${name}`}
+            onPress={() => changeForm(removeItem, 'extras', id)}
+          />
         </Offer>
       </FieldFrame>
     );

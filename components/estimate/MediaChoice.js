@@ -34,23 +34,35 @@ export function MediaChoice({ id, priceRef }) {
     text: '',
     boughtBy: settings.mediaType[mediaTypeId]?.boughtBy ?? 'lb',
   };
-  const type = (fields) => changeForm(typeMediaPrice, mediaTypeId, { ...typed, isConfirmed: false, ...fields });
+  const type = (fields) =>
+    changeForm(typeMediaPrice, mediaTypeId, { ...typed, isConfirmed: false, ...fields });
   const options = mapValues(settings.mediaType, withPrice);
-  if (mediaTypeId && !waived && 'pricePerLb' in adjusted) options[mediaTypeId] = joinWithDots(name, 'price adjusted');
+  if (mediaTypeId && !waived && 'pricePerLb' in adjusted)
+    options[mediaTypeId] = joinWithDots(name, 'price adjusted');
   // A media that was removed stays on offer to the surface that has it.
   if (mediaTypeId) options[mediaTypeId] ??= name;
 
   return (
     <>
-      <Row><View style={styles.picker}><SelectField
-        bare
-        label="Blast media"
-        placeholder="Choose a media"
-        options={options}
-        value={mediaTypeId}
-        onChange={(picked) => changeSurface(id, choose, { mediaTypeId: picked })}
-      /></View>
-      {mediaTypeId && !asks && <IconButton boxed icon="pricetag-outline" label="Adjust media price" onPress={() => toggleRate('pricePerLb')} />}
+      <Row>
+        <View style={styles.picker}>
+          <SelectField
+            bare
+            label="Blast media"
+            placeholder="Choose a media"
+            options={options}
+            value={mediaTypeId}
+            onChange={(picked) => changeSurface(id, choose, { mediaTypeId: picked })}
+          />
+        </View>
+        {mediaTypeId && !asks && (
+          <IconButton
+            boxed
+            icon="pricetag-outline"
+            label="Adjust media price"
+            onPress={() => toggleRate('pricePerLb')}
+          />
+        )}
       </Row>
       <RateUnderChoice id={id} rate="pricePerLb" />
       {asks && !('pricePerLb' in adjusted) && (
@@ -70,9 +82,15 @@ export function MediaChoice({ id, priceRef }) {
       {errors.priceDoubt && (
         <FieldFrame error="Say whether this price is right.">
           <Offer label="High price" tone="caution" lines={[errors.priceDoubt]}>
-            {typed.boughtBy === 'lb' && ['bag', 'ton'].map((boughtBy) => (
-              <Button key={boughtBy} grow title={`Per ${boughtBy}`} onPress={() => type({ boughtBy })} />
-            ))}
+            {typed.boughtBy === 'lb' &&
+              ['bag', 'ton'].map((boughtBy) => (
+                <Button
+                  key={boughtBy}
+                  grow
+                  title={`Per ${boughtBy}`}
+                  onPress={() => type({ boughtBy })}
+                />
+              ))}
             <Button grow title="It is right" onPress={() => type({ isConfirmed: true })} />
           </Offer>
         </FieldFrame>

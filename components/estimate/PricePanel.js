@@ -1,5 +1,10 @@
 import { useEffect } from 'react';
-import { useForm, useFormErrors, useFormFields, useSettledQuote } from '../../hooks/useEstimateForm';
+import {
+  useForm,
+  useFormErrors,
+  useFormFields,
+  useSettledQuote,
+} from '../../hooks/useEstimateForm';
 import { eachDayOffer, isSurfaceAside } from '../../rules/form/summaries';
 import { adjustRate } from '../../rules/form/surfaceForm';
 import { isInBase } from '../../rules/pricing/options';
@@ -37,7 +42,10 @@ function LiveBreakdown() {
   return (
     <>
       {offer && (
-        <Offer label="Days" lines={[`About ${offer.days} days, with ${charged.join(' and ')} charged once.`]}>
+        <Offer
+          label="Days"
+          lines={[`About ${offer.days} days, with ${charged.join(' and ')} charged once.`]}
+        >
           <Button
             grow
             title={`Charge each day: ${formatMoney(offer.total)}`}
@@ -91,7 +99,9 @@ export function PricePanel() {
   }, [hasError, showsRates]);
   // A set price takes the place of markup, but options still carry it, and a wrong one must be seen.
   const markupError = useFormErrors('markupPct').markupPct;
-  const usesMarkup = useForm(({ setPrice, surfaces }) => setPrice === null || !surfaces.every(isInBase));
+  const usesMarkup = useForm(
+    ({ setPrice, surfaces }) => setPrice === null || !surfaces.every(isInBase),
+  );
   const choseEachDay = useForm(({ adjusted }) => adjusted.chargesEachDay === true);
 
   // The fields come first, so that lines which come and go never move the one being typed in.

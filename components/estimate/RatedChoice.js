@@ -50,7 +50,9 @@ export function RatedChoice({ id, title, names, rate }) {
           value={chosen}
           onChange={(key) => changeSurface(id, choose, { [choice]: key })}
         />
-        {!isOpen && inUse.source !== 'table' && <AppText quiet>{RATE_SOURCES[inUse.source]}</AppText>}
+        {!isOpen && inUse.source !== 'table' && (
+          <AppText quiet>{RATE_SOURCES[inUse.source]}</AppText>
+        )}
       </View>
       <RateUnderChoice id={id} rate={rate} />
     </>

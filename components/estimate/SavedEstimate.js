@@ -33,13 +33,22 @@ const workOn = (surface) =>
 function Options({ job, options }) {
   return (
     <>
-      <AppText as="heading" role="heading">On offer, before tax</AppText>
+      <AppText as="heading" role="heading">
+        On offer, before tax
+      </AppText>
       {options.map(({ id, name, amount, surface }) => (
         <LineItem
           key={id}
           label={name}
           amount={optionInWords(amount)}
-          working={surface && joinWithDots(optionRole(job.surfaces, surface), formatArea(surface.areaSqft), workOn(surface))}
+          working={
+            surface &&
+            joinWithDots(
+              optionRole(job.surfaces, surface),
+              formatArea(surface.areaSqft),
+              workOn(surface),
+            )
+          }
         />
       ))}
     </>
@@ -61,7 +70,9 @@ export function SavedEstimate({ job }) {
       {surfaces.map((surface) => (
         <Fragment key={surface.id}>
           <LineItem
-            label={isAlone ? (surface.name ?? 'Surface') : surfaceTitle(surface, position(surface.id))}
+            label={
+              isAlone ? (surface.name ?? 'Surface') : surfaceTitle(surface, position(surface.id))
+            }
             amount={formatArea(surface.areaSqft)}
             working={joinWithDots(
               workOn(surface),

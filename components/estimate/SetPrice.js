@@ -14,8 +14,7 @@ export function SetPrice() {
   const errors = useFormErrors('setPrice');
   const { job, price } = useSettledQuote();
   const isSet = setPrice !== null;
-  const { working, warning } =
-    isSet && price && job.setPrice !== null ? setPriceWorking(job) : {};
+  const { working, warning } = isSet && price && job.setPrice !== null ? setPriceWorking(job) : {};
   const original =
     Number.isFinite(copiedSetPrice) &&
     `The job you copied was set at ${formatMoney(copiedSetPrice)}.`;

@@ -39,7 +39,13 @@ export function ShapePanel({ shape, part, position, isNew, onChange, onRemove })
       <FieldFrame key={key} label={label} error={error} eager={isStarted}>
         <FieldPair narrow>
           <TextField bare {...first} />
-          <TextField bare label={`${label}, inches`} unit="in" {...box(inchesKey(key))} {...FRACTIONS} />
+          <TextField
+            bare
+            label={`${label}, inches`}
+            unit="in"
+            {...box(inchesKey(key))}
+            {...FRACTIONS}
+          />
         </FieldPair>
       </FieldFrame>
     );

@@ -59,7 +59,13 @@ export function SitePanel() {
         label="Site address"
         kind="name"
         after={
-          <Button look="tinted" icon="locate" title="GPS" label="I'm at the site: use GPS" onPress={() => takeLocation()} />
+          <Button
+            look="tinted"
+            icon="locate"
+            title="GPS"
+            label="I'm at the site: use GPS"
+            onPress={() => takeLocation()}
+          />
         }
         {...field('siteAddress')}
       />

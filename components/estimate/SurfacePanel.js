@@ -79,7 +79,9 @@ export function SurfacePanel({ id, index, isAlone, areaRef }) {
   const [isNaming, setIsNaming] = useState(false);
   const hasName =
     !isAlone || isNaming || Boolean(opening.name) || Boolean(currentSurface(id)?.name);
-  const isOtherWay = useForm((form) => Boolean(originalOf(form.surfaces, findItem(form, 'surfaces', id))));
+  const isOtherWay = useForm((form) =>
+    Boolean(originalOf(form.surfaces, findItem(form, 'surfaces', id))),
+  );
   const { optional } = useSurfaceFields(id, 'optional');
 
   const aside = isAlone ? (
@@ -102,29 +104,39 @@ export function SurfacePanel({ id, index, isAlone, areaRef }) {
       aside={aside}
     >
       {hasName && (
-        <NameField id={id} isOtherWay={isOtherWay} autoFocus={isNaming || (!isAlone && isBlankSurface(opening))} />
+        <NameField
+          id={id}
+          isOtherWay={isOtherWay}
+          autoFocus={isNaming || (!isAlone && isBlankSurface(opening))}
+        />
       )}
-      {isOtherWay ? <OtherWayPrice id={id} /> : <AreaField
-        id={id}
-        bare={!hasName}
-        ref={areaRef}
-        onSubmitEditing={() => priceRef.current?.focus()}
-        after={
-          <Button
-            grow
-            look="tinted"
-            icon="calculator"
-            title="Measure"
-            onPress={() => navigation.navigate('Measure', { surfaceId: id })}
-          />
-        }
-      />}
+      {isOtherWay ? (
+        <OtherWayPrice id={id} />
+      ) : (
+        <AreaField
+          id={id}
+          bare={!hasName}
+          ref={areaRef}
+          onSubmitEditing={() => priceRef.current?.focus()}
+          after={
+            <Button
+              grow
+              look="tinted"
+              icon="calculator"
+              title="Measure"
+              onPress={() => navigation.navigate('Measure', { surfaceId: id })}
+            />
+          }
+        />
+      )}
       <MediaChoice id={id} priceRef={priceRef} />
       <RatedChoice id={id} title="Coating condition" names={CONDITIONS} rate="consumptionRate" />
       <RatedChoice id={id} title="Complexity" names={COMPLEXITIES} rate="productionRate" />
       <Suggestion id={id} />
       <FinishChoice id={id}>
-        {(!optional || isOtherWay) && <Button grow title="Offer another way" onPress={() => offerAnotherWay(id)} />}
+        {(!optional || isOtherWay) && (
+          <Button grow title="Offer another way" onPress={() => offerAnotherWay(id)} />
+        )}
       </FinishChoice>
       {!isOtherWay && <OptionalSurface id={id} />}
     </Panel>

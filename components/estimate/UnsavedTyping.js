@@ -34,7 +34,14 @@ function Waiting({ purpose, noun, lines }) {
 function ExemptSince({ job }) {
   const customer = useRecord('customer', job.customerId);
   if (!customer?.taxExempt || job.taxPct === 0) return null;
-  return <Tip lines={[`${customer.name} is tax exempt, but this Draft charges tax.`, 'Edit it to take the tax off.']} />;
+  return (
+    <Tip
+      lines={[
+        `${customer.name} is tax exempt, but this Draft charges tax.`,
+        'Edit it to take the tax off.',
+      ]}
+    />
+  );
 }
 
 /** Says what the saved job does not yet have: an edit or a Duplicate left half typed, or its customer's exemption. */

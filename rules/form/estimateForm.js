@@ -57,9 +57,13 @@ export const blankForm = () => ({
 
 export function formEditing(job, settings) {
   const { surfaces, extras } = estimateOf(job);
-  const isLeadJob = job.notIncluded.length > 0 || extras.some(({ leadItems }) => leadItems.length > 0);
+  const isLeadJob =
+    job.notIncluded.length > 0 || extras.some(({ leadItems }) => leadItems.length > 0);
   const followsTons = ({ leadItems, unit, quantity }) =>
-    leadItems.includes('disposal') && unit !== null && surfaces.length > 0 && quantity === tonsOfWaste(surfaces);
+    leadItems.includes('disposal') &&
+    unit !== null &&
+    surfaces.length > 0 &&
+    quantity === tonsOfWaste(surfaces);
   return {
     ...blankForm(),
     ...pick(job, AS_STORED),
@@ -117,7 +121,10 @@ export function formResuming(form, settings) {
       ...removal,
       item: { ...(removal.list === 'extras' ? newExtra() : newSurface()), ...removal.item },
     })),
-    efforts: omit(efforts, Object.keys(efforts).filter((finish) => effortOf(settings, finish))),
+    efforts: omit(
+      efforts,
+      Object.keys(efforts).filter((finish) => effortOf(settings, finish)),
+    ),
     mediaPrices: omit(form.mediaPrices, outdated),
   };
 }
@@ -126,7 +133,11 @@ export function formResuming(form, settings) {
 export const isSameTyping = (form, other) => dequal({ ...form, taxExempt: other.taxExempt }, other);
 
 export const addSurface = (form, id) =>
-  insertItem(form, 'surfaces', newSurface(id, form.surfaces.findLast(isInBase) ?? form.surfaces[0]));
+  insertItem(
+    form,
+    'surfaces',
+    newSurface(id, form.surfaces.findLast(isInBase) ?? form.surfaces[0]),
+  );
 
 export const addExtra = (form, id) => insertItem(form, 'extras', newExtra(id));
 

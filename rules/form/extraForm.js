@@ -52,7 +52,11 @@ export const PLAIN_EXTRA = Object.keys(omit(EXTRA_FIELDS, TYPED_FIELDS));
 export const newExtra = (id) => ({ ...DEFAULTS, ...BLANK_EXTRA, id });
 
 /** A preset's extra may have no quantity, and then follows the tons of media. */
-export const typedExtra = (stored) => ({ ...pick(stored, PLAIN_EXTRA), ...typedFields(stored), ...(stored.quantity === null && { quantity: null }) });
+export const typedExtra = (stored) => ({
+  ...pick(stored, PLAIN_EXTRA),
+  ...typedFields(stored),
+  ...(stored.quantity === null && { quantity: null }),
+});
 
 /** The fields that an earlier job's line fills in. The quantity stays as typed, unless it counted another `unit`. */
 export function reusedExtra(line, unit) {

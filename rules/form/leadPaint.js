@@ -18,7 +18,9 @@ export const hasLead = (surfaces) => surfaces.some(isLead);
 export function tonsOfWaste(surfaces) {
   const blasted = hasLead(surfaces) ? surfaces.filter(isLead) : surfaces;
   const counted = blasted.some(isInBase) ? blasted.filter(isInBase) : blasted;
-  const pounds = sum(counted.map((surface) => Big(surface.areaSqft).times(surface.consumptionRate)));
+  const pounds = sum(
+    counted.map((surface) => Big(surface.areaSqft).times(surface.consumptionRate)),
+  );
   const tons = pounds.div(POUNDS_IN.ton).round(2, Big.roundUp).toNumber();
   return Math.max(tons, LIMITS.extraQuantity.min);
 }

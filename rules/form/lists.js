@@ -48,7 +48,10 @@ export function removeItem(holder, list, id) {
   return {
     ...holder,
     [list]: holder[list].filter((each) => each !== item),
-    removed: [...otherRemovals(holder, id), { list, item, index: rowsIn(holder, list).indexOf(id) }],
+    removed: [
+      ...otherRemovals(holder, id),
+      { list, item, index: rowsIn(holder, list).indexOf(id) },
+    ],
   };
 }
 

@@ -25,7 +25,9 @@ const WORDS = ['name', 'description', 'unit', 'priceDoubt'];
 /** The `usual` rates, with those that were adjusted read over them. */
 function readRates(keys, usual, adjusted) {
   const adjustedRates = keys.filter((key) => key in adjusted);
-  const readers = mapValues(pick({}, adjustedRates), (_, key) => typeof usual[key] === 'boolean' ? asSwitched : (text) => readLimited(key, text));
+  const readers = mapValues(pick({}, adjustedRates), (_, key) =>
+    typeof usual[key] === 'boolean' ? asSwitched : (text) => readLimited(key, text),
+  );
   const { values, errors } = readFields(readers, adjusted);
   return { values: { ...usual, ...values, adjustedRates }, errors };
 }
@@ -59,12 +61,20 @@ const readSurface = memoize((surface, mediaPrices, presetId, settings) => {
       area: () => readArea(surface),
       ...SURFACE_FORM,
       ...(asks && { mediaPrice: () => readMediaPrice(typedPrice, mediaName) }),
-      ...(asks && typedPrice && !typedPrice.isConfirmed && { priceDoubt: () => ({ error: priceDoubt(typedPrice, mediaName) }) }),
+      ...(asks &&
+        typedPrice &&
+        !typedPrice.isConfirmed && {
+          priceDoubt: () => ({ error: priceDoubt(typedPrice, mediaName) }),
+        }),
       ...(finish && { effort: () => readEffort(finish, settings) }),
     },
     surface,
   );
-  const rates = readRates(SURFACE_RATES, surfaceRates(settings, { ...surface, presetId }), adjusted);
+  const rates = readRates(
+    SURFACE_RATES,
+    surfaceRates(settings, { ...surface, presetId }),
+    adjusted,
+  );
   return {
     errors: { ...typed.errors, ...rates.errors },
     value: {
@@ -95,7 +105,8 @@ function partsOf(form) {
   const isLeadJob = hasLead(form.surfaces);
   const typed = isLeadJob ? extrasWithCovers(form) : form.extras;
   const extras = typed.filter((extra) => !isBlankExtra(extra));
-  const isWork = (extra) => isInBase(extra) && !extra.discount && !(isLeadJob && namesLeadItem(extra));
+  const isWork = (extra) =>
+    isInBase(extra) && !extra.discount && !(isLeadJob && namesLeadItem(extra));
   const isExtrasAlone =
     form.surfaces.length === 1 && isBlankSurface(form.surfaces[0]) && extras.some(isWork);
   return { surfaces: isExtrasAlone ? [] : resolvedSurfaces(form.surfaces), extras };
@@ -109,7 +120,9 @@ function surfaceNeeds({ errors }, surface, index, count) {
   if (field === 'effort') return `How long is ${FINISHES[surface.finish].grade}?`;
   if (count > 1) return `Finish surface ${index + 1}`;
   if (field === 'area')
-    return isBlankSurface({ ...surface, name: '', awaitsArea: false }) ? 'Enter the area' : 'Check the area';
+    return isBlankSurface({ ...surface, name: '', awaitsArea: false })
+      ? 'Enter the area'
+      : 'Check the area';
   return field === 'mediaPrice' ? 'Enter the media price' : checkRate(field);
 }
 
@@ -138,7 +151,9 @@ function readTerms(form, settings) {
 export const quote = memoize((form, savedSettings) => {
   const settings = formSettings(form, savedSettings);
   const parts = partsOf(form);
-  const surfaces = parts.surfaces.map((each) => readSurface(each, form.mediaPrices, form.presetId, settings));
+  const surfaces = parts.surfaces.map((each) =>
+    readSurface(each, form.mediaPrices, form.presetId, settings),
+  );
   const surfaceNeed = form.jobType
     ? surfaces
         .map((read, index) => surfaceNeeds(read, parts.surfaces[index], index, surfaces.length))

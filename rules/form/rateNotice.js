@@ -6,7 +6,8 @@ import { SURFACE_RATES, CHOICES, surfaceTitle } from '../pricing/surface.js';
 import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import { jobRates, surfaceRates } from '../pricing/settings.js';
 import { formatMoney } from '../text/format.js';
-import { findItem, formEditing } from './estimateForm.js';
+import { formEditing } from './estimateForm.js';
+import { findItem } from './lists.js';
 import { quote, tryPrice } from './quote.js';
 import { isTaxExempt } from './customerAndSite.js';
 
@@ -22,9 +23,19 @@ const movedRates = (keys, saved, typed, today) =>
 function movesOf(job, form, settings) {
   const onSurfaces = job.surfaces.flatMap((saved, index, all) => {
     const typed = findItem(form, 'surfaces', saved.id);
-    if (!typed || form.presetId !== job.presetId || CHOICES.some((key) => typed[key] !== saved[key])) return [];
+    if (
+      !typed ||
+      form.presetId !== job.presetId ||
+      CHOICES.some((key) => typed[key] !== saved[key])
+    )
+      return [];
     const of = all.length > 1 ? `, ${surfaceTitle(saved, index)}` : '';
-    return movedRates(SURFACE_RATES, saved, typed, surfaceRates(settings, { ...typed, presetId: form.presetId })).map((move) => ({
+    return movedRates(
+      SURFACE_RATES,
+      saved,
+      typed,
+      surfaceRates(settings, { ...typed, presetId: form.presetId }),
+    ).map((move) => ({
       ...move,
       surfaceId: saved.id,
       of,

@@ -48,7 +48,12 @@ export const readEstimate = memoize((form, settings) => {
     isEmpty(read.errors),
   );
   const fields = isWhole
-    ? { ...priced.job, ...words.values, ...details.values, ...pick(form, ['customerId', 'lat', 'lon', 'outdoor']) }
+    ? {
+        ...priced.job,
+        ...words.values,
+        ...details.values,
+        ...pick(form, ['customerId', 'lat', 'lon', 'outdoor']),
+      }
     : null;
   return { errors, fields, newCustomer: customer?.values };
 });

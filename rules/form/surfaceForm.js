@@ -2,7 +2,13 @@
 import { mapValues, omit, pick } from '../objects.js';
 import { measure } from '../pricing/measure.js';
 import { usualRate } from '../pricing/settings.js';
-import { CHOICES, likeWorkOf, RATE_OF_CHOICE, SURFACE_FIELDS, SURFACE_RATES } from '../pricing/surface.js';
+import {
+  CHOICES,
+  likeWorkOf,
+  RATE_OF_CHOICE,
+  SURFACE_FIELDS,
+  SURFACE_RATES,
+} from '../pricing/surface.js';
 import { readLimited } from '../text/numbers.js';
 import { asTyped, defaultsOf, optionalName } from './fieldReaders.js';
 
@@ -117,4 +123,7 @@ export const waiveMedia = (surface, waived) =>
 
 /** A preset's surface that `awaitsArea` is not blank, so its extras are not quoted without it. */
 export const isBlankSurface = (surface) =>
-  !surface.awaitsArea && !surface.name.trim() && !surface.area.trim() && surface.shapes.length === 0;
+  !surface.awaitsArea &&
+  !surface.name.trim() &&
+  !surface.area.trim() &&
+  surface.shapes.length === 0;

@@ -98,7 +98,9 @@ export function EstimateScreen({ route }) {
     const form = currentForm();
     const { surfaces } = form;
     const isLeftOver = useEstimate.getState().resumed && surfaces.length === 1;
-    const wanting = surfaces.find((surface) => !surface.insteadOf && (isLeftOver || !areaOf(surface)));
+    const wanting = surfaces.find(
+      (surface) => !surface.insteadOf && (isLeftOver || !areaOf(surface)),
+    );
     const id = isSurfaceAside(form, useSettings.getState()) ? null : (wanting?.id ?? null);
     openSurface(id);
     if (id) setAreaOffers((count) => count + 1);

@@ -64,7 +64,8 @@ export function MeasureScreen({ navigation, route }) {
   return (
     <Page title="Measure" attempts={attempts} footer={footer}>
       <ItemList
- list="shapes" removed={surface.removed}
+        list="shapes"
+        removed={surface.removed}
         ids={shapes.map(({ id }) => id)}
         nameOf={(shape, index) => `shape ${index + 1}, ${SHAPES[shape.kind].label}`}
         onPutBack={(shape) => change(putBackItem, shape)}

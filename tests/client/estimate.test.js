@@ -2,7 +2,8 @@
 import { readDocument } from '../../db/documents';
 import { readLikeJobs, searchPastLines } from '../../db/pastWork';
 import { findRecord } from '../../db/rows';
-import { typeMediaPrice, withFields } from '../../rules/form/estimateForm';
+import { typeMediaPrice } from '../../rules/form/estimateForm';
+import { withFields } from '../../rules/form/lists';
 import { applyPreset } from '../../rules/form/presetChanges';
 import { quote } from '../../rules/form/quote';
 import { adjustRate, choose, typeArea } from '../../rules/form/surfaceForm';

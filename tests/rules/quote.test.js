@@ -3,18 +3,14 @@ import {
   addExtra,
   addSurface,
   blankForm,
-  changeItem,
   formCopying,
   formEditing,
   formResuming,
-  insertItem,
-  leaveOutLeadItem,
-  priceLeadItem,
-  removeItem,
   stepMarkup,
   typeMediaPrice,
-  withFields,
 } from '../../rules/form/estimateForm.js';
+import { leaveOutLeadItem, priceLeadItem } from '../../rules/form/leadPaint.js';
+import { changeItem, insertItem, removeItem, withFields } from '../../rules/form/lists.js';
 import { reusedExtra } from '../../rules/form/extraForm.js';
 import { applyPreset, presetEffects } from '../../rules/form/presetChanges.js';
 import { quote } from '../../rules/form/quote.js';

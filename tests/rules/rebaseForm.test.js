@@ -1,5 +1,6 @@
 // An open edit, under which another phone saves the same Draft.
-import { changeItem, formEditing, removeItem, withFields } from '../../rules/form/estimateForm.js';
+import { formEditing } from '../../rules/form/estimateForm.js';
+import { changeItem, removeItem, withFields } from '../../rules/form/lists.js';
 import { rebaseForm } from '../../rules/form/rebaseForm.js';
 import { adjustRate, choose, typeArea } from '../../rules/form/surfaceForm.js';
 import { boat, onSurface, savedJob, settings, withExtra } from '../support/estimateForms.js';

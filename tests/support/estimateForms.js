@@ -1,11 +1,6 @@
 // Estimates as the owner would have typed them.
-import {
-  addExtra,
-  addSurface,
-  blankForm,
-  changeItem,
-  withFields,
-} from '../../rules/form/estimateForm.js';
+import { addExtra, addSurface, blankForm } from '../../rules/form/estimateForm.js';
+import { changeItem, withFields } from '../../rules/form/lists.js';
 import { applyPreset } from '../../rules/form/presetChanges.js';
 import { readEstimate } from '../../rules/form/readEstimate.js';
 import { typeArea } from '../../rules/form/surfaceForm.js';
