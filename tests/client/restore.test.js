@@ -4,9 +4,11 @@ import { queuePictures, markKept, picturesTo } from '../../db/pictures';
 import { readConflictLog } from '../../db/conflicts';
 import { createInvoice } from '../../db/invoices';
 import { markPaid, markUnpaid } from '../../db/payments';
+import { FORMAT, upgraded } from '../../rules/records/format';
 import { barePhone } from '../support/barePhone';
 import { scratchFolder } from '../support/folders';
 import { acceptedJob, business, customer, job } from '../support/records';
+import { startStoredServer } from '../support/releases';
 import { startServer } from '../support/server';
 import { newDevice } from '../support/standIns/device';
 
@@ -188,6 +190,21 @@ test('a setting that was first changed after the backup merges with what another
   for (const phone of [b, a, b]) await phone.sync();
   expect(await b.find('mediaType', 'garnet')).toMatchObject({ pricePerLb: 0.4, boughtBy: 'ton' });
   expect(await b.db.read(readConflictLog, 10)).toEqual([]);
+});
+
+test('a backup from before the upgrade gets back the payment of an invoice that was marked paid since', async () => {
+  const trailer = 'f2b39add-7816-42e5-bb53-b3771bec91a8';
+  const paid = { status: 'paid', method: 'zelle', paidDate: '2027-01-06' };
+  server = await startStoredServer(2, (db) => db.receive('invoice', trailer, paid));
+  const held = (await server.sync()).changes;
+  await server.stop();
+
+  server = await startStoredServer(2);
+  await server.sync(held.map((record) => ({ ...upgraded(record), format: FORMAT, resent: true })));
+  const { changes } = await server.sync();
+  expect(
+    changes.find(({ entity, id }) => entity === 'invoice' && id === trailer).payload,
+  ).toMatchObject(paid);
 });
 
 test('what is not a backup is never restored', () => {

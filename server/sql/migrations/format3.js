@@ -32,6 +32,8 @@ function addSettlingPayments(db) {
     const payment = settlingPayment(invoice, paymentsOf.all(ownerId, jobId).map(parsed));
     const row = {
       ...payment,
+      // An older backup may be upgraded later, and its payment must not pass for this version.
+      changeId: payment.deleted ? 'unsettled' : payment.changeId,
       ownerId,
       deviceId,
       jobId,
