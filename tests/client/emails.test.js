@@ -6,11 +6,19 @@ import { http, setTokenKeeper } from '../../api/http';
 import { addWork } from '../../db/billChanges';
 import { readConflictLog } from '../../db/conflicts';
 import { openDatabase } from '../../db/database';
-import { readEmailTrouble, sendDocument, unsendEstimate } from '../../db/documents';
-import { createInvoice, setDueDate } from '../../db/invoices';
+import {
+  readDocument,
+  readEmailTrouble,
+  readPreview,
+  recordCopySent,
+  sendDocument,
+  unsendEstimate,
+} from '../../db/documents';
+import { correctInvoice, createInvoice, setDueDate } from '../../db/invoices';
 import { markPaid, markUnpaid } from '../../db/payments';
-import { stepJob } from '../../db/jobs';
+import { callOffJob, stepJob } from '../../db/jobs';
 import { cancelSend, dismissSend, queuedSends, sendsOfJob } from '../../db/sends';
+import { isNotSent, isUndelivered } from '../../rules/document/delivery';
 import { noteOn } from '../../rules/document/sendNotes';
 import { pick } from '../../rules/objects';
 import { PRICE_FIELDS } from '../../rules/pricing/storedPrice';
@@ -73,7 +81,8 @@ const states = async (forJob) => (await sends(forJob)).map(({ state }) => state)
 const cancel = async () => truck.db.write(cancelSend, (await sends()).at(-1).sendId);
 const pdfs = (address = to) =>
   mail.to(address).map(({ attachments }) => attachments[0].content.toString());
-const told = (send) => noteOn(send).lines.filter(Boolean).join(' | ');
+const told = (send) => toldWith({})(send);
+const toldWith = (now) => (send) => noteOn(send, now).lines.filter(Boolean).join(' | ');
 const onToday = async () => (await truck.db.read(readEmailTrouble)).map(told);
 const skipWaits = () => truck.db.write((sql) => sql.run('UPDATE send SET retryAt = 0'));
 
@@ -348,6 +357,145 @@ test.each([
   await queue();
   await goOnline();
   expect([await states(), pdfs().length]).toEqual([['emailed'], 1]);
+});
+
+describe('an invoice that has gone out', () => {
+  const documentOn = async (phone) =>
+    (await phone.db.read(readDocument, done.id, 'invoice')).document;
+  const note = async () => toldWith({ document: await documentOn(truck) })((await sends(done))[0]);
+
+  test.each([
+    ['work is added', () => office.db.write(addWork, done.id, extra('Primer', 1, 400))],
+    ['it is corrected', () => office.db.write(correctInvoice, done.id, { siteAddress: 'Slip 9' })],
+    ['it gets a later due date', () => office.db.write(setDueDate, done.id, '2099-01-01')],
+  ])('has changed since once %s, and the next copy says revised', async (_name, change) => {
+    await queueInvoice();
+    await goOnline();
+    expect(await note()).toMatch(/^Emailed at \$681\.98 \|/);
+    await change();
+    await settle();
+    expect(await note()).toMatch(/^Emailed at \$681\.98, changed since/);
+    expect(await documentOn(office)).toMatchObject({ isRevised: true });
+    expect(await office.db.read(readConflictLog, 20)).toEqual([]);
+
+    await truck.db.write(sendDocument, done.id, 'invoice', to);
+    await goOnline();
+    expect(await note()).not.toContain('changed since');
+    expect(await documentOn(truck)).toMatchObject({ isRevised: true });
+    expect(mail.to(to).map(({ attachments }) => attachments[0].filename)).toEqual([
+      'Invoice-1.pdf',
+      'Invoice-1-revised.pdf',
+    ]);
+    expect(pdfs().map((pdf) => pdf.includes(', revised'))).toEqual([false, true]);
+  });
+
+  test('is not changed by a payment', async () => {
+    await queueInvoice();
+    await goOnline();
+    await account.push([payment(done, 200)]);
+    await settle();
+    expect(await note()).not.toContain('changed since');
+    expect(await documentOn(truck)).toMatchObject({ isRevised: false });
+  });
+
+  test('is Not sent on both phones until it is emailed or shared, and is not revised before then', async () => {
+    await truck.db.write(createInvoice, done.id);
+    await truck.db.write(sendDocument, done.id, 'invoice', 'nobody@example.com');
+    await goOnline();
+    await truck.db.write(addWork, done.id, extra('Primer', 1, 400));
+    await settle();
+    expect(isNotSent(await office.find('invoice', done.id))).toBe(true);
+    await truck.db.write(recordCopySent, done.id, await documentOn(truck));
+    await settle();
+    expect(isNotSent(await office.find('invoice', done.id))).toBe(false);
+    expect(await documentOn(office)).toMatchObject({ isRevised: false });
+  });
+});
+
+test("an estimate's only email is refused: neither phone awaits an answer, until one goes", async () => {
+  const undelivered = async () => {
+    await settle();
+    return Promise.all(
+      [truck, office].map(async (phone) => isUndelivered(await phone.find('job', draft.id))),
+    );
+  };
+  await queue('nobody@example.com');
+  await goOnline();
+  expect(await undelivered()).toEqual([true, true]);
+  await queue();
+  await goOnline();
+  await queue('nobody@example.com');
+  await goOnline();
+  expect(await undelivered()).toEqual([false, false]);
+});
+
+describe.each([
+  ['estimate', draft],
+  ['invoice', done],
+])('an %s whose address was refused', (kind, made) => {
+  const send = (address, choices) => truck.db.write(sendDocument, made.id, kind, address, choices);
+  beforeEach(async () => {
+    await truck.edit('customer', harbor.id, { email: 'nobody@example.com' });
+    await truck.db.write(createInvoice, done.id);
+  });
+
+  test.each([true, false])(
+    'prints the corrected one, with saveAddress: %p',
+    async (saveAddress) => {
+      await send('nobody@example.com');
+      await goOnline();
+      await send(to, { saveAddress });
+      await goOnline();
+      expect(pdfs()).toEqual([expect.stringContaining(to)]);
+      expect(pdfs()[0]).not.toMatch(/nobody@|revised/);
+    },
+  );
+
+  test('keeps what it printed, if a copy had gone elsewhere', async () => {
+    await send(`first.${to}`);
+    await send('nobody@example.com');
+    await goOnline();
+    await send(to, { saveAddress: true });
+    await goOnline();
+    expect(pdfs()).toEqual([expect.stringContaining('nobody@example.com')]);
+  });
+});
+
+test('an edited message is offered again after a bounce, and is the text of the email', async () => {
+  await queue('nobody@example.com', { message: 'Pat, as promised.' });
+  await goOnline();
+  const { unsentMessage: message } = await truck.db.read(readPreview, draft.id, 'estimate');
+  await queue(to, { message });
+  await goOnline();
+  expect(mail.to(to).map(({ text }) => text.trim())).toEqual(['Pat, as promised.']);
+});
+
+test('a call-off on another phone cancels a waiting estimate, and its receipt can then be sent', async () => {
+  const send = () => truck.db.write(sendDocument, done.id, 'estimate', to);
+  await send();
+  await office.db.write(callOffJob, done.id);
+  await office.sync();
+  await deliver();
+  await goOnline();
+  expect([await onToday(), pdfs()]).toEqual([
+    [expect.stringContaining('called off on another')],
+    [],
+  ]);
+  await send();
+  await goOnline();
+  expect(pdfs()).toEqual([expect.stringContaining('Called off, nothing owed')]);
+});
+
+test.each([
+  [{ standing: 'good', trouble: null }, /^Sending \|/],
+  [{ standing: 'good', trouble: 'offline' }, /^Will send when online/],
+  [{ standing: 'good', trouble: 'server' }, /^Not sent yet.*server is having trouble/],
+  [{ standing: 'good', trouble: 'server', cause: 'No room.' }, /^Not sent yet.*No room/],
+  [{ standing: 'expired', trouble: 'server' }, /when you sign in again/],
+  [{ standing: 'gone', trouble: 'server' }, /^Cannot be sent.*account was deleted/],
+])('with %p, a waiting email gives the real reason', async (now, words) => {
+  await queue();
+  expect(toldWith(now)((await sends())[0])).toMatch(words);
 });
 
 test('a slow email and a failing one hold up none that is queued after them', async () => {
