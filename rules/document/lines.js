@@ -118,12 +118,12 @@ export const optionLinesOf = (document) =>
           replaces && inPlaceOf(replaces, surface, document),
         )),
     amount: `${amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(amount))}`,
-    total: line('Total with this option', totalWithIt),
+    total: line('Total with it', totalWithIt),
   }));
 
 export const optionsNoteOf = ({ options, work }) =>
   [
-    'These are not in the total above. Tick the ones that you want.',
+    'These are not in the total above. Check the ones that you want.',
     options.some(({ replaces }) => replaces) && 'A surface can be done one way only.',
     work.taxPct > 0 && 'Each total includes tax.',
   ]

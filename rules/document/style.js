@@ -30,8 +30,9 @@ export const DOCUMENT_CSS = `
 .sheet .charge, .sheet .detail { padding-right: 14px; }
 .sheet h2 + .charge { margin-top: 0; padding-top: 0; border-top: 0; }
 .sheet .detail, .sheet .note { color: #475569; }
+.sheet .option span:first-child { flex-basis: 11em; padding-left: 1.6em; }
 .sheet .option span:first-child::before { content: ''; display: inline-block; width: 0.9em; height: 0.9em;
-  margin-right: 0.55em; border: 1px solid #0F172A; vertical-align: -0.15em; }
+  margin: 0 0.7em 0 -1.6em; box-sizing: border-box; border: 1px solid #0F172A; vertical-align: -0.15em; }
 .sheet .option + .detail, .sheet .with-option { padding-left: 1.6em; }
 .sheet .with-option span:last-child { font-weight: 400; }
 .sheet .end { margin: 0.5em 0; border-top: 1px solid #CBD5E1; }
@@ -43,6 +44,7 @@ export const DOCUMENT_CSS = `
   font-weight: 700; background: #1E3A6E; color: #FFFFFF; }
 .sheet p.paid { margin-top: 0.6em; border-radius: 8px; font-weight: 700; text-align: center;
   background: #E3FCEC; color: #065F46; }
+.sheet p.deposit { margin-top: 0.3em; }
 .sheet .terms { color: #475569; }
 .sheet .signature { display: flex; column-gap: 2.5em; padding-top: 3.2em; break-inside: avoid; }
 .sheet .signature p { flex: 1; border-top: 1px solid #0F172A; }

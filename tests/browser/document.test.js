@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { documentOf } from '../../rules/document/content.js';
+import { documentOf, freezeParties } from '../../rules/document/content.js';
 import { documentHtml } from '../../rules/document/html.js';
 import { readPayload } from '../../rules/records/validate.js';
 import { findFaults } from '../support/audit.js';
@@ -9,13 +9,14 @@ import { drawPicture } from '../support/pictures.js';
 import {
   acceptedJob,
   customer,
+  extra,
   invoice,
   job,
   payment,
   pricedBusiness,
   repriced,
 } from '../support/records.js';
-import { sampleJobs } from '../support/sampleJobs.js';
+import { beamsBid, sampleJobs } from '../support/sampleJobs.js';
 import { until } from '../support/waiting.js';
 import { sharedWorld } from '../support/world.js';
 
@@ -88,21 +89,47 @@ test('a paid invoice shows its own number, dates and method', async () => {
 const PARAGRAPH = 'The site must be clear and have water. '.repeat(49).slice(0, 1900);
 const numbered = (count, words) => Array.from({ length: count }, (_, n) => words(n + 1)).join('\n');
 
-async function printedPages(quoted, terms) {
-  const business = { name: 'Gulf Coast Blasting', address: '4 Yard Road\nMobile, AL', terms };
-  const parties = { business, customer: harbor.payload };
-  const document = documentOf('estimate', {
-    job: { ...readPayload(quoted), number: 12 },
-    parties,
-    today: '2027-03-01',
-  });
-  const pdf = await print(documentHtml(document));
-  expect(pdfInfo(pdf).size).toBe('612 x 792');
-  return pdfText(pdf)
-    .split('\f')
-    .slice(0, -1)
-    .map((page) => page.trim());
+function estimateHtml(quoted, terms, name = 'Gulf Coast Blasting') {
+  const business = { name, address: '4 Yard Road\nMobile, AL', terms };
+  const read = { ...readPayload(quoted), number: 12 };
+  const parties = freezeParties('estimate', { business, customer: harbor.payload, job: read });
+  return documentHtml(
+    documentOf('estimate', { job: read, payments: [], parties, today: '2027-03-01' }),
+  );
 }
+
+/** Each page's text, less the footer that it must have. */
+async function printedPages(quoted, terms) {
+  const name = 'Peña "&" Sons </style>';
+  const pdf = await print(estimateHtml(quoted, terms, name));
+  expect(pdfInfo(pdf).size).toBe('612 x 792');
+  const pages = pdfText(pdf).normalize().split('\f').slice(0, -1);
+  return pages.map((page, index) => {
+    const footer = `${name} · Estimate 12 · page ${index + 1} of ${pages.length}`;
+    expect(page.includes(footer)).toBe(index > 0);
+    return page.replace(footer, '').trim();
+  });
+}
+
+test('amounts stand in one column, and Arabic or Hebrew moves no figure', async () => {
+  const extras = [extra('מיכל', 4, 45, { unit: 'متر' })];
+  const page = await world.browser.newPage();
+  await page.setContent(estimateHtml(repriced(job(harbor), { extras })));
+  const edges = await page
+    .locator('.row.charge > :last-child, .row.sum > :last-child')
+    .evaluateAll((amounts) => amounts.map((amount) => amount.getBoundingClientRect().right));
+  expect([edges.length, new Set(edges).size]).toEqual([5, 1]);
+
+  const lefts = await page.getByText('متر').evaluate(({ firstChild: text }) =>
+    ['4', 'م', '×', '$', '5'].map((character) => {
+      const range = new Range();
+      range.setStart(text, text.data.indexOf(character));
+      range.setEnd(text, text.data.indexOf(character) + 1);
+      return range.getBoundingClientRect().left;
+    }),
+  );
+  expect(lefts).toEqual(lefts.toSorted((a, b) => a - b));
+});
 
 test('printed, a usual estimate is one page, and no page ends on a heading or parts a line from its figures', async () => {
   const { car, largest } = sampleJobs(harbor);
@@ -112,7 +139,8 @@ test('printed, a usual estimate is one page, and no page ends on a heading or pa
   for (let count = 5; count <= 14; count += 1) {
     const extras = largest.payload.extras.slice(0, count);
     const pages = await printedPages(repriced(job(harbor), { extras }), PARAGRAPH);
-    for (const page of pages) expect(page).not.toMatch(/TERMS$|^(?:Subtotal|Tax|Total|\d+ each|$)/);
+    for (const page of pages)
+      expect(page).not.toMatch(/TERMS$|^(?:Subtotal|Tax|Total|\d+ each|Accepted by|$)/);
     expect(pages.join(' ').match(/water/g)).toHaveLength(48);
   }
 
@@ -341,4 +369,31 @@ test('the preview says when an edit was left half typed, and shows it once it is
   await phone.tap('Save');
   await phone.seesNo('is not saved');
   await phone.sees('$1,273.02');
+});
+
+test('a bid goes with its edited message, and says Sending while the mail server is slow', async () => {
+  const pat = customer('Pat Reyes', { email: 'pat@example.com' });
+  const phone = await world.ownerWith([pat, beamsBid(job(pat))], { viewport: SMALL_PHONE });
+  await phone.openJob('Pat Reyes');
+  await phone.tap('Send PDF');
+  await phone.tap('Edit the message');
+  const usual = await phone.typed('Message');
+  expect(usual).toContain('Estimate 1 is attached, for $3,035.88.');
+  await phone.type('Message', 'Long. '.repeat(400));
+  await phone.answer('Done');
+  await phone.tap('Send');
+  await shows(phone, 'Use 2,000 characters at most');
+  await phone.type('Message', usual.replace('If you have', 'I can start Monday. If you have'));
+  await phone.answer('Done');
+  expect(await phone.page.frames()[1].evaluate(findFaults)).toEqual([]);
+
+  world.mail.hold('pat@example.com');
+  await phone.tap('Send');
+  await until(() => world.mail.to('pat@example.com').length, 60_000);
+  await phone.sees(/^Sending$/);
+  world.mail.reset();
+  await phone.sees('Emailed at $3,035.88');
+  const [{ text, attachments }] = world.mail.to('pat@example.com');
+  expect(text).toMatch(/for \$3,035\.88\.\s+I can start Monday/);
+  expect(pdfInfo(attachments[0].content).size).toBe('612 x 792');
 });
