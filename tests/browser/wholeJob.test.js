@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs';
 import { PHONE, SMALL_PHONE } from '../support/browser.js';
 import { pdfText } from '../support/pdf.js';
-import { acceptedJob, business, change, customer, mediaPrice } from '../support/records.js';
+import { acceptedJob, business, change, customer, job, mediaPrice } from '../support/records.js';
 import { until } from '../support/waiting.js';
 import { sharedWorld } from '../support/world.js';
 
@@ -80,6 +80,7 @@ test('a car with four wheels and primer, then wheels alone at their last price',
   await phone.tap('Back');
   await phone.startEstimate('Auto', '');
   await addExtra(phone, { Description: 'whe', Quantity: '4' });
+  await phone.sees('No surface');
   await phone.seesNo('Primer');
   await fits(phone);
   await phone.tap('Use Wheels, $50.00');
@@ -114,7 +115,7 @@ test('a trailer of three surfaces, where a double tap removes one thing and it c
   await phone.pick('Light');
   await phone.pick('Intricate');
   await phone.totalIs('$1,026.41');
-  await phone.tap("Adjust this surface's rates");
+  await phone.tap('Production: 30 sq ft/h');
   expect(await phone.typed('Production')).toBe('30');
 
   await phone.open(/^Frame/);
@@ -182,7 +183,7 @@ test('setup hours and a minimum come from Settings, and a set price takes their 
 
   await phone.type('Blasting price', '300');
   await phone.totalIs('Price set at $300.00');
-  await phone.sees('That is $44.10 under your cost of $344.10.');
+  await phone.sees('That is $44.10 under the $344.10 that');
   await fits(phone);
   await phone.type('Blasting price', '1200');
   await phone.sees('leaves 248.7% markup');
@@ -194,6 +195,79 @@ test('setup hours and a minimum come from Settings, and a set price takes their 
       Total: '$487.13',
     }),
   ).toMatch(/Minimum charge +\$37\.08[^]*\$487\.13/);
+});
+
+test('640 sq ft of beams at SP 6, with SP 10, SP 7, a rail and primer on offer, all with no signal', async () => {
+  const phone = await owner({ travelFee: 100, setupHours: 1, taxPct: 8 });
+  const finish = async (key, grade, effort) => {
+    await phone.choose('Finish', key);
+    await phone.totalIs(`How long is ${grade}?`);
+    if (effort) await phone.type(`How long does ${grade} take, beside your usual work?`, effort);
+    else await phone.tap('The same');
+  };
+  await phone.setOffline(true);
+  await phone.startEstimate('Industrial', '600');
+  await phone.tap('Name it');
+  await phone.type('Surface name', 'Beams');
+  await phone.pick('Medium');
+  await phone.pick('Complex');
+  await finish('sp6', 'SP 6');
+  await phone.tap('Offer another way');
+  await finish('sp10', 'SP 10', '160');
+  await phone.tap('Consumption: 8 lb/sq ft');
+  await phone.sees('5 lb × 160% SP 10');
+  await fits(phone);
+  await phone.tap('Offer another way');
+  await finish('sp7', 'SP 7', '50');
+  await phone.open(/^Beams/);
+  await phone.type('Area in sq ft', '640');
+  await phone.tap('Remove surface 1');
+  await phone.sees('What becomes of');
+  await phone.answer('Cancel');
+  await phone.tap('Add surface');
+  await typeAll(phone, { 'Surface name': 'Rail', 'Area in sq ft': '90' });
+  await phone.pick('Intricate');
+  await phone.flip('A price for each surface');
+  await phone.flip('Optional');
+  await phone.sees('Add $621.00 if taken');
+  await phone.open(/Add \$1,515\.60/);
+  await addExtra(phone, { Description: 'Primer', Quantity: '640', Price: '1.75' });
+  await phone.role('switch', 'Optional', phone.role('group', 'Extra 1')).click();
+  await phone.sees('Deduct $1,233.00');
+  await phone.totalIs('$3,035.88');
+  await phone.tap('Charge each day: $3,359.88');
+  await phone.totalIs('$3,359.88');
+  await phone.flip('Travel and setup each day');
+  await phone.tap('Details');
+  await typeAll(phone, {
+    Title: 'Mezzanine',
+    'PO or reference': 'PO 4417',
+    'Valid for': '30',
+    Deposit: '25',
+  });
+  await fits(phone);
+  const text = await saveAndPrint(phone, 'beams', { Total: '$3,035.88' });
+  for (const words of [
+    'Mezzanine',
+    'PO 4417',
+    'SP 6',
+    '$1,515.60',
+    '$1,233.00',
+    '$621.00',
+    '$1,120.00',
+    '$758.97',
+  ])
+    expect(text).toContain(words);
+});
+
+test('a Draft says that its customer has since become exempt, and Edit takes the tax off', async () => {
+  const county = customer('County', { taxExempt: true });
+  const phone = await world.ownerWith([county, job(county, { adjustedRates: ['taxPct'] })]);
+  await phone.openJob('County');
+  await phone.sees('County is tax exempt, but this Draft charges tax.');
+  await phone.tap('Edit');
+  await phone.tap('Take the tax off');
+  await phone.totalIs('$630.00');
 });
 
 test('a plain estimate is under 1,900 pt long, with its job type, area and total on the first screen', async () => {
@@ -265,7 +339,7 @@ test("a finished job's figures become a suggestion, then a kept rate, all with n
   await phone.totalIs('$1,612.27');
   await phone.sees('Adjusted here');
   await fits(phone);
-  await phone.tap('Keep this production for baking soda, medium, moderate');
+  await phone.tap('Keep this production for Marine: Baking soda, medium, moderate');
   await phone.sees('Your kept rate');
   await phone.tap('Back');
 

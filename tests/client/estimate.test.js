@@ -2,8 +2,9 @@
 import { readDocument } from '../../db/documents';
 import { readLikeJobs, searchPastLines } from '../../db/pastWork';
 import { findRecord } from '../../db/rows';
-import { typeMediaPrice } from '../../rules/form/estimateForm';
+import { typeEffort, typeMediaPrice } from '../../rules/form/estimateForm';
 import { withFields } from '../../rules/form/lists';
+import { putBackSurface, removeSurface } from '../../rules/form/otherWays';
 import { applyPreset } from '../../rules/form/presetChanges';
 import { quote } from '../../rules/form/quote';
 import { adjustRate, choose, typeArea } from '../../rules/form/surfaceForm';
@@ -114,11 +115,46 @@ test('every new field survives a kill', async () => {
   estimate.addExtra();
   estimate.priceLeadItem('disposal');
   estimate.changeForm(adjustRate, 'setupHours', '1,');
-  estimate.setFields({ setPrice: '12', notIncluded: ['containment'] });
+  onSurface(choose, { finish: 'sp10' });
+  estimate.changeForm(typeEffort, 'sp10', '16');
+  estimate.offerAnotherWay('first');
+  estimate.setFields({
+    title: 'Hu',
+    deposit: '2',
+    pricesEachSurface: true,
+    setPrice: '12',
+    notIncluded: ['containment'],
+  });
   const typed = estimate.currentForm();
   await kill();
   await estimate.openEstimate({});
   expect(estimate.currentForm()).toEqual(typed);
+});
+
+test('remove two surfaces, or restart: each can be put back until Save', async () => {
+  await signInWith();
+  await typeEstimate('255');
+  for (const area of ['40', '50']) {
+    estimate.addSurface();
+    estimate.changeSurface(estimate.currentForm().surfaces.at(-1).id, typeArea, area);
+  }
+  const { surfaces } = estimate.currentForm();
+  for (const { id } of surfaces.slice(0, 2)) estimate.changeForm(removeSurface, id);
+  await kill();
+  await estimate.openEstimate({});
+  for (const { item } of estimate.currentForm().removed) estimate.changeForm(putBackSurface, item);
+  expect(estimate.currentForm().surfaces).toEqual(surfaces);
+});
+
+test('a customer whose latest estimate has no address brings the last site that they had', async () => {
+  await signInWith(
+    job(harbor, { createdAt: '2025-01-01T00:00:00Z', siteAddress: '4 Mill Lane' }),
+    job(harbor, { createdAt: '2025-02-01T00:00:00Z', siteAddress: '9 Pier', lat: 33, lon: -87 }),
+    job(harbor, { createdAt: '2025-03-01T00:00:00Z', siteAddress: null }),
+  );
+  await typeEstimate('255');
+  await estimate.chooseCustomer(harbor.id);
+  expect(estimate.currentForm()).toMatchObject({ siteAddress: '9 Pier', lat: 33 });
 });
 
 test('an estimate whose customer has since been deleted asks for one, and does not bring them back', async () => {

@@ -95,10 +95,25 @@ test('tax follows the customer who is chosen or typed in', () => {
   // The tax that was typed has waited.
   expect(savedJob(sites.chooseCustomer(exempt, harbor, null)).total).toBe(667.8);
   const typed = sites.startCustomer(exempt, 'new', 'County');
-  expect(savedJob(typed).total).toBe(681.98);
-  expect(savedJob({ ...typed, newCustomer: { ...typed.newCustomer, taxExempt: true } }).total).toBe(
-    630,
-  );
+  expect(savedJob(typed).total).toBe(667.8);
+});
+
+test('type a tax, then add a new customer who is Tax exempt: 0%', () => {
+  const typed = sites.startCustomer({ ...boat, adjusted: { taxPct: '6' } }, 'new', 'County');
+  const exempt = sites.typeCustomer(typed, { taxExempt: true });
+  expect(savedJob(exempt)).toMatchObject({ taxPct: 0, taxExempt: true, total: 630 });
+  expect(savedJob(sites.typeCustomer(exempt, { taxExempt: false })).total).toBe(667.8);
+});
+
+test('abandon a new customer, search another name, New customer: the name that was searched', () => {
+  const abandoned = sites.typeCustomer(sites.startCustomer(boat, 'a', 'Jo Banks'), {
+    email: 'jo@example.com',
+  });
+  for (const form of [abandoned, sites.chooseCustomer(abandoned, ridge, null)]) {
+    const next = sites.startCustomer(form, 'b', 'Sam Ortiz');
+    expect(next.newCustomer).toEqual({ name: 'Sam Ortiz', email: '', phone: '' });
+    expect(sites.startCustomer(next, 'c', 'banks').newCustomer).toEqual(abandoned.newCustomer);
+  }
 });
 
 test('Slip 14 is not at Slip 1', () => {
