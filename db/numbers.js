@@ -2,17 +2,21 @@ import { BUSINESS_ID } from '../rules/pricing/settings';
 import { KINDS } from '../rules/records/kinds/index';
 import { findRecord } from './rows';
 
-/** The numbers that the next estimate and invoice will get, as far as this phone knows, by the business's field for each. */
-export async function readNextNumbers(sql) {
+/**
+ * The `last` number that an estimate and an invoice were given, and the `next`, as far as this phone
+ * knows. Each is by the business's field for it.
+ */
+export async function readNumbers(sql) {
   const business = await findRecord(sql, 'business', BUSINESS_ID);
-  const next = {};
+  const numbers = { last: {}, next: {} };
   for (const [entity, { firstNumber }] of Object.entries(KINDS)) {
     if (!firstNumber) continue;
     const { last } = await sql.first(
-      'SELECT max(number) AS last FROM record WHERE entity = ?',
+      'SELECT ifnull(max(number), 0) AS last FROM record WHERE entity = ?',
       entity,
     );
-    next[firstNumber] = Math.max(business[firstNumber], last + 1);
+    numbers.last[firstNumber] = last;
+    numbers.next[firstNumber] = Math.max(business[firstNumber], last + 1);
   }
-  return next;
+  return numbers;
 }

@@ -36,3 +36,10 @@ export async function readLikeJobs(sql, choices) {
   }
   return { choices, jobs };
 }
+
+export async function countPresetUses(sql) {
+  const rows = await sql.all(
+    "SELECT name, count(*) AS uses FROM pastLine WHERE kind = 'preset' GROUP BY name",
+  );
+  return Object.fromEntries(rows.map(({ name, uses }) => [name, uses]));
+}

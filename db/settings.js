@@ -1,7 +1,6 @@
-import { SETTINGS_ENTITIES, settingsFrom } from '../rules/pricing/settings';
+import { nameOfPreset, SETTINGS_ENTITIES, settingsFrom } from '../rules/pricing/settings';
 import { refuseUnless } from '../rules/refusal';
-import { JOB_TYPES } from '../rules/trade';
-import { editRecord } from './records';
+import { editRecord, editRecords } from './records';
 import { allRecords } from './rows';
 
 export async function readSettings(sql) {
@@ -10,15 +9,27 @@ export async function readSettings(sql) {
   return settingsFrom(stored);
 }
 
-/** Removes a media that the owner added, and the rates kept for it. Saved jobs keep its name. */
+/** `changes` holds the changed fields of each record, by entity and id. */
+export async function writeSettings(sql, changes) {
+  for (const [entity, records] of Object.entries(changes)) await editRecords(sql, entity, records);
+}
+
+/** Removes a media or a preset, and the rates that were kept for it. Saved jobs do not change. */
+async function removeWithRates(sql, entity, id, field) {
+  for (const rate of await allRecords(sql, 'keptRate'))
+    if (rate[field] === id) await editRecord(sql, 'keptRate', rate.id, { deleted: true });
+  await editRecord(sql, entity, id, { deleted: true });
+}
+
+export const removePreset = (sql, id) => removeWithRates(sql, 'preset', id, 'presetId');
+
 export async function removeMedia(sql, id) {
-  const { preset, keptRate } = await readSettings(sql);
-  const using = (records) => Object.values(records).filter(({ mediaTypeId }) => mediaTypeId === id);
-  const [inPreset] = using(preset);
-  refuseUnless(
-    !inPreset,
-    `The ${JOB_TYPES[inPreset?.jobType]} preset uses this media. Change that first.`,
+  const user = (await allRecords(sql, 'preset')).find((preset) =>
+    (preset.surfaces ?? [preset]).some(({ mediaTypeId }) => mediaTypeId === id),
   );
-  for (const rate of using(keptRate)) await editRecord(sql, 'keptRate', rate.id, { deleted: true });
-  await editRecord(sql, 'mediaType', id, { deleted: true });
+  refuseUnless(
+    !user,
+    `The ${user && nameOfPreset(user)} preset uses this media. Change that first.`,
+  );
+  await removeWithRates(sql, 'mediaType', id, 'mediaTypeId');
 }

@@ -1,4 +1,4 @@
-import { readNextNumbers } from '../db/numbers';
+import { readNumbers } from '../db/numbers';
 import { editRecord } from '../db/records';
 import { nextNumberReader } from '../rules/form/plainForms';
 import { mapValues } from '../rules/objects';
@@ -7,11 +7,11 @@ import { useDraftForm } from './useDraftForm';
 import { useLive } from './useLive';
 
 export function useNumbersForm() {
-  const next = useLive(['business', 'job', 'invoice'], readNextNumbers);
+  const numbers = useLive(['business', 'job', 'invoice'], readNumbers);
   return useDraftForm({
     name: 'numbers',
-    readers: mapValues(next ?? {}, (number) => nextNumberReader(number)),
-    stored: next,
+    readers: mapValues(numbers?.last ?? {}, nextNumberReader),
+    stored: numbers?.next,
     save: (sql, _values, edited) => editRecord(sql, 'business', BUSINESS_ID, edited),
   });
 }

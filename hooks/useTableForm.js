@@ -1,15 +1,14 @@
-import { editRecords } from '../db/records';
+import { useMemo } from 'react';
+import { writeSettings } from '../db/settings';
 import { useSettings } from '../store/settings';
 import { useDraftForm } from './useDraftForm';
 
 /** One of the forms in rules/form/tableForms.js, over today's settings. */
 export function useTableForm(formOver) {
-  const { toChanges, ...form } = formOver(useSettings());
+  const settings = useSettings();
+  const { toChanges, ...form } = useMemo(() => formOver(settings), [formOver, settings]);
   return useDraftForm({
     ...form,
-    async save(sql, values, edited) {
-      for (const [entity, changes] of Object.entries(toChanges(values, edited, sql.newId)))
-        await editRecords(sql, entity, changes);
-    },
+    save: (sql, values, edited) => writeSettings(sql, toChanges(values, edited, sql.newId)),
   });
 }

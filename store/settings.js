@@ -1,6 +1,7 @@
 import { create } from 'zustand';
 import { readMemo, writeMemo } from '../db/memos';
 import { readPosition } from '../db/outbox';
+import { countPresetUses } from '../db/pastWork';
 import { queuePictures } from '../db/pictures';
 import { editRecords } from '../db/records';
 import { findRecord, isUnreadable } from '../db/rows';
@@ -34,6 +35,13 @@ export const useReadiness = mirror(
   },
 );
 
+/** How many jobs were quoted from each of the owner's own presets, by its id. */
+export const usePresetUses = mirror(
+  create(() => ({ uses: {} })),
+  ['job'],
+  async (sql) => ({ uses: await countPresetUses(sql) }),
+);
+
 export const useReminderSwitch = mirror(
   create(() => ({ on: false })),
   ['remindersOn'],
@@ -42,14 +50,18 @@ export const useReminderSwitch = mirror(
   }),
 );
 
-/** Resolves once `useSettings` has the change, so that what follows is never drawn without it. */
+/** Resolves once `useSettings` has all that was written, so that what follows is never drawn without it. */
+export const refreshSettings = async () =>
+  useSettings.setState(await currentAccount().db.read(settings.readSettings));
+
 export async function editSettings(entity, changes) {
-  const { db } = currentAccount();
-  await db.write(editRecords, entity, changes);
-  useSettings.setState(await db.read(settings.readSettings));
+  await action(editRecords)(entity, changes);
+  await refreshSettings();
 }
 
 export const removeKeptRate = (id) => editSettings('keptRate', { [id]: { deleted: true } });
+
+export const removePreset = action(settings.removePreset);
 
 export const removeMedia = action(settings.removeMedia);
 

@@ -1,68 +1,100 @@
-import { useState } from 'react';
+import { dequal } from 'dequal';
+import { useMemo, useState } from 'react';
 import { useForm, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
-import { withFields } from '../../rules/form/estimateForm';
-import { applyPreset, presetEffects, presetPart } from '../../rules/form/presetChanges';
+import {
+  applyPreset,
+  choicesIn,
+  presetEffects,
+  restoreChoices,
+} from '../../rules/form/presetChanges';
+import { presetsByUse } from '../../rules/form/presets';
+import { nameOfPreset } from '../../rules/pricing/settings';
 import { JOB_TYPES } from '../../rules/trade';
-import { changeForm, changeSurface, currentForm } from '../../store/estimate';
-import { useSettings } from '../../store/settings';
+import { changeForm, currentForm } from '../../store/estimate';
+import { usePresetUses, useSettings } from '../../store/settings';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
 import { Button } from '../common/Button';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { OptionCards } from '../common/fields/OptionCards';
 import { Panel } from '../common/Panel';
 import { Offer } from './Offer';
+import { SaveFormAsPreset } from './PresetSaving';
 
-const OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({
+// More than this many of the owner's own would push the area out of sight.
+const MOST_IN_SIGHT = 6;
+
+const JOB_TYPE_OPTIONS = Object.entries(JOB_TYPES).map(([key, title]) => ({
   key,
   title,
   icon: JOB_TYPE_ICONS[key],
 }));
 
-const isAsLeft = (left, surface) =>
-  Object.entries(presetPart(left)).every(([key, value]) => surface[key] === value);
-
-/** Says what a change of job type replaced, until the owner chooses anything else on that surface. */
-function PresetEffects({ jobType, before, after }) {
-  const lines = presetEffects(before, after, useSettings());
-  const stands = useForm(({ surfaces: [surface] }) => isAsLeft(after, surface));
-  if (!stands || lines.length === 0) return null;
+/** Says what a change of preset replaced, until the owner chooses anything else on a surface. */
+function PresetEffects({ name, lines, before, after }) {
+  const stands = useForm((form) => dequal(choicesIn(form), after));
+  if (!stands) return null;
   return (
     <Offer
       label="What the job type changed"
       tone="caution"
-      lines={[`${JOB_TYPES[jobType]} changed your choices.`, ...lines]}
+      lines={[`${name} changed your choices.`, ...lines]}
     >
-      <Button
-        grow
-        title="Keep my choices"
-        onPress={() => changeSurface(before.id, withFields, presetPart(before))}
-      />
+      <Button grow title="Keep my choices" onPress={() => changeForm(restoreChoices, before)} />
     </Offer>
   );
 }
 
 export function PresetPanel({ onPicked }) {
-  const presets = useSettings(({ preset }) => preset);
-  const { jobType } = useFormFields('jobType');
+  const settings = useSettings();
+  const { uses } = usePresetUses();
+  const { jobType, presetId } = useFormFields('jobType', 'presetId');
   const errors = useFormErrors('jobType');
   const [effects, setEffects] = useState(null);
+  const [showsAll, setShowsAll] = useState(false);
+  const own = useMemo(() => presetsByUse(settings, uses), [settings, uses]);
+  const shown = own.filter(({ id }, index) => showsAll || index < MOST_IN_SIGHT || id === presetId);
 
   function pickPreset(key) {
-    const [surface] = currentForm().surfaces;
-    // After trying several job types, the choices to go back to are still the owner's own.
-    const isTrying = effects?.before.condition && isAsLeft(effects.after, surface);
-    const before = isTrying ? effects.before : surface;
-    changeForm(applyPreset, presets[key]);
-    if (key !== jobType) setEffects({ before, after: currentForm().surfaces[0] });
+    const preset = settings.preset[key];
+    const now = choicesIn(currentForm());
+    // After trying several presets, the choices to go back to are still the owner's own.
+    const isTrying = effects?.wasChosen && dequal(effects.after, now);
+    const before = isTrying ? effects.before : now;
+    changeForm(applyPreset, preset, settings);
+    if (key !== presetId) {
+      setEffects({
+        name: nameOfPreset(preset),
+        lines: presetEffects(before, currentForm(), settings),
+        wasChosen: Object.values(before).some(({ condition }) => condition),
+        before,
+        after: choicesIn(currentForm()),
+      });
+    }
+    setShowsAll(false);
     onPicked();
   }
 
   return (
-    <Panel icon="hammer" title="Job type">
+    <Panel tight icon="hammer" title="Job type" aside={jobType && <SaveFormAsPreset />}>
       <FieldFrame error={errors.jobType}>
-        <OptionCards label="Presets" options={OPTIONS} value={jobType} onChange={pickPreset} />
+        <OptionCards
+          label="Presets"
+          options={[
+            ...shown.map(({ id, name }) => ({ key: id, title: name })),
+            ...JOB_TYPE_OPTIONS,
+          ]}
+          value={presetId in settings.preset ? presetId : jobType}
+          onChange={pickPreset}
+        />
       </FieldFrame>
-      {effects && <PresetEffects jobType={jobType} {...effects} />}
+      {shown.length < own.length && (
+        <Button
+          look="link"
+          title={`Show all ${own.length} of yours`}
+          onPress={() => setShowsAll(true)}
+        />
+      )}
+      {effects?.lines.length > 0 && <PresetEffects {...effects} />}
     </Panel>
   );
 }

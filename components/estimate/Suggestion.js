@@ -1,11 +1,13 @@
 import { useState } from 'react';
-import { useSettledQuote, useSurfaceFields } from '../../hooks/useEstimateForm';
+import { useChoices, useFormSettings, useSettledQuote } from '../../hooks/useEstimateForm';
 import { useLikeJobs } from '../../hooks/usePastWork';
 import { changeItem } from '../../rules/form/estimateForm';
 import { quote } from '../../rules/form/quote';
 import {
   describeLikeJob,
+  describeNozzle,
   describeSuggestions,
+  nozzleSuggestionOn,
   suggestionsOn,
   takeSuggestions,
 } from '../../rules/form/suggestions';
@@ -14,7 +16,6 @@ import { CHOICES } from '../../rules/pricing/surface';
 import { RATE_LABELS } from '../../rules/pricing/rateLabels';
 import { formatMoney } from '../../rules/text/format';
 import { changeSurface } from '../../store/estimate';
-import { useSettings } from '../../store/settings';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
@@ -39,29 +40,43 @@ function JobsBehind({ suggestions, onClose }) {
   );
 }
 
-function SuggestionOffer({ id, suggestions }) {
-  const [showsJobs, setShowsJobs] = useState(false);
+/** `describe(hours)` gives its words, from the hours that the surface would then take. */
+function SuggestionOffer({ id, suggestions, describe, children }) {
   const { form, settings, price: now } = useSettledQuote();
-  const { price } = quote(changeItem(form, 'surfaces', id, takeSuggestions, suggestions), settings);
+  const taken = changeItem(form, 'surfaces', id, takeSuggestions, suggestions);
+  const { job, price } = quote(taken, settings);
+  const hours = price?.surfaces[job.surfaces.findIndex((surface) => surface.id === id)]?.hours;
   const effect =
     price && (price.total === now?.total ? 'The total would stay' : 'The total would be');
   return (
     <Offer
       label="Suggestion"
-      lines={[describeSuggestions(suggestions), price && `${effect} ${formatMoney(price.total)}.`]}
+      lines={[...describe(hours), price && `${effect} ${formatMoney(price.total)}.`]}
     >
       <Button grow title="Use it" onPress={() => changeSurface(id, takeSuggestions, suggestions)} />
-      <Button grow title="See the jobs" onPress={() => setShowsJobs(true)} />
-      {showsJobs && <JobsBehind suggestions={suggestions} onClose={() => setShowsJobs(false)} />}
+      {children}
     </Offer>
   );
 }
 
-/** The rates of the owner's own like jobs, where they differ from those in use. */
+/** The rates of the owner's own like jobs, or else of their nozzle, where they differ from those in use. */
 export function Suggestion({ id }) {
-  const settings = useSettings();
-  const surface = useSurfaceFields(id, ...CHOICES, 'adjusted');
-  const likeJobs = useLikeJobs(pick(surface, CHOICES));
-  const suggestions = likeJobs ? suggestionsOn(surface, likeJobs, settings) : [];
-  return suggestions.length > 0 && <SuggestionOffer id={id} suggestions={suggestions} />;
+  const [showsJobs, setShowsJobs] = useState(false);
+  const settings = useFormSettings();
+  const surface = useChoices(id);
+  const likeJobs = useLikeJobs(pick(surface, ['presetId', ...CHOICES]));
+  if (!likeJobs) return null;
+
+  const suggestions = suggestionsOn(surface, likeJobs, settings);
+  if (suggestions.length > 0) {
+    return (
+      <SuggestionOffer {...{ id, suggestions }} describe={() => [describeSuggestions(suggestions)]}>
+        <Button grow title="See the jobs" onPress={() => setShowsJobs(true)} />
+        {showsJobs && <JobsBehind suggestions={suggestions} onClose={() => setShowsJobs(false)} />}
+      </SuggestionOffer>
+    );
+  }
+  const fed = nozzleSuggestionOn(surface, likeJobs, settings);
+  const describe = (hours) => describeNozzle(settings.business, fed[0].value, hours);
+  return fed.length > 0 && <SuggestionOffer id={id} suggestions={fed} describe={describe} />;
 }

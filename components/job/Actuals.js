@@ -1,8 +1,9 @@
 import { useState } from 'react';
 import { useActualsForm } from '../../hooks/useActualsForm';
+import { actualsPromise } from '../../rules/form/actualsForm';
 import { actualLines, estimatedFigures, timedBlastHours } from '../../rules/pricing/actuals';
 import { bagsToLoad } from '../../rules/pricing/priceJob';
-import { countOf, formatNumber } from '../../rules/text/format';
+import { countOf, formatNumber, formatPounds } from '../../rules/text/format';
 import { BAG_LB } from '../../rules/trade';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
@@ -11,6 +12,7 @@ import { TextField } from '../common/fields/TextField';
 import { Row } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
+import { SaveJobAsPreset } from '../estimate/PresetSaving';
 
 const UNITS = [
   { key: 'bag', title: `${BAG_LB} lb bags` },
@@ -42,7 +44,7 @@ function ActualsFields({ job, timed, field }) {
         kind="number"
         label="Media used"
         unit={field('usedIn').value === 'bag' ? 'bags' : 'lb'}
-        hint={mediaUsedLb > 0 && `Estimated ${formatNumber(mediaUsedLb)} lb, or ${bags}.`}
+        hint={mediaUsedLb > 0 && `Estimated ${formatPounds(mediaUsedLb)}, or ${bags}.`}
         {...field('mediaUsed')}
       />
       <OptionCards pairs label="Media used in" options={UNITS} {...field('usedIn')} />
@@ -84,15 +86,12 @@ export function Actuals({ job, timeEntries, now }) {
           {lines.map((line) => (
             <LineItem key={line.label} {...line} />
           ))}
-          {lines.length === 0 && (
-            <AppText quiet>
-              Hours and media used make your next estimate closer. This price stays as it is.
-            </AppText>
-          )}
+          {lines.length === 0 && <AppText quiet>{actualsPromise(job)}</AppText>}
           <Button
             title={lines.length > 0 ? 'Change figures' : 'Add hours and media'}
             onPress={() => setIsEditing(true)}
           />
+          <SaveJobAsPreset job={job} />
         </>
       )}
     </Panel>

@@ -1,4 +1,4 @@
-// The extras and named surfaces of every job, which the estimate offers again.
+// The extras, named surfaces and own preset of every job, which the estimate offers again.
 import { extraFrom } from '../../rules/form/extraForm';
 import { pick } from '../../rules/objects';
 import { searchText } from '../../rules/text/search';
@@ -8,17 +8,20 @@ function rowsOf(job) {
   const row = (kind, name, line) => ({
     jobId: job.id,
     kind,
-    name: searchText(name),
+    name,
     usedAt: job.createdAt ?? job.updatedAt,
     line: JSON.stringify(line),
   });
   return [
     ...[...job.extras, ...job.addedWork].map((extra) =>
-      row('extra', extra.description, extraFrom(extra)),
+      row('extra', searchText(extra.description), extraFrom(extra)),
     ),
     ...job.surfaces
       .filter(({ name }) => name)
-      .map((surface) => row('surface', surface.name, pick(surface, ['name', 'areaSqft']))),
+      .map((surface) =>
+        row('surface', searchText(surface.name), pick(surface, ['name', 'areaSqft'])),
+      ),
+    ...(job.presetId === job.jobType ? [] : [row('preset', job.presetId, null)]),
   ];
 }
 

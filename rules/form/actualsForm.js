@@ -1,11 +1,11 @@
 // "How did it go?": the two figures that a finished job may record.
 import { Big } from 'big.js';
 import { limitProblem } from '../limits.js';
-import { estimatedFigures } from '../pricing/actuals.js';
+import { estimatedFigures, teachingSurface } from '../pricing/actuals.js';
 import { totalArea } from '../pricing/storedPrice.js';
 import { LEARNED_RATES, toRate } from '../pricing/suggestRates.js';
 import { formatRate } from '../pricing/rateLabels.js';
-import { formatArea } from '../text/format.js';
+import { formatArea, formatNumber, formatPounds } from '../text/format.js';
 import { readLimited } from '../text/numbers.js';
 import { BAG_LB } from '../trade.js';
 import { asChosen, optionalNumber } from './fieldReaders.js';
@@ -14,6 +14,9 @@ import { asChosen, optionalNumber } from './fieldReaders.js';
 const ABSURD_TIMES = 25;
 // Pounds typed as bags come to 50 times too much, and must be caught on a thrifty rig too.
 const ABSURD_TIMES_THE_MEDIA = 8;
+
+// Short of absurd, this far from the estimate is more often a slip than true.
+const DOUBTFUL_TIMES = 4;
 
 const SPELLED_UNIT = /\s*(?:(bags?)|lbs?|pounds?)\.?\s*$/i;
 
@@ -70,3 +73,24 @@ export function absurdActuals(job, { blastHours, mediaUsed }) {
   };
   return Object.fromEntries(Object.entries(errors).filter(([, error]) => error));
 }
+
+/** What to ask before saving each new figure that is far from its estimate. */
+export function doubtfulActuals(job, { blastHours, mediaUsed }) {
+  const estimated = estimatedFigures(job);
+  function doubt(figure, value, write, question) {
+    const times = value / estimated[figure];
+    const isFar = estimated[figure] > 0 && (times > DOUBTFUL_TIMES || times < 1 / DOUBTFUL_TIMES);
+    if (!value || value === job[figure] || !isFar) return null;
+    return `That is ${write(value)}, where the estimate had ${write(estimated[figure])}. ${question}`;
+  }
+  return [
+    doubt('blastHours', blastHours, (hours) => `${formatNumber(hours)} h`, 'Is that right?'),
+    doubt('mediaUsedLb', mediaUsed, formatPounds, 'Is that right, and is it bags or pounds?'),
+  ].filter(Boolean);
+}
+
+/** What saving the figures will do for the owner. */
+export const actualsPromise = (job) =>
+  teachingSurface(job)
+    ? 'Hours and media used make your next estimate closer. This price stays as it is.'
+    : 'Hours and media used show what this job earned. Only a job of one surface teaches a rate. This price stays as it is.';

@@ -1,4 +1,5 @@
 // The fields of each plain form, and how each is read.
+import { DEPOSIT_LIMIT } from '../limits.js';
 import { formatNumber } from '../text/format.js';
 import { readLimited } from '../text/numbers.js';
 import {
@@ -6,10 +7,16 @@ import {
   asSwitched,
   numberOrZero,
   optionalEmail,
+  optionalNumber,
   optionalText,
   requiredName,
   requiredNumber,
 } from './fieldReaders.js';
+
+function readDeposit(text, { depositBy: by }) {
+  const { value, error } = optionalNumber(DEPOSIT_LIMIT[by])(text);
+  return error ? { error } : { value: value && { by, value } };
+}
 
 export const BUSINESS_FORM = {
   name: requiredName('Enter the business name.'),
@@ -22,6 +29,14 @@ export const BUSINESS_FORM = {
   taxPct: numberOrZero('taxPct'),
   setupHours: numberOrZero('setupHours'),
   minimumCharge: numberOrZero('minimumCharge'),
+  hoursPerDay: requiredNumber('hoursPerDay'),
+  chargesEachDay: asSwitched,
+  nozzle: (choice) => ({ value: Number(choice) || null }),
+  nozzlePsi: (choice) => ({ value: Number(choice) }),
+  validDays: optionalNumber('validDays'),
+  deposit: readDeposit,
+  depositBy: asChosen,
+  daysToPay: requiredNumber('daysToPay'),
   terms: optionalText('page'),
   invoiceTerms: optionalText('page'),
   locationMode: asChosen,
@@ -44,10 +59,10 @@ export const CREW_FORM = {
   active: asChosen,
 };
 
-/** `next` is the number that the next document would get as things stand. */
-export const nextNumberReader = (next) => (text) => {
+/** Any number above the `last` that was given, so that a slip can be put right until it is used. */
+export const nextNumberReader = (last) => (text) => {
   const read = readLimited('firstNumber', text.replace(/^\s*#/, ''));
-  return read.value < next
-    ? { error: `Numbers only move up. Enter ${formatNumber(next)} or more.` }
+  return read.value <= last
+    ? { error: `Number ${last} has been given. Enter ${formatNumber(last + 1)} or more.` }
     : read;
 };

@@ -142,6 +142,10 @@ export function describeLikeWork(settings, key, choices) {
   return preset ? `${nameOfPreset(preset)}: ${work}` : work;
 }
 
+/** The presets that the owner has saved, by id. */
+export const ownPresets = ({ preset }) =>
+  Object.fromEntries(Object.entries(preset).filter(([id, { name }]) => name && !(id in JOB_TYPES)));
+
 export const nameOfPreset = ({ name, jobType }) => name ?? JOB_TYPES[jobType];
 
 /** The record that keeps `value` for a surface's choices, by its id. */

@@ -4,18 +4,17 @@ import { FieldFrame } from '../../components/common/fields/FieldFrame';
 import { OptionCards } from '../../components/common/fields/OptionCards';
 import { Panel } from '../../components/common/Panel';
 import { LogoField } from '../../components/settings/LogoField';
+import { PaymentTermsPanel } from '../../components/settings/PaymentTermsPanel';
+import { RigPanel } from '../../components/settings/RigPanel';
 import { SignOutButton } from '../../components/settings/SignOutButton';
-import { useRecordForm } from '../../hooks/useRecordForm';
-import { BUSINESS_FORM } from '../../rules/form/plainForms';
-import { BUSINESS_ID } from '../../rules/pricing/settings';
+import { useBusinessForm } from '../../hooks/useBusinessForm';
 import { LOCATION_MODES } from '../../rules/trade';
 
-const BLANK = { locationMode: 'address' };
 const MODES = Object.entries(LOCATION_MODES).map(([key, title]) => ({ key, title }));
 
 const RATES = {
   laborRate: { hint: 'What you charge for an hour of blasting.', placeholder: '' },
-  travelFee: { hint: 'Added once to each job.' },
+  travelFee: { hint: 'Added to each job.' },
   markupPct: { hint: 'On media, labor and travel. Customers never see it.' },
   taxPct: {},
   setupHours: { hint: 'Rigging, masking and clean-up on each job, billed as labor.' },
@@ -28,7 +27,7 @@ const EDIT = { title: 'Business', afterSave: BACK_TO_TODAY };
 
 export function BusinessScreen({ route }) {
   const isSetup = route.name === 'Setup';
-  const form = useRecordForm('business', BUSINESS_ID, BUSINESS_FORM, BLANK);
+  const form = useBusinessForm();
   return (
     <FormPage form={form} {...(isSetup ? SETUP : EDIT)}>
       {(field) => (
@@ -42,6 +41,8 @@ export function BusinessScreen({ route }) {
               <RateField key={rate} rate={rate} placeholder="0" {...props} {...field(rate)} />
             ))}
           </Panel>
+          {!isSetup && <RigPanel field={field} />}
+          {!isSetup && <PaymentTermsPanel field={field} />}
           <Panel icon="document-text" title="On your PDFs">
             <TextField label="Phone" kind="phone" {...field('phone')} />
             <TextField multiline label="Address" kind="name" {...field('address')} />

@@ -10,8 +10,8 @@ export function NumbersScreen() {
       {(field) => (
         <Panel>
           <AppText quiet>
-            Carry on from where your old books left off. Numbers only move up, so none is used
-            twice.
+            Carry on from where your old books left off. Any number above the last one given will
+            do, so none is used twice.
           </AppText>
           <TextField kind="number" label="Next estimate number" {...field('firstEstimateNumber')} />
           <TextField kind="number" label="Next invoice number" {...field('firstInvoiceNumber')} />

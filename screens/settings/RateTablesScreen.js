@@ -6,8 +6,9 @@ import { KeptRates } from '../../components/settings/KeptRates';
 import { useTableForm } from '../../hooks/useTableForm';
 import { rateTablesForm } from '../../rules/form/tableForms';
 import { RATE_LIMIT } from '../../rules/limits';
+import { mapValues } from '../../rules/objects';
 import { rateId } from '../../rules/pricing/settings';
-import { COMPLEXITIES, CONDITIONS, LOOKS_LIKE } from '../../rules/trade';
+import { COMPLEXITIES, CONDITIONS, FINISHES, LOOKS_LIKE } from '../../rules/trade';
 
 const TABLES = [
   {
@@ -23,6 +24,14 @@ const TABLES = [
     title: 'Production',
     names: COMPLEXITIES,
     about: 'Area blasted in an hour, by complexity.',
+  },
+  {
+    kind: 'effort',
+    icon: 'sparkles',
+    title: 'Finish',
+    names: mapValues(FINISHES, ({ name }) => name),
+    about:
+      'Time and media for each finish, where your usual work is 100%. An estimate asks for any left blank.',
   },
 ];
 
@@ -40,7 +49,7 @@ export function RateTablesScreen() {
                   key={key}
                   rate={RATE_LIMIT[kind]}
                   label={name}
-                  hint={LOOKS_LIKE[key]}
+                  hint={LOOKS_LIKE[key] ?? FINISHES[key].meaning}
                   {...field(`${rateId(kind, key)}.value`)}
                 />
               ))}

@@ -8,15 +8,17 @@ import { Toggle } from '../../components/common/fields/Toggle';
 import { AppText } from '../../components/common/AppText';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';
+import { hasConflictLog } from '../../db/conflicts';
+import { useLive } from '../../hooks/useLive';
 import { exportCsv } from '../../store/exports';
 import { destroyAccount, syncNow, useSession } from '../../store/session';
 import { switchReminders, useReminderSwitch } from '../../store/settings';
 
 const PAGES = [
-  ['Business', 'briefcase', 'Business', 'Logo, labor rate, markup, tax'],
-  ['MediaPrices', 'cube', 'Media prices', 'What a pound of each costs'],
-  ['RateTables', 'speedometer', 'Rate tables', 'Consumption and production'],
-  ['Presets', 'hammer', 'Presets', 'What each job type starts with'],
+  ['Business', 'briefcase', 'Business', 'Logo, rates, nozzle, terms'],
+  ['MediaPrices', 'cube', 'Media prices', 'What each costs, and how much you use'],
+  ['RateTables', 'speedometer', 'Rate tables', 'Consumption, production and finishes'],
+  ['Presets', 'hammer', 'Presets', 'The five job types, and your own'],
   ['Crew', 'people', 'Crew', 'Who you assign to jobs'],
   ['Numbers', 'list', 'Numbering', 'Where estimates and invoices start'],
   ['ConflictLog', 'git-compare', 'Conflict log', 'Where two phones disagreed'],
@@ -24,18 +26,21 @@ const PAGES = [
 
 export function SettingsScreen({ navigation }) {
   const email = useSession(({ account }) => account?.email);
+  const hasLog = useLive(['record'], hasConflictLog);
   const { on } = useReminderSwitch();
   return (
     <Page title="Settings">
-      {PAGES.map(([screen, icon, title, line]) => (
-        <ListCard
-          key={screen}
-          icon={icon}
-          title={title}
-          lines={[line]}
-          onPress={() => navigation.navigate(screen)}
-        />
-      ))}
+      {PAGES.filter(([screen]) => hasLog || screen !== 'ConflictLog').map(
+        ([screen, icon, title, line]) => (
+          <ListCard
+            key={screen}
+            icon={icon}
+            title={title}
+            lines={[line]}
+            onPress={() => navigation.navigate(screen)}
+          />
+        ),
+      )}
       <Panel>
         <Toggle
           label="Reminders"

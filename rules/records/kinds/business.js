@@ -16,7 +16,13 @@ import { countOf, formatDeposit } from '../../text/format.js';
 import { LOCATION_MODES } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
 
-const STARTING_DAYS_TO_PAY = 14;
+/** What Setup starts from. Its other fields start blank. */
+export const BUSINESS_DEFAULTS = {
+  hoursPerDay: STARTING_HOURS_PER_DAY,
+  nozzlePsi: STARTING_PSI,
+  daysToPay: 14,
+  locationMode: 'address',
+};
 
 const inDays = (days) => countOf(days, 'day');
 
@@ -34,17 +40,17 @@ export const business = {
     taxPct: limited('taxPct'),
     setupHours: orElse(limited('setupHours'), 0),
     minimumCharge: orElse(limited('minimumCharge'), 0),
-    hoursPerDay: orElse(limited('hoursPerDay'), STARTING_HOURS_PER_DAY),
+    hoursPerDay: orElse(limited('hoursPerDay'), BUSINESS_DEFAULTS.hoursPerDay),
     chargesEachDay: flag(false),
     nozzle: orNull(v.picklist(NOZZLES)),
-    nozzlePsi: orElse(v.picklist(NOZZLE_PRESSURES), STARTING_PSI),
+    nozzlePsi: orElse(v.picklist(NOZZLE_PRESSURES), BUSINESS_DEFAULTS.nozzlePsi),
     validDays: orNull(limited('validDays')),
     deposit: orNull(deposit),
-    daysToPay: orElse(limited('daysToPay'), STARTING_DAYS_TO_PAY),
+    daysToPay: orElse(limited('daysToPay'), BUSINESS_DEFAULTS.daysToPay),
     firstEstimateNumber: orElse(limited('firstNumber'), 1),
     firstInvoiceNumber: orElse(limited('firstNumber'), 1),
     currency: orElse(v.literal('USD'), 'USD'),
-    locationMode: orElse(oneOf(LOCATION_MODES), 'address'),
+    locationMode: orElse(oneOf(LOCATION_MODES), BUSINESS_DEFAULTS.locationMode),
   }),
   logoId: (record) => record.logoId,
   title: () => 'Business details',
