@@ -8,8 +8,7 @@ import { Toggle } from '../../components/common/fields/Toggle';
 import { AppText } from '../../components/common/AppText';
 import { SignOutButton } from '../../components/settings/SignOutButton';
 import { SyncBanner } from '../../components/today/SyncBanner';
-import { hasConflictLog } from '../../db/conflicts';
-import { useLive } from '../../hooks/useLive';
+import { useHasConflictLog } from '../../hooks/useHasConflictLog';
 import { exportCsv } from '../../store/exports';
 import { destroyAccount, syncNow, useSession } from '../../store/session';
 import { switchReminders, useReminderSwitch } from '../../store/settings';
@@ -26,7 +25,7 @@ const PAGES = [
 
 export function SettingsScreen({ navigation }) {
   const email = useSession(({ account }) => account?.email);
-  const hasLog = useLive(['record'], hasConflictLog);
+  const hasLog = useHasConflictLog();
   const { on } = useReminderSwitch();
   return (
     <Page title="Settings">

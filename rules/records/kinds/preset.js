@@ -20,7 +20,7 @@ import {
   upTo,
 } from '../../schemas.js';
 import { formatArea, formatMoney, joinWithDots, yesOrNo } from '../../text/format.js';
-import { COMPLEXITIES, CONDITIONS, JOB_TYPES, mediaName } from '../../trade.js';
+import { COMPLEXITIES, CONDITIONS, JOB_TYPES, LEAD_ITEMS, mediaName } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
 
 // Its consumption and production are kept rates, and its media's price is today's.
@@ -76,14 +76,19 @@ export const preset = {
           item.name,
           item.areaSqft && formatArea(item.areaSqft),
           formatCombination(mediaName(item.mediaTypeId, names[item.mediaTypeId]), item),
+          item.optional && 'optional',
         ),
       ),
     ],
     extras: [
       'Extras',
-      listed(
-        ({ description, quantity, unitPrice }) =>
-          `${description}, ${quantity ?? 'tons'} × ${formatMoney(unitPrice)}`,
+      listed(({ description, quantity, unit, unitPrice, taxable, optional }) =>
+        joinWithDots(
+          description,
+          `${[quantity, unit].filter(Boolean).join(' ')} × ${formatMoney(unitPrice)}`,
+          !taxable && 'not taxed',
+          optional && 'optional',
+        ),
       ),
     ],
     rates: [
@@ -93,6 +98,8 @@ export const preset = {
           .map((key) => `${RATE_LABELS[key].label} ${formatRate(key, rates[key])}`)
           .join('; '),
     ],
+    notIncluded: ['Not included', listed((item) => LEAD_ITEMS[item])],
+    pricesEachSurface: ['A price for each surface', yesOrNo],
     outdoor: ['Outdoor', yesOrNo],
     description: ['Work description'],
     terms: ['Terms'],

@@ -1,0 +1,4 @@
+import { hasConflictLog } from '../db/conflicts';
+import { useLive } from './useLive';
+
+export const useHasConflictLog = () => useLive(['record'], hasConflictLog);
