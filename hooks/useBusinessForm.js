@@ -1,4 +1,5 @@
 import { editRecord } from '../db/records';
+import { typedDeposit } from '../rules/form/details';
 import { BUSINESS_FORM } from '../rules/form/plainForms';
 import { omit } from '../rules/objects';
 import { BUSINESS_ID } from '../rules/pricing/settings';
@@ -6,11 +7,7 @@ import { BUSINESS_DEFAULTS } from '../rules/records/kinds/business';
 import { useRecord } from './queries';
 import { useDraftForm } from './useDraftForm';
 
-const typedBusiness = ({ deposit, ...business }) => ({
-  ...business,
-  deposit: deposit?.value,
-  depositBy: deposit?.by ?? 'percent',
-});
+const typedBusiness = (business) => ({ ...business, ...typedDeposit(business.deposit) });
 
 export function useBusinessForm() {
   const business = useRecord('business', BUSINESS_ID);

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useChoices, useFormSettings, useSettledQuote } from '../../hooks/useEstimateForm';
 import { useLikeJobs } from '../../hooks/usePastWork';
-import { changeItem } from '../../rules/form/estimateForm';
+import { changeItem } from '../../rules/form/lists';
 import { quote } from '../../rules/form/quote';
 import {
   describeLikeJob,

@@ -1,15 +1,9 @@
-import { OptionCards } from '../common/fields/OptionCards';
 import { TextField } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
-
-const DEPOSIT_UNITS = [
-  { key: 'percent', title: 'Percent' },
-  { key: 'dollars', title: 'Dollars' },
-];
+import { DepositField } from '../estimate/DepositField';
 
 /** What each new estimate and invoice starts with. */
 export function PaymentTermsPanel({ field }) {
-  const by = field('depositBy');
   return (
     <Panel icon="calendar" title="Your usual terms">
       <TextField
@@ -19,14 +13,7 @@ export function PaymentTermsPanel({ field }) {
         hint="From the day that each is sent. Blank prints no date."
         {...field('validDays')}
       />
-      <TextField
-        kind="number"
-        label="Deposit"
-        {...(by.value === 'percent' ? { unit: '%' } : { prefix: '$' })}
-        hint="Asked for on each new estimate. Blank asks for none."
-        {...field('deposit')}
-      />
-      <OptionCards pairs label="Deposit in" options={DEPOSIT_UNITS} {...by} />
+      <DepositField label="Usual deposit" field={field} />
       <TextField
         kind="number"
         label="Days to pay"

@@ -1,6 +1,5 @@
 // Brings half-typed forms to format 3. A field that is merely new needs nothing here, since a form
 // fills in whatever its draft lacks.
-import { newExtra } from '../../rules/form/extraForm';
 import { readTypedPrice } from '../../rules/form/mediaPrice';
 import { mapValues, omit, pick } from '../../rules/objects';
 import { measure } from '../../rules/pricing/measure';
@@ -52,11 +51,10 @@ function fromFormat2(form, savedPrices) {
   const isLeftOut = ({ leadItem }) => form.notIncluded.includes(leadItem);
   return {
     ...form,
-    presetId: form.jobType,
     extras: form.extras.filter((extra) => !isLeftOut(extra)).map(withLeadItems),
     removed: form.extras.filter(isLeftOut).map((extra) => ({
       list: 'extras',
-      item: { ...newExtra(), ...withLeadItems(extra) },
+      item: withLeadItems(extra),
       index: 0,
     })),
     surfaces: form.surfaces.map(upgradeSurface),

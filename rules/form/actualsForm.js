@@ -77,15 +77,15 @@ export function absurdActuals(job, { blastHours, mediaUsed }) {
 /** What to ask before saving each new figure that is far from its estimate. */
 export function doubtfulActuals(job, { blastHours, mediaUsed }) {
   const estimated = estimatedFigures(job);
-  function doubt(figure, value, write, question) {
+  function doubt(figure, value, write, advice = '') {
     const times = value / estimated[figure];
     const isFar = estimated[figure] > 0 && (times > DOUBTFUL_TIMES || times < 1 / DOUBTFUL_TIMES);
     if (!value || value === job[figure] || !isFar) return null;
-    return `That is ${write(value)}, where the estimate had ${write(estimated[figure])}. ${question}`;
+    return `That is ${write(value)}, where the estimate had ${write(estimated[figure])}.${advice}`;
   }
   return [
-    doubt('blastHours', blastHours, (hours) => `${formatNumber(hours)} h`, 'Is that right?'),
-    doubt('mediaUsedLb', mediaUsed, formatPounds, 'Is that right, and is it bags or pounds?'),
+    doubt('blastHours', blastHours, (hours) => `${formatNumber(hours)} h`),
+    doubt('mediaUsedLb', mediaUsed, formatPounds, ' Is it bags, or pounds?'),
   ].filter(Boolean);
 }
 

@@ -1,7 +1,7 @@
 // The fields of each plain form, and how each is read.
-import { DEPOSIT_LIMIT } from '../limits.js';
 import { formatNumber } from '../text/format.js';
 import { readLimited } from '../text/numbers.js';
+import { readDeposit } from './details.js';
 import {
   asChosen,
   asSwitched,
@@ -12,11 +12,6 @@ import {
   requiredName,
   requiredNumber,
 } from './fieldReaders.js';
-
-function readDeposit(text, { depositBy: by }) {
-  const { value, error } = optionalNumber(DEPOSIT_LIMIT[by])(text);
-  return error ? { error } : { value: value && { by, value } };
-}
 
 export const BUSINESS_FORM = {
   name: requiredName('Enter the business name.'),

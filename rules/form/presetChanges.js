@@ -6,9 +6,10 @@ import { RATE_LABELS } from '../pricing/rateLabels.js';
 import { nameOfMedia, TABLE_OF_RATE } from '../pricing/settings.js';
 import { CHOICES, RATE_OF_CHOICE, SURFACE_FIELDS, surfaceTitle } from '../pricing/surface.js';
 import { isTaxExempt } from './customerAndSite.js';
-import { insertItem } from './estimateForm.js';
 import { typedExtra } from './extraForm.js';
 import { asTyped } from './fieldReaders.js';
+import { insertItem } from './lists.js';
+import { withoutCopiedNames } from './otherWays.js';
 import { choose, newSurface, typedSurface } from './surfaceForm.js';
 
 // Every preset makes these choices.
@@ -41,10 +42,6 @@ const FIRST_SURFACE_FIELDS = [
   ['optional', 'insteadOf'],
 ];
 
-/** The job rates that a preset adjusts, as they are typed. */
-export const presetRates = (settings, presetId) =>
-  mapValues(settings.preset[presetId]?.rates ?? {}, asTyped);
-
 /** A preset as the form holds it. Its first surface takes the place of the form's own, `firstId`. */
 function typedPreset(stored, firstId) {
   const preset = { ...NOTHING, ...stored };
@@ -56,7 +53,9 @@ function typedPreset(stored, firstId) {
       insteadOf: idOf(surface.insteadOf),
       adjustedRates: [],
     });
-  const [first = newSurface(firstId, preset), ...others] = (preset.surfaces ?? []).map(typed);
+  const [first = newSurface(firstId, preset), ...others] = withoutCopiedNames(
+    (preset.surfaces ?? []).map(typed),
+  );
   // A blank surface beside extras would be taken for a quote of extras alone.
   const awaitsArea = preset.extras.length > 0 && preset.surfaces?.[0]?.areaSqft === null;
   return {

@@ -171,5 +171,3 @@ export const jobRates = ({ business }, taxExempt) => ({
 /** A media's name today, or the one that a surface was saved with if it has since been removed. */
 export const nameOfMedia = (settings, { mediaTypeId, mediaName: savedName }) =>
   mediaName(mediaTypeId, settings.mediaType[mediaTypeId]?.name ?? savedName);
-
-export const combinationOf = (kind, choices) => likeWorkIn(RATE_LIMIT[kind], choices);

@@ -93,8 +93,8 @@ test('the nozzle and the usual terms are set in Settings, and the nozzle changes
   await phone.type('Hours a day', '6');
   await phone.flip('Travel and setup each day');
   await phone.type('Estimates are valid for', '30');
-  await phone.type('Deposit', '250');
-  await phone.pick('Dollars');
+  await phone.type('Usual deposit', '250');
+  await phone.choose('Usual deposit, in', 'dollars');
   await phone.type('Days to pay', '21');
   await phone.tap('Save');
   await until(async () => (await stored(phone, 'business'))[0].nozzle);

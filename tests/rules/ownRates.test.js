@@ -249,8 +249,8 @@ describe('how a job went', () => {
   test('18 lb for 2,210, and 65 h for 6.5, each get a question', () => {
     const quoted = savedJob(typedJob('marine', '442'));
     expect(doubtfulActuals(quoted, { blastHours: 65, mediaUsed: 18 })).toEqual([
-      'That is 65 h, where the estimate had 4.5 h. Is that right?',
-      'That is 18 lb, where the estimate had 2,210 lb. Is that right, and is it bags or pounds?',
+      'That is 65 h, where the estimate had 4.5 h.',
+      'That is 18 lb, where the estimate had 2,210 lb. Is it bags, or pounds?',
     ]);
     expect(doubtfulActuals(quoted, { blastHours: 6.5, mediaUsed: 900 })).toEqual([]);
     expect(

@@ -1,4 +1,5 @@
-import { blankForm, changeItem, withFields } from '../../rules/form/estimateForm.js';
+import { blankForm } from '../../rules/form/estimateForm.js';
+import { changeItem, withFields } from '../../rules/form/lists.js';
 import { applyPreset, choicesIn, presetEffects } from '../../rules/form/presetChanges.js';
 import { formOfJob, presetProblem, presetsByUse, savingPreset } from '../../rules/form/presets.js';
 import { quote } from '../../rules/form/quote.js';
