@@ -30,6 +30,7 @@ import { RateTablesScreen } from '../screens/settings/RateTablesScreen';
 import { useSession } from '../store/session';
 import { useReadiness } from '../store/settings';
 import { paint } from '../styles/theme';
+import { Question } from './Question';
 import { Tabs } from './Tabs';
 
 const { Navigator, Screen } = createNativeStackNavigator();
@@ -90,6 +91,7 @@ export function Routes() {
           <Screen key={name} name={name} component={component} />
         ))}
       </Navigator>
+      <Question />
     </NavigationContainer>
   );
 }

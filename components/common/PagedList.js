@@ -13,11 +13,12 @@ const ListRow = ({ row, render }) => render(row);
 // New rows belong at the top, in sight, rather than above the row that was there.
 const LET_ROWS_MOVE = { disabled: true };
 
-/** `rows` is undefined while it is read, and `empty` shows only after that. */
-export function PagedList({ rows, renderRow, header, empty, loadMore }) {
+/** `rows` is undefined while it is read, and `empty` shows only after that. `columns` sets rows side by side. */
+export function PagedList({ rows, renderRow, header, empty, loadMore, columns }) {
   return (
     <FlashList
       data={rows ?? []}
+      numColumns={columns}
       keyExtractor={({ id }) => id}
       getItemType={({ rowType }) => rowType}
       renderItem={({ item }) => (

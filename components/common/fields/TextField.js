@@ -1,4 +1,4 @@
-import { useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
+import { memo, useContext, useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { omit, pick } from '../../../rules/objects';
 import { RATE_LABELS } from '../../../rules/pricing/rateLabels';
 import { commaReading } from '../../../rules/text/numbers';
@@ -25,7 +25,7 @@ const KEYBOARDS = {
  * A TextInput in a TextBox, which between them take any other props. `bare` hides the label where a
  * panel's title already says it. The text is never reformatted.
  */
-export function TextField({
+export const TextField = memo(function TextField({
   ref,
   label,
   bare,
@@ -97,7 +97,7 @@ export function TextField({
       />
     </InputProps>
   );
-}
+});
 
 /** One of the rates, with its own name and units. */
 export function RateField({ rate, ...props }) {

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { paint, radius, space } from '../../../styles/theme';
 import { Icon } from '../Icon';
@@ -6,7 +7,7 @@ import { PressTarget } from '../PressTarget';
 import { AppText } from '../AppText';
 
 /** The whole row is the switch: the platform's own is half the height a glove needs. */
-export function Toggle({ label, hint, value, onChange }) {
+export const Toggle = memo(function Toggle({ label, hint, value, onChange }) {
   return (
     <PressTarget
       role="switch"
@@ -26,7 +27,7 @@ export function Toggle({ label, hint, value, onChange }) {
       </View>
     </PressTarget>
   );
-}
+});
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', gap: space.step },
