@@ -12,12 +12,15 @@ import { EstimateScreen } from '../screens/estimate/EstimateScreen';
 import { MeasureScreen } from '../screens/estimate/MeasureScreen';
 import { PickCustomerScreen } from '../screens/estimate/PickCustomerScreen';
 import { AddWorkScreen } from '../screens/jobs/AddWorkScreen';
+import { BillUsedScreen } from '../screens/jobs/BillUsedScreen';
 import { CameraScreen } from '../screens/jobs/CameraScreen';
 import { CorrectInvoiceScreen } from '../screens/jobs/CorrectInvoiceScreen';
 import { JobScreen } from '../screens/jobs/JobScreen';
 import { PaymentScreen } from '../screens/jobs/PaymentScreen';
 import { PhotoScreen } from '../screens/jobs/PhotoScreen';
 import { PreviewScreen } from '../screens/jobs/PreviewScreen';
+import { ReferenceScreen } from '../screens/jobs/ReferenceScreen';
+import { RefundScreen } from '../screens/jobs/RefundScreen';
 import { TimeEntryScreen } from '../screens/jobs/TimeEntryScreen';
 import { BusinessScreen } from '../screens/settings/BusinessScreen';
 import { ConflictLogScreen } from '../screens/settings/ConflictLogScreen';
@@ -57,6 +60,9 @@ const SCREENS = {
     TimeEntry: TimeEntryScreen,
     Payment: PaymentScreen,
     CorrectInvoice: CorrectInvoiceScreen,
+    Refund: RefundScreen,
+    BillUsed: BillUsedScreen,
+    Reference: ReferenceScreen,
     Preview: PreviewScreen,
     Camera: CameraScreen,
     Photo: PhotoScreen,
