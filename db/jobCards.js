@@ -1,6 +1,7 @@
 import { mapValues } from '../rules/objects';
 import { readDocumentQuery, searchWords } from '../rules/text/search';
-import { JOB_FILTERS } from '../rules/job/steps';
+import { JOB_FILTERS } from '../rules/job/filters';
+import { BOOKED_STAGES } from '../rules/job/steps';
 import { OPEN_STAGES } from '../rules/job/today';
 import { UNKNOWN_CUSTOMER } from './customers';
 
@@ -22,8 +23,16 @@ async function selectCards(sql, clause, params) {
   }));
 }
 
-export const openJobCards = (sql) =>
-  selectCards(sql, `WHERE stage IN (${placeholders(OPEN_STAGES)})`, OPEN_STAGES);
+const cardsIn = (sql, stages) =>
+  selectCards(sql, `WHERE stage IN (${placeholders(stages)})`, stages);
+
+export const openJobCards = (sql) => cardsIn(sql, OPEN_STAGES);
+
+/** Those with a date, soonest first. */
+export const bookedJobCards = async (sql) =>
+  (await cardsIn(sql, BOOKED_STAGES))
+    .filter(({ scheduledDate }) => scheduledDate)
+    .sort((a, b) => Date.parse(a.scheduledDate) - Date.parse(b.scheduledDate));
 
 function namedClauses({ kinds, number, idStart }) {
   if (idStart) return [['id BETWEEN ? AND ?', idStart, `${idStart}~`]];
@@ -56,12 +65,12 @@ export async function searchJobCards(sql, text, filter, limit) {
 export const jobCardsOfCustomer = (sql, customerId, limit) =>
   selectCards(sql, 'WHERE customerId = ? ORDER BY createdAt DESC LIMIT ?', [customerId, limit]);
 
-/** How many jobs each of the Jobs tab's filters holds. */
+/** How many jobs each of the Jobs tab's filters holds, and how many estimates are `awaiting` an answer. */
 export async function countJobs(sql) {
   const rows = await sql.all('SELECT stage, count(*) AS count FROM jobList GROUP BY stage');
-  return mapValues(JOB_FILTERS, ({ stages }) =>
+  const countIn = ({ stages }) =>
     rows
       .filter(({ stage }) => !stages || stages.includes(stage))
-      .reduce((sum, { count }) => sum + count, 0),
-  );
+      .reduce((sum, { count }) => sum + count, 0);
+  return { ...mapValues(JOB_FILTERS, countIn), awaiting: countIn({ stages: ['sent'] }) };
 }

@@ -1,3 +1,4 @@
+import { briefsOfJob } from './lists/briefs';
 import { queuePictures } from './pictures';
 import { editRecord } from './records';
 
@@ -7,3 +8,6 @@ export async function addPhoto(sql, id, jobId, phase) {
 }
 
 export const removePhoto = (sql, id) => editRecord(sql, 'photo', id, { deleted: true });
+
+/** Oldest first. */
+export const photosOfJob = (sql, jobId) => briefsOfJob(sql, 'photo', jobId, 'takenAt', ['phase']);

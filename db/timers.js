@@ -1,12 +1,16 @@
 import { refuseUnless } from '../rules/refusal';
-import { isCompleted } from '../rules/job/steps';
+import { can } from '../rules/job/steps';
 import { openTimersOf, stopTime, timeEntryProblem } from '../rules/job/timers';
+import { dayOf } from '../rules/text/days';
 import { needJob, stepJob } from './jobs';
+import { briefsOfJob } from './lists/briefs';
 import { RUNNING_TIMER } from './lists/jobList';
 import { editRecord } from './records';
-import { findRecord, recordsOfJob } from './rows';
+import { findRecord } from './rows';
 
-const entriesOf = (sql, jobId) => recordsOfJob(sql, 'timeEntry', jobId);
+/** Oldest first. */
+export const timeEntriesOfJob = (sql, jobId) =>
+  briefsOfJob(sql, 'timeEntry', jobId, 'start', ['end', 'crewId']);
 
 async function close(sql, entries) {
   for (const entry of entries)
@@ -17,7 +21,7 @@ async function close(sql, entries) {
 export async function startTimer(sql, jobId, crewId) {
   const worker = crewId && (await findRecord(sql, 'crew', crewId));
   refuseUnless(
-    openTimersOf(await entriesOf(sql, jobId), crewId).length === 0,
+    openTimersOf(await timeEntriesOfJob(sql, jobId), crewId).length === 0,
     `${worker ? `${worker.name} already has` : 'You already have'} a timer running on this job.`,
   );
   await stepJob(sql, jobId, 'start');
@@ -31,20 +35,20 @@ export async function startTimer(sql, jobId, crewId) {
 
 /** Closes each of this worker's timers, since two phones may have opened one. */
 export const stopTimer = async (sql, jobId, crewId) =>
-  close(sql, openTimersOf(await entriesOf(sql, jobId), crewId));
+  close(sql, openTimersOf(await timeEntriesOfJob(sql, jobId), crewId));
 
 export async function completeJob(sql, jobId) {
   await stepJob(sql, jobId, 'complete');
   await close(
     sql,
-    (await entriesOf(sql, jobId)).filter(({ end }) => !end),
+    (await timeEntriesOfJob(sql, jobId)).filter(({ end }) => !end),
   );
 }
 
 /** Adds an entry by hand, or corrects one. `fields` are any of `crewId`, `start` and `end`. */
 export async function saveTimeEntry(sql, jobId, id, fields) {
   const { job } = await needJob(sql, jobId);
-  const entries = await entriesOf(sql, jobId);
+  const entries = await timeEntriesOfJob(sql, jobId);
   const entry = { ...entries.find((other) => other.id === id), ...fields };
   const problem = timeEntryProblem(
     entry,
@@ -52,13 +56,15 @@ export async function saveTimeEntry(sql, jobId, id, fields) {
     sql.now(),
   );
   refuseUnless(!problem, problem);
-  if (!isCompleted(job)) await stepJob(sql, jobId, 'start');
+  // Time for an earlier day must not put the job on Today.
+  const workedDate = [job.workedDate ?? '', dayOf(entry.start)].sort().at(-1);
+  if (can('start', { job })) await stepJob(sql, jobId, 'start', { today: workedDate });
   await editRecord(sql, 'timeEntry', id, { jobId, ...fields });
 }
 
 export async function removeTimeEntry(sql, jobId, id) {
   await editRecord(sql, 'timeEntry', id, { deleted: true });
-  if ((await entriesOf(sql, jobId)).length === 0) await stepJob(sql, jobId, 'unstart');
+  if ((await timeEntriesOfJob(sql, jobId)).length === 0) await stepJob(sql, jobId, 'unstart');
 }
 
 /** Each timer that is running on a job that is still there, oldest first. */

@@ -3,7 +3,14 @@ import { readConflictLog } from '../db/conflicts';
 import { readCrew } from '../db/crew';
 import { findSameCustomer, searchCustomers } from '../db/customers';
 import { readForecasts } from '../db/forecasts';
-import { CARD_TOPICS, countJobs, jobCardsOfCustomer, searchJobCards } from '../db/jobCards';
+import {
+  bookedJobCards,
+  CARD_TOPICS,
+  countJobs,
+  jobCardsOfCustomer,
+  searchJobCards,
+} from '../db/jobCards';
+import { photosOfJob } from '../db/photos';
 import { findRecord } from '../db/rows';
 import { readThread, THREAD_TOPICS } from '../db/thread';
 import { useLive } from './useLive';
@@ -33,6 +40,10 @@ export const useSameCustomer = ({ name, email, phone }) =>
 export const useConflictLog = () => usePaged(['record'], readConflictLog);
 
 export const useJobCounts = () => useLive(CARD_TOPICS, countJobs);
+
+export const useBookedJobs = () => useLive(['job', 'customer'], bookedJobCards);
+
+export const usePhotos = (jobId) => useLive(['photo'], photosOfJob, jobId);
 
 export const useCrew = () => useLive(['crew'], readCrew);
 

@@ -3,7 +3,7 @@ import { readCrew } from '../db/crew';
 import { CARD_TOPICS, countJobs, openJobCards } from '../db/jobCards';
 import { runningTimers } from '../db/timers';
 import { dayOf } from '../rules/text/days';
-import { emptyWords, todaySections } from '../rules/job/today';
+import { emptyWords, owedOn, todaySections } from '../rules/job/today';
 import { useForecasts } from './queries';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
@@ -36,7 +36,8 @@ export function useToday(chosenId) {
       now,
       crew: work.crew,
       timers: work.timers.filter(({ crewId }) => !workerId || crewId === workerId),
-      awaiting: workerId ? 0 : work.counts.sent,
+      awaiting: workerId ? 0 : work.counts.awaiting,
+      owed: workerId ? null : owedOn(work.cards),
       empty:
         sections.length === 0 && emptyWords({ ...work, workerId, hasJobs: work.counts.all > 0 }),
     };

@@ -13,6 +13,7 @@ export function Picture({ kind, id, label, fit = 'contain', style }) {
         <Image
           source={{ uri }}
           accessibilityLabel={label}
+          recyclingKey={id}
           contentFit={fit}
           // A copy in the disk cache would outlast Delete account.
           cachePolicy="memory"

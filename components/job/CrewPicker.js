@@ -41,13 +41,11 @@ export function CrewPicker({ job, crew }) {
           onChange={(id) => assignCrew(job.id, id, true)}
         />
       )}
-      {free.length === 0 && (
-        <Button
-          icon="person-add-outline"
-          title="Add crew member"
-          onPress={() => navigation.navigate('CrewMember', { jobId: job.id })}
-        />
-      )}
+      <Button
+        icon="person-add-outline"
+        title="Add crew member"
+        onPress={() => navigation.navigate('CrewMember', { jobId: job.id })}
+      />
     </FieldFrame>
   );
 }

@@ -1,36 +1,34 @@
 import { useForecasts } from '../../hooks/queries';
-import { formatWeekday } from '../../rules/text/days';
-import { joinWithDots } from '../../rules/text/format';
-import { alertLines } from '../../rules/job/today';
 import { outlookOf } from '../../rules/job/weather';
+import { badgeWords, forecastLines, laterAlertWords } from '../../rules/job/weatherWords';
+import { Row } from '../common/layout';
 import { Badge } from '../common/Pills';
 import { Tip } from '../common/Tip';
 
-const BADGES = {
-  noLocation: () => ({ tone: 'plain', label: 'Add location for forecast' }),
-  unknown: () => ({ tone: 'plain', label: 'Forecast unavailable' }),
-  clear: ({ highF }) => ({ tone: 'info', icon: 'thermometer', label: `${highF} °F` }),
-  risk: () => ({ tone: 'caution', icon: 'water', label: 'Flash rust' }),
+const LOOKS = {
+  plain: { tone: 'plain' },
+  clear: { tone: 'info', icon: 'thermometer' },
+  rain: { tone: 'caution', icon: 'rainy' },
+  risk: { tone: 'caution', icon: 'water' },
 };
 
-/** Its row or section names the day, until the evening moves the forecast on to the next. */
+const lookOf = ({ status, rain }) =>
+  LOOKS[rain && status !== 'risk' ? 'rain' : status] ?? LOOKS.plain;
+
 export function WeatherBadge({ outlook }) {
-  const { label, ...look } = BADGES[outlook.status](outlook);
-  return <Badge {...look} label={outlook.isAfterHours ? `${label} tomorrow` : label} />;
+  const later = laterAlertWords(outlook);
+  return (
+    <Row wrap style={{ maxWidth: '100%' }}>
+      <Badge {...lookOf(outlook)} label={badgeWords(outlook)} />
+      {later && <Badge {...LOOKS.risk} label={later} />}
+    </Row>
+  );
 }
 
 export function Forecast({ job, stage, today, now }) {
   const forecasts = useForecasts();
   const outlook = forecasts && outlookOf({ ...job, stage }, forecasts, { today, now });
   if (!outlook) return null;
-  const { label, ...look } = BADGES[outlook.status](outlook);
-  const lines = {
-    risk: () => alertLines(outlook),
-    clear: () => [
-      joinWithDots(formatWeekday(outlook.day), label, outlook.summary),
-      'No flash rust risk in working hours.',
-      `${outlook.age}.`,
-    ],
-  };
-  return <Tip {...look} lines={lines[outlook.status]?.() ?? [label]} />;
+  const look = outlook.alerts.length > 0 ? LOOKS.risk : lookOf(outlook);
+  return <Tip {...look} lines={forecastLines(outlook)} />;
 }

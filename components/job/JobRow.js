@@ -1,33 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
+import { headingOf, rowWords } from '../../rules/job/card';
 import { shownStage } from '../../rules/job/invoice';
 import { NEEDS_UPDATE } from '../../rules/records/validate';
-import { formatMoney, joinWithDots } from '../../rules/text/format';
 import { STAGES } from '../../styles/stages';
 import { ListCard } from '../common/ListCard';
 import { StageBadge } from '../common/Pills';
 
-/** A job in a list, which opens its thread. */
-export function JobRow({ card, today }) {
+/** A job in any list, which opens its thread. */
+export function JobCard({ card, lines, ...shown }) {
   const navigation = useNavigation();
-  const stage = shownStage(card, today);
-  const numbers = joinWithDots(
-    `Estimate ${card.label}`,
-    card.invoice && `Invoice ${card.invoice.label}`,
-  );
-  const words =
-    stage === 'unreadable'
-      ? { title: numbers, lines: [NEEDS_UPDATE] }
-      : {
-          title: card.customerName,
-          amount: formatMoney(card.total),
-          lines: [joinWithDots(card.work, card.siteAddress), numbers],
-          badge: <StageBadge stage={stage} />,
-        };
+  const [title, customerName] = headingOf(card);
   return (
     <ListCard
-      {...words}
-      tone={STAGES[stage].tone}
+      title={title}
+      lines={[customerName, ...lines]}
+      {...shown}
       onPress={() => navigation.navigate('Job', { jobId: card.id })}
     />
   );
+}
+
+/** A job with its stage, as Jobs and a customer list it. */
+export function JobRow({ card, today }) {
+  const stage = shownStage({ ...card, job: card }, today);
+  const words =
+    stage === 'unreadable'
+      ? { title: `Estimate ${card.label}`, lines: [NEEDS_UPDATE] }
+      : { ...rowWords(card, today), badge: <StageBadge stage={stage} /> };
+  return <JobCard card={card} tone={STAGES[stage].tone} {...words} />;
 }

@@ -3,16 +3,20 @@ import { useState } from 'react';
 import { crewIdOf, OWNER, workerChoices, workerName } from '../../rules/job/crew';
 import { can } from '../../rules/job/steps';
 import { formatSpan, lengthOf, runsLong, trackedTime } from '../../rules/job/timers';
-import { formatDuration } from '../../rules/text/format';
+import { formatDuration, formatNumber } from '../../rules/text/format';
 import { startTimer, stopTimer } from '../../store/jobs';
 import { Button, IconButton } from '../common/Button';
 import { SelectField } from '../common/fields/SelectField';
 import { Fill, Row } from '../common/layout';
 import { LineItem } from '../common/LineItem';
 import { Tip } from '../common/Tip';
+import { StoppingButton } from './StoppingButton';
 
-function TimeEntry({ entry, name, now }) {
+const ENTRIES_SHOWN = 5;
+
+export function TimeEntry({ entry, crew, now }) {
   const navigation = useNavigation();
+  const name = workerName(crew, entry.crewId);
   const edit = () => navigation.navigate('TimeEntry', { jobId: entry.jobId, entryId: entry.id });
   return (
     <>
@@ -37,11 +41,14 @@ function TimeEntry({ entry, name, now }) {
         </>
       )}
       {!entry.end && (
-        <Button
+        <StoppingButton
           look="danger"
           icon="stop"
           title="Stop"
           label={`Stop timer for ${name}`}
+          entries={[entry]}
+          crew={crew}
+          now={now}
           onPress={() => stopTimer(entry.jobId, entry.crewId)}
         />
       )}
@@ -55,6 +62,7 @@ export function Timers({ job, crew, entries, now }) {
   const workers = workerChoices(crew);
   const worker = [picked, ...job.crewIds, OWNER].find((id) => id in workers);
   const canStart = can('start', { job });
+  const shown = entries.filter(({ end }, index) => !end || index >= entries.length - ENTRIES_SHOWN);
 
   return (
     <>
@@ -77,9 +85,15 @@ export function Timers({ job, crew, entries, now }) {
           onPress={() => navigation.navigate('TimeEntry', { jobId: job.id })}
         />
       </Row>
-      {entries.map((entry) => (
-        <TimeEntry key={entry.id} entry={entry} name={workerName(crew, entry.crewId)} now={now} />
+      {shown.map((entry) => (
+        <TimeEntry key={entry.id} entry={entry} crew={crew} now={now} />
       ))}
+      {shown.length < entries.length && (
+        <Button
+          title={`All ${formatNumber(entries.length)} time entries`}
+          onPress={() => navigation.navigate('TimeEntries', { jobId: job.id })}
+        />
+      )}
       {entries.length > 1 && (
         <LineItem label="Time tracked" amount={formatDuration(trackedTime(entries, now))} />
       )}

@@ -1,24 +1,28 @@
 import { useState } from 'react';
+import { isForToday } from '../../rules/job/booking';
+import { mediaToLoad } from '../../rules/job/load';
 import {
   can,
+  isBooked,
   isAccepted,
   isCompleted,
   stageOf,
   statusBeforeCompleted,
 } from '../../rules/job/steps';
-import { placeOf } from '../../rules/job/weather';
-import { completeJob, locateJob, stepJob } from '../../store/jobs';
+import { countOf, formatPounds } from '../../rules/text/format';
+import { BAG_LB } from '../../rules/trade';
+import { completeJob, stepJob } from '../../store/jobs';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
-import { DayField } from '../common/fields/DayField';
-import { AskingButton } from '../common/Dialog';
-import { Row, Separator } from '../common/layout';
+import { Separator } from '../common/layout';
+import { LineItem } from '../common/LineItem';
 import { Panel } from '../common/Panel';
 import { StageBadge } from '../common/Pills';
-import { AppText } from '../common/AppText';
 import { CrewPicker } from './CrewPicker';
-import { Forecast } from './Forecast';
 import { Notes } from './Notes';
 import { Photos } from './Photos';
+import { Schedule } from './Schedule';
+import { StoppingButton } from './StoppingButton';
 import { Timers } from './Timers';
 
 const UNDO_TITLES = {
@@ -27,46 +31,15 @@ const UNDO_TITLES = {
   in_progress: 'Back to In progress',
 };
 
-function Locate({ job }) {
-  const place = placeOf(job);
-  const button = { icon: 'locate', title: 'Use my location', onPress: () => locateJob(job.id) };
-  if (!place)
-    return (
-      <>
-        <Button {...button} />
-        <AppText quiet>Tap it while you are at the site.</AppText>
-      </>
-    );
-  return (
-    <AskingButton
-      {...button}
-      question="Are you at the site?"
-      message={`The forecast is now for GPS ${place}. This moves it to where you stand.`}
-      answer="I'm at the site"
+function Load({ job }) {
+  return mediaToLoad(job).map(({ id, name, pounds, bags }) => (
+    <LineItem
+      key={id}
+      label={`${name} to load`}
+      amount={countOf(bags, 'bag')}
+      working={`${formatPounds(pounds)}, at ${BAG_LB} lb a bag`}
     />
-  );
-}
-
-function Schedule({ job, stage, today, now }) {
-  const schedule = (day) => stepJob(job.id, 'schedule', { day });
-  const isOpen = !isCompleted(job);
-  return (
-    <>
-      <DayField label="Job date" value={job.scheduledDate} today={today} onChange={schedule} />
-      {isOpen && (
-        <Row wrap>
-          {job.scheduledDate !== today && (
-            <Button step grow title="Set to today" onPress={() => schedule(today)} />
-          )}
-          {job.scheduledDate && (
-            <Button step grow title="Clear date" onPress={() => schedule(null)} />
-          )}
-        </Row>
-      )}
-      <Forecast job={job} stage={stage} today={today} now={now} />
-      {isOpen && job.outdoor && <Locate job={job} />}
-    </>
-  );
+  ));
 }
 
 function Work(thread) {
@@ -76,6 +49,7 @@ function Work(thread) {
       {can('schedule', thread) && (
         <>
           <Schedule job={job} stage={stage} today={today} now={now} />
+          {!isCompleted(job) && <Load job={job} />}
           <CrewPicker job={job} crew={crew} />
           <Separator />
         </>
@@ -89,11 +63,14 @@ function Work(thread) {
       <Notes job={job} />
       <Photos job={job} photos={photos} />
       {can('complete', thread) && (
-        <Button
+        <StoppingButton
           step
-          look="main"
+          look={isBooked(thread) && isForToday({ ...job, stage }, today) ? 'main' : 'outline'}
           icon="checkmark-done"
           title="Complete"
+          entries={timeEntries}
+          crew={crew}
+          now={now}
           onPress={() => completeJob(job.id)}
         />
       )}

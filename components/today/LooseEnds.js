@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { workerName } from '../../rules/job/crew';
 import { lengthOf, runsLong } from '../../rules/job/timers';
-import { countOf, formatDuration, joinWithDots } from '../../rules/text/format';
+import { countOf, formatDuration, formatMoney, joinWithDots } from '../../rules/text/format';
 import { PressTarget } from '../common/PressTarget';
 import { Tip } from '../common/Tip';
 
-/** A line for each running timer, and one for the estimates that await an answer. */
-export function LooseEnds({ timers, awaiting, crew, now }) {
+/** A line for each running timer, one for what is owed, and one for the estimates that await an answer. */
+export function LooseEnds({ timers, owed, awaiting, crew, now }) {
   const navigation = useNavigation();
   return (
     <>
@@ -25,6 +25,13 @@ export function LooseEnds({ timers, awaiting, crew, now }) {
           />
         </PressTarget>
       ))}
+      {owed && (
+        <PressTarget onPress={() => navigation.navigate('Jobs', { filter: 'invoiced' })}>
+          <Tip tone="plain" icon="cash">
+            {formatMoney(owed.amount)} unpaid, on {countOf(owed.count, 'invoice')}
+          </Tip>
+        </PressTarget>
+      )}
       {awaiting > 0 && (
         <PressTarget onPress={() => navigation.navigate('Jobs', { filter: 'sent' })}>
           <Tip tone="plain" icon="hourglass">

@@ -12,7 +12,7 @@ const LISTS = [customerList, jobList, pastLines, likeJobs];
 
 // Raise this when a list's contents change, or when this release can read records that the last
 // could not. A change to a table's SQL is noticed without it.
-const EDITION = 1;
+const EDITION = 2;
 
 const PAGE_ROWS = 1000;
 

@@ -1,4 +1,6 @@
+import { isNotSent, isUndelivered } from '../../rules/document/delivery';
 import { cardOf, jobSearchText, unreadableCard } from '../../rules/job/card';
+import { listedStage } from '../../rules/job/filters';
 import { isShown } from '../../rules/job/steps';
 import { IN_LIST, selectRecords, upsertRows } from '../rows';
 
@@ -24,25 +26,33 @@ async function threadsOf(sql, { job = [], invoice = [], payment = [] }) {
   const threads = new Map(
     jobs.map((each) => [each.id, { job: each, invoice: null, payments: [] }]),
   );
-  const live = async (entity, inHand) =>
+  const ofJobs = async (entity, inHand) =>
     (await withStored(inHand, `jobId ${IN_LIST} AND +entity = '${entity}'`, idsOf(jobs))).filter(
-      ({ jobId, deleted }) => threads.has(jobId) && !deleted,
+      ({ jobId }) => threads.has(jobId),
     );
-  for (const each of await live('invoice', invoice)) threads.get(each.jobId).invoice = each;
-  for (const each of await live('payment', payment)) threads.get(each.jobId).payments.push(each);
+  for (const each of await ofJobs('invoice', invoice))
+    threads.get(each.jobId)[each.deleted ? 'withdrawn' : 'invoice'] = each;
+  for (const each of await ofJobs('payment', payment))
+    if (!each.deleted) threads.get(each.jobId).payments.push(each);
   return [...threads.values()];
 }
 
 const rowOf = (job, card, invoiceNumber, search) => ({
   id: job.id,
   customerId: job.customerId ?? '',
-  stage: card.stage,
+  stage: listedStage(card),
   number: job.number,
   invoiceNumber,
   createdAt: job.createdAt ?? job.updatedAt,
   search,
   card: JSON.stringify(card),
 });
+
+function rowOfThread(thread) {
+  const { job, invoice, withdrawn } = thread;
+  const card = cardOf(thread, invoice ? isNotSent(invoice) : isUndelivered(job));
+  return rowOf(job, card, (invoice ?? withdrawn)?.number, jobSearchText(thread));
+}
 
 export const jobList = {
   tables: {
@@ -69,11 +79,7 @@ export const jobList = {
     const threads = await threadsOf(sql, written);
     const newerJobs = unreadable.filter(({ entity }) => entity === 'job');
     const rows = [
-      ...threads
-        .filter(({ job, invoice }) => isShown(job, invoice))
-        .map((thread) =>
-          rowOf(thread.job, cardOf(thread), thread.invoice?.number, jobSearchText(thread)),
-        ),
+      ...threads.filter(({ job, invoice }) => isShown(job, invoice)).map(rowOfThread),
       ...newerJobs
         .filter(({ deleted }) => !deleted)
         .map((row) => rowOf(row, unreadableCard(row), null, '')),

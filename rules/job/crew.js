@@ -1,3 +1,5 @@
+import { searchText } from '../text/search.js';
+
 // A time entry with no crewId is the owner's own. A picker needs a key for that.
 export const OWNER = 'owner';
 
@@ -11,5 +13,11 @@ export const workerChoices = (crew, chosenId) => ({
   [OWNER]: workerName(crew, null),
   ...namesById(crew.filter(({ id, active }) => active || id === chosenId)),
 });
+
+const plainName = (name) => searchText(name).trim().replace(/\s+/g, ' ');
+
+/** Another member whom the owner could not tell from this one, if there is one. */
+export const namesakeOf = (crew, { id, name }) =>
+  crew.find((other) => other.id !== id && plainName(other.name) === plainName(name));
 
 export const crewIdOf = (worker) => (worker === OWNER ? null : worker);

@@ -1,4 +1,6 @@
 import { dayOf, formatClock, formatMoment } from '../text/days.js';
+import { formatDuration } from '../text/format.js';
+import { bookingDoubt } from './booking.js';
 
 const LONG_TIMER_MS = 12 * 3_600_000;
 
@@ -36,6 +38,22 @@ export function timeEntryProblem({ crewId, start, end }, others, now) {
   if (Date.parse(end ?? start) > now + CLOCK_SLACK_MS) return 'That time has not come yet.';
   const isSecondTimer = !end && openTimersOf(others, crewId).length > 0;
   return isSecondTimer ? 'That worker already has a timer running on this job.' : null;
+}
+
+/** What is allowed in this entry, but more likely a slip. */
+export function timeEntryDoubts(entry, others, now) {
+  const length = lengthOf(entry, now);
+  const covered = others.find(
+    (other) =>
+      other.crewId === entry.crewId &&
+      Date.parse(other.start) < endOf(entry, now) &&
+      Date.parse(entry.start) < endOf(other, now),
+  );
+  return [
+    length > LONG_TIMER_MS && `That is ${formatDuration(length)} of work in one stretch.`,
+    covered && `This worker already has time from ${formatSpan(covered)}. The overlap counts once.`,
+    bookingDoubt(dayOf(entry.start), dayOf(now)),
+  ].filter(Boolean);
 }
 
 /** "Jan 8, 8:00 AM to 9:00 AM", with the second day too where it is another. */

@@ -1,9 +1,13 @@
+import { sum } from '../pricing/money.js';
 import { addDays, daysBetween, formatWeekday } from '../text/days.js';
-import { countOf, formatMoney, joinWithDots } from '../text/format.js';
+import { countOf, joinWithDots } from '../text/format.js';
+import { JOB_TYPES } from '../trade.js';
+import { bookingInWords, isForToday, progressInWords } from './booking.js';
+import { balanceInWords } from './card.js';
 import { isPastDue } from './invoice.js';
 import { BOOKED_STAGES, isBooked } from './steps.js';
-import { JOB_TYPES } from '../trade.js';
 import { outlookOf } from './weather.js';
+import { alertLines } from './weatherWords.js';
 
 const UPCOMING_DAYS = 14;
 
@@ -15,7 +19,11 @@ const ascending = (dayOfCard) => (a, b) => {
   return Number(first > second) - Number(first < second);
 };
 
-const partPaid = (total, balance) => balance !== total && `Left to pay of ${formatMoney(total)}`;
+/** The `amount` left to pay on unpaid invoices, and their `count`. Null if there is none. */
+export function owedOn(cards) {
+  const balances = cards.filter(({ stage }) => stage === 'invoiced').map(({ balance }) => balance);
+  return balances.length > 0 ? { amount: sum(balances).toNumber(), count: balances.length } : null;
+}
 
 const cardsOf = (cards, workerId) =>
   workerId ? cards.filter(({ crewIds }) => crewIds.includes(workerId)) : cards;
@@ -37,7 +45,7 @@ export function emptyWords({ cards, workerId, hasJobs }) {
   }
   const message = 'Your estimates, and accepted jobs that need a date, are under Jobs.';
   return {
-    title: 'Nothing due',
+    title: owedOn(cards) ? 'Nothing overdue' : 'Nothing due',
     message: next ? `The next job is on ${nextDay}. ${message}` : message,
   };
 }
@@ -58,8 +66,6 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
       .filter(({ id }) => crewIds.includes(id))
       .map(({ name, active }) => (active ? name : `${name} (inactive)`))
       .join(', ') || 'No crew yet';
-  const isForToday = ({ stage, scheduledDate }) =>
-    stage === 'in_progress' || !scheduledDate || scheduledDate <= today;
   const staleness = (card) => outlooks.get(card)?.isStale && outlooks.get(card).age;
 
   return [
@@ -69,10 +75,10 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
       cards: mine
         .filter(({ invoice }) => invoice && isPastDue(invoice, today))
         .sort(ascending((card) => card.invoice.dueDate)),
-      describe: ({ invoice, total, balance }) => ({
+      describe: ({ invoice, total, balance, isNotSent }) => ({
         lines: [
           `Invoice ${invoice.label} · ${countOf(daysBetween(invoice.dueDate, today), 'day')} late`,
-          partPaid(total, balance),
+          joinWithDots(balanceInWords({ total, balance }), isNotSent && 'Not sent'),
         ],
         amount: balance,
       }),
@@ -80,14 +86,12 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
     {
       key: 'today',
       title: "Today's jobs",
-      cards: booked.filter(isForToday),
+      cards: booked.filter((card) => isForToday(card, today)),
       describe: (card) => ({
         lines: [
           joinWithDots(JOB_TYPES[card.jobType], crewOf(card)),
           card.siteAddress,
-          card.scheduledDate &&
-            card.scheduledDate < today &&
-            `Unfinished since ${formatWeekday(card.scheduledDate)}`,
+          progressInWords(card, today),
           staleness(card),
         ],
         outlook: outlooks.get(card),
@@ -96,9 +100,9 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
     {
       key: 'upcoming',
       title: 'Upcoming',
-      cards: booked.filter((card) => !isForToday(card) && card.scheduledDate <= lastDay),
+      cards: booked.filter((card) => !isForToday(card, today) && card.scheduledDate <= lastDay),
       describe: (card) => ({
-        lines: [joinWithDots(formatWeekday(card.scheduledDate), crewOf(card)), staleness(card)],
+        lines: [joinWithDots(bookingInWords(card), crewOf(card)), staleness(card)],
         outlook: outlooks.get(card),
       }),
     },
@@ -111,7 +115,7 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
       describe: ({ completedDate, total, balance }) => ({
         lines: [
           completedDate ? `Completed ${formatWeekday(completedDate)}` : 'Completed',
-          partPaid(total, balance),
+          balanceInWords({ total, balance }),
         ],
         amount: balance,
       }),
@@ -119,16 +123,8 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
     {
       key: 'weather',
       title: 'Weather alerts',
-      cards: booked.filter((card) => outlooks.get(card)?.status === 'risk'),
+      cards: booked.filter((card) => outlooks.get(card)?.alerts.length > 0),
       describe: (card) => ({ lines: alertLines(outlooks.get(card)) }),
     },
   ].filter((section) => section.cards.length > 0);
 }
-
-export const alertLines = ({ day, hours, readings, age }) => [
-  `Flash rust risk ${formatWeekday(day)}`,
-  `${hours}.`,
-  ...readings,
-  'Check that the steel is at least 5 °F above the dew point.',
-  `${age}.`,
-];

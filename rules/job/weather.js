@@ -1,7 +1,8 @@
 // A period's `start` carries the site's own UTC offset, so its text is the site's clock.
 import { Big } from 'big.js';
-import { addDays, daysBetween } from '../text/days.js';
+import { addDays } from '../text/days.js';
 import { countOf, formatDuration } from '../text/format.js';
+import { isForToday, lastDayOf } from './booking.js';
 import { isBooked } from './steps.js';
 
 const FIRST_WORKING_HOUR = 7;
@@ -40,11 +41,16 @@ const risksFlashRust = (period) =>
 export const flashRustPeriods = (periods, day) =>
   workingPeriods(periods, day).filter(risksFlashRust);
 
-/** The first day on which a job can be worked, or null where its weather does not matter. */
-export function weatherDayOf({ stage, outdoor, scheduledDate }, today) {
-  if (!outdoor || !isBooked({ stage })) return null;
-  const day = stage === 'scheduled' && scheduledDate > today ? scheduledDate : today;
-  return daysBetween(today, day) <= FORECAST_DAYS ? day : null;
+/** The days within the forecast's reach on which a job is worked. None where its weather does not matter. */
+export function weatherDaysOf(card, today) {
+  if (!card.outdoor || !isBooked(card)) return [];
+  const days = isForToday(card, today) ? [today] : [];
+  const { scheduledDate } = card;
+  if (!scheduledDate) return days;
+  const last = [lastDayOf(card), addDays(today, FORECAST_DAYS)].sort()[0];
+  const first = [scheduledDate, addDays(today, 1)].sort()[1];
+  for (let day = first; day <= last; day = addDays(day, 1)) days.push(day);
+  return days;
 }
 
 /** Names a forecast by its place, so that a job whose site moves cannot keep the old one. */
@@ -86,18 +92,21 @@ const isWhole = (period) => Number.isFinite(period.rh) && spreadOf(period) !== n
 
 const clockHour = (hour) => `${hour % 12 || 12} ${hour < 12 ? 'AM' : 'PM'}`;
 
-function describeRisk(risky) {
-  const hours = risky.map(hourOf);
+/** "7 AM to 9 AM, 5 PM to 6 PM" */
+function hoursInWords(periods) {
+  const hours = periods.map(hourOf);
   const starts = hours.filter((hour) => !hours.includes(hour - 1));
   const ends = hours.filter((hour) => !hours.includes(hour + 1));
+  return starts.map((hour, run) => `${clockHour(hour)} to ${clockHour(ends[run] + 1)}`).join(', ');
+}
+
+function describeRisk(risky) {
   const humidities = risky.map(({ rh }) => rh).filter(Number.isFinite);
   const [closest] = risky
     .filter((period) => spreadOf(period) !== null)
     .sort((a, b) => spreadOf(a) - spreadOf(b));
   return {
-    hours: starts
-      .map((hour, run) => `${clockHour(hour)} to ${clockHour(ends[run] + 1)}`)
-      .join(', '),
+    hours: hoursInWords(risky),
     readings: [
       humidities.length > 0 && `Humidity up to ${Math.max(...humidities)}%.`,
       closest && `Air ${closest.tempF} °F, dew point ${closest.dewpointF} °F.`,
@@ -105,29 +114,59 @@ function describeRisk(risky) {
   };
 }
 
-/**
- * What a job's forecast says of its next working hours: null where weather does not matter, or a
- * `status` of 'noLocation', 'unknown', 'clear' or 'risk'. A missing reading is unknown, never clear.
- */
-export function outlookOf(card, forecasts, { today, now }) {
-  const firstDay = weatherDayOf(card, today);
-  if (!firstDay) return null;
-  const place = placeOf(card);
-  if (!place) return { status: 'noLocation' };
-  const periods = forecasts[place]?.periods ?? [];
-  if (periods.length === 0) return { status: 'unknown' };
+// The source gives rain only in words, such as "Slight Chance Showers And Thunderstorms".
+const RAIN = /\brain|thunder|t-storm|drizzle|(?<!snow )showers/i;
+const UNCERTAIN = /chance|isolated|scattered|patchy/i;
 
-  const isAfterHours = hoursLeft(periods, firstDay, now).length === 0;
-  const day = isAfterHours ? addDays(firstDay, 1) : firstDay;
+function rainIn(periods) {
+  const wet = periods.filter(({ summary }) => RAIN.test(summary));
+  if (wet.length === 0) return null;
+  const likely = wet.find(({ summary }) => !UNCERTAIN.test(summary));
+  return {
+    summary: (likely ?? wet[0]).summary,
+    isLikely: Boolean(likely),
+    hours: hoursInWords(wet),
+  };
+}
+
+/** A `status` of 'unknown', 'clear' or 'risk', and any `rain`. A missing reading is unknown, never clear. */
+function outlookOfDay(periods, day, now) {
   const left = hoursLeft(periods, day, now);
   const coming = workingPeriods(periods, day).filter((period) => left.includes(hourOf(period)));
-  const known = { day, isAfterHours, ...ageOf(forecasts[place], now) };
-
+  const known = { day, rain: rainIn(coming) };
   const risky = flashRustPeriods(coming, day);
   if (risky.length > 0) return { status: 'risk', ...known, ...describeRisk(risky) };
   const whole = coming.filter(isWhole);
   if (whole.length === 0 || new Set(whole.map(hourOf)).size < left.length)
-    return { status: 'unknown' };
+    return { status: 'unknown', ...known };
   const [warmest] = whole.sort((a, b) => b.tempF - a.tempF);
   return { status: 'clear', ...known, highF: Math.round(warmest.tempF), summary: warmest.summary };
+}
+
+/**
+ * What a job's forecast says, or null where weather does not matter. It is the outlook of the next
+ * working hours, with that of each of the job's `days`, and the `alerts` among those. With no
+ * coordinates its `status` is 'noLocation'.
+ */
+export function outlookOf(card, forecasts, { today, now }) {
+  const worked = weatherDaysOf(card, today);
+  if (worked.length === 0) return null;
+  const place = placeOf(card);
+  const periods = forecasts[place]?.periods ?? [];
+  if (periods.length === 0)
+    return { status: place ? 'unknown' : 'noLocation', days: [], alerts: [] };
+
+  // A job that is not completed by the evening of its last day goes on the next morning.
+  const isOver = hoursLeft(periods, worked[0], now).length === 0;
+  const nextDay = addDays(worked[0], 1);
+  const afterToday = worked.length > 1 ? worked.slice(1) : [nextDay];
+  const days = (isOver ? afterToday : worked).map((day) => outlookOfDay(periods, day, now));
+  return {
+    ...days[0],
+    ...(days.some(({ status, rain }) => status !== 'unknown' || rain) &&
+      ageOf(forecasts[place], now)),
+    isAfterHours: isOver && days[0].day === nextDay,
+    days,
+    alerts: days.filter(({ status }) => status === 'risk'),
+  };
 }

@@ -12,10 +12,15 @@ const fold = (text) =>
 export const isPhoneNumber = (text) =>
   /^[\d\s().+-]+$/.test(text) && text.replace(/\D/g, '').length >= FEWEST_PHONE_DIGITS;
 
-export const searchWords = (text) =>
-  isPhoneNumber(text)
-    ? [phoneDigits(text)]
-    : fold(text).split(/\s+/).filter(Boolean).slice(0, MAX_WORDS);
+// Numbers are listed without the US country code, which someone may type before any part of one.
+const AFTER_COUNTRY_CODE = /^\s*(?:\+\s*1|1[\s.(-])[\s.(-]*(\d[\d\s().-]*)$/;
+
+export function searchWords(text) {
+  const national = AFTER_COUNTRY_CODE.exec(text)?.[1];
+  if (national) return [phoneDigits(national)];
+  if (isPhoneNumber(text)) return [phoneDigits(text).replace(/^1/, '')];
+  return fold(text).split(/\s+/).filter(Boolean).slice(0, MAX_WORDS);
+}
 
 export const searchText = (...parts) => fold(parts.filter(Boolean).join(' '));
 

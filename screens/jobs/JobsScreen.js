@@ -9,7 +9,7 @@ import { JobRow } from '../../components/job/JobRow';
 import { useJobCounts, useJobSearch } from '../../hooks/queries';
 import { useNow } from '../../hooks/useNow';
 import { dayOf } from '../../rules/text/days';
-import { JOB_FILTERS } from '../../rules/job/steps';
+import { JOB_FILTERS } from '../../rules/job/filters';
 
 const NO_JOBS = { title: 'No jobs yet', message: 'Each estimate you save shows here.' };
 const NO_MATCH = { title: 'No match', message: 'Try fewer words, or the All filter.' };
@@ -31,7 +31,7 @@ export function JobsScreen({ navigation, route }) {
     <>
       <SearchField
         label="Search jobs"
-        placeholder="Customer, site or number"
+        placeholder="Name, site or number"
         value={search}
         onChange={setSearch}
       />

@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ListCard } from '../../components/common/ListCard';
 import { PagedList } from '../../components/common/PagedList';
 import { EmptyList } from '../../components/common/EmptyList';
 import { Page } from '../../components/common/Page';
@@ -8,6 +7,7 @@ import { FilterPills } from '../../components/common/Pills';
 import { AppText } from '../../components/common/AppText';
 import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { WeatherBadge } from '../../components/job/Forecast';
+import { JobCard } from '../../components/job/JobRow';
 import { EmailTrouble } from '../../components/today/EmailTrouble';
 import { LooseEnds } from '../../components/today/LooseEnds';
 import { SyncBanner } from '../../components/today/SyncBanner';
@@ -34,7 +34,7 @@ const rowsOf = (sections) =>
     })),
   ]);
 
-export function TodayScreen({ navigation }) {
+export function TodayScreen() {
   const [chosenId, setChosenId] = useState(null);
   const feed = useToday(chosenId);
   const rows = useMemo(() => feed && rowsOf(feed.sections), [feed]);
@@ -49,13 +49,12 @@ export function TodayScreen({ navigation }) {
     }
     const { lines, amount, outlook } = section.describe(card);
     return (
-      <ListCard
+      <JobCard
         tone={SECTION_TONES[section.key]}
-        title={card.customerName}
+        card={card}
         lines={lines}
         amount={amount !== undefined && formatMoney(amount)}
         badge={outlook && <WeatherBadge outlook={outlook} />}
-        onPress={() => navigation.navigate('Job', { jobId: card.id })}
       />
     );
   }

@@ -3,7 +3,7 @@ import { getWeather } from '../../api/weather';
 import { readForecasts, saveForecast } from '../../db/forecasts';
 import { openJobCards } from '../../db/jobCards';
 import { dayOf } from '../../rules/text/days';
-import { needsFetching, placeOf, supersedes, weatherDayOf } from '../../rules/job/weather';
+import { needsFetching, placeOf, supersedes, weatherDaysOf } from '../../rules/job/weather';
 import { workThrough } from './tasks';
 
 /** Fetches a forecast for each site that needs one and has none from the last three hours. */
@@ -12,7 +12,7 @@ export async function refreshForecasts({ db }, signal) {
   const today = dayOf(now);
   const cached = await db.read(readForecasts);
   const sites = (await db.read(openJobCards))
-    .filter((card) => weatherDayOf(card, today) && placeOf(card))
+    .filter((card) => weatherDaysOf(card, today).length > 0 && placeOf(card))
     .map((card) => [placeOf(card), card])
     .filter(([place]) => needsFetching(cached[place], now));
 

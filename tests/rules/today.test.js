@@ -61,7 +61,7 @@ test('a job whose date has passed is marked', () => {
 });
 
 test("a job started before its booked day is under Today's jobs", () => {
-  const early = card('early', 'in_progress', { scheduledDate: '2027-03-08' });
+  const early = card('early', 'in_progress', { scheduledDate: '2027-03-08', workedDate: today });
   const sections = todaySections({ cards: [early], crew: [], forecasts: {}, today, now: 0 });
   expect(sections.map(({ title }) => title)).toEqual(["Today's jobs"]);
 });

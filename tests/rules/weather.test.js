@@ -1,4 +1,5 @@
 import { flashRustPeriods, outlookOf } from '../../rules/job/weather.js';
+import { badgeWords, forecastLines, laterAlertWords } from '../../rules/job/weatherWords.js';
 
 const DAY = '2027-03-02';
 const dry = { tempF: 70, dewpointF: 50, rh: 50, summary: 'Sunny' };
@@ -65,7 +66,9 @@ describe("a job's outlook", () => {
     "a job started before its booked day, %s, gets today's alert",
     (scheduledDate) => {
       const periods = [...wholeDay({ 10: { rh: 90 } }), ...onNextDay(wholeDay())];
-      expect(outlook(periods, { stage: 'in_progress', scheduledDate })).toMatchObject({
+      expect(
+        outlook(periods, { stage: 'in_progress', scheduledDate, workedDate: DAY }),
+      ).toMatchObject({
         status: 'risk',
         day: DAY,
       });
@@ -80,6 +83,59 @@ describe("a job's outlook", () => {
       isAfterHours: true,
       hours: '10 AM to 11 AM',
     });
+  });
+
+  const alertDays = (...args) => outlook(...args).alerts.map(({ day }) => day);
+
+  test("tomorrow's alert stays when some preparation is timed today", () => {
+    const periods = [...wholeDay(), ...onNextDay(wholeDay({ 10: { rh: 90 } }))];
+    const prepared = { stage: 'in_progress', scheduledDate: NEXT_DAY, workedDate: DAY };
+    expect(alertDays(periods, prepared)).toEqual([NEXT_DAY]);
+  });
+
+  test('a started job that was put off has no alert for today', () => {
+    const periods = [...wholeDay({ 10: { rh: 90 } }), ...onNextDay(wholeDay())];
+    expect(alertDays(periods, { stage: 'in_progress', scheduledDate: NEXT_DAY })).toEqual([]);
+  });
+
+  test('each booked day within 7 days is checked, and no other', () => {
+    const humid = Array.from(
+      { length: 10 },
+      (_, index) => `2027-03-${String(index + 2).padStart(2, '0')}`,
+    );
+    const periods = humid.flatMap((day, index) =>
+      wholeDay(index > 1 ? { 10: { rh: 90 } } : {}).map((period) => ({
+        ...period,
+        start: period.start.replace(DAY, day),
+      })),
+    );
+    expect(alertDays(periods, { lastDate: NEXT_DAY })).toEqual([]);
+    expect(alertDays(periods, { lastDate: '2027-03-31' })).toEqual(humid.slice(2, 8));
+    const threeDays = outlook(periods, { lastDate: '2027-03-04' });
+    expect([badgeWords(threeDays), laterAlertWords(threeDays)]).toEqual([
+      '70 °F',
+      'Flash rust Thu, Mar 4',
+    ]);
+    expect(forecastLines(threeDays)).not.toContain('No flash rust risk in working hours.');
+  });
+
+  test.each([
+    [{ 14: { summary: 'Showers And Thunderstorms' } }, '70 °F · Rain'],
+    [{ 14: { summary: 'Slight Chance Light Rain' } }, '70 °F · Chance of rain'],
+    [{ 9: { summary: 'Chance Drizzle' }, 14: { summary: 'Rain', rh: 95 } }, 'Flash rust · Rain'],
+    [{ 9: { rh: null }, 14: { summary: 'Heavy Rain' } }, 'Rain'],
+    [{ 6: { summary: 'Rain' }, 18: { summary: 'Thunderstorms' } }, '70 °F'],
+    [{ 14: { summary: 'Snow Showers' } }, '70 °F'],
+    [{ 14: { summary: null } }, '70 °F'],
+  ])('the badge for %j reads "%s"', (hours, words) => {
+    expect(badgeWords(outlook(wholeDay(hours)))).toBe(words);
+  });
+
+  test('the job says when it will rain', () => {
+    const rain = { summary: 'Rain Showers' };
+    expect(forecastLines(outlook(wholeDay({ 13: rain, 14: rain })))).toContain(
+      'Rain Showers, 1 PM to 3 PM.',
+    );
   });
 
   test('an alert whose hours have passed goes, hour by hour', () => {
