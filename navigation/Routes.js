@@ -18,9 +18,11 @@ import { CorrectInvoiceScreen } from '../screens/jobs/CorrectInvoiceScreen';
 import { JobScreen } from '../screens/jobs/JobScreen';
 import { PaymentScreen } from '../screens/jobs/PaymentScreen';
 import { PhotoScreen } from '../screens/jobs/PhotoScreen';
+import { PhotosScreen } from '../screens/jobs/PhotosScreen';
 import { PreviewScreen } from '../screens/jobs/PreviewScreen';
 import { ReferenceScreen } from '../screens/jobs/ReferenceScreen';
 import { RefundScreen } from '../screens/jobs/RefundScreen';
+import { TimeEntriesScreen } from '../screens/jobs/TimeEntriesScreen';
 import { TimeEntryScreen } from '../screens/jobs/TimeEntryScreen';
 import { BusinessScreen } from '../screens/settings/BusinessScreen';
 import { ConflictLogScreen } from '../screens/settings/ConflictLogScreen';
@@ -63,6 +65,8 @@ const SCREENS = {
     Refund: RefundScreen,
     BillUsed: BillUsedScreen,
     Reference: ReferenceScreen,
+    Photos: PhotosScreen,
+    TimeEntries: TimeEntriesScreen,
     Preview: PreviewScreen,
     Camera: CameraScreen,
     Photo: PhotoScreen,
