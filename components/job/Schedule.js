@@ -61,7 +61,7 @@ function Length({ job }) {
 /** A job's dates, and what bears on them. */
 export function Schedule({ job, stage, today, now }) {
   async function book(day, lastDate) {
-    if (await confirmDoubts(bookingDoubt(lastDate ?? day, today)))
+    if (await confirmDoubts(bookingDoubt(lastDate ?? day, today), { answer: 'Use this date' }))
       await stepJob(job.id, 'schedule', { day, lastDate });
   }
   const { scheduledDate } = job;

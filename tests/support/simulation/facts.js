@@ -14,21 +14,28 @@ export const isMember = (fact) => fact.includes(': ');
 
 const noteLines = ({ notes }) => notes?.split('\n') ?? [];
 
-const isAdded = ({ id }) => id.startsWith('added-');
+const isAdded = ({ id }) => !/^(extra|option)-/.test(id);
 
 // An edit of a Draft folds added work into the extras, where it is still the same work.
 const addedWork = (job) => [...job.addedWork, ...job.extras.filter(isAdded)].map(({ id }) => id);
 
 const priceOf = ({ surfaces, extras, laborRate, lines }) => [
   ...surfaces.map(({ name, areaSqft }) => `${name ?? 'Surface'} ${areaSqft} sq ft`),
-  ...extras.map(({ description, unitPrice }) => `${description} $${unitPrice}`),
+  ...extras.map(
+    ({ description, quantity, unitPrice }) => `${description} ${quantity} × $${unitPrice}`,
+  ),
   `$${laborRate}/h, blasting $${lines.blasting}`,
+  ...Object.values(lines.optionAmounts).map((amount) => `option $${amount}`),
 ];
 
 const FACTS = {
   job: (job) => ({
-    ...pick(job, ['customerId', 'description', 'outdoor', 'scheduledDate', 'blastHours']),
+    ...pick(job, ['customerId', 'description', 'title', 'reference', 'billedTax']),
     ...pick(job, ['sentDate', 'sentAs', 'completedDate']),
+    booking: job.scheduledDate && [job.scheduledDate, job.lastDate],
+    calledOff: Boolean(job.calledOffDate),
+    taken: [...job.takenIds].sort().join(),
+    ...Object.fromEntries(job.billedQuantities.map(({ id, quantity }) => [`used ${id}`, quantity])),
     price: priceOf(job).join(', '),
     site: [job.siteAddress, job.lat, job.lon],
     // An answer is the same answer whatever the revision, which added work goes on raising.
@@ -45,6 +52,7 @@ const FACTS = {
     dueDate: invoice.dueDate,
     issued: [invoice.issueDate, pick(invoice.issuedAs, ['business', 'customer'])],
   }),
+  timeEntry: (entry) => ({ ...entry, end: entry.end ?? 'running' }),
   customer: (customer) => ({
     ...omit(customer, ['notes']),
     ...members('notes', noteLines(customer)),

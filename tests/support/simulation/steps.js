@@ -1,11 +1,23 @@
 // What an owner does, through the app's own code. `n` is different for each step of a story.
-import { addWork, removeAddedWork } from '../../../db/billChanges';
+import {
+  addWork,
+  billWhatWasUsed,
+  letRestGo,
+  removeAddedWork,
+  takeOptions,
+} from '../../../db/billChanges';
 import { removeCustomer } from '../../../db/customers';
 import { sendDocument } from '../../../db/documents';
 import { saveEstimate } from '../../../db/estimates';
-import { correctInvoice, createInvoice, setDueDate, withdrawInvoice } from '../../../db/invoices';
-import { assignCrew, editJob, findJob, needJob, stepJob } from '../../../db/jobs';
-import { addPayment, markPaid, markUnpaid, removePayment } from '../../../db/payments';
+import {
+  correctInvoice,
+  createInvoice,
+  setDueDate,
+  setReference,
+  withdrawInvoice,
+} from '../../../db/invoices';
+import { assignCrew, callOffJob, editJob, findJob, needJob, stepJob } from '../../../db/jobs';
+import { addPayment, addRefund, markPaid, markUnpaid, removePayment } from '../../../db/payments';
 import { addPhoto, removePhoto } from '../../../db/photos';
 import { editRecord, editRecords } from '../../../db/records';
 import { selectRecords } from '../../../db/rows';
@@ -17,6 +29,7 @@ import {
   startTimer,
   stopTimer,
 } from '../../../db/timers';
+import { refundable } from '../../../rules/job/payments';
 import { stageOf } from '../../../rules/job/steps';
 import { keptRateOf } from '../../../rules/pricing/settings';
 import { estimateOf, storedPrice } from '../../../rules/pricing/storedPrice';
@@ -43,8 +56,29 @@ const oneLive = async (sql, entity, n, jobId) => nth(await live(sql, entity, job
 const addMedia = (sql, n) =>
   editRecord(sql, 'mediaType', `media-${n}`, { name: `Grit ${n}`, pricePerLb: 0.3 });
 
-const addJob = (sql, customer, n) =>
-  editRecord(sql, 'job', `job-${n}`, readPayload(madeUpJob(customer)));
+function addJob(sql, customer, n) {
+  const job = readPayload(madeUpJob(customer));
+  const [base] = job.surfaces;
+  const way = (id, productionRate) => ({
+    ...base,
+    id,
+    productionRate,
+    optional: true,
+    insteadOf: base.id,
+  });
+  const surfaces = [base, way('way-slow', 60), way('way-quick', 150)];
+  const extras = [
+    extra('Masking', 2, 40, { id: 'extra-masking' }),
+    extra('Gate', 1, 90, { id: 'option-gate', optional: true }),
+  ];
+  return editRecord(sql, 'job', `job-${n}`, {
+    ...job,
+    ...storedPrice({ ...estimateOf(job), surfaces, extras }),
+  });
+}
+
+// Two other ways to blast the surface, and an optional extra.
+const TAKEN = [[], ['way-slow'], ['way-quick', 'option-gate'], ['option-gate']];
 
 export async function openBusiness(sql) {
   for (const { entity, id, payload } of pricedBusiness())
@@ -88,11 +122,12 @@ const onJob =
 const JOB_STEPS = {
   reprice: editDraft((job, n) => {
     const estimate = estimateOf(job);
-    const surfaces = [{ ...estimate.surfaces[0], areaSqft: 100 + n }];
+    const surfaces = estimate.surfaces.map((surface) => ({ ...surface, areaSqft: 100 + n }));
     const primer = n % 3 === 0 ? [extra('Primer', 1, n, { id: `extra-${n}` })] : [];
     return storedPrice({ ...estimate, surfaces, extras: [...estimate.extras, ...primer] });
   }),
   describe: editDraft((_job, n) => ({ description: `Work ${n}` })),
+  retitle: editDraft((_job, n) => ({ title: `Job ${n}` })),
   moveSite: editDraft((_job, n) => ({ siteAddress: `${n} Dock Road`, lat: n / 2, lon: -n })),
   changeCustomer: editDraft(async (_job, n, sql) => ({
     customerId: (await oneLive(sql, 'customer', n)).id,
@@ -100,7 +135,25 @@ const JOB_STEPS = {
   send: taking('send'),
   email: (sql, { job, invoice }) =>
     sendDocument(sql, job.id, invoice ? 'invoice' : 'estimate', 'pat@example.com'),
-  accept: taking('accept'),
+  accept: (sql, { job }, n) => stepJob(sql, job.id, 'accept', { takenIds: nth(TAKEN, n) }),
+  takeOptions: (sql, { job }, n) => takeOptions(sql, job.id, nth(TAKEN, n)),
+  setReference: (sql, { job }, n) => setReference(sql, job.id, `PO ${n}`),
+  billHours: (sql, { job }, n) =>
+    billWhatWasUsed(sql, job.id, { quantities: { 'extra-masking': 2 + n / 4 } }),
+  billTax: (sql, { job }, n) => billWhatWasUsed(sql, job.id, { quantities: {}, taxPct: n / 10 }),
+  letRestGo: onJob(letRestGo),
+  callOff: onJob(callOffJob),
+  resume: taking('resume'),
+  refund: (sql, thread, n) =>
+    addRefund(sql, thread.job.id, `refund-${n}`, {
+      ...PAID,
+      amount: Math.min(n, refundable(thread)),
+    }),
+  moveLastDay: (sql, { job }, n) =>
+    stepJob(sql, job.id, 'schedule', {
+      day: job.scheduledDate,
+      lastDate: addDays('2026-06-01', n),
+    }),
   decline: taking('decline'),
   backToDraft: taking('backToDraft'),
   backToSent: taking('backToSent'),
@@ -140,20 +193,27 @@ const JOB_STEPS = {
     removePhoto(sql, (await oneLive(sql, 'photo', n, job.id)).id),
 };
 
-// A step forward is listed more than once, so that jobs get as far as being paid.
+// A step forward counts several times, so that jobs get as far as being paid.
 const STEPS_AT = {
-  draft: 'send send send email email reprice reprice describe moveSite changeCustomer openEdit',
-  sent: 'accept accept accept accept accept email decline backToDraft backToDraft',
-  declined: 'backToSent backToSent backToSent',
-  accepted:
-    'book book start complete complete complete deposit addWork assign backToSent backToSent',
-  scheduled: 'start start complete complete complete book book unbook deposit assign assign',
-  in_progress: 'complete complete complete stop correctTime removeTime addWork removePayment book',
-  completed: 'invoice invoice invoice invoice invoice addWork removeWork correctTime reopen',
-  invoiced:
-    'markPaid markPaid markPaid email deposit deposit withdraw addWork removeWork moveDueDate correctInvoice',
-  paid: 'markUnpaid markUnpaid removePayment',
+  draft: 'send*4 email*2 reprice*2 describe retitle moveSite changeCustomer openEdit',
+  sent: 'accept*6 email decline backToDraft*2 setReference',
+  declined: 'backToSent*3',
+  accepted: 'book*3 start complete*4 deposit addWork takeOptions assign backToSent*2 callOff',
+  scheduled: 'start*2 complete*4 book*2 moveLastDay*2 unbook deposit assign*2 takeOptions callOff',
+  in_progress:
+    'complete*4 stop correctTime removeTime addWork billHours removePayment book callOff',
+  called_off: 'resume*3 refund*2 correctTime',
+  completed: 'invoice*7 addWork removeWork billHours takeOptions correctTime reopen callOff',
+  invoiced: `markPaid*4 email deposit*3 withdraw addWork removeWork moveDueDate correctInvoice
+    billHours billTax takeOptions letRestGo setReference`,
+  paid: 'markUnpaid*2 removePayment refund removeWork',
 };
+
+const namesIn = (list) =>
+  list.split(/\s+/).flatMap((entry) => {
+    const [name, times = 1] = entry.split('*');
+    return Array(Number(times)).fill(name);
+  });
 
 const editing = (entity, fieldsFor) => async (sql, n, which) => {
   const record = await oneLive(sql, entity, which);
@@ -195,6 +255,21 @@ const OTHER_STEPS = {
     editRecord(sql, 'preset', 'auto', { mediaTypeId: nth(await mediaIds(sql), which) }),
   presetCondition: (sql, n) =>
     editRecord(sql, 'preset', 'auto', { condition: nth(['light', 'medium', 'heavy'], n) }),
+  async savePreset(sql, n, which) {
+    const mediaTypeId = nth(await mediaIds(sql), which);
+    const choices = { mediaTypeId, condition: 'heavy', complexity: 'flat' };
+    await editRecord(sql, 'preset', `own-${n}`, {
+      ...choices,
+      name: `Tanks ${n}`,
+      jobType: 'industrial',
+      surfaces: [{ ...choices, id: 'first' }],
+    });
+  },
+  presetTerms: editing('preset', (n) => ({ terms: `Terms ${n}` })),
+  async removePreset(sql, _n, which) {
+    const own = (await live(sql, 'preset')).filter(({ name }) => name);
+    await editRecord(sql, 'preset', nth(own, which).id, { deleted: true });
+  },
   tableRate: (sql, n) => editRecord(sql, 'rateTable', 'production-flat', { value: 200 + n }),
   keepRate: async (sql, n, which) =>
     editRecords(sql, 'keptRate', keptRateFor(nth(await mediaIds(sql), which), 1 + n / 10)),
@@ -221,7 +296,7 @@ export async function chooseStep(sql, { dice: [kind, which, step], leaning }, is
     deleting: 'note photo photo removePhoto remove remove',
     quoting: `note${stage === 'draft' ? ' openEdit openEdit openEdit reprice reprice describe' : ''}`,
   };
-  return { name: nth(`${STEPS_AT[stage]} ${more[leaning]}`.split(' '), step), jobId: job.id };
+  return { name: nth(namesIn(`${STEPS_AT[stage]} ${more[leaning]}`), step), jobId: job.id };
 }
 
 /** Resolves to `{ settles }` after Mark paid, with the bill that the phone showed. */

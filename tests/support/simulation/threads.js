@@ -28,11 +28,19 @@ function threadsIn(records) {
     });
 }
 
-/** In cents. Everything in the simulation is taxable. */
-function billOf({ lines, extras, addedWork, taxPct }) {
-  const items = [...extras, ...addedWork].map(({ quantity, unitPrice }) => quantity * unitPrice);
-  const taxable = sumOf([lines.blasting, lines.topUp, ...items]);
-  return taxable + Math.round((taxable * taxPct) / 100);
+/** In cents. */
+function billOf({ lines, surfaces, extras, addedWork, takenIds, billedQuantities, ...job }) {
+  const isCharged = ({ id, optional }) => !optional || takenIds.includes(id);
+  const amountOf = (extra) =>
+    (billedQuantities.find(({ id }) => id === extra.id) ?? extra).quantity * extra.unitPrice;
+  const items = (isTaxed) =>
+    [...extras.filter(isCharged), ...addedWork]
+      .filter(({ taxable }) => taxable === isTaxed)
+      .map(amountOf);
+  const ways = surfaces.filter(isCharged).map(({ id }) => lines.optionAmounts[id] ?? 0);
+  const taxable = sumOf([lines.blasting, lines.topUp, ...ways, ...items(true)]);
+  const tax = Math.round((taxable * cents((job.billedTax ?? job).taxPct)) / 10_000);
+  return taxable + tax + sumOf(items(false));
 }
 
 export const stepsCouldHaveMadeIt = ({ records }) => [
@@ -53,6 +61,12 @@ export const stepsCouldHaveMadeIt = ({ records }) => [
       "an invoice has its job's total": !invoice || invoice.total === job.total,
       'an invoice is paid when nothing is left to pay':
         !invoice || (invoice.status === 'paid') === paid >= cents(invoice.total),
+      'a job that was called off has no invoice, and no timer running':
+        !(isAccepted && job.calledOffDate) ||
+        !live.some(({ entity, fields }) => entity === 'invoice' || fields.end === null),
+      'a last day comes after a job date': !job.lastDate || job.lastDate > job.scheduledDate,
+      'only one way is taken for a surface':
+        job.takenIds.filter((id) => id.startsWith('way-')).length <= 1,
       'a deleted job leaves nothing': !job.deleted || live.length === 0,
     });
   }),

@@ -36,10 +36,11 @@ const isStepOnDocument = ({ key, fact, value, before }) =>
     ? value === 'accepted' || (value.startsWith('sent') && before?.startsWith('draft'))
     : fact === 'deleted' && !value && /^(invoice|payment)\//.test(key);
 
-export const DOCUMENT = ['price', 'customerId', 'site', 'description'];
+export const DOCUMENT = ['price', 'customerId', 'site', 'description', 'title', 'taken'];
 
 const buildsOnDocument = (write) =>
-  isStepOnDocument(write) || /^(estimate|progress|scheduledDate|work)/.test(write.fact);
+  isStepOnDocument(write) ||
+  /^(estimate|progress|booking|calledOff|taken|billedTax|used|work)/.test(write.fact);
 
 /** `before` and `after` are the phone's records by key. */
 export function writesBetween(before, after) {
@@ -82,7 +83,7 @@ export function writesBetween(before, after) {
       }));
     const shown = [
       ...showing(['price', 'customerId'], direct.filter(isStepOnDocument), false),
-      ...showing([...DOCUMENT, 'estimate'], direct.filter(buildsOnDocument), true),
+      ...showing([...DOCUMENT, 'estimate', 'calledOff'], direct.filter(buildsOnDocument), true),
     ];
     return [...direct, ...existing, ...shown];
   });
