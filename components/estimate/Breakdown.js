@@ -23,5 +23,5 @@ export const Breakdown = memo(function Breakdown({ job, mostExtras }) {
 });
 
 const styles = StyleSheet.create({
-  lines: { gap: space.gap },
+  lines: { gap: space.tight },
 });

@@ -5,6 +5,7 @@ import { formatRate, RATE_LABELS, RATE_SOURCES } from '../../rules/pricing/rateL
 import { TABLE_OF_RATE } from '../../rules/pricing/settings';
 import { LOOKS_LIKE } from '../../rules/trade';
 import { changeSurface, useEstimateView } from '../../store/estimate';
+import { space } from '../../styles/theme';
 import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { OptionCards } from '../common/fields/OptionCards';
@@ -60,7 +61,8 @@ export function RatedChoice({ id, title, names, rate }) {
 }
 
 const styles = StyleSheet.create({
-  stack: { gap: 2 },
+  // The rate's button is taller than the words beside it, which leaves room enough above them.
+  stack: { gap: 2, marginTop: -space.gap },
   head: { gap: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import { useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import { clearLocation, isLocationInDoubt, keepLocation } from '../../rules/form/customerAndSite';
 import { placeOf } from '../../rules/job/weather';
@@ -70,7 +71,9 @@ export function SitePanel() {
         {...field('siteAddress')}
       />
       <Location />
-      <Toggle label="Outdoor" hint="Watch for flash rust weather" {...field('outdoor')} />
+      <View style={styles.snug}>
+        <Toggle label="Outdoor" hint="Watch for flash rust weather" {...field('outdoor')} />
+      </View>
       <TextField
         multiline
         short
@@ -82,3 +85,7 @@ export function SitePanel() {
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  snug: { marginVertical: -6 },
+});

@@ -19,8 +19,6 @@ import { priceDoubt, readTypedPrice } from './mediaPrice.js';
 import { withoutCopiedNames } from './otherWays.js';
 import { adjustRate, newSurface, resetRate, typedRates, typedSurface } from './surfaceForm.js';
 
-export { changeItem, findItem, insertItem, removeItem, withFields } from './lists.js';
-
 const MARKUP_STEP = 5;
 
 const AS_STORED = [
