@@ -21,6 +21,7 @@ import { keptRateOf } from '../rules/pricing/settings';
 import { refuseUnless } from '../rules/refusal';
 import { locate } from '../services/device/location';
 import { createDraftStore, keepDraft } from './drafts';
+import { confirmDoubts } from './question';
 import { currentAccount } from './session';
 import { editSettings, useSettings } from './settings';
 
@@ -207,7 +208,7 @@ export async function keepRate(surfaceId, key) {
   changeSurface(surfaceId, resetRate, key);
 }
 
-/** Resolves to the job's id, or to null after showing each field's error. */
+/** Resolves to the job's id, or to null after showing each field's error or where the owner thinks again. */
 export async function saveEstimate() {
   const { jobId, before, form } = await catchUpBeforeSaving();
   const { fields, newCustomer } = readEstimate(form, useSettings.getState());
@@ -215,6 +216,7 @@ export async function saveEstimate() {
     useEstimate.showErrors();
     return null;
   }
+  if (!(await confirmDoubts(forms.priceDoubts(form, useSettings.getState())))) return null;
   await useEstimate.save(async (sql) => {
     for (const [entity, changes] of Object.entries(forms.typedSettings(form)))
       await editRecords(sql, entity, changes);

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormFields, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
 import { typeMediaPrice } from '../../rules/form/estimateForm';
-import { asksMediaPrice } from '../../rules/form/mediaPrice';
+import { asksMediaPrice, priceDoubt } from '../../rules/form/mediaPrice';
 import { choose, waiveMedia, waivesMedia } from '../../rules/form/surfaceForm';
 import { mapValues } from '../../rules/objects';
 import { formatRate } from '../../rules/pricing/rateLabels';
@@ -9,14 +9,13 @@ import { nameOfMedia } from '../../rules/pricing/settings';
 import { joinWithDots } from '../../rules/text/format';
 import { changeForm, changeSurface } from '../../store/estimate';
 import { useSettings } from '../../store/settings';
-import { Button, IconButton } from '../common/Button';
-import { FieldFrame } from '../common/fields/FieldFrame';
+import { IconButton } from '../common/Button';
 import { MediaPriceField } from '../common/fields/MediaPriceField';
 import { SelectField } from '../common/fields/SelectField';
 import { Toggle } from '../common/fields/Toggle';
 import { Row } from '../common/layout';
+import { Tip } from '../common/Tip';
 import { RateUnderChoice, toggleRate } from './Adjustments';
-import { Offer } from './Offer';
 
 const withPrice = ({ name, pricePerLb }) =>
   joinWithDots(name, pricePerLb > 0 && formatRate('pricePerLb', pricePerLb));
@@ -25,7 +24,7 @@ export function MediaChoice({ id, priceRef }) {
   const settings = useSettings();
   const surface = useSurfaceFields(id, 'mediaTypeId', 'mediaName', 'adjusted');
   const { mediaPrices } = useFormFields('mediaPrices');
-  const errors = useItemErrors(id, 'mediaPrice', 'priceDoubt');
+  const errors = useItemErrors(id, 'mediaPrice');
   const { mediaTypeId, adjusted } = surface;
   const name = nameOfMedia(settings, surface);
   const asks = asksMediaPrice(mediaTypeId, mediaPrices, settings);
@@ -34,8 +33,8 @@ export function MediaChoice({ id, priceRef }) {
     text: '',
     boughtBy: settings.mediaType[mediaTypeId]?.boughtBy ?? 'lb',
   };
-  const type = (fields) =>
-    changeForm(typeMediaPrice, mediaTypeId, { ...typed, isConfirmed: false, ...fields });
+  const type = (fields) => changeForm(typeMediaPrice, mediaTypeId, { ...typed, ...fields });
+  const doubt = priceDoubt(typed, name);
   const options = mapValues(settings.mediaType, withPrice);
   if (mediaTypeId && !waived && 'pricePerLb' in adjusted)
     options[mediaTypeId] = joinWithDots(name, 'price adjusted');
@@ -79,22 +78,7 @@ export function MediaChoice({ id, priceRef }) {
           }}
         />
       )}
-      {errors.priceDoubt && (
-        <FieldFrame error="Say whether this price is right.">
-          <Offer label="High price" tone="caution" lines={[errors.priceDoubt]}>
-            {typed.boughtBy === 'lb' &&
-              ['bag', 'ton'].map((boughtBy) => (
-                <Button
-                  key={boughtBy}
-                  grow
-                  title={`Per ${boughtBy}`}
-                  onPress={() => type({ boughtBy })}
-                />
-              ))}
-            <Button grow title="It is right" onPress={() => type({ isConfirmed: true })} />
-          </Offer>
-        </FieldFrame>
-      )}
+      {doubt && <Tip>{doubt}</Tip>}
       {(asks || waived) && (
         <Toggle
           label="No charge for media"

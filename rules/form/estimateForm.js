@@ -6,7 +6,7 @@ import { LIMITS } from '../limits.js';
 import { memoize } from '../memoize.js';
 import { isEmpty, mapValues, omit, pick } from '../objects.js';
 import { isInBase } from '../pricing/options.js';
-import { effortOf, rateId } from '../pricing/settings.js';
+import { effortOf, nameOfMedia, rateId } from '../pricing/settings.js';
 import { estimateOf } from '../pricing/storedPrice.js';
 import { readLimited } from '../text/numbers.js';
 import { NO_CUSTOMER, NO_SITE, siteOf } from './customerAndSite.js';
@@ -139,7 +139,6 @@ export const addSurface = (form, id) =>
 
 export const addExtra = (form, id) => insertItem(form, 'extras', newExtra(id));
 
-/** `typed` is as rules/form/mediaPrice.js reads it, with `isConfirmed` once the owner has stood by a high price. */
 export const typeMediaPrice = (form, mediaTypeId, typed) => ({
   ...form,
   mediaPrices: { ...form.mediaPrices, [mediaTypeId]: typed },
@@ -162,9 +161,14 @@ const mediaRecords = (mediaPrices) =>
   Object.fromEntries(
     Object.entries(mediaPrices).flatMap(([id, typed]) => {
       const { value } = readTypedPrice(typed);
-      const isSound = value > 0 && (typed.isConfirmed || !priceDoubt(typed));
-      return isSound ? [[id, { pricePerLb: value, boughtBy: typed.boughtBy }]] : [];
+      return value > 0 ? [[id, { pricePerLb: value, boughtBy: typed.boughtBy }]] : [];
     }),
+  );
+
+/** What to ask before those prices are kept. */
+export const priceDoubts = ({ mediaPrices }, settings) =>
+  Object.entries(mediaPrices).flatMap(
+    ([mediaTypeId, typed]) => priceDoubt(typed, nameOfMedia(settings, { mediaTypeId })) ?? [],
   );
 
 /** What Save keeps in Settings, by kind and id. Pricing a media that was removed brings it back. */

@@ -15,12 +15,12 @@ import { asSwitched, asTyped, readFields } from './fieldReaders.js';
 import { formSettings } from './estimateForm.js';
 import { extrasWithCovers, hasLead, leadAnswer, namesLeadItem, tonsOfWaste } from './leadPaint.js';
 import { resolvedSurfaces } from './otherWays.js';
-import { asksMediaPrice, priceDoubt, readTypedPrice } from './mediaPrice.js';
+import { asksMediaPrice, readTypedPrice } from './mediaPrice.js';
 import { isTaxExempt } from './customerAndSite.js';
 import { areaOf, isBlankSurface, isTyped, PLAIN_SURFACE, SURFACE_FORM } from './surfaceForm.js';
 
 // These stop Save, but not the total.
-const WORDS = ['name', 'description', 'unit', 'priceDoubt'];
+const WORDS = ['name', 'description', 'unit'];
 
 /** The `usual` rates, with those that were adjusted read over them. */
 function readRates(keys, usual, adjusted) {
@@ -53,19 +53,13 @@ function readEffort(finish, settings) {
 
 const readSurface = memoize((surface, mediaPrices, presetId, settings) => {
   const { mediaTypeId, finish, adjusted } = surface;
-  const typedPrice = mediaPrices[mediaTypeId];
   const mediaName = nameOfMedia(settings, surface);
   const asks = asksMediaPrice(mediaTypeId, mediaPrices, settings) && !('pricePerLb' in adjusted);
   const typed = readFields(
     {
       area: () => readArea(surface),
       ...SURFACE_FORM,
-      ...(asks && { mediaPrice: () => readMediaPrice(typedPrice, mediaName) }),
-      ...(asks &&
-        typedPrice &&
-        !typedPrice.isConfirmed && {
-          priceDoubt: () => ({ error: priceDoubt(typedPrice, mediaName) }),
-        }),
+      ...(asks && { mediaPrice: () => readMediaPrice(mediaPrices[mediaTypeId], mediaName) }),
       ...(finish && { effort: () => readEffort(finish, settings) }),
     },
     surface,

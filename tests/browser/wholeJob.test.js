@@ -379,11 +379,14 @@ test('media is priced by the ton or the bag, and one can be added', async () => 
   await showsLines(phone, { 'Corn cob': '$275.00' });
   await phone.choose('Blast media', { label: 'Coal slag · $0.15/lb' });
   await phone.choose('Blast media', 'garnet');
+  await phone.type('Price of garnet', '42');
+  await phone.chooseCustomer('Harbor Boatyard');
+  await phone.tap('Save');
+  await phone.answer('Change it');
   await phone.type('Price of garnet', '300');
   await phone.choose('Price of garnet, bought by', 'ton');
   await showsLines(phone, { Garnet: '$187.50' });
   await fits(phone);
-  await phone.chooseCustomer('Harbor Boatyard');
   await phone.tap('Save');
   await phone.sees('Mark as sent');
   await phone.tap('Back');

@@ -9,6 +9,7 @@ import { applyPreset } from '../../rules/form/presetChanges';
 import { quote } from '../../rules/form/quote';
 import { adjustRate, choose, typeArea } from '../../rules/form/surfaceForm';
 import { suggestionsOn, takeSuggestions } from '../../rules/form/suggestions';
+import { keptRateId } from '../../rules/pricing/settings';
 import { barePhone } from '../support/barePhone';
 import { app, launch, signInAs } from '../support/launch';
 import {
@@ -68,7 +69,7 @@ const typeGarnetPrice = (text) =>
 async function typeEstimate(area, choices = {}) {
   await estimate.openEstimate({});
   await estimate.startOver();
-  estimate.changeForm(applyPreset, settings().preset.marine);
+  estimate.changeForm(applyPreset, settings().preset.marine, settings());
   onSurface(choose, choices);
   onSurface(typeArea, area);
 }
@@ -217,8 +218,8 @@ describe("the owner's own rates", () => {
   ];
   const suggestions = async () =>
     suggestionsOn(
-      estimate.currentSurface('first'),
-      (await read(readLikeJobs, SODA)).jobs,
+      { ...estimate.currentSurface('first'), presetId: 'marine' },
+      (await read(readLikeJobs, { ...SODA, presetId: 'marine' })).jobs,
       settings(),
     );
   const ratesInUse = () => [quoted().job.productionRate, quoted().job.consumptionRate];
@@ -268,7 +269,7 @@ describe("the owner's own rates", () => {
     }
     expect((await read(app.findRecord, 'job', saved.id)).total).toBe(681.98);
 
-    await app.removeKeptRate('consumption-baking-soda-medium');
+    await app.removeKeptRate(keptRateId('consumption', { ...SODA, presetId: 'marine' }));
     await typeEstimate('340', SODA);
     expect(ratesInUse()).toEqual([68, 5]);
   });
@@ -301,7 +302,12 @@ describe("the owner's own rates", () => {
       name: 'Cob grit',
       pricePerLb: 0.5,
     });
-    expect(await office.find('keptRate', `production-${cob.id}-medium-moderate`)).toMatchObject({
+    expect(
+      await office.find(
+        'keptRate',
+        keptRateId('production', { ...SODA, mediaTypeId: cob.id, presetId: 'marine' }),
+      ),
+    ).toMatchObject({
       value: 80,
     });
     await office.db.close();

@@ -18,7 +18,7 @@ export const onSurface = (form, change, ...args) =>
   changeItem(form, 'surfaces', form.surfaces.at(-1).id, change, ...args);
 
 export const typedJob = (jobType, area) => ({
-  ...onSurface(applyPreset(blankForm(), settings.preset[jobType]), typeArea, area),
+  ...onSurface(applyPreset(blankForm(), settings.preset[jobType], settings), typeArea, area),
   customerId: 'harbor',
 });
 
