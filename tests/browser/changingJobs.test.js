@@ -103,12 +103,12 @@ test('an invoice bills what was used, follows its customer, questions odd paymen
   await phone.tap('Add payment');
   await phone.type('Amount', '25600');
   await phone.choose('Paid by', 'check');
-  await phone.setDay('Paid on', '2017-03-02');
+  await phone.type('Paid on', '2017-03-02');
   await phone.tap('Save');
   await phone.sees(/well over the \$2,565\.00[^]*Mar 2, 2017 is more than/);
-  await phone.page.getByRole('dialog').getByRole('button').last().click();
+  await phone.answer('Change it');
   await phone.type('Amount', '2560');
-  await phone.setDay('Paid on', '2027-03-02');
+  await phone.type('Paid on', '2027-03-02');
   await phone.tap('Save');
   await phone.tap('Let the rest go');
   await phone.answer('Let it go');
