@@ -1,6 +1,7 @@
 // Where a job stands, what may be done to it there, and what each step changes.
 import { billProblem } from '../pricing/bill.js';
 import { refuseUnless } from '../refusal.js';
+import { bookingOf } from './booking.js';
 import { balanceOf, paymentToUndo, refundable } from './payments.js';
 
 export const isDraft = (job) => job.estimateStatus === 'draft';
@@ -176,8 +177,8 @@ const STEPS = {
     sentAs: null,
     revisedDate: null,
   }),
-  schedule: ({ job, day }) => ({
-    scheduledDate: day,
+  schedule: ({ job, today, day, lastDate }) => ({
+    ...bookingOf({ job, today, day, lastDate }),
     ...(['none', 'scheduled'].includes(job.jobStatus) && { jobStatus: statusBeforeWork(day) }),
   }),
   start: ({ today }) => ({ jobStatus: 'in_progress', workedDate: today }),

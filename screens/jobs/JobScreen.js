@@ -69,7 +69,9 @@ export function JobScreen({ navigation, route }) {
           {customer.name}
         </AppText>
         <Figure ink={paint.paper}>{formatMoney(job.total)}</Figure>
-        <AppText ink={paint.paper}>{joinWithDots(workInWords(job), job.siteAddress)}</AppText>
+        <AppText ink={paint.paper}>
+          {joinWithDots(job.title, workInWords(job), job.siteAddress)}
+        </AppText>
       </NavyBand>
       <CalledOffNotice {...thread} />
       <UnsavedTyping job={job} />

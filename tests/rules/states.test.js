@@ -41,10 +41,12 @@ test.each([
 test('clearing the date unschedules a job, unless it has started', () => {
   expect(takeStep('schedule', { job: after('send', 'accept', 'schedule'), day: null })).toEqual({
     scheduledDate: null,
+    lastDate: null,
     jobStatus: 'none',
   });
   expect(takeStep('schedule', { job: after('send', 'accept', 'start'), day: null })).toEqual({
     scheduledDate: null,
+    lastDate: null,
   });
 });
 
