@@ -1,7 +1,7 @@
 // A document that a customer holds must go on reading the same. The cases hold the words that release
 // 1.1 printed for each document in tests/releases.
 import { readFileSync } from 'node:fs';
-import { addWork } from '../../db/addedWork';
+import { addWork } from '../../db/billChanges';
 import { openDatabase } from '../../db/database';
 import { readDocument } from '../../db/documents';
 import { sendsOfJob } from '../../db/sends';

@@ -56,7 +56,9 @@ test(
     weaken(32, 5000);
     await signInAs(scene.server, owner.email, PATIENCE_MS);
     const count = (sql) => sql.first('SELECT count(*) AS stored FROM record');
-    expect(await app.currentAccount().db.read(count)).toEqual({ stored: 1700 });
+    expect(await app.currentAccount().db.read(count)).toEqual({
+      stored: (await owner.records()).length,
+    });
   },
   2 * PATIENCE_MS,
 );
