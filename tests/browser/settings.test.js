@@ -42,7 +42,7 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   await phone.tap('Add extra');
   await phone.type('Description', 'Wheels');
   await phone.type('Quantity', '4');
-  await phone.type('Unit price', '35');
+  await phone.type('Price', '35');
   await phone.tap('Adjust rates');
   for (const rate of ['Travel fee', 'Setup hours', 'Minimum charge']) await phone.type(rate, '0');
   await saveAsPreset(phone, 'Drop-off wheels');
