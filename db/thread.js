@@ -3,8 +3,10 @@ import { stageOf } from '../rules/job/steps';
 import { BUSINESS_ID } from '../rules/pricing/settings';
 import { readCrew } from './crew';
 import { customerOf, findJob, withdrawnInvoice } from './jobs';
-import { findRecord, isUnreadable, recordsOfJob } from './rows';
+import { photosOfJob } from './photos';
+import { findRecord, isUnreadable } from './rows';
 import { sendsOfJob } from './sends';
+import { timeEntriesOfJob } from './timers';
 
 export const THREAD_TOPICS = [
   'job',
@@ -17,9 +19,6 @@ export const THREAD_TOPICS = [
   'photo',
   'send',
 ];
-
-const oldestFirst = (records, field) =>
-  records.sort((a, b) => Date.parse(a[field]) - Date.parse(b[field]));
 
 /** All that a job's screen shows, or null if the job is gone. A newer release's job only `needsUpdate`. */
 export async function readThread(sql, jobId) {
@@ -34,8 +33,8 @@ export async function readThread(sql, jobId) {
     invoiceNeedsUpdate: await isUnreadable(sql, 'invoice', invoiceIdOf(jobId)),
     stage: stageOf(job, invoice),
     crew: await readCrew(sql),
-    timeEntries: oldestFirst(await recordsOfJob(sql, 'timeEntry', jobId), 'start'),
-    photos: oldestFirst(await recordsOfJob(sql, 'photo', jobId), 'takenAt'),
+    timeEntries: await timeEntriesOfJob(sql, jobId),
+    photos: await photosOfJob(sql, jobId),
     sends: await sendsOfJob(sql, jobId),
   };
 }

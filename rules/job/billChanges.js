@@ -1,6 +1,7 @@
 // What can change after acceptance: added work, the options taken, quantities and tax. All of it comes
 // on top of the agreed lines, which stay as they were. Each rule gives the job's changed fields,
 // and one that starts with "as" gives them unchecked, for a screen to show the total beforehand.
+import { Big } from 'big.js';
 import { dequal } from 'dequal';
 import { MAX_EXTRAS } from '../limits.js';
 import { pick } from '../objects.js';
@@ -36,25 +37,30 @@ export function addingWork(thread, extra) {
 export const canRemoveWork = (thread, { unitPrice }) =>
   can('changeBill', thread) || (Boolean(thread.invoice) && unitPrice < 0);
 
+const without = ({ addedWork, billedQuantities }, extraId) => ({
+  addedWork: addedWork.filter(({ id }) => id !== extraId),
+  billedQuantities: billedQuantities.filter(({ id }) => id !== extraId),
+});
+
 export function removingWork(thread, extraId) {
-  const { addedWork } = thread.job;
-  const extra = addedWork.find(({ id }) => id === extraId);
+  const extra = thread.job.addedWork.find(({ id }) => id === extraId);
   if (!extra) return {};
   const change = canRemoveWork(thread, extra) ? revised : changingBill;
-  return change(thread, { addedWork: addedWork.filter((other) => other !== extra) });
+  return change(thread, without(thread.job, extraId));
 }
+
+// A job has one such line, so that two phones which each let the rest go do not both take it off.
+const REST_ID = 'rest';
 
 /** A discount of exactly what is left to pay. It is untaxed, or it could miss by a cent. */
 export function lettingRestGo(thread) {
   refuseUnlessCan('letRestGo', thread);
-  return addingWork(thread, {
-    // Two phones that let the same rest go make the same line, so it counts once.
-    id: `rest-${thread.job.revision}`,
-    description: 'Discount',
-    quantity: 1,
-    unitPrice: -balanceOf(thread),
-    taxable: false,
-  });
+  const { job } = thread;
+  const earlier = billOf(job).extras.find(({ id }) => id === REST_ID)?.amount ?? 0;
+  const unitPrice = Big(earlier).minus(balanceOf(thread)).toNumber();
+  const discount = { id: REST_ID, description: 'Discount', quantity: 1, unitPrice, taxable: false };
+  const others = without(job, REST_ID);
+  return changingBill(thread, { ...others, addedWork: [...others.addedWork, discount] });
 }
 
 /** The ids of the options that are taken once this one is switched. Only one way can be taken for a surface. */

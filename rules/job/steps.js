@@ -206,17 +206,3 @@ export function takeStep(step, thread) {
   refuseUnlessCan(step, thread);
   return STEPS[step](thread);
 }
-
-/** The Jobs tab's filters, and the stages in each. */
-export const JOB_FILTERS = {
-  all: { label: 'All', stages: null },
-  draft: { label: 'Draft', stages: ['draft'] },
-  sent: { label: 'Sent', stages: ['sent'] },
-  accepted: { label: 'Needs a date', stages: ['accepted'] },
-  booked: { label: 'Booked', stages: BOOKED_STAGES },
-  completed: { label: 'To invoice', stages: ['completed'] },
-  invoiced: { label: 'Unpaid', stages: ['invoiced'] },
-  paid: { label: 'Paid', stages: ['paid'] },
-  declined: { label: 'Declined', stages: ['declined'] },
-  called_off: { label: 'Called off', stages: ['called_off'] },
-};

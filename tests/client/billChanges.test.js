@@ -8,7 +8,7 @@ import {
 } from '../../db/billChanges';
 import { correctInvoice, createInvoice, setReference, withdrawInvoice } from '../../db/invoices';
 import { editJob, stepJob } from '../../db/jobs';
-import { addPayment, markPaid } from '../../db/payments';
+import { addPayment, markPaid, removePayment } from '../../db/payments';
 import { isBehindCustomer } from '../../rules/job/invoice';
 import { billOf } from '../../rules/pricing/bill';
 import { estimateOf, storedPrice } from '../../rules/pricing/storedPrice';
@@ -162,6 +162,32 @@ test('a customer pays $680 of $681.98, and the rest is let go once, even on two 
   const [discount] = (await b.thread(done)).job.addedWork;
   await b.act(removeAddedWork, done.id, discount.id);
   expect((await b.thread(done)).invoice).toMatchObject({ total: 681.98, status: 'unpaid' });
+});
+
+test('A lets the rest go, and so does B after adding work: one discount stands, and the other is logged', async () => {
+  const { a, b } = pair;
+  await a.act(addPayment, done.id, 'deposit', { amount: 600, ...CHECK });
+  await invoiceOf(done);
+  await a.act(letRestGo, done.id);
+  await b.act(addWork, done.id, extra('Primer', 1, 100));
+  await b.act(letRestGo, done.id);
+  await pair.settle();
+  expect((await a.thread(done)).invoice).toMatchObject({ total: 600, status: 'paid' });
+  expect(await a.log()).toHaveLength(1);
+});
+
+test('letting the rest go a second time enlarges the one discount', async () => {
+  const { a } = pair;
+  for (const amount of [600, 80])
+    await a.act(addPayment, done.id, `${amount}`, { amount, ...CHECK });
+  await invoiceOf(done);
+  await a.act(letRestGo, done.id);
+  await a.act(removePayment, done.id, '80');
+  await a.act(letRestGo, done.id);
+  expect(await a.thread(done)).toMatchObject({
+    job: { addedWork: [{ unitPrice: -81.98 }] },
+    invoice: { total: 600, status: 'paid' },
+  });
 });
 
 test('an invoice falls due after the days to pay, and a withdrawn one is issued again with new dates', async () => {
