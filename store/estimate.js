@@ -143,9 +143,11 @@ export const refreshForm = (change, ...args) =>
 
 export const setFields = (fields) => changeForm(withFields, fields);
 
+const unfold = (openSurfaceId) => useEstimateView.setState({ openSurfaceId });
+
 export function changeSurface(id, change, ...args) {
   // Clearing the area must not fold the surface that is being typed in.
-  if (!useEstimateView.getState().openSurfaceId) useEstimateView.setState({ openSurfaceId: id });
+  if (!useEstimateView.getState().openSurfaceId) unfold(id);
   changeForm(changeItem, 'surfaces', id, change, ...args);
 }
 
@@ -213,6 +215,9 @@ export async function saveEstimate() {
   const { jobId, before, form } = await catchUpBeforeSaving();
   const { fields, newCustomer } = readEstimate(form, useSettings.getState());
   if (!fields) {
+    // A surface that was set aside for extras that never came must show what it lacks.
+    const [{ id }] = form.surfaces;
+    if (form.surfaces.length === 1 && quote(form, useSettings.getState()).items[id]) unfold(id);
     useEstimate.showErrors();
     return null;
   }

@@ -194,7 +194,7 @@ test('setup hours and a minimum come from Settings, and a set price takes their 
       'Minimum charge': '$37.08',
       Total: '$487.13',
     }),
-  ).toMatch(/Minimum charge +\$37\.08[^]*\$487\.13/);
+  ).toMatch(/\$450\.00[^]*minimum charge applies[^]*\$487\.13/);
 });
 
 test('640 sq ft of beams at SP 6, with SP 10, SP 7, a rail and primer on offer, all with no signal', async () => {
@@ -345,17 +345,17 @@ test("a finished job's figures become a suggestion, then a kept rate, all with n
 
   await phone.tab('Settings');
   await phone.open('Rate tables');
-  await phone.type('Baking soda, medium, moderate', '0');
+  await phone.type('Marine: Baking soda, medium, moderate', '0');
   await phone.sees('Enter 0.01 to 10,000 sq ft an hour.');
   await fits(phone);
-  await phone.type('Baking soda, medium, moderate', '85');
+  await phone.type('Marine: Baking soda, medium, moderate', '85');
   await phone.tap('Save');
   await phone.tap('New estimate');
-  await phone.totalIs('693.6 lb · 4 h');
+  await phone.totalIs('694 lb · 4 h');
   await phone.tap('Back');
   await phone.tab('Settings');
   await phone.open('Rate tables');
-  await phone.tap('Remove Baking soda, medium, moderate');
+  await phone.tap('Remove Marine: Baking soda, medium, moderate');
   await phone.answer('Remove');
   await phone.sees('None yet.');
   await phone.setOffline(false);
