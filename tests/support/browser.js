@@ -18,6 +18,9 @@ export const SCREEN_NAMES = [
   ...readFileSync('navigation/Routes.js', 'utf8').matchAll(/import \{ (\w+)Screen \}/g),
 ].map(([, name]) => name);
 
+// A service worker would take requests past the routes that tests set.
+export const PHONE_CONTEXT = { viewport: PHONE, timezoneId: ZONE, serviceWorkers: 'block' };
+
 const API_ROUTES = /\/(sync|health|weather|account|auth\/|photos\/|jobs\/)/;
 
 export const launchOptions = () => ({
@@ -137,7 +140,7 @@ export async function startWorld(env) {
   /** Opens the app, signed in as `device` if there is one. `time` is where the phone's clock starts. */
   async function openPhone(device, { time, spied, context: given, ...options } = {}) {
     const context =
-      given ?? (await browser.newContext({ viewport: PHONE, timezoneId: ZONE, ...options }));
+      given ?? (await browser.newContext({ ...PHONE_CONTEXT, ...options }));
     context.setDefaultTimeout(20_000);
     if (time) await context.clock.install({ time });
     if (device) {
