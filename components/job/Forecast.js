@@ -1,6 +1,7 @@
 import { useForecasts } from '../../hooks/queries';
 import { outlookOf } from '../../rules/job/weather';
-import { badgeWords, forecastLines, laterAlertWords } from '../../rules/job/weatherWords';
+import { badgeWords, dayLines, laterAlertWords } from '../../rules/job/weatherWords';
+import { AppText } from '../common/AppText';
 import { Row } from '../common/layout';
 import { Badge } from '../common/Pills';
 import { Tip } from '../common/Tip';
@@ -25,10 +26,18 @@ export function WeatherBadge({ outlook }) {
   );
 }
 
+/** Each of the job's days that the forecast should reach. */
 export function Forecast({ job, stage, today, now }) {
   const forecasts = useForecasts();
   const outlook = forecasts && outlookOf({ ...job, stage }, forecasts, { today, now });
   if (!outlook) return null;
-  const look = outlook.alerts.length > 0 ? LOOKS.risk : lookOf(outlook);
-  return <Tip {...look} lines={forecastLines(outlook)} />;
+  const { days, age } = outlook;
+  return (
+    <>
+      {(age ? days : [{ status: outlook.status }]).map((each) => (
+        <Tip key={each.day ?? 'none'} {...lookOf(each)} lines={dayLines(each)} />
+      ))}
+      {age && <AppText quiet>{age}.</AppText>}
+    </>
+  );
 }

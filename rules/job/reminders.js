@@ -24,6 +24,12 @@ function reminderFor(card) {
   };
 }
 
+/** Those of the `waiting` reminders whose time has come, and whose job or invoice still calls for them. */
+export function dueReminders(waiting, cards, now) {
+  const times = new Map(cards.map(reminderFor).map((each) => [each?.localId, each?.at]));
+  return waiting.filter(({ localId, at }) => at <= now && times.get(localId) === at);
+}
+
 /** The reminders that should be waiting now, soonest first. */
 export const plannedReminders = (cards, now) =>
   cards

@@ -40,21 +40,13 @@ export const alertLines = ({ alerts, age }) => [
   `${age}.`,
 ];
 
-function dayLines(day) {
-  if (day.status === 'risk') return [...riskLines(day), rainLine(day)];
-  const summary = !day.rain && day.summary;
-  return [joinWithDots(formatWeekday(day.day), headline(day), summary), rainLine(day)];
-}
-
-/** Every day of the job that the forecast should reach. */
-export function forecastLines(outlook) {
-  const { days, alerts, age } = outlook;
-  if (days.every(({ status, rain }) => status === 'unknown' && !rain)) return [headline(outlook)];
-  const isClear = days.every(({ status }) => status === 'clear');
+/** One day of a job, or with no `day` why there is no forecast. */
+export function dayLines(outlook) {
+  const { day, status, rain, summary } = outlook;
+  if (status === 'risk') return [...riskLines(outlook), rainLine(outlook), CHECK_STEEL];
   return [
-    ...days.flatMap(dayLines),
-    isClear && 'No flash rust risk in working hours.',
-    alerts.length > 0 && CHECK_STEEL,
-    `${age}.`,
-  ].filter(Boolean);
+    joinWithDots(day && formatWeekday(day), headline(outlook), !rain && summary),
+    rainLine(outlook),
+    status === 'clear' && 'No flash rust risk in working hours.',
+  ];
 }

@@ -4,6 +4,7 @@ import { searchCustomers } from '../../db/customers';
 import { createInvoice, withdrawInvoice } from '../../db/invoices';
 import { countJobs, openJobCards, searchJobCards } from '../../db/jobCards';
 import { callOffJob, stepJob } from '../../db/jobs';
+import { writeMemo } from '../../db/memos';
 import { addPayment } from '../../db/payments';
 import { saveTimeEntry, startTimer, timeEntriesOfJob } from '../../db/timers';
 import { bookingDoubt } from '../../rules/job/booking';
@@ -15,6 +16,7 @@ import { plannedReminders } from '../../rules/job/reminders';
 import { timeEntryDoubts } from '../../rules/job/timers';
 import { emptyWords, owedOn, todaySections } from '../../rules/job/today';
 import { storedPrice, estimateOf } from '../../rules/pricing/storedPrice';
+import { refreshReminders } from '../../services/background/refreshReminders';
 import { acceptedJob, crew, customer, job, pricedBusiness, surface } from '../support/records';
 import { twoPhones } from '../support/twoPhones';
 
@@ -97,6 +99,22 @@ describe('a booking', () => {
     expect([await bookedOn(TODAY), await reminders()]).toEqual([[], []]);
     await pair.a.act(stepJob, boat.id, 'resume');
     expect([(await bookedOn(TODAY)).length, (await reminders()).length]).toEqual([1, 1]);
+  });
+
+  test('has its reminder left to ring when it is late, unless the job is moved', async () => {
+    async function waitingAt(...time) {
+      const clock = jest.spyOn(Date, 'now');
+      clock.mockReturnValue(new Date(2026, 0, ...time).getTime());
+      await refreshReminders(pair.a);
+      clock.mockRestore();
+      return [...globalThis.device.reminders.keys()];
+    }
+    await pair.a.act(writeMemo, 'remindersOn', true);
+    await book(boat, '2026-01-09');
+    expect(await waitingAt(9, 5, 59)).toEqual([`job-${boat.id}`]);
+    expect(await waitingAt(9, 6, 5)).toEqual([`job-${boat.id}`]);
+    await book(boat, '2026-01-08');
+    expect(await waitingAt(9, 6, 10)).toEqual([]);
   });
 
   test.each([
