@@ -8,6 +8,7 @@ import { FieldFrame } from '../../components/common/fields/FieldFrame';
 import { Row } from '../../components/common/layout';
 import { LineItem } from '../../components/common/LineItem';
 import { Page } from '../../components/common/Page';
+import { MarkAsSent } from '../../components/documents/MarkAsSent';
 import { SendQuestion } from '../../components/documents/SendQuestion';
 import { SheetView } from '../../components/documents/SheetView';
 import { UnsavedTyping } from '../../components/estimate/UnsavedTyping';
@@ -61,28 +62,34 @@ export function PreviewScreen({ navigation, route }) {
   async function share() {
     await shareDocument(jobId, document);
     // A phone does not say whether the share went through.
-    setShared(kind === 'estimate' && can('send', preview));
+    setShared(true);
   }
 
-  const actions = (
-    <>
-      <LineItem {...bottomLineOf(document)} />
-      <FieldFrame eager={submitted} error={error}>
-        <TextField
-          bare
-          kind="email"
-          icon="mail-outline"
-          label="Customer's email"
-          placeholder="Customer's email"
-          {...field}
-        />
-      </FieldFrame>
-      <Row wrap>
-        <Button grow icon="share-outline" title="Share" onPress={share} />
-        <Button grow look="main" icon="paper-plane" title="Send" onPress={() => send()} />
-      </Row>
-    </>
-  );
+  const actions =
+    shared && kind === 'estimate' && can('send', preview) ? (
+      <MarkAsSent
+        onYes={() => stepJob(jobId, 'send').then(() => navigation.goBack())}
+        onNo={() => setShared(false)}
+      />
+    ) : (
+      <>
+        <LineItem {...bottomLineOf(document)} />
+        <FieldFrame eager={submitted} error={error}>
+          <TextField
+            bare
+            kind="email"
+            icon="mail-outline"
+            label="Customer's email"
+            placeholder="Customer's email"
+            {...field}
+          />
+        </FieldFrame>
+        <Row wrap>
+          <Button grow icon="share-outline" title="Share" onPress={share} />
+          <Button grow look="main" icon="paper-plane" title="Send" onPress={() => send()} />
+        </Row>
+      </>
+    );
 
   return (
     <Page
@@ -116,21 +123,6 @@ export function PreviewScreen({ navigation, route }) {
           address={address}
           onAnswer={(answer) => send({ ...asking.choices, [asking.question]: answer })}
           onClose={() => setAsking(null)}
-        />
-      )}
-      {shared && (
-        <Dialog
-          title="Mark as sent?"
-          message="If the customer now has it, this fixes its price."
-          answers={[
-            {
-              title: 'Mark as sent',
-              look: 'main',
-              onPress: () => stepJob(jobId, 'send').then(() => navigation.goBack()),
-            },
-          ]}
-          closeTitle="Not yet"
-          onClose={() => setShared(false)}
         />
       )}
     </Page>

@@ -10,11 +10,10 @@ import { figuresOf } from '../../rules/document/sends';
 import { fileNameOf } from '../../rules/pictures';
 import { renderPdf } from '../device/print';
 import { sharePdf } from '../device/share';
-import { lastingCauseOf } from '../failures';
+import { lastingCauseOf, SIGN_IN_STATUSES } from '../failures';
 import { download } from './transferPictures';
 
 const FINAL_STATUSES = [400, 413, 422, 429];
-const SIGN_IN_STATUSES = [401, 410];
 const OUT_OF_DATE = 409;
 
 /** Inlined, since iOS will not print a local file. Null if this phone does not have it yet. */

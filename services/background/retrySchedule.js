@@ -10,7 +10,7 @@ export function createRetrySchedule() {
   const msUntil = (id) => (retries.get(id)?.dueAt ?? 0) - performance.now();
 
   function moveToBack(id) {
-    const retry = retries.get(id) ?? { failures: 0, dueAt: 0 };
+    const retry = retries.get(id) ?? { failures: 0, breaks: 0, dueAt: 0 };
     retries.delete(id);
     retries.set(id, retry);
     return retry;

@@ -2,13 +2,17 @@ import { isOffline } from '../../api/http';
 import { getPhoto, putPhoto } from '../../api/photos';
 import { forgetPicture, markKept, pictureState, picturesTo } from '../../db/pictures';
 import { fileNameOf } from '../../rules/pictures';
-import { lastingCauseOf } from '../failures';
+import { lastingCauseOf, uploadCauseOf } from '../failures';
 import { createRetrySchedule } from './retrySchedule';
 import { groupOf } from './tasks';
 
 // Two files travel each way at once, so that a large one holds up no other. More would only divide
 // a weak signal among them.
 const LANES = { upload: 2, download: 2, remove: 1 };
+
+const MOST_BREAKS = 3;
+const KEEPS_BREAKING =
+  'A photo keeps being cut off. Either the signal is too weak, or a proxy in front of the server limits uploads.';
 
 const nameOf = ({ kind, id }) => fileNameOf(kind, id);
 
@@ -50,10 +54,14 @@ export function startTransfers(taskOf, onCause) {
         retries.succeed(id);
       } catch (error) {
         if (isOffline(error)) {
-          retries.moveToBack(id);
+          // A proxy may hang up on a large upload without an answer, which looks like a lost signal.
+          const retry = retries.moveToBack(id);
+          if (state === 'upload' && error.cutShort) retry.breaks += 1;
+          if (retry.breaks >= MOST_BREAKS) retry.cause = KEEPS_BREAKING;
+          onCause(state, retries.cause());
           throw error;
         }
-        retries.fail(id, lastingCauseOf(error));
+        retries.fail(id, (state === 'upload' ? uploadCauseOf : lastingCauseOf)(error));
       } finally {
         inFlight.delete(id);
       }

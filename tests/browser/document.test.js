@@ -200,7 +200,7 @@ test('wide, tall, transparent and 12-megapixel logos keep their shape and fit th
       3,
     );
     expect(pdfInfo(pdf).pages).toBe(1);
-    await phone.answer('Not yet');
+    await phone.tap('Not yet');
     await phone.tap('Back');
     await phone.tap('Back');
   }
@@ -213,7 +213,9 @@ test('once sent, the document outlasts new prices, names and logo, until a revis
   await phone.openJob('Harbor Boatyard');
   await phone.tap('Send PDF');
   const sent = await sharedPdf(phone);
-  await phone.answer('Mark as sent');
+  await shows(phone, 'Mark as sent?');
+  expect(await phone.page.getByRole('dialog').count()).toBe(0);
+  await phone.tap('Mark as sent', phone.role('group', 'Mark as sent?'));
   await phone.sees('Mark accepted');
   await phone.tap('Back');
 

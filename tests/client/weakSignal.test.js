@@ -208,6 +208,35 @@ describe('pictures', () => {
   });
 
   test.each([
+    [413, 'too large for the proxy'],
+    [403, 'with error 403'],
+  ])(
+    'a photo that a proxy refuses with %i gives the reason, until it goes',
+    async (status, words) => {
+      const allow = scene.relay.refuse(/PUT \/photos/, status);
+      await addPhoto();
+      await app.flushQueues();
+      expect(causes()).toEqual([expect.stringContaining(words)]);
+      allow();
+      app.syncNow();
+      await app.flushQueues();
+      expect(causes()).toEqual([]);
+    },
+  );
+
+  test('a photo that a proxy keeps hanging up on gives the reason, until it goes', async () => {
+    await addPhoto();
+    for (let cuts = 0; cuts < 3; cuts += 1) {
+      expect(causes()).toEqual([]);
+      const held = scene.relay.hold(/PUT \/photos/);
+      await held.reached;
+      held.cut();
+    }
+    await until(() => /keeps being cut off/.test(causes()));
+    await until(() => causes().length === 0 && app.useBacklog.getState().uploads === 0);
+  });
+
+  test.each([
     ['records', /sync/],
     ['photos', /PUT \/photos/],
   ])("a 507 for %s is shown in the server's words, until there is room", async (_, route) => {
