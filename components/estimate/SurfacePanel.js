@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { memo, useRef, useState } from 'react';
 import { useForm, useItemErrors, useSurfaceFields } from '../../hooks/useEstimateForm';
 import { findItem, withFields } from '../../rules/form/lists';
 import { areaSummary } from '../../rules/form/summaries';
@@ -72,7 +72,8 @@ function NameField({ id, autoFocus, isOtherWay }) {
   );
 }
 
-export function SurfacePanel({ id, index, isAlone, areaRef }) {
+// Typing its area redraws the rows of its other ways, and must not redraw all of this with them.
+export const SurfacePanel = memo(function SurfacePanel({ id, index, isAlone, areaRef }) {
   const navigation = useNavigation();
   const priceRef = useRef(null);
   const [opening] = useState(() => currentSurface(id));
@@ -141,4 +142,4 @@ export function SurfacePanel({ id, index, isAlone, areaRef }) {
       {!isOtherWay && <OptionalSurface id={id} />}
     </Panel>
   );
-}
+});
