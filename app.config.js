@@ -10,7 +10,11 @@ export default {
   icon: './assets/icon.png',
   ios: {
     bundleIdentifier: 'com.example.sandblasting',
-    infoPlist: { ITSAppUsesNonExemptEncryption: false },
+    infoPlist: {
+      ITSAppUsesNonExemptEncryption: false,
+      // iOS says whether it has an app for a kind of link only if that kind is listed.
+      LSApplicationQueriesSchemes: ['tel', 'sms', 'maps'],
+    },
   },
   android: {
     package: 'com.example.sandblasting',

@@ -34,6 +34,21 @@ const ruleZones = RULE_FOLDERS.slice(0, -1).map((folder, index) => ({
   from: RULE_FOLDERS.slice(index + 1).map((later) => `./rules/${later}`),
 }));
 
+// Hermes, the phone's engine, lacks these. The tests run on Node and Chromium, and would not notice.
+const ITERATOR =
+  "[object.callee.property.name=/^(keys|values|entries|matchAll)$/]:not([object.callee.object.name='Object'])";
+const NOT_IN_HERMES = [
+  "MemberExpression[property.name='toSorted']",
+  "MemberExpression[object.name=/^(Object|Map)$/][property.name='groupBy']",
+  "MemberExpression[object.name='Array'][property.name='fromAsync']",
+  "MemberExpression[object.name='Iterator']",
+  `MemberExpression${ITERATOR}[property.name=/^(map|filter|flatMap|take|drop|reduce|toArray|forEach|some|every|find)$/]`,
+  // Expo's config parses ES2022, which already refuses the flag on a literal.
+  ":matches(NewExpression, CallExpression)[callee.name='RegExp'][arguments.1.value=/v/]",
+].map((selector) => ({ selector, message: "Hermes, the phone's engine, does not have this." }));
+
+const RUN_BY_NODE = ['server/**', 'scripts/**', 'bench/**', 'tests/**', '**/*.cjs'];
+
 export default defineConfig([
   { ignores: ['build/', 'data/', '.expo/'] },
   expo,
@@ -62,12 +77,14 @@ export default defineConfig([
       ],
     },
   },
+  { ignores: RUN_BY_NODE, rules: { 'no-restricted-syntax': ['error', ...NOT_IN_HERMES] } },
   {
     files: ['rules/**'],
     rules: {
       'no-restricted-imports': ['error', { patterns: ['react*', 'expo*', '@expo/*', 'node:*'] }],
       'no-restricted-syntax': [
         'error',
+        ...NOT_IN_HERMES,
         ...[
           "NewExpression[callee.name='Date'][arguments.length=0]",
           "CallExpression[callee.name='dayjs'][arguments.length=0]",
@@ -80,7 +97,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['server/**', 'scripts/**', 'bench/**', 'tests/**', '**/*.cjs'],
+    files: RUN_BY_NODE,
     languageOptions: { globals: globals.node },
   },
   { files: ['tests/**'], languageOptions: { globals: globals.jest } },

@@ -1,11 +1,13 @@
 // The phone's own call, text and map apps.
 import { Linking, Platform } from 'react-native';
-import { Refusal } from '../../rules/refusal';
+import { refuseUnless } from '../../rules/refusal';
 import { dialable } from '../../rules/text/phone';
 
 const open = (url, app) =>
-  Linking.openURL(url).catch(() => {
-    throw new Refusal(`This phone has no app for ${app}.`);
+  Linking.openURL(url).catch(async () => {
+    // iOS asks before it calls, and reports Cancel just as it does a missing app.
+    const hasApp = await Linking.canOpenURL(url).catch(() => false);
+    refuseUnless(hasApp, `This phone has no app for ${app}.`);
   });
 
 export const callPhone = (phone) => open(`tel:${dialable(phone)}`, 'calls');

@@ -59,6 +59,21 @@ test('each purpose text that the App Store looks for is there, motion included',
   );
 });
 
+test('iOS will say whether it can call, so that Cancel is not taken for a missing app', () => {
+  expect(ios.infoPlist.LSApplicationQueriesSchemes).toContain('tel');
+});
+
+// `expo config` starts from a made-up Info.plist that allows any address. A build starts from this one.
+test("Expo's iOS template allows plain HTTP to local hosts alone, as addressProblem assumes", () => {
+  const plist = execFileSync('tar', [
+    '-xzOf',
+    'node_modules/expo/template.tgz',
+    'package/ios/HelloWorld/Info.plist',
+  ]);
+  expect(String(plist)).toMatch(/NSAllowsArbitraryLoads<\/key>\s*<false\/>/);
+  expect(String(plist)).toMatch(/NSAllowsLocalNetworking<\/key>\s*<true\/>/);
+});
+
 test('iOS may run the background task', () => {
   expect(ios.infoPlist).toMatchObject({
     UIBackgroundModes: expect.arrayContaining(['processing']),
