@@ -1,5 +1,5 @@
 import { createContext, useEffect, useMemo, useRef } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { space } from '../../styles/theme';
 import { endTapWait } from './doubleTap';
 
@@ -57,6 +57,12 @@ export function FormScroll({ attempts = 0, bottomInset, children }) {
   useEffect(() => {
     if (attempts > 0) scrolling.showFirstError();
   }, [attempts, scrolling]);
+
+  // iOS clamps a scroll to the view's size, which is still the old one while the keyboard rises.
+  useEffect(() => {
+    const shown = Keyboard.addListener('keyboardDidShow', () => scrolling.reveal(focused.current));
+    return () => shown.remove();
+  }, [scrolling]);
 
   const form = useMemo(() => ({ ...scrolling, submitted: attempts > 0 }), [scrolling, attempts]);
 

@@ -5,6 +5,7 @@ import { FULL_DISK, isDiskFull } from '../../rules/fullDisk';
 import { Refusal } from '../../rules/refusal';
 import { space } from '../../styles/theme';
 import { Tip } from './Tip';
+import { useAnnouncement } from './useAnnouncement';
 
 const showRefusal = (message) =>
   Toast.show({ type: 'refusal', text1: message, visibilityTime: 5000 });
@@ -18,16 +19,18 @@ export function showFailure(error) {
   return showRefusal(`That did not work, and nothing was changed. Try again. (${error.message})`);
 }
 
-const LOOKS = {
-  refusal: ({ text1, isVisible }) =>
-    isVisible && (
-      <View role="alert" style={styles.inset}>
-        <Tip tone="bad" icon="alert-circle">
-          {text1}
-        </Tip>
-      </View>
-    ),
-};
+function RefusalNote({ message }) {
+  useAnnouncement(message);
+  return (
+    <View role="alert" style={styles.inset}>
+      <Tip tone="bad" icon="alert-circle">
+        {message}
+      </Tip>
+    </View>
+  );
+}
+
+const LOOKS = { refusal: ({ text1, isVisible }) => isVisible && <RefusalNote message={text1} /> };
 
 /** Below the top bar, so that Back stays in reach. */
 export function Toasts() {

@@ -5,6 +5,7 @@ import { FormContext } from '../FormScroll';
 import { Icon } from '../Icon';
 import { Row } from '../layout';
 import { AppText } from '../AppText';
+import { useAnnouncement } from '../useAnnouncement';
 
 /** A control's label and `note` above it, and its hint or error below. An error waits for `eager` or for Save. */
 export function FieldFrame({ ref, label, note, hint, error, eager, children }) {
@@ -14,6 +15,7 @@ export function FieldFrame({ ref, label, note, hint, error, eager, children }) {
   const isWrong = Boolean(error);
   const showsError = isWrong && (eager || submitted);
 
+  useAnnouncement(showsError && (label ? `${label}: ${error}` : error));
   useEffect(() => (isWrong ? track(frame) : undefined), [isWrong, track, frame]);
 
   return (
