@@ -6,7 +6,7 @@ import { extraAmount } from './extra.js';
 import { roundOnLargest, sum } from './money.js';
 import { isInBase, optionsProblem } from './options.js';
 import { daysOf } from './priceJob.js';
-import { surfaceTitle } from './surface.js';
+import { optionName } from './surface.js';
 import { totalUp } from './totals.js';
 
 /** The fields that come on top of the stored lines, as they are on a fresh estimate. */
@@ -50,7 +50,7 @@ const surfaceOptions = (job) =>
       ? []
       : {
           ...pick(surface, ['id', 'insteadOf']),
-          name: surfaceTitle(surface, index),
+          name: optionName(surface, index),
           amount: job.lines.optionAmounts[surface.id],
           taken: isTaken(job, surface),
           surface,

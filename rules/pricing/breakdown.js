@@ -1,7 +1,7 @@
 // The owner's view of a price: each line with its working.
 import { Big } from 'big.js';
 import { countOf, formatMoney, formatNumber, formatPounds, joinWithDots } from '../text/format.js';
-import { BAG_LB, FINISHES, LEAD_ITEMS, mediaName } from '../trade.js';
+import { BAG_LB, LEAD_ITEMS, mediaName } from '../trade.js';
 import { billOf } from './bill.js';
 import { sum, toCents } from './money.js';
 import { bagsToLoad, daysOf, pricePerSqft } from './priceJob.js';
@@ -78,19 +78,12 @@ const extraLines = (extras, most) =>
 
 const takenSurfaces = ({ options }) => options.filter(({ taken, surface }) => taken && surface);
 
-const optionWorking = ({ insteadOf, finish, mediaTypeId, mediaName: savedName }) =>
-  joinWithDots(
-    insteadOf ? 'another way' : 'option',
-    mediaName(mediaTypeId, savedName),
-    FINISHES[finish]?.grade,
-  );
-
 /** What the customer is charged for, which a plain estimate need not spell out. */
 function chargedLines(job, bill, mostExtras) {
   const price = job.lines;
   const others = [
     ...takenSurfaces(bill).map(({ name, amount, surface }) =>
-      line(name, amount, optionWorking(surface)),
+      line(name, amount, surface.insteadOf ? 'another way, taken' : 'option, taken'),
     ),
     ...extraLines(bill.extras, mostExtras),
     ...job.notIncluded.map((item) => ({

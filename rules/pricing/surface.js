@@ -12,7 +12,7 @@ import {
   orNull,
   text,
 } from '../schemas.js';
-import { formatArea } from '../text/format.js';
+import { formatArea, joinWithDots } from '../text/format.js';
 import { COMPLEXITIES, CONDITIONS, FINISHES, mediaName } from '../trade.js';
 import { fieldsWith, schemaOf } from './fieldTable.js';
 import { SHAPES } from './measure.js';
@@ -116,6 +116,14 @@ export const likeWorkOf = (rateKey) =>
   CHOICES.filter((key) => SURFACE_FIELDS[key].likeWork.includes(rateKey));
 
 export const surfaceTitle = ({ name }, index) => name?.trim() || `Surface ${index + 1}`;
+
+/** Two ways to do one surface share its name, so an option's name has its finish and media too. */
+export const optionName = (surface, index) =>
+  joinWithDots(
+    surface.insteadOf ? surface.name?.trim() || 'Another way' : surfaceTitle(surface, index),
+    FINISHES[surface.finish]?.grade,
+    mediaName(surface.mediaTypeId, surface.mediaName),
+  );
 
 export const surfaceSchema = schemaOf(SURFACE_FIELDS);
 

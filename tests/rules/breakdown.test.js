@@ -33,7 +33,7 @@ test('travel and setup that are charged each day show their days', () => {
 test('the breakdown has the options that were taken, and no others', () => {
   expect(shown(beamsBid(boat, ['sp10', 'primer']).payload).slice(-5, -1)).toEqual([
     ['Blasting price', '$2,811.00', ''],
-    ['Beams', '$1,515.60', 'another way · Coal slag · SP 10'],
+    ['Beams · SP 10 · Coal slag', '$1,515.60', 'another way, taken'],
     ['Primer', '$1,120.00', '640 sq ft × $1.75'],
     ['Tax 8%', '$435.73', ''],
   ]);
