@@ -14,7 +14,8 @@ export function totalCaption({ setPrice }, { mediaLb, laborHours, days, surfaces
   const length = days > 1 && `about ${days} days`;
   if (setPrice !== null) return joinWithDots(`Price set at ${formatMoney(setPrice)}`, length);
   if (surfaces.length === Object.keys(optionAmounts).length) return 'Extras alone';
-  return joinWithDots(formatPounds(mediaLb), length || `${formatNumber(laborHours)} h`);
+  // Pounds and days together would push Save onto a second row on a small phone.
+  return length ? `Takes ${length}` : `${formatPounds(mediaLb)} · ${formatNumber(laborHours)} h`;
 }
 
 const line = (label, amount, ...working) => ({
