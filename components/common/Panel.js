@@ -36,7 +36,7 @@ const styles = StyleSheet.create({
   sheet: { ...surface, padding: space.step, gap: space.step },
   tight: { marginVertical: -space.gap },
   yielding: { flexGrow: 1, flexBasis: 150 },
-  named: { flexShrink: 1 },
+  named: { flexShrink: 1, maxWidth: '100%' },
   tile: {
     width: 34,
     height: 34,

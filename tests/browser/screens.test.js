@@ -1,5 +1,6 @@
 // Walks every screen, offline, with the longest names and figures, at ordinary and 150% text.
 // SHOTS=folder saves a picture of each.
+import { FORMAT } from '../../rules/records/format.js';
 import { findFaults, scaleText } from '../support/audit.js';
 import { PHONE, SCREEN_NAMES, SMALL_PHONE } from '../support/browser.js';
 import { hourlyPeriods } from '../support/forecastSource.js';
@@ -16,6 +17,7 @@ import {
   payment,
   pricedBusiness,
 } from '../support/records.js';
+import { beamsBid } from '../support/sampleJobs.js';
 import { newEmail } from '../support/server.js';
 import { sharedWorld } from '../support/world.js';
 
@@ -61,6 +63,36 @@ const RECORDS = [
   job(long, { estimateStatus: 'sent' }),
 ];
 
+const hoursAgo = (hours) => new Date(time - hours * 3_600_000).toISOString();
+const bid = { ...beamsBid(job(long, { title: LONG_NAME, validDays: 1 })), format: FORMAT };
+const EFFORTS = Object.entries({ sp6: 100, sp10: 160, sp7: 50 }).map(([key, value]) =>
+  change('rateTable', { kind: 'effort', key, value }, { id: `effort-${key}` }),
+);
+const LONG_JOB = [
+  ...EFFORTS,
+  long,
+  bid,
+  ...Array.from({ length: 10 }, (_, n) => [
+    change('photo', { jobId: bid.id, phase: 'before', takenAt: hoursAgo(n + 1) }),
+    change('timeEntry', { jobId: bid.id, start: hoursAgo(n + 2), end: hoursAgo(n + 1) }),
+  ]).flat(),
+];
+
+/** Makes the phone as tall as what it scrolls, so that the picture has all of it. */
+async function photograph(page, name) {
+  const viewport = page.viewportSize();
+  const below = await page.evaluate(() =>
+    Math.max(
+      ...[...document.querySelectorAll('[role=dialog] *, body:not(:has([role=dialog])) *')].map(
+        (view) => view.scrollHeight - view.clientHeight,
+      ),
+    ),
+  );
+  await page.setViewportSize({ ...viewport, height: viewport.height + below });
+  await page.screenshot({ path: `${process.env.SHOTS}/${name}.png` });
+  await page.setViewportSize(viewport);
+}
+
 test('the audit finds each kind of fault', async () => {
   const page = await world.browser.newPage({ viewport: SMALL_PHONE });
   await page.setContent(`<body style="font-size: 17px"><button style="font: 17px Arial; width: 55px; height: 56px">a</button>
@@ -96,9 +128,7 @@ test.each([PHONE, SMALL_PHONE])(
           ),
         );
         if (process.env.SHOTS)
-          await phone.page.screenshot({
-            path: `${process.env.SHOTS}/${viewport.width}-${factor}/${count + 100}-${route}.png`,
-          });
+          await photograph(phone.page, `${viewport.width}-${factor}/${count + 100}-${route}`);
       }
     }
 
@@ -106,6 +136,13 @@ test.each([PHONE, SMALL_PHONE])(
       await phone.open(row);
       await check(route, waitFor);
       await phone.tap('Back');
+    }
+
+    async function pay(amount) {
+      await phone.tap('Add payment');
+      await phone.type('Amount', amount);
+      await phone.choose('Paid by', 'cash');
+      await phone.tap('Save');
     }
 
     phone = await world.openPhone(null, { viewport });
@@ -228,6 +265,59 @@ test.each([PHONE, SMALL_PHONE])(
     await phone.open(/^Crew/);
     await check('Crew', 'Add crew member');
     await visit('Lee', 'CrewMember', 'Active');
+
+    phone = await world.ownerWith(LONG_JOB, { viewport, time });
+    await phone.openJob(LONG_NAME);
+    await check('Job', 'Mark as sent');
+    await phone.tap('Edit');
+    await phone.tap('Details');
+    await phone.open(/^Beams.*SP 10/);
+    await phone.open(/^Consumption:/);
+    await check('Estimate', 'Its area follows');
+    await phone.tap('Save as preset');
+    await phone.type('Preset name', LONG_NAME);
+    await check('Estimate', 'With its areas');
+    await phone.answer('Save preset');
+    await phone.seesNo('With its areas');
+    await phone.tap('Save');
+    await phone.tap('Send PDF');
+    await phone.tap('Edit the message');
+    await check('Preview', "The email's message");
+    await phone.answer('Done');
+    await phone.tap('Back');
+    await phone.tap('Mark as sent');
+    await visit('Add a PO or reference', 'Reference', 'It prints on');
+    await phone.tap('Mark accepted');
+    await phone.role('switch', /^Primer/).click();
+    await check('Job', 'Which options were taken?');
+    await phone.answer('Mark it accepted');
+    await phone.tap('Set to today');
+    await check('Job', 'Clear date');
+    await visit('All 10 photos', 'Photos', 'Before photos');
+    await visit('All 10 time entries', 'TimeEntries', 'Time tracked');
+    await pay('200');
+    await phone.tap('Call it off');
+    await phone.answer('Call the job off');
+    await check('Job', 'Put it back on');
+    await visit('Refund', 'Refund', 'can be given back');
+    await phone.tap('Put it back on');
+    await phone.tap('Complete');
+    await phone.tap('Create invoice');
+    await check('Job', 'Let the rest go');
+    await visit('Bill what was used', 'BillUsed', 'Quoted');
+    await pay('99,000');
+    await check('Payment', 'Is that right?');
+    await phone.answer('Change it');
+    await phone.tap('Back');
+    await phone.answer('Discard changes');
+    await phone.tap('Back');
+    await phone.tap('New estimate');
+    await phone.pick('Marine');
+    await phone.choose('Finish', 'sp5');
+    await check('Estimate', 'The same');
+    await phone.tap('Back');
+    await phone.tab('Settings');
+    await visit('Presets', 'Presets', LONG_NAME);
 
     expect(faults).toEqual([]);
     expect(SCREEN_NAMES.length).toBeGreaterThan(10);

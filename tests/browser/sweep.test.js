@@ -1,7 +1,8 @@
 // Every control on every screen is tapped twice, offline. The sweep finds them by itself, so a new
 // one needs a line here only if it takes typing or a new kind of record to appear.
+import { FORMAT } from '../../rules/records/format.js';
 import { addDays, dayOf } from '../../rules/text/days.js';
-import { PHONE, SCREEN_NAMES } from '../support/browser.js';
+import { PHONE_CONTEXT, SCREEN_NAMES } from '../support/browser.js';
 import {
   acceptedJob,
   business,
@@ -17,11 +18,13 @@ import {
   repriced,
   surface,
 } from '../support/records.js';
+import { beamsBid } from '../support/sampleJobs.js';
 import { sweep } from '../support/sweep.js';
 import { sharedWorld } from '../support/world.js';
 
 const world = sharedWorld();
 const today = dayOf(Date.now());
+const daysAgo = (days, hour = 15) => `${addDays(today, -days)}T${hour}:00:00Z`;
 
 const REPEATS = /> (Back|(Less|More) markup)$|^Camera > Take photo$/;
 
@@ -46,14 +49,21 @@ const RECORDS = [
     ],
     extras: [extra('Primer', 1, 100), extra('Masking', 1, 50)],
   }),
-  job(harbor, { estimateStatus: 'sent', sentDate: addDays(today, -10) }),
+  {
+    ...beamsBid(job(harbor, { estimateStatus: 'sent', sentDate: addDays(today, -10) })),
+    format: FORMAT,
+  },
   working,
   change('timeEntry', {
     jobId: working.id,
     crewId: sam.id,
-    start: `${addDays(today, -2)}T15:00:00Z`,
+    start: daysAgo(2),
   }),
-  change('photo', { jobId: working.id, phase: 'before', takenAt: `${today}T15:00:00Z` }),
+  ...Array.from({ length: 10 }, (_, n) => [
+    change('photo', { jobId: working.id, phase: 'before', takenAt: daysAgo(n + 3) }),
+    change('timeEntry', { jobId: working.id, start: daysAgo(n + 3), end: daysAgo(n + 3, 16) }),
+  ]).flat(),
+  payment(working, 100),
   billed,
   invoice(billed),
   payment(billed, 200),
@@ -95,7 +105,7 @@ async function openOn(words, account, options) {
 }
 
 async function openWithSync(answer, words, options) {
-  const context = await world.browser.newContext({ viewport: PHONE });
+  const context = await world.browser.newContext(PHONE_CONTEXT);
   await context.route('**/sync', answer);
   return openOn(words, await world.server.signIn(), { ...options, context });
 }

@@ -138,9 +138,11 @@ export async function startWorld(env) {
   const problems = [];
 
   /** Opens the app, signed in as `device` if there is one. `time` is where the phone's clock starts. */
-  async function openPhone(device, { time, spied, context: given, ...options } = {}) {
-    const context =
-      given ?? (await browser.newContext({ ...PHONE_CONTEXT, ...options }));
+  async function openPhone(
+    device,
+    { time, spied, url = server.url, context: given, ...options } = {},
+  ) {
+    const context = given ?? (await browser.newContext({ ...PHONE_CONTEXT, ...options }));
     context.setDefaultTimeout(20_000);
     if (time) await context.clock.install({ time });
     if (device) {
@@ -162,10 +164,10 @@ export async function startWorld(env) {
       'request',
       (request) =>
         /^http/.test(request.url()) &&
-        !request.url().startsWith(server.url) &&
+        !request.url().startsWith(url) &&
         problems.push(`Left the server: ${request.url()}`),
     );
-    await page.goto(server.url);
+    await page.goto(url);
     return handsOn(page);
   }
 

@@ -1,5 +1,6 @@
-// Finds every control that can be reached by tapping, and taps each one twice.
+// Finds every control that can be reached by tapping, audits the screen that it is on, and taps it twice.
 import { isDeepStrictEqual } from 'node:util';
+import { findFaults } from './audit.js';
 import { aimAtControl, lookAtScreen } from './spies.js';
 import { pause } from './waiting.js';
 
@@ -36,7 +37,9 @@ export async function sweep(open, { repeats, swept, routes }) {
     routes.add(screen.route);
     names = screen.controls.map((control) => nameOf(screen, control));
     const short = taps.length > 0 ? [...ways.get(taps.at(-1)).short, taps.at(-1)] : [];
-    for (const name of names) if (!ways.has(name)) ways.set(name, { short, whole: [...taps] });
+    const unseen = names.filter((name) => !ways.has(name));
+    for (const name of unseen) ways.set(name, { short, whole: [...taps] });
+    if (unseen.length > 0) faults.push(...(await phone.page.evaluate(findFaults)));
   }
 
   async function tap(name) {
