@@ -10,6 +10,8 @@ export async function openDatabase(name, { now = () => Date.now() } = {}) {
   // Large pages and a 32 MB cache, since each trip to the disk costs more than the bytes it moves.
   await sqlite.execAsync(`PRAGMA page_size = 32768; PRAGMA journal_mode = WAL;
     PRAGMA cache_size = -32000; PRAGMA temp_store = MEMORY`);
+  // What is erased leaves no copy in the file's freed pages.
+  await sqlite.execAsync('PRAGMA secure_delete = ON');
   await migrate(sqlite);
 
   const listeners = new Set();

@@ -103,6 +103,16 @@ async function unsyncedKeys(sql) {
   return new Set(JSON.parse(keys));
 }
 
+/** The server has erased these records' text, so the emails and half-typed forms that copy it go too. */
+async function followErasures(sql, records) {
+  const erased = records.filter(({ deleted, payload }) => deleted && payload.erased);
+  // A withdrawn invoice shares its id with a job that may still be there.
+  for (const { id } of erased.filter(({ entity }) => entity !== 'invoice')) {
+    await sql.run('DELETE FROM send WHERE jobId = ?', id);
+    await sql.run("DELETE FROM memo WHERE key GLOB 'draft:*:' || ?", id);
+  }
+}
+
 /** Takes the server's answer, with its cursor in the same transaction. Says whether to call again. */
 export async function takeAnswer(sql, { results, changes, cursor, more, epoch, mark }) {
   const position = await readPosition(sql);
@@ -123,6 +133,7 @@ export async function takeAnswer(sql, { results, changes, cursor, more, epoch, m
     if (isNews) updated.set(keyOf(record), syncedRow(record));
   }
   await putRows(sql, [...updated.values()]);
+  await followErasures(sql, changes);
   // What was logged before this phone joined is no news to it.
   if (!position.caughtUp && !more) await markConflictsRead(sql);
 

@@ -35,15 +35,24 @@ export function buildServer(config, { now = Date.now, print = console.log } = {}
     ajv: { customOptions: { coerceTypes: false } },
   });
   const store = openStore(config.dataDir);
+  if (config.signup.length === 0 && store.accounts.isUnclaimed()) {
+    store.close();
+    throw new Error("Set SIGNUP to the owner's email, since this server has no account yet.");
+  }
   const sessions = createSessions(store, now);
   const mailer = createMailer(config);
-  const eraser = createEraser(store, app.log);
+  const eraser = createEraser(store, now, app.log);
   const storageLimit = createStorageLimit(store, config.storageLimitGb);
   const parts = { config, store, sessions, mailer, eraser, storageLimit, now, print };
 
   app.setErrorHandler(answerError);
   app.setNotFoundHandler((_request, reply) =>
     reply.code(404).send({ error: 'There is no such route.' }),
+  );
+  // No answer may outlast its account in a phone's cache. The web app's files set their own header.
+  app.addHook(
+    'onRequest',
+    async (_request, reply) => void reply.header('Cache-Control', 'no-store'),
   );
   closePromptly(app, LONGEST_CALL_MS);
   app.addHook('onReady', async () => eraser.run());

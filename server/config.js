@@ -68,6 +68,10 @@ export function readConfig(env, args) {
   );
   if (env.SMTP_URL) checkSmtpUrl(env.SMTP_URL);
   check(
+    local || env.MAIL_FROM,
+    'Set MAIL_FROM to an address that your mail server may send from, such as your own.',
+  );
+  check(
     senders.length === 1 && senders[0].address?.includes('@'),
     'MAIL_FROM must be one email address.',
   );

@@ -9,6 +9,9 @@ function adviceOn(error) {
   return /^SQLITE_(?:CORRUPT|NOTADB)/.test(error.code) ? ' Restore server.db from a backup.' : '';
 }
 
+// Whatever the server writes is for its own user alone.
+process.umask(0o077);
+
 try {
   const config = readConfig(process.env, process.argv.slice(2));
   const app = buildServer(config);

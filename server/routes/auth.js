@@ -20,9 +20,9 @@ export async function authRoutes(app, { config, store, sessions, mailer, now, pr
   const codes = createSignInCodes(store, now);
   const codeMail = createCodeMail(config, mailer, app.log);
 
-  const isOpenToAll = () => config.signup === 'open' || store.accounts.isUnclaimed();
+  const isOpenToAll = config.signup === 'open';
   const mayEnter = ({ email }) =>
-    isOpenToAll() || config.signup.includes(email) || store.accounts.isOwner(email);
+    isOpenToAll || config.signup.includes(email) || store.accounts.isOwner(email);
 
   function callerOf({ body, ip = '' }) {
     const { value: email, error } = requiredEmail(body.email);
@@ -35,7 +35,7 @@ export async function authRoutes(app, { config, store, sessions, mailer, now, pr
     // A stranger's code is made and counted like any other, so that later answers match too.
     const code = codes.issue(caller);
     try {
-      if (isOpenToAll()) await codeMail.send(caller.email, code);
+      if (isOpenToAll) await codeMail.send(caller.email, code);
       else await codeMail.sendDiscreetly(caller.email, code, mayEnter(caller));
     } catch (error) {
       // Under --local the printed code is enough to sign in with.

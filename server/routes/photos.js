@@ -38,9 +38,7 @@ export async function photoRoutes(app, { store: { files, records }, storageLimit
   app.get('/photos/:id', { schema }, ({ device, params }, reply) => {
     const file = files.find(device.ownerId, params.id);
     demand(file, 404, 'There is no such photo.');
-    reply
-      .type(file.type)
-      .headers({ 'Cache-Control': 'no-store', 'X-Content-Type-Options': 'nosniff' });
+    reply.type(file.type).headers({ 'X-Content-Type-Options': 'nosniff' });
     return file.bytes;
   });
 }

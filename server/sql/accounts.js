@@ -44,7 +44,7 @@ export function accountQueries(db) {
       forgetLastOwner.run();
       return ownerIdByEmail.get(email);
     },
-    /** Deleting the only account does not hand the server to the next stranger. */
+    /** A server whose only account was deleted still belongs to that email. */
     isUnclaimed: () => !anyOwner.get() && !lastOwner.get(),
     /** Whether this email has an account, or had the last one. */
     isOwner: (email) => lastOwner.get() === hashOf(email) || Boolean(ownerIdByEmail.get(email)),

@@ -3,9 +3,13 @@ import fs from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { RENEW_EPOCHS } from './accounts.js';
-import { databaseFile, formatOf } from './store.js';
+import { databaseFile, filesOf, formatOf, makePrivate } from './store.js';
 
+const BACKUPS_KEPT = 14;
+const ROTATED = /^blasting-\d{4}-\d\d-\d\dT[\d.]+Z\.db$/;
 const UNFINISHED = /^unfinished-backup-(\d+)(?:-journal)?$/;
+
+const nowInName = () => new Date().toISOString().replace(/:/g, '');
 
 function using(db, work) {
   try {
@@ -54,6 +58,17 @@ export function saveBackup(dataDir, file) {
   });
 }
 
+/** Saves a backup under the time's name, and only then removes the oldest such ones. Returns its path. */
+export function rotateBackups(dataDir, folder) {
+  const file = path.join(folder, `blasting-${nowInName()}.db`);
+  saveBackup(dataDir, file);
+  const others = fs
+    .readdirSync(folder)
+    .filter((name) => ROTATED.test(name) && name !== path.basename(file));
+  for (const name of others.sort().slice(0, 1 - BACKUPS_KEPT)) fs.rmSync(path.join(folder, name));
+  return file;
+}
+
 // A running server would go on writing to the file that was set aside.
 function checkStopped(file) {
   try {
@@ -67,15 +82,38 @@ function checkStopped(file) {
   }
 }
 
+/** The devices that are signed in now. With the database lost or damaged, none is known to be. */
+function signedInDevices(file) {
+  try {
+    return using(new Database(file, { fileMustExist: true }), (db) =>
+      db.prepare('SELECT id FROM device').pluck().all(),
+    );
+  } catch {
+    return [];
+  }
+}
+
+/** Readies a copy of a backup to be the database. Returns how many devices stay signed in. */
+function prepare(db, deviceIds) {
+  // The new epochs tell every phone to send what the backup lacks.
+  db.exec(RENEW_EPOCHS);
+  // A code may have been used since the backup, and a phone signed out.
+  db.exec('PRAGMA foreign_keys = ON; DELETE FROM code');
+  db.prepare('DELETE FROM device WHERE id NOT IN (SELECT value FROM json_each(?))').run(
+    JSON.stringify(deviceIds),
+  );
+  return db.prepare('SELECT count(*) FROM device').pluck().get();
+}
+
 function setAside(file) {
-  const aside = `${file}.replaced-${new Date().toISOString().replace(/:/g, '')}`;
+  const aside = `${file}.replaced-${nowInName()}`;
+  makePrivate(file);
   // A log left behind would be replayed into the restored database.
-  for (const suffix of ['-shm', '-wal', ''])
-    if (fs.existsSync(file + suffix)) fs.renameSync(file + suffix, aside + suffix);
+  for (const each of filesOf(file)) fs.renameSync(each, aside + each.slice(file.length));
   return fs.existsSync(aside) ? aside : null;
 }
 
-/** Returns where the old database now is, if there was one. */
+/** Gives where the old database was set `aside`, if there was one, and how many devices stay `signedIn`. */
 export function restoreBackup(dataDir, file) {
   const live = databaseFile(dataDir);
   return using(new Database(file, { fileMustExist: true, readonly: true }), (backup) => {
@@ -88,11 +126,10 @@ export function restoreBackup(dataDir, file) {
       throw new Error(`${file} is not a whole backup of this server.`);
     checkStopped(live);
     return withCopy(backup, dataDir, (copy) => {
-      // The new epochs tell every phone to send what the backup lacks.
-      using(new Database(copy), (db) => db.exec(RENEW_EPOCHS));
+      const signedIn = using(new Database(copy), (db) => prepare(db, signedInDevices(live)));
       const aside = setAside(live);
       fs.renameSync(copy, live);
-      return aside;
+      return { aside, signedIn };
     });
   });
 }

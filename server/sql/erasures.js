@@ -1,4 +1,5 @@
-// A deleted account is closed at once, and its rows then go a small batch at a time.
+// A deleted account is closed at once, and its rows then go a small batch at a time. So does
+// the text of records that were deleted long ago.
 import { hashOf } from '../secrets.js';
 
 const BATCH_ROWS = 200;
@@ -33,6 +34,12 @@ export function erasureQueries(db) {
     )
     .pluck();
 
+  // When SQLite rebalances a table it leaves copies of rows in its pages' unused space, even with
+  // secure_delete. Moving every record to a fresh page wipes them, with no VACUUM.
+  function* wipePages() {
+    for (let left = countRecords.get(); left > 0; left -= 1) yield moveFirstRecord.get();
+  }
+
   /** Erases one account a row at a time, and yields the size of each. */
   function* erase(ownerId) {
     for (const dropRow of rowDroppers) {
@@ -42,22 +49,29 @@ export function erasureQueries(db) {
         held = left;
       }
     }
-    // When SQLite rebalances a table it leaves copies of rows in its pages' unused space, even
-    // with secure_delete. Moving every other record to a fresh page wipes them, with no VACUUM.
-    for (let left = countRecords.get(); left > 0; left -= 1) yield moveFirstRecord.get();
+    yield* wipePages();
     dropOwner.run(ownerId);
+  }
+
+  /** Ends at once, and with false, if `eraseNext` has nothing to erase. */
+  function* eraseText(eraseNext) {
+    let bytes = eraseNext();
+    if (bytes === null) return false;
+    for (; bytes !== null; bytes = eraseNext()) yield bytes;
+    yield* wipePages();
+    return true;
   }
 
   let underWay = null;
 
-  /** Returns whether the steps have ended. */
+  /** Returns the last of the steps that it took. */
   const runBatch = db.transaction((steps) => {
     for (let rows = 0, bytes = 0; rows < BATCH_ROWS && bytes < BATCH_BYTES; rows += 1) {
-      const { done, value } = steps.next();
-      if (done) return true;
-      bytes += value;
+      const step = steps.next();
+      if (step.done) return step;
+      bytes += step.value;
     }
-    return false;
+    return { done: false };
   });
 
   return {
@@ -65,15 +79,15 @@ export function erasureQueries(db) {
       for (const closing of closings) closing.run({ ownerId, email, emailHash: hashOf(email) });
     }),
 
-    /** Returns false if no closed account had anything left to erase. */
-    eraseBatch() {
+    /** Returns false if there was nothing to erase. `eraseNext` gives a record's size, or null after the last. */
+    eraseBatch(eraseNext) {
       const ownerId = nextClosed.get();
-      if (!ownerId) return false;
-      const steps = underWay ?? erase(ownerId);
+      const steps = underWay ?? (ownerId ? erase(ownerId) : eraseText(eraseNext));
       // A batch that fails is rolled back, so the next must start from the beginning.
       underWay = null;
-      if (!runBatch(steps)) underWay = steps;
-      return true;
+      const { done, value } = runBatch(steps);
+      if (!done) underWay = steps;
+      return value !== false;
     },
 
     /** The write-ahead log keeps old pages. Returns false, at once, while a backup reads them. */

@@ -3,7 +3,7 @@ const PAGE_CHARS = 1_000_000;
 
 const SHARED =
   'entity, id, seq, changeId, baseChangeId, updatedAt, format, deleted, number, payload';
-const COLUMNS = `${SHARED}, deviceId, jobId, history`;
+const COLUMNS = `${SHARED}, deviceId, jobId, history, deletedAt`;
 
 const toRecord = (row) =>
   row && {
@@ -35,6 +35,13 @@ export function recordQueries(db) {
   const addVersion = db.prepare(
     'INSERT INTO version VALUES (?, ?, ?, ?, ?, ?) ON CONFLICT DO UPDATE SET outline = excluded.outline',
   );
+  const dropVersions = db.prepare(
+    'DELETE FROM version WHERE ownerId = ? AND entity = ? AND id = ?',
+  );
+  const deletedBefore = db.prepare(`
+    SELECT ownerId, entity, record.id, deviceId, octet_length(payload) AS bytes
+    FROM record CROSS JOIN owner ON owner.id = ownerId
+    WHERE deletedAt <= ? AND NOT closed ORDER BY deletedAt LIMIT 1`);
   const findVersion = db.prepare(
     'SELECT seq, outline FROM version WHERE ownerId = ? AND entity = ? AND id = ? AND changeId = ?',
   );
@@ -49,6 +56,8 @@ export function recordQueries(db) {
       recordsOfJob(ownerId, jobId).find(({ entity }) => entity === 'invoice'),
     mentioning: (ownerId, entity, id) => mentioning.all(ownerId, entity, `"${id}"`).map(toRecord),
     withNumber: (ownerId, entity, number) => toRecord(withNumber.get(ownerId, entity, number)),
+    /** The first record, of any account, that was deleted by this time and has yet to be erased. */
+    deletedBefore: (time) => deletedBefore.get(time),
     // Rows are never removed, so the highest number is never given twice.
     lastNumber: (ownerId, entity) => lastNumber.get(ownerId, entity) ?? 0,
     put: (ownerId, record) =>
@@ -74,6 +83,7 @@ export function recordQueries(db) {
 
     addVersion: (ownerId, { entity, id, changeId }, outline, seq) =>
       addVersion.run(ownerId, entity, id, changeId, seq, JSON.stringify(outline)),
+    dropVersions: (ownerId, { entity, id }) => dropVersions.run(ownerId, entity, id),
     findVersion(ownerId, { entity, id }, changeId) {
       const row = findVersion.get(ownerId, entity, id, changeId);
       return row && { seq: row.seq, ...JSON.parse(row.outline) };

@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { chmodSync, existsSync, mkdirSync } from 'node:fs';
 import path from 'node:path';
 import Database from 'better-sqlite3';
 import { IN_MEMORY } from '../config.js';
@@ -16,6 +16,12 @@ export function databaseFile(dataDir) {
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
   return path.join(dataDir, 'server.db');
 }
+
+/** A database's files, of those that exist. Its log comes first. */
+export const filesOf = (file) => ['-shm', '-wal', ''].map((end) => file + end).filter(existsSync);
+
+/** Earlier releases left these readable by any user. */
+export const makePrivate = (file) => filesOf(file).forEach((each) => chmodSync(each, 0o600));
 
 export function formatOf(db) {
   const format = db.pragma('user_version', { simple: true });
@@ -39,6 +45,7 @@ function migrate(db) {
 /** Everything the server keeps, pictures too, so that one file is a whole backup. */
 export function openStore(dataDir) {
   const db = new Database(databaseFile(dataDir));
+  makePrivate(db.name);
   db.pragma('journal_mode = WAL');
   // An answer promises that the write is on disk.
   db.pragma('synchronous = FULL');

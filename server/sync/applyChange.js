@@ -6,6 +6,7 @@ import { mergeParts } from '../../rules/records/merge.js';
 import { DELETED, partOfField } from '../../rules/records/parts.js';
 import { sizeProblem } from '../../rules/records/validate.js';
 import { lostParts } from './log.js';
+import { isErased } from './oldDeletions.js';
 import { baseOfResent, withResent } from './restore.js';
 import { baseOfEdit, BEHIND, historyOf, outlineOf, sideOf, withNotes } from './versions.js';
 
@@ -35,7 +36,11 @@ function withWriter(call, history, change, baseSeq = 0) {
 function layOver(call, change, stored) {
   if (formatProblem(change, stored)) return { refused: formatProblem(change, stored) };
   const record = recordOf(change, call);
-  if (!stored || !outlineOf(stored)) {
+  // There is nothing to merge with in an erased record, so an edit brings back its sender's whole copy.
+  const wasErased = stored && isErased(stored);
+  if (wasErased && change.deleted) return {};
+  if (wasErased) call.contested.push({ ...sideOf(stored, stored.history), parts: [DELETED] });
+  if (!stored || wasErased || !outlineOf(stored)) {
     call.put({ ...record, history: withWriter(call, record.history, change) }, stored, change);
     return { applied: true };
   }

@@ -43,6 +43,7 @@ export function openCall({ records, files }, { owner, deviceId, now, changes }) 
       ...record,
       number,
       seq: owner.cursor,
+      deletedAt: record.deleted ? (stored?.deletedAt ?? now) : null,
       jobId: KINDS[record.entity].belongsToJob ? record.payload.jobId : null,
       updatedAt: isInOrder ? record.updatedAt : new Date(after).toISOString(),
     });

@@ -23,7 +23,8 @@ async function tool(...args) {
   return { code: await started.exited, output: started.output };
 }
 
-const names = async () => (await owner.records()).map(({ payload }) => payload.name);
+const names = async () =>
+  (await (await server.signIn(owner.email)).records()).map(({ payload }) => payload.name);
 
 test.each([
   ['overwritten', () => fs.writeFileSync(live, 'Not a database. '.repeat(1000))],
@@ -69,6 +70,63 @@ test('a restore under a running server, or from half a backup, changes nothing',
   expect((await tool('restore')).code).toBe(1);
   server = await server.startAgain();
   expect(await names()).toEqual(['Saved', 'Since']);
+});
+
+test.each([
+  ['is still there', () => {}, 200],
+  ['was lost', () => fs.rmSync(live), 401],
+])(
+  'a restore signs in no phone that was signed out, where the old database %s',
+  async (_how, meanwhile, forOwner) => {
+    const stolen = await server.signIn(owner.email);
+    await tool('save');
+    await server.call('POST', '/auth/logout', { body: { refreshToken: stolen.refreshToken } });
+    await server.stop();
+    meanwhile();
+    const { output } = await tool('restore');
+    expect(output.includes('Each phone must sign in again')).toBe(forOwner === 401);
+    server = await server.startAgain();
+    const statuses = async ({ send, refreshToken }) => [
+      (await send('POST', '/sync', { cursor: 0, changes: [] })).status,
+      (await send('POST', '/auth/refresh', { refreshToken })).status,
+    ];
+    expect([await statuses(stolen), await statuses(owner)]).toEqual([
+      [401, 401],
+      [forOwner, forOwner],
+    ]);
+  },
+);
+
+test("the database, its backups and its mail are their owner's alone, even if they were not", async () => {
+  const openFiles = () =>
+    [DATA_DIR, shelf]
+      .flatMap((folder) =>
+        fs.readdirSync(folder, { recursive: true }).map((name) => path.join(folder, name)),
+      )
+      .filter((file) => fs.statSync(file).mode % 0o100 > 0);
+  await tool('save');
+  expect(openFiles()).toEqual([]);
+  await server.stop('SIGKILL');
+  for (const file of [live, `${live}-wal`]) fs.chmodSync(file, 0o644);
+  server = await server.startAgain();
+  expect(openFiles()).toEqual([]);
+  await server.stop();
+  fs.chmodSync(live, 0o644);
+  await tool('restore');
+  expect(openFiles()).toEqual([]);
+});
+
+test('rotate keeps the last 14, and leaves other files alone', async () => {
+  const old = Array.from({ length: 15 }, (_, n) => `blasting-2020-01-${n + 10}T000000.000Z.db`);
+  for (const name of [...old, 'monday.db']) fs.writeFileSync(path.join(shelf, name), '');
+  const [, saved] = /Saved to (.+)/.exec((await tool('rotate', shelf)).output);
+  expect(fs.readdirSync(shelf).sort()).toEqual([
+    ...old.slice(2),
+    path.basename(saved),
+    'monday.db',
+  ]);
+  await server.stop();
+  expect((await tool('restore', saved)).code).toBe(0);
 });
 
 test('a killed backup leaves nothing under its name, and the next one clears up after it', async () => {

@@ -3,7 +3,7 @@ import { parseConnectionUrl } from 'nodemailer/lib/shared';
 import { readConfig } from '../../server/config.js';
 import { scratchFolder } from '../support/folders.js';
 import { startMailServer } from '../support/mailServer.js';
-import { customer } from '../support/records.js';
+import { customer, TINY_PNG } from '../support/records.js';
 import { spawnServer, startServer } from '../support/server.js';
 import { until } from '../support/waiting.js';
 
@@ -11,6 +11,8 @@ test.each([
   [{}, [], 'SMTP_URL'],
   [{ SMTP_URL: 'mail.example.com' }, [], 'SMTP_URL'],
   [{ SMTP_URL: 'smtp://pat:pw@127.0.0.1:port' }, [], 'a valid port'],
+  [{ SMTP_URL: 'smtp://127.0.0.1:9', SIGNUP: 'pat@example.com' }, [], 'Set MAIL_FROM'],
+  [{ SMTP_URL: 'smtp://127.0.0.1:9', MAIL_FROM: 'pat@example.com' }, [], 'Set SIGNUP'],
   [{ SIGNUP: 'pat@example.com, everyone' }, ['--local'], '"everyone" is not an email'],
   [{ STORAGE_LIMIT_GB: 'lots' }, ['--local'], 'STORAGE_LIMIT_GB'],
   [{ PORT: 'eighty' }, ['--local'], 'PORT'],
@@ -44,7 +46,9 @@ test.each([
   ['s@c:r t$', 's@c:r t$'],
   ['100%sure', '100%sure'],
 ])('the password %s in SMTP_URL is read as %s', (typed, pass) => {
-  const { smtpUrl } = readConfig({ SMTP_URL: `smtp://pat@example.com:${typed}@127.0.0.1:25` }, []);
+  const { smtpUrl } = readConfig({ SMTP_URL: `smtp://pat@example.com:${typed}@127.0.0.1:25` }, [
+    '--local',
+  ]);
   expect(parseConnectionUrl(smtpUrl).auth).toEqual({ user: 'pat@example.com', pass });
 });
 
@@ -80,14 +84,14 @@ test('--local listens on loopback', async () => {
 
 test('without --local a code is only ever mailed, and the log holds no secret', async () => {
   const mail = await startMailServer();
-  const server = await startServer({ SMTP_URL: mail.url }, []);
   const email = 'pat@example.com';
+  const server = await startServer({ SMTP_URL: mail.url, MAIL_FROM: email, SIGNUP: email }, []);
   try {
     mail.down = true;
     expect((await server.call('POST', '/auth/code', { body: { email } })).status).toBe(503);
     mail.down = false;
     const asked = await server.call('POST', '/auth/code', { body: { email } });
-    const [code] = /\d{8}/.exec(mail.to(email)[0].text);
+    const [code] = /\d{8}/.exec((await until(() => mail.to(email)[0])).text);
     const { token, refreshToken } = (
       await server.call('POST', '/auth/verify', { body: { email, code } })
     ).body;
@@ -101,6 +105,27 @@ test('without --local a code is only ever mailed, and the log holds no secret', 
     expect(await server.stop()).toBe(0);
     await mail.stop();
   }
+});
+
+test('no answer may be cached, whether it is given, refused or not found', async () => {
+  const server = await startServer();
+  const device = await server.signIn();
+  await device.send('PUT', '/photos/shot', TINY_PNG);
+  const headers = { Authorization: `Bearer ${device.token}`, 'Content-Type': 'application/json' };
+  const answers = await Promise.all(
+    [
+      ['/health'],
+      ['/nowhere'],
+      ['/photos/shot'],
+      ['/photos/shot', { headers }],
+      ['/weather?lat=91&lon=0', { headers }],
+      ['/sync', { method: 'POST', headers, body: '{"cursor":0,"changes":[]}' }],
+    ].map(([route, options]) => fetch(server.url + route, options)),
+  );
+  await server.stop();
+  expect(
+    answers.map((answer) => `${answer.status} ${answer.headers.get('cache-control')}`),
+  ).toEqual([200, 404, 401, 200, 400, 200].map((status) => `${status} no-store`));
 });
 
 test('no acknowledged write is lost when the server is killed', async () => {

@@ -3,8 +3,8 @@ import { buildServer } from '../../server/app.js';
 import { readConfig } from '../../server/config.js';
 import { call, NO_FORECASTS } from './server.js';
 
-export async function startClockedServer(env, args = ['--local']) {
-  const clock = { now: Date.now() };
+export async function startClockedServer(env, args = ['--local'], now = Date.now()) {
+  const clock = { now };
   let printed = '';
   const config = readConfig({ DATA_DIR: ':memory:', NWS_URL: NO_FORECASTS, ...env }, args);
   const app = buildServer(config, { now: () => clock.now, print: (line) => (printed = line) });

@@ -4,6 +4,10 @@ import { readPayload } from '../../../rules/records/validate.js';
 // A payload stays as its writer sent it, since that writer may still read it. `format` says how to.
 const FORMAT_3 = `
   ALTER TABLE record ADD COLUMN format INTEGER NOT NULL DEFAULT 2;
+  -- When the server heard that a record was deleted, in milliseconds, until its text is erased.
+  ALTER TABLE record ADD COLUMN deletedAt INTEGER;
+  UPDATE record SET deletedAt = ifnull(unixepoch(updatedAt), unixepoch()) * 1000 WHERE deleted;
+  CREATE INDEX recordByDeletion ON record (deletedAt) WHERE deletedAt IS NOT NULL;
   -- One entry now names the newest version that a restore left or that has come back since.
   UPDATE record
     SET history = json_remove(json_set(history, '$.restored', history -> 'resent'), '$.resent')
