@@ -1,6 +1,8 @@
 // Why a saved Draft's total has moved by the time that it is edited.
 import { dequal } from 'dequal';
 import { memoize } from '../memoize.js';
+import { pick } from '../objects.js';
+import { totalsOf } from '../pricing/bill.js';
 import { JOB_RATES } from '../pricing/priceJob.js';
 import { SURFACE_RATES, CHOICES, surfaceTitle } from '../pricing/surface.js';
 import { formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
@@ -46,7 +48,7 @@ function movesOf(job, form, settings) {
 }
 
 /** What the form comes to at the saved rates and at today's, or null while it has no price. */
-function totalsOf(job, form, settings) {
+function thenAndNow(job, form, settings) {
   const { job: estimate, price } = quote(form, settings);
   if (!price) return null;
   const moves = movesOf(job, form, settings);
@@ -61,7 +63,13 @@ function totalsOf(job, form, settings) {
     surfaces: estimate.surfaces.map((surface) => ({ ...surface, ...savedRates(surface.id) })),
     extras: estimate.extras.map((extra) => ({ ...extra, added: wasAdded(extra) })),
   });
-  return then.price ? [then.price.total, price.total] : null;
+  if (!then.price) return null;
+  const billed = pick(job, ['billedQuantities', 'billedTax']);
+  const isAsQuoted = billed.billedQuantities.length === 0 && !billed.billedTax;
+  const before = isAsQuoted
+    ? then.price
+    : totalsOf({ ...estimate, ...savedRates(undefined), ...billed, lines: then.price });
+  return [before.total, price.total];
 }
 
 // Judged on the job as saved, so that the notice does not come and go above the field being typed in.
@@ -78,9 +86,10 @@ export function rateNotice(job, form, settings) {
       `${RATE_LABELS[key].label}${of}: ${formatRate(key, was)} is now ${formatRate(key, is)}.`,
   );
   if (job.addedWork.length > 0) reasons.push('Added work is now priced with the rest.');
-  if (job.takenIds.length > 0) reasons.push('The options that were taken are on offer again.');
+  if (job.billedQuantities.length > 0 || job.billedTax)
+    reasons.push('Quantities and tax go back from what was billed to what was quoted.');
   if (reasons.length === 0) return null;
-  const [then, now] = totalsOf(job, form, settings)?.map(formatMoney) ?? [];
+  const [then, now] = thenAndNow(job, form, settings)?.map(formatMoney) ?? [];
   if (!now) return [...reasons, 'The new total will show here.'];
   return [
     ...reasons,

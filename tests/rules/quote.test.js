@@ -480,6 +480,15 @@ describe('a saved job', () => {
     expect(notice(adjustRate(editing, 'laborRate', '80'))).toBeNull();
   });
 
+  test('says so where a billed quantity goes back to the quoted one', () => {
+    const quoted = savedJob(withExtra(boat, 'Masking', '50'));
+    const saved = { ...quoted, billedQuantities: [{ id: 'extra-0', quantity: 2 }], total: 790.23 };
+    expect(rateNotice(saved, formEditing(saved, settings), settings)).toEqual([
+      'Quantities and tax go back from what was billed to what was quoted.',
+      'The total moves from $790.23 to $736.10.',
+    ]);
+  });
+
   test('asks again for a media that has lost its price', () => {
     expect(errorsOf(formEditing(savedJob(boat), unpriced), 'first', unpriced)).toHaveProperty(
       'mediaPrice',
