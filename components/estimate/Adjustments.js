@@ -1,3 +1,4 @@
+import { StyleSheet, View } from 'react-native';
 import {
   useChoices,
   useForm,
@@ -19,6 +20,7 @@ import {
   TABLE_OF_RATE,
 } from '../../rules/pricing/settings';
 import { changeForm, changeSurface, keepRate, useEstimateView } from '../../store/estimate';
+import { space } from '../../styles/theme';
 import { Button, IconButton } from '../common/Button';
 import { RateField } from '../common/fields/TextField';
 import { Toggle } from '../common/fields/Toggle';
@@ -116,5 +118,13 @@ export function RateUnderChoice({ id, rate }) {
     if (!isOpen) toggleRate(rate);
     changeSurface(id, ...how);
   }
-  return <SurfaceRate {...{ id, rate, change }} />;
+  return (
+    <View style={styles.open}>
+      <SurfaceRate {...{ id, rate, change }} />
+    </View>
+  );
 }
+
+const styles = StyleSheet.create({
+  open: { gap: space.step, marginBottom: space.gap },
+});

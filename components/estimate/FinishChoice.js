@@ -35,8 +35,8 @@ function Effort({ id, finish }) {
   );
 }
 
-/** `children` share its row until a finish is chosen. */
-export function FinishChoice({ id, children }) {
+/** `children` share its row until a finish is chosen. `price` is a line that the finish moves. */
+export function FinishChoice({ id, price, children }) {
   const { finish } = useSurfaceFields(id, 'finish');
   const picker = (
     <SelectField
@@ -55,6 +55,7 @@ export function FinishChoice({ id, children }) {
         {!finish && children}
       </Row>
       {finish && <Effort key={finish} id={id} finish={finish} />}
+      {price}
       {finish && children}
     </>
   );

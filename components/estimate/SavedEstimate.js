@@ -46,7 +46,7 @@ function Options({ job, options }) {
             joinWithDots(
               optionRole(job.surfaces, surface),
               formatArea(surface.areaSqft),
-              workOn(surface),
+              formatCombination(null, { ...surface, finish: null }),
             )
           }
         />

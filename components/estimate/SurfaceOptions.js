@@ -24,9 +24,9 @@ export function OptionalSurface({ id }) {
   return <OptionalToggle amount={amount} value={optional} onChange={change} />;
 }
 
-export function OtherWayPrice({ id }) {
+export function OtherWayPrice({ id, working }) {
   const summary = useForm((form, settings) => optionSummary(form, settings, id));
-  return <LineItem {...summary} working="Its area follows that surface's." />;
+  return <LineItem {...summary} working={working} />;
 }
 
 /** Asks first where other ways are offered instead of this surface. */

@@ -101,7 +101,7 @@ export const SurfacePanel = memo(function SurfacePanel({ id, index, isAlone, are
     <Panel
       tight={Boolean(aside)}
       icon="resize"
-      title={isAlone ? 'Surface area' : `Surface ${index + 1}`}
+      title={isAlone ? 'Surface area' : isOtherWay ? 'Another way' : `Surface ${index + 1}`}
       aside={aside}
     >
       {hasName && (
@@ -112,7 +112,7 @@ export const SurfacePanel = memo(function SurfacePanel({ id, index, isAlone, are
         />
       )}
       {isOtherWay ? (
-        <OtherWayPrice id={id} />
+        <OtherWayPrice id={id} working="Its area follows that surface's." />
       ) : (
         <AreaField
           id={id}
@@ -134,7 +134,7 @@ export const SurfacePanel = memo(function SurfacePanel({ id, index, isAlone, are
       <RatedChoice id={id} title="Coating condition" names={CONDITIONS} rate="consumptionRate" />
       <RatedChoice id={id} title="Complexity" names={COMPLEXITIES} rate="productionRate" />
       <Suggestion id={id} />
-      <FinishChoice id={id}>
+      <FinishChoice id={id} price={isOtherWay && <OtherWayPrice id={id} />}>
         {(!optional || isOtherWay) && (
           <Button grow title="Offer another way" onPress={() => offerAnotherWay(id)} />
         )}

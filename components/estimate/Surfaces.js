@@ -1,7 +1,6 @@
 import { useForm } from '../../hooks/useEstimateForm';
 import { putBackSurface } from '../../rules/form/otherWays';
-import { foldedSurfaces } from '../../rules/form/summaries';
-import { surfaceTitle } from '../../rules/pricing/surface';
+import { foldedSurfaces, rowName } from '../../rules/form/summaries';
 import { changeForm, openSurface, useEstimateView } from '../../store/estimate';
 import { FoldedItem } from './FoldedItem';
 import { ItemList } from './ItemList';
@@ -21,7 +20,7 @@ export function Surfaces({ areaRef }) {
   const folded = useForm((form, settings) => foldedSurfaces(form, settings, openId));
   const isAlone = ids.length === 1;
   return (
-    <ItemList list="surfaces" {...{ ids, removed }} nameOf={surfaceTitle} onPutBack={putBack}>
+    <ItemList list="surfaces" {...{ ids, removed }} nameOf={rowName} onPutBack={putBack}>
       {(id, index) =>
         folded[index] ? (
           <FoldedItem {...folded[index]} id={id} onOpen={openSurface} />

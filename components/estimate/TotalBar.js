@@ -4,10 +4,12 @@ import { paint, space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
 import { NavyBand } from '../common/NavyBand';
+import { useAnnouncement } from '../common/useAnnouncement';
 import { Figure, AppText } from '../common/AppText';
 
 /** A figure, or while there is none, what it is `waitingFor`. */
 export function Reading({ label, caption, figure, waitingFor }) {
+  useAnnouncement(`${label}: ${figure || waitingFor}`);
   return (
     <View
       role="status"

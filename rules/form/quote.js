@@ -111,7 +111,7 @@ const firstFigureIn = (errors) => Object.keys(errors).find((field) => !WORDS.inc
 function surfaceNeeds({ errors }, surface, index, count) {
   const field = firstFigureIn(errors);
   if (!field) return null;
-  if (field === 'effort') return `How long is ${FINISHES[surface.finish].grade}?`;
+  if (field === 'effort') return `Enter the time for ${FINISHES[surface.finish].grade}`;
   if (count > 1) return `Finish surface ${index + 1}`;
   if (field === 'area')
     return isBlankSurface({ ...surface, name: '', awaitsArea: false })

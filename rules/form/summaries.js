@@ -5,7 +5,7 @@ import { measure } from '../pricing/measure.js';
 import { extraAmount } from '../pricing/extra.js';
 import { formatCombination } from '../pricing/rateLabels.js';
 import { nameOfMedia } from '../pricing/settings.js';
-import { surfaceTitle } from '../pricing/surface.js';
+import { optionName, surfaceTitle } from '../pricing/surface.js';
 import { countOf, formatArea, formatMoney, joinWithDots } from '../text/format.js';
 import { extraTitle } from './extraForm.js';
 import { findItem } from './lists.js';
@@ -55,11 +55,18 @@ export function optionSummary(form, settings, id) {
   };
 }
 
+/** Another way shares its original's name, so it is called by its finish and media too. */
+export const rowName = (surface, index) =>
+  (surface.optional && surface.insteadOf ? optionName : surfaceTitle)(surface, index);
+
 const summarizeSurface = memoize((surface, read, settings, index, role, amount) => {
   const area = read.value.areaSqft && formatArea(read.value.areaSqft);
-  const work = surface.mediaTypeId && formatCombination(nameOfMedia(settings, surface), surface);
+  const media = nameOfMedia(settings, surface);
+  const work = surface.insteadOf
+    ? formatCombination(null, { ...surface, finish: null })
+    : surface.mediaTypeId && formatCombination(media, surface);
   return {
-    title: surfaceTitle(surface, index),
+    title: rowName({ ...surface, mediaName: media }, index),
     amount: role ? amount !== undefined && optionInWords(amount) : area,
     detail: joinWithDots(role, role && area, work),
     error: firstError(read),

@@ -201,7 +201,7 @@ test('640 sq ft of beams at SP 6, with SP 10, SP 7, a rail and primer on offer, 
   const phone = await owner({ travelFee: 100, setupHours: 1, taxPct: 8 });
   const finish = async (key, grade, effort) => {
     await phone.choose('Finish', key);
-    await phone.totalIs(`How long is ${grade}?`);
+    await phone.totalIs(`Enter the time for ${grade}`);
     if (effort) await phone.type(`How long does ${grade} take, beside your usual work?`, effort);
     else await phone.tap('The same');
   };

@@ -43,9 +43,9 @@ test('an option shows its price on its row, outside the total', () => {
   expect(quote(form, settings).price.total).toBe(681.98);
   expect(foldedSurfaces(form, settings, 'first').slice(1)).toMatchObject([
     {
-      title: 'Hull',
+      title: 'Hull · Coal slag',
       amount: 'Deduct $76.50',
-      detail: 'Instead of Hull · 255 sq ft · Coal slag, medium, moderate',
+      detail: 'Instead of Hull · 255 sq ft · medium, moderate',
     },
     { amount: 'Add $122.40' },
   ]);

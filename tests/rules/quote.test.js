@@ -252,7 +252,10 @@ describe('a finish', () => {
       typeEffort(nearWhite, 'sp10', ''),
       typeEffort(nearWhite, 'sp10', '5'),
     ])
-      expect(quote(form, settings)).toMatchObject({ price: null, needed: 'How long is SP 10?' });
+      expect(quote(form, settings)).toMatchObject({
+        price: null,
+        needed: 'Enter the time for SP 10',
+      });
     expect(savedJob(answered).surfaces).toMatchObject([
       { finish: 'sp10', consumptionRate: 8, productionRate: 62.5, adjustedRates: [] },
     ]);
