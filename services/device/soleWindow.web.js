@@ -6,8 +6,6 @@ const RELOAD_MS = 1000;
 export function becomeSoleWindow(onWait) {
   if (!window.isSecureContext)
     throw new Error('A browser can keep records only at an https or localhost address.');
-  // Asks the browser not to clear the records when it is short of space.
-  navigator.storage.persist();
   const timer = setTimeout(onWait, RELOAD_MS);
   return new Promise((resolve) => {
     navigator.locks.request(LOCK, () => {

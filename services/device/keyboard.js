@@ -1,0 +1,2 @@
+/** On a phone, each page's KeyboardAvoidingView does this. */
+export const stayAboveKeyboard = () => {};

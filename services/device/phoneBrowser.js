@@ -1,0 +1,1 @@
+export const isPhoneBrowser = () => window.matchMedia('(pointer: coarse)').matches;
