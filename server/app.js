@@ -1,5 +1,3 @@
-import path from 'node:path';
-import fastifyStatic from '@fastify/static';
 import Fastify from 'fastify';
 import { closePromptly } from './closing.js';
 import { createEraser } from './eraser.js';
@@ -16,6 +14,7 @@ import { weatherRoutes } from './routes/weather.js';
 import { createSessions } from './sessions.js';
 import { openStore } from './sql/store.js';
 import { createStorageLimit } from './storageLimit.js';
+import { webApp } from './webApp.js';
 
 const SMALL_BODY_BYTES = 16 * 1024;
 const LONGEST_CALL_MS = 300_000;
@@ -77,6 +76,6 @@ export function buildServer(config, { now = Date.now, print = console.log } = {}
     signedIn.register(accountRoutes, parts);
     signedIn.register(weatherRoutes, { forecastAt: createForecastSource(config, now) });
   });
-  if (config.webDir) app.register(fastifyStatic, { root: path.resolve(config.webDir) });
+  if (config.webDir) app.register(webApp, parts);
   return app;
 }

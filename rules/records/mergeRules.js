@@ -1,5 +1,14 @@
-// How each kind of record merges, where that is more than a field at a time. docs/sync.md explains
-// what a kind and a part may declare.
+// How each kind of record merges, where that is more than a field at a time. A kind may declare:
+// - `parts`, by name.
+// - `claims`: the parts that one side's steps were taken on, each with a rank.
+// - `derive`: the fields that follow from the rest of a merged record.
+// - `blank`: what it is before it is written, where every phone gives it the same id.
+// - `staysDeleted`, where a deletion beats an edit.
+// A part may declare:
+// - `fields` that merge together, or `idOfItem` for a list in which each item is a part.
+// - `isCopy`, if it is never logged and is no edit, or `written` to leave out a copy that it holds.
+// - `combine`: one value that holds both sides'.
+// - `rank`, how far a step has got, and `isPassed`, whether the result has gone past it.
 import { TEXT_LIMITS } from '../limits.js';
 import { omit } from '../objects.js';
 import { PRICE_FIELDS, TOTAL_FIELDS } from '../pricing/storedPrice.js';
