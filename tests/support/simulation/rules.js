@@ -1,7 +1,7 @@
 // The rules of docs/sync.md, checked from what each phone wrote and had seen. Each gives its breaches.
 // `server` is `{ records, earlier, log, call }`: its records by key, the same before this call, its
 // log entries, and this call's number.
-import { differingFacts, isDetailOfStep, isMember, valueOf } from './facts';
+import { differingFacts, isMember, valueOf } from './facts';
 import { areRivals, DOCUMENT } from './writes';
 
 const LEVELS = {
@@ -104,7 +104,6 @@ export const lostWrites = (server, history) =>
     const record = server.records.get(write.key);
     return (
       record &&
-      !isDetailOfStep(write.fact) &&
       !stands(write, record, history) &&
       history.isLatest(write) &&
       !wentWithJob(write, server, history) &&

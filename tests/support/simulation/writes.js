@@ -6,7 +6,7 @@
 // implied, as an edit implies that its record is not deleted, has the writes that imply it in `because`.
 // One that `isOptional` may be kept or logged, and need not be.
 import { SEEDS } from '../../../rules/pricing/settings';
-import { differingFacts, isDetailOfStep, keyOf, valueOf, withFacts } from './facts';
+import { differingFacts, keyOf, valueOf, withFacts } from './facts';
 
 export const jobIdOf = ({ entity, id, fields }) => (entity === 'job' ? id : fields.jobId);
 
@@ -25,7 +25,7 @@ const POINTS_AT = {
 function recordsNeededBy({ key, fact, value, jobId }, record) {
   // An owner never edits a payment. The app lowers one that would overpay.
   const isLowering = record.entity === 'payment' && fact !== 'deleted';
-  if (record.deleted || isLowering || isDetailOfStep(fact)) return [];
+  if (record.deleted || isLowering) return [];
   const entity = POINTS_AT[record.entity]?.[fact];
   const pointedAt = entity && `${entity}/${value}`;
   return [fact !== 'deleted' && key, jobId && `job/${jobId}`, pointedAt].filter(Boolean);
@@ -81,9 +81,10 @@ export function writesBetween(before, after) {
         ...implied(keyOf(job), fact, valueOf(job, fact), steps),
         isOptional,
       }));
+    const builtOn = direct.some(({ fact }) => fact === 'estimate') ? [] : ['estimate'];
     const shown = [
       ...showing(['price', 'customerId'], direct.filter(isStepOnDocument), false),
-      ...showing([...DOCUMENT, 'estimate', 'calledOff'], direct.filter(buildsOnDocument), true),
+      ...showing([...DOCUMENT, ...builtOn, 'calledOff'], direct.filter(buildsOnDocument), true),
     ];
     return [...direct, ...existing, ...shown];
   });
