@@ -1,9 +1,10 @@
 import { useState } from 'react';
-import { isForToday } from '../../rules/job/booking';
+import { lastDayOf } from '../../rules/job/booking';
 import { mediaToLoad } from '../../rules/job/load';
 import {
   can,
   isBooked,
+  isCalledOff,
   isAccepted,
   isCompleted,
   stageOf,
@@ -65,7 +66,7 @@ function Work(thread) {
       {can('complete', thread) && (
         <StoppingButton
           step
-          look={isBooked(thread) && isForToday({ ...job, stage }, today) ? 'main' : 'outline'}
+          look={isBooked(thread) && (lastDayOf(job) ?? today) <= today ? 'main' : 'outline'}
           icon="checkmark-done"
           title="Complete"
           entries={timeEntries}
@@ -94,11 +95,12 @@ function Status({ job }) {
 
 /** The thread's Job panel. Notes and Before photos are there from Draft on. */
 export function WorkPanel(thread) {
-  // A finished job is opened for its invoice, which should not be a long scroll away.
-  const [folded, setFolded] = useState(isCompleted(thread.job));
+  // A job that has ended is opened for its money, which should not be a long scroll away.
+  const hasEnded = isCompleted(thread.job) || isCalledOff(thread.job);
+  const [folded, setFolded] = useState(hasEnded);
   return (
     <Panel icon="hammer" title="Job" aside={<Status job={thread.job} />}>
-      {folded && isCompleted(thread.job) ? (
+      {folded && hasEnded ? (
         <Button title="Show time, notes and photos" onPress={() => setFolded(false)} />
       ) : (
         <Work {...thread} />

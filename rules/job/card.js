@@ -82,8 +82,9 @@ export function rowWords(card, today) {
     amount: formatMoney(stage === 'invoiced' ? card.balance : card.total),
     lines: [
       joinWithDots(card.work, card.siteAddress),
-      stage === 'sent' && (card.isNotSent ? 'Not sent' : sentInWords(card, today)),
-      joinWithDots(balanceInWords(card), stage === 'invoiced' && card.isNotSent && 'Not sent'),
+      stage === 'sent' && !card.isNotSent && card.sentDate && sentInWords(card, today),
+      balanceInWords(card),
+      ['sent', 'invoiced'].includes(stage) && card.isNotSent && 'Not sent',
       joinWithDots(
         `Estimate ${card.label}`,
         invoice && `Invoice ${invoice.label}`,

@@ -78,7 +78,8 @@ export function todaySections({ cards, crew, forecasts, workerId, today, now }) 
       describe: ({ invoice, total, balance, isNotSent }) => ({
         lines: [
           `Invoice ${invoice.label} · ${countOf(daysBetween(invoice.dueDate, today), 'day')} late`,
-          joinWithDots(balanceInWords({ total, balance }), isNotSent && 'Not sent'),
+          balanceInWords({ total, balance }),
+          isNotSent && 'Not sent',
         ],
         amount: balance,
       }),

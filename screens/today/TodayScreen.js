@@ -9,6 +9,7 @@ import { NewEstimateButton } from '../../components/estimate/NewEstimateButton';
 import { WeatherBadge } from '../../components/job/Forecast';
 import { JobCard } from '../../components/job/JobRow';
 import { EmailTrouble } from '../../components/today/EmailTrouble';
+import { InstallOffer } from '../../components/today/InstallOffer';
 import { LooseEnds } from '../../components/today/LooseEnds';
 import { SyncBanner } from '../../components/today/SyncBanner';
 import { useToday } from '../../hooks/useToday';
@@ -63,6 +64,7 @@ export function TodayScreen() {
     <>
       <SyncBanner />
       <EmailTrouble />
+      <InstallOffer />
       {feed?.workers.length > 0 && (
         <FilterPills
           label="Worker"

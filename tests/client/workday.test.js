@@ -154,7 +154,7 @@ describe('what is owed', () => {
     expect(emptyWords({ cards, hasJobs: true }).title).toBe('Nothing overdue');
     expect(rowWords(await cardOf(done), TODAY)).toMatchObject({
       amount: '$481.98',
-      lines: expect.arrayContaining(['$481.98 left of $681.98 · Not sent']),
+      lines: expect.arrayContaining(['$481.98 left of $681.98', 'Not sent']),
     });
     expect((await todayOn('2026-02-06')).join()).toContain('$481.98 left of $681.98');
   });
