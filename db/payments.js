@@ -4,11 +4,12 @@ import {
   isSettling,
   nextRecordedAt,
   paidDateProblem,
-  paymentToUndo,
   refundProblem,
+  whatMadeItPaid,
 } from '../rules/job/payments';
 import { refuseUnless } from '../rules/refusal';
 import { dayOf } from '../rules/text/days';
+import { removeAddedWork } from './billChanges';
 import { recordMoneyStep, updateInvoice } from './invoices';
 import { editJob, needJob } from './jobs';
 import { editRecord } from './records';
@@ -41,6 +42,17 @@ export async function markPaid(sql, jobId, { method, paidDate }) {
   return recordPayment(sql, thread, sql.newId(), { amount, settledBill, method, paidDate });
 }
 
+/** Two phones that each record the same refund give it the same id, so that it counts once. */
+export async function nextRefundId(sql, jobId, amount) {
+  const start = `refund-${jobId.slice(-48)}-${Math.round(amount * 100)}-`;
+  const { count } = await sql.first(
+    'SELECT count(*) AS count FROM record WHERE jobId = ? AND instr(id, ?) = 1',
+    jobId,
+    start,
+  );
+  return start + count;
+}
+
 /** `amount` is what was given back, above zero. */
 export async function addRefund(sql, jobId, id, { amount, method, paidDate }) {
   const thread = await needJob(sql, jobId, 'refund');
@@ -65,5 +77,8 @@ export async function removePayment(sql, jobId, id) {
 
 export async function markUnpaid(sql, jobId) {
   const thread = await needJob(sql, jobId, 'markUnpaid');
-  await removePayment(sql, jobId, paymentToUndo(thread).id);
+  const { payment, discount } = whatMadeItPaid(thread);
+  await (payment
+    ? removePayment(sql, jobId, payment.id)
+    : removeAddedWork(sql, jobId, discount.id));
 }

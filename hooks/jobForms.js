@@ -1,7 +1,7 @@
 // The forms about a job's money. Each is null until it, and the job that it needs, have been read.
 import { addWork, billWhatWasUsed } from '../db/billChanges';
 import { correctInvoice, setReference } from '../db/invoices';
-import { addPayment, addRefund, markPaid } from '../db/payments';
+import { addPayment, addRefund, markPaid, nextRefundId } from '../db/payments';
 import { BLANK_EXTRA, EXTRA_FORM, extraFrom } from '../rules/form/extraForm';
 import {
   amountDoubt,
@@ -52,7 +52,8 @@ export const useRefundForm = (jobId, thread, today) =>
       return problem && { amount: problem };
     },
     doubt: (values) => paidDateDoubt(values, today),
-    save: (sql, values) => addRefund(sql, jobId, sql.newId(), values),
+    save: async (sql, values) =>
+      addRefund(sql, jobId, await nextRefundId(sql, jobId, values.amount), values),
   });
 
 export const useMarkPaidForm = (jobId, today) =>

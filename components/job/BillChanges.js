@@ -1,11 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import { canRemoveWork } from '../../rules/job/billChanges';
 import { can } from '../../rules/job/steps';
-import { billOf } from '../../rules/pricing/bill';
+import { billOf, billProblem } from '../../rules/pricing/bill';
 import { formatMoney } from '../../rules/text/format';
 import { removeAddedWork, takeOptions } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
+import { Tip } from '../common/Tip';
 import { OptionsButton } from './OptionsButton';
 import { RemovableLine } from './RemovableLine';
 
@@ -15,9 +16,12 @@ export function BillChanges({ showsAll, ...thread }) {
   const { job } = thread;
   const open = (screen) => () => navigation.navigate(screen, { jobId: job.id });
   const { extras, options } = billOf(job);
+  const problem = billProblem(job);
   const removable = extras.filter((extra) => extra.added && canRemoveWork(thread, extra));
   return (
     <>
+      {/* Each phone refuses this, but two phones' discounts can add up to it. */}
+      {problem && <Tip tone="bad" lines={[problem, 'Remove a discount, or change the options.']} />}
       {removable.map(({ id, description, amount }) => (
         <RemovableLine
           key={id}

@@ -1,21 +1,29 @@
 import { can } from '../../rules/job/steps';
+import { runsLong } from '../../rules/job/timers';
 import { formatDay } from '../../rules/text/days';
 import { callOffJob, stepJob } from '../../store/jobs';
 import { Button } from '../common/Button';
 import { AskingButton } from '../common/Dialog';
 import { Tip } from '../common/Tip';
+import { StoppingButton } from './StoppingButton';
 
 export function CallOffButton(thread) {
   if (!can('callOff', thread)) return null;
+  const { job, crew, timeEntries, now } = thread;
+  const button = {
+    step: true,
+    icon: 'close-circle-outline',
+    title: 'Call it off',
+    onPress: () => callOffJob(job.id),
+  };
+  if (timeEntries.some((entry) => runsLong(entry, now)))
+    return <StoppingButton {...button} entries={timeEntries} crew={crew} now={now} />;
   return (
     <AskingButton
-      step
-      icon="close-circle-outline"
-      title="Call it off"
+      {...button}
       question="Call this job off?"
       message="It keeps its time, photos and payments, owes nothing, and leaves Today. Any timer stops. You can put it back on."
       answer="Call the job off"
-      onPress={() => callOffJob(thread.job.id)}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMarkPaidForm } from '../../hooks/jobForms';
 import { labelOf } from '../../rules/text/label';
 import { invoiceDates, isBehindCustomer, paidInWords, shownStage } from '../../rules/job/invoice';
-import { balanceOf, paymentToUndo } from '../../rules/job/payments';
+import { balanceOf, whatMadeItPaid } from '../../rules/job/payments';
 import { can, isCalledOff, isPaid } from '../../rules/job/steps';
 import { trackedTime } from '../../rules/job/timers';
 import { workloadOf } from '../../rules/pricing/bill';
@@ -132,14 +132,17 @@ function LetRestGo(thread) {
 }
 
 function MarkUnpaid(thread) {
-  const payment = paymentToUndo(thread);
+  const { payment, discount } = whatMadeItPaid(thread);
+  const message = payment
+    ? `This erases “${paidInWords(payment)}”. ${formatMoney(payment.amount)} comes off what was received.`
+    : `The ${formatMoney(-discount.unitPrice)} that you let go is owed again. No payment changes.`;
   return (
     <AskingButton
       step
       icon="arrow-undo-outline"
       title="Mark unpaid"
       question="Mark this invoice unpaid?"
-      message={`This erases “${paidInWords(payment)}”. ${formatMoney(payment.amount)} comes off what was received.`}
+      message={message}
       answer="Mark it unpaid"
       onPress={() => markUnpaid(thread.job.id)}
     />

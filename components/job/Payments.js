@@ -10,13 +10,10 @@ import { LineItem } from '../common/LineItem';
 import { RemovableLine } from './RemovableLine';
 
 function bottomLine(thread) {
-  if (isCalledOff(thread.job))
-    return { label: 'Deposit kept', amount: formatMoney(amountPaid(thread.payments)) };
-  const balance = balanceOf(thread);
-  return {
-    label: balance < 0 ? 'Overpaid' : 'Balance due',
-    amount: formatMoney(Math.abs(balance)),
-  };
+  const [label, belowZero, amount] = isCalledOff(thread.job)
+    ? ['Deposit kept', 'Refunded too much', amountPaid(thread.payments)]
+    : ['Balance due', 'Overpaid', balanceOf(thread)];
+  return { label: amount < 0 ? belowZero : label, amount: formatMoney(Math.abs(amount)) };
 }
 
 /** Each payment and refund, and what is left. With none, there is nothing to add to the total. */

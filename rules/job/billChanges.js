@@ -7,7 +7,7 @@ import { MAX_EXTRAS } from '../limits.js';
 import { pick } from '../objects.js';
 import { billOf, billProblem } from '../pricing/bill.js';
 import { refuseUnless } from '../refusal.js';
-import { balanceOf } from './payments.js';
+import { balanceOf, REST_ID } from './payments.js';
 import { can, refuseUnlessCan } from './steps.js';
 
 function revised({ job, today }, changes) {
@@ -48,9 +48,6 @@ export function removingWork(thread, extraId) {
   const change = canRemoveWork(thread, extra) ? revised : changingBill;
   return change(thread, without(thread.job, extraId));
 }
-
-// A job has one such line, so that two phones which each let the rest go do not both take it off.
-const REST_ID = 'rest';
 
 /** A discount of exactly what is left to pay. It is untaxed, or it could miss by a cent. */
 export function lettingRestGo(thread) {

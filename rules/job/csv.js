@@ -37,7 +37,7 @@ function moneyColumns(thread, { taxAmt, taxPct, taxExempt, extras }) {
     Taxable: Big(beforeTax).minus(untaxed).toNumber(),
     Untaxed: untaxed.toNumber(),
     'Tax rate': taxPct,
-    'Tax exempt': taxExempt ? 'Yes' : 'No',
+    'Tax exempt': taxExempt && taxPct === 0 ? 'Yes' : 'No',
   };
 }
 

@@ -17,12 +17,15 @@ const optionLabel = ({ name, surface }) =>
       )
     : name;
 
+export const optionInWords = (amount) =>
+  `${amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(amount))}`;
+
 /** The bill's options, each with a `label` and its `terms`, such as "Add $621.00". */
 export const offeredOptions = (job) =>
   billOf(job).options.map((option) => ({
     ...option,
     label: optionLabel(option),
-    terms: `${option.amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(option.amount))}`,
+    terms: optionInWords(option.amount),
   }));
 
 /** The last day on which it is valid, or null. */

@@ -45,12 +45,22 @@ export const nextRecordedAt = (payments, now) =>
     Math.max(now, ...payments.map(({ recordedAt }) => Date.parse(recordedAt) + 1 || 0)),
   ).toISOString();
 
-/** The payment that Mark unpaid removes, or null if the invoice would be paid without it too. */
-export function paymentToUndo(thread) {
-  const { payments } = thread;
-  const payment = lastPayment(payments.filter(isSettling)) ?? lastPayment(payments);
-  if (!payment || isRefunded(payments, payment)) return null;
-  return payment.amount > -balanceOf(thread) ? payment : null;
+/** A job has one line for a rest that was let go, so that two phones do not both take it off. */
+export const REST_ID = 'rest';
+
+/**
+ * What made an invoice paid, and so what Mark unpaid removes: a `{ payment }`, or the `{ discount }`
+ * that let the rest go. Null if the invoice would be paid without it too.
+ */
+export function whatMadeItPaid(thread) {
+  const { job, invoice, payments } = thread;
+  const overpaid = -balanceOf(thread);
+  const settling = lastPayment(payments.filter(isSettling));
+  const discount = job.addedWork.find(({ id }) => id === REST_ID);
+  if (discount && settling?.settledBill !== invoice.total)
+    return -discount.unitPrice > overpaid ? { discount } : null;
+  const payment = settling ?? lastPayment(payments);
+  return payment?.amount > overpaid && !isRefunded(payments, payment) ? { payment } : null;
 }
 
 /**

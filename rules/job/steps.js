@@ -2,7 +2,7 @@
 import { billProblem } from '../pricing/bill.js';
 import { refuseUnless } from '../refusal.js';
 import { bookingOf } from './booking.js';
-import { balanceOf, paymentToUndo, refundable } from './payments.js';
+import { balanceOf, refundable, whatMadeItPaid } from './payments.js';
 
 export const isDraft = (job) => job.estimateStatus === 'draft';
 
@@ -133,7 +133,7 @@ const CONDITIONS = {
   refund: [needs((thread) => refundable(thread) > 0, 'There is nothing to refund.')],
   markUnpaid: [
     needs(({ invoice }) => isPaid(invoice), 'This invoice is already unpaid.'),
-    needs(paymentToUndo, 'Remove the payments that are wrong, one by one.'),
+    needs(whatMadeItPaid, 'Remove the payments that are wrong, one by one.'),
   ],
 };
 

@@ -85,7 +85,7 @@ export function JobScreen({ navigation, route }) {
         title="Duplicate at today's rates"
         onPress={() => navigation.navigate('Estimate', { copyId: jobId })}
       />
-      <CallOffButton {...thread} />
+      <CallOffButton {...panel} />
       <DeleteButton
         title="Delete job"
         whyNot={whyNot('remove', thread)}

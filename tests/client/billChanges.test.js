@@ -1,14 +1,8 @@
 // What changes on a bill after acceptance, and what the accountant's export makes of it.
-import {
-  addWork,
-  billWhatWasUsed,
-  letRestGo,
-  removeAddedWork,
-  takeOptions,
-} from '../../db/billChanges';
+import { addWork, billWhatWasUsed, letRestGo, takeOptions } from '../../db/billChanges';
 import { correctInvoice, createInvoice, setReference, withdrawInvoice } from '../../db/invoices';
 import { editJob, stepJob } from '../../db/jobs';
-import { addPayment, markPaid, removePayment } from '../../db/payments';
+import { addPayment, markPaid, markUnpaid, removePayment } from '../../db/payments';
 import { isBehindCustomer } from '../../rules/job/invoice';
 import { billOf } from '../../rules/pricing/bill';
 import { estimateOf, storedPrice } from '../../rules/pricing/storedPrice';
@@ -149,6 +143,15 @@ test('make the customer exempt, then Correct: $630.00, and the tax is back if th
   }
 });
 
+test('tax that is billed to an exempt customer is not exported as exempt', async () => {
+  const { a } = pair;
+  await invoiceOf(done);
+  await a.edit('customer', harbor.id, { taxExempt: true });
+  await a.act(correctInvoice, done.id);
+  await a.act(billWhatWasUsed, done.id, { taxPct: 8.25 });
+  expect(await exported(a, 'invoices')).toMatchObject([{ Tax: 51.98, 'Tax exempt': 'No' }]);
+});
+
 test('a customer pays $680 of $681.98, and the rest is let go once, even on two phones', async () => {
   const { a, b } = pair;
   await invoiceOf(done);
@@ -159,9 +162,11 @@ test('a customer pays $680 of $681.98, and the rest is let go once, even on two 
   await pair.settle();
   expect(await exported(b, 'invoices')).toMatchObject([{ Total: 680, Paid: 680, Status: 'Paid' }]);
   expect(await exported(b, 'payments')).toMatchObject([{ Amount: 680 }]);
-  const [discount] = (await b.thread(done)).job.addedWork;
-  await b.act(removeAddedWork, done.id, discount.id);
-  expect((await b.thread(done)).invoice).toMatchObject({ total: 681.98, status: 'unpaid' });
+  await b.act(markUnpaid, done.id);
+  expect(await b.thread(done)).toMatchObject({
+    invoice: { total: 681.98, status: 'unpaid' },
+    payments: [{ amount: 680 }],
+  });
 });
 
 test('A lets the rest go, and so does B after adding work: one discount stands, and the other is logged', async () => {

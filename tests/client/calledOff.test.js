@@ -2,7 +2,7 @@
 import { createInvoice } from '../../db/invoices';
 import { openJobCards } from '../../db/jobCards';
 import { callOffJob, stepJob } from '../../db/jobs';
-import { addPayment, addRefund, markPaid, removePayment } from '../../db/payments';
+import { addPayment, addRefund, markPaid, nextRefundId, removePayment } from '../../db/payments';
 import { completeJob, runningTimers, startTimer } from '../../db/timers';
 import { balanceOf } from '../../rules/job/payments';
 import { exported } from '../support/exports';
@@ -98,6 +98,19 @@ test('no more is refunded than is held, even by removing the deposit afterwards'
   await expect(a.act(removePayment, booked.id, deposit.id)).rejects.toThrow('Remove the refund');
   await a.act(removePayment, booked.id, 'refund');
   expect((await standing(a)).exported).toEqual([200]);
+});
+
+test('a refund that both phones record counts once, and a second like it counts too', async () => {
+  const { a, b } = pair;
+  const refund50 = async (sql) =>
+    addRefund(sql, booked.id, await nextRefundId(sql, booked.id, 50), { amount: 50, ...CASH });
+  await a.act(callOffJob, booked.id);
+  await pair.settle();
+  for (const phone of [a, b]) await phone.act(refund50);
+  await pair.settle();
+  expect([(await standing(b)).exported, await b.log()]).toEqual([[200, -50], []]);
+  await b.act(refund50);
+  expect((await standing(b)).exported).toEqual([200, -50, -50]);
 });
 
 test('an overpayment is refunded, and the invoice stays paid by the check', async () => {
