@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { canRemoveWork } from '../../rules/job/billChanges';
-import { can } from '../../rules/job/steps';
+import { can, isStarted } from '../../rules/job/steps';
 import { billOf, billProblem } from '../../rules/pricing/bill';
 import { formatMoney } from '../../rules/text/format';
 import { removeAddedWork, takeOptions } from '../../store/jobs';
+import { AppText } from '../common/AppText';
 import { Button } from '../common/Button';
 import { Row } from '../common/layout';
 import { Tip } from '../common/Tip';
@@ -16,10 +17,14 @@ export function BillChanges({ showsAll, ...thread }) {
   const { job } = thread;
   const open = (screen) => () => navigation.navigate(screen, { jobId: job.id });
   const { extras, options } = billOf(job);
+  const taken = options.filter((option) => option.taken).map(({ name }) => name);
   const problem = billProblem(job);
   const removable = extras.filter((extra) => extra.added && canRemoveWork(thread, extra));
   return (
     <>
+      {!showsAll && options.length > 0 && (
+        <AppText>Taken: {taken.join(', ') || 'none of the options'}</AppText>
+      )}
       {/* Each phone refuses this, but two phones' discounts can add up to it. */}
       {problem && <Tip tone="bad" lines={[problem, 'Remove a discount, or change the options.']} />}
       {removable.map(({ id, description, amount }) => (
@@ -35,7 +40,7 @@ export function BillChanges({ showsAll, ...thread }) {
       {can('changeBill', thread) && (
         <Row wrap>
           <Button grow icon="add" title="Add work" onPress={open('AddWork')} />
-          {options.length > 0 && (
+          {showsAll && options.length > 0 && (
             <OptionsButton
               grow
               job={job}
@@ -45,7 +50,7 @@ export function BillChanges({ showsAll, ...thread }) {
               onPress={(takenIds) => takeOptions(job.id, takenIds)}
             />
           )}
-          {(showsAll || extras.length > 0 || Boolean(thread.invoice)) && (
+          {(showsAll || Boolean(thread.invoice) || (isStarted(job) && extras.length > 0)) && (
             <Button grow title="Bill what was used" onPress={open('BillUsed')} />
           )}
         </Row>

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { withOptionSwitched } from '../../rules/job/billChanges';
-import { offeredOptions } from '../../rules/job/offer';
-import { totalWith } from '../../rules/pricing/bill';
+import { optionInWords } from '../../rules/job/offer';
+import { billOf, totalWith } from '../../rules/pricing/bill';
 import { formatMoney } from '../../rules/text/format';
 import { Button } from '../common/Button';
 import { Dialog } from '../common/Dialog';
@@ -11,7 +11,7 @@ import { LineItem } from '../common/LineItem';
 /** A button that first asks which options were taken, where there are any. `onPress` gets their ids. */
 export function OptionsButton({ job, message, answer, onPress, ...button }) {
   const [takenIds, setTakenIds] = useState(null);
-  const options = offeredOptions(job);
+  const { options } = billOf(job);
   if (options.length === 0) return <Button step {...button} onPress={() => onPress([])} />;
   return (
     <>
@@ -26,8 +26,8 @@ export function OptionsButton({ job, message, answer, onPress, ...button }) {
           {options.map((option) => (
             <Toggle
               key={option.id}
-              label={option.label}
-              hint={option.terms}
+              label={option.name}
+              hint={optionInWords(option.amount)}
               value={takenIds.includes(option.id)}
               onChange={(isOn) => setTakenIds(withOptionSwitched(options, takenIds, option, isOn))}
             />

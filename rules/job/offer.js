@@ -1,32 +1,12 @@
 // What an estimate offers and asks: its options, how long it stands, and its deposit.
 import { Big } from 'big.js';
-import { billOf } from '../pricing/bill.js';
 import { percentOf, toCents } from '../pricing/money.js';
 import { addDays, daysBetween } from '../text/days.js';
-import { countOf, formatMoney, joinWithDots } from '../text/format.js';
-import { FINISHES, mediaName } from '../trade.js';
+import { countOf, formatMoney } from '../text/format.js';
 import { amountPaid } from './payments.js';
-
-// Another way to blast a surface often keeps its name, so its finish and media tell them apart.
-const optionLabel = ({ name, surface }) =>
-  surface
-    ? joinWithDots(
-        name,
-        FINISHES[surface.finish]?.grade,
-        surface.insteadOf && mediaName(surface.mediaTypeId, surface.mediaName),
-      )
-    : name;
 
 export const optionInWords = (amount) =>
   `${amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(amount))}`;
-
-/** The bill's options, each with a `label` and its `terms`, such as "Add $621.00". */
-export const offeredOptions = (job) =>
-  billOf(job).options.map((option) => ({
-    ...option,
-    label: optionLabel(option),
-    terms: optionInWords(option.amount),
-  }));
 
 /** The last day on which it is valid, or null. */
 export const validUntil = ({ sentDate, validDays }) =>

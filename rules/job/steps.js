@@ -8,6 +8,8 @@ export const isDraft = (job) => job.estimateStatus === 'draft';
 
 export const isAccepted = (job) => job.estimateStatus === 'accepted';
 
+export const isStarted = (job) => ['in_progress', 'completed'].includes(job.jobStatus);
+
 export const isCompleted = (job) => job.jobStatus === 'completed';
 
 export const isCalledOff = (job) => isAccepted(job) && Boolean(job.calledOffDate);
@@ -179,7 +181,7 @@ const STEPS = {
   }),
   schedule: ({ job, today, day, lastDate }) => ({
     ...bookingOf({ job, today, day, lastDate }),
-    ...(['none', 'scheduled'].includes(job.jobStatus) && { jobStatus: statusBeforeWork(day) }),
+    ...(!isStarted(job) && { jobStatus: statusBeforeWork(day) }),
   }),
   start: ({ today }) => ({ jobStatus: 'in_progress', workedDate: today }),
   /** The last of its time has been removed, so no work was done after all. */
