@@ -62,7 +62,7 @@ export function RatedChoice({ id, title, names, rate }) {
 
 const styles = StyleSheet.create({
   // The rate's button is taller than the words beside it, which leaves room enough above them.
-  stack: { gap: 2, marginTop: -space.gap },
+  stack: { gap: 2, marginTop: -space.tight },
   head: { gap: 0 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
 });

@@ -60,7 +60,7 @@ export function SavedEstimate({ job }) {
   const { surfaces } = workloadOf(job);
   const bill = billOf(job);
   const isAlone = surfaces.length === 1;
-  const details = detailsInWords(job);
+  const details = detailsInWords({ ...job, title: null });
   const position = (id) => job.surfaces.findIndex((surface) => surface.id === id);
   const shareOf = (id) => bill.surfaces.find((surface) => surface.id === id)?.amount;
   return (
