@@ -1,6 +1,7 @@
 import { Fragment } from 'react';
 import { detailsInWords } from '../../rules/form/details';
-import { optionInWords, optionRole } from '../../rules/form/summaries';
+import { optionRole } from '../../rules/form/summaries';
+import { optionInWords } from '../../rules/job/offer';
 import { isAccepted } from '../../rules/job/steps';
 import { billOf, workloadOf } from '../../rules/pricing/bill';
 import { surfaceTitle } from '../../rules/pricing/surface';

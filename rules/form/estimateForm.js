@@ -2,6 +2,7 @@
 // here. The files that it imports each hold one subject's part of the form, with its actions.
 import { Big } from 'big.js';
 import { dequal } from 'dequal';
+import { REST_ID } from '../job/payments.js';
 import { LIMITS } from '../limits.js';
 import { memoize } from '../memoize.js';
 import { isEmpty, mapValues, omit, pick } from '../objects.js';
@@ -54,7 +55,9 @@ export const blankForm = () => ({
 });
 
 export function formEditing(job, settings) {
-  const { surfaces, extras } = estimateOf(job);
+  const { surfaces } = job;
+  // What was let go of one invoice is no part of the work.
+  const extras = estimateOf(job).extras.filter(({ id }) => id !== REST_ID);
   const isLeadJob =
     job.notIncluded.length > 0 || extras.some(({ leadItems }) => leadItems.length > 0);
   const followsTons = ({ leadItems, unit, quantity }) =>

@@ -1,4 +1,5 @@
 // What the form says of each surface and extra. Each answer is flat, so that it is cheap to compare.
+import { optionInWords } from '../job/offer.js';
 import { memoize } from '../memoize.js';
 import { extraWorking } from '../pricing/breakdown.js';
 import { measure } from '../pricing/measure.js';
@@ -35,10 +36,6 @@ export function areaSummary(form, settings, id) {
     error: read?.errors.area,
   };
 }
-
-/** What an option does to the price, before tax. */
-export const optionInWords = (amount) =>
-  `${amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(amount))}`;
 
 /** "Optional", or "Instead of Beams" */
 export function optionRole(surfaces, surface) {

@@ -492,6 +492,11 @@ describe('a saved job', () => {
     ]);
   });
 
+  test('a duplicate leaves out the rest that was let go', () => {
+    const { extras } = savedJob(withExtra(boat, 'Discount', '-1.98', { id: 'rest' }));
+    expect(formCopying({ ...savedJob(boat), addedWork: extras }, settings).extras).toEqual([]);
+  });
+
   test('asks again for a media that has lost its price', () => {
     expect(errorsOf(formEditing(savedJob(boat), unpriced), 'first', unpriced)).toHaveProperty(
       'mediaPrice',
