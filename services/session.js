@@ -8,6 +8,7 @@ import { FULL_DISK, isDiskFull } from '../rules/fullDisk';
 import { Refusal } from '../rules/refusal';
 import { belongsTo, claimAccount, eraseAccount, openAccount } from './account';
 import { clearCache } from './device/cache';
+import { switchToUpdate } from './device/serviceWorker';
 import { becomeSoleWindow } from './device/soleWindow';
 import { readStored, writeStored } from './device/storage';
 import { startBackground } from './background/index';
@@ -147,6 +148,7 @@ async function resume() {
   await becomeSoleWindow(() =>
     wait('The app is open in another tab. Close that one, and this one carries on.'),
   );
+  await switchToUpdate();
   await clearCache();
   await recallCode();
   const stored = await readStored(STORAGE_KEY);

@@ -18,6 +18,7 @@ jest.mock('../../rules/document/html', () => ({
   documentHtml: (document) => document,
 }));
 jest.mock('../../rules/job/reminders', () => ({
+  ...jest.requireActual('../../rules/job/reminders'),
   plannedReminders: () => [{ localId: 'job-1', at: 4e12, text: 'Job today' }],
 }));
 
