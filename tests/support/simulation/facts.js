@@ -45,6 +45,7 @@ const FACTS = {
     ...members('notes', noteLines(job)),
     ...members('crew', job.crewIds),
     ...members('work', addedWork(job)),
+    rest: [...job.addedWork, ...job.extras].find(({ id }) => id === 'rest')?.unitPrice,
   }),
   // Its total and whether it is paid are copies, which the checks of a job's money cover.
   invoice: (invoice) => ({

@@ -210,13 +210,12 @@ function whyItShouldStand(write, { records }, history) {
       'no phone put it back on'
     );
   // What comes on top shares the fate of the price that it was added to, or that an edit made it part of.
-  const isRepriced = history
-    .ofSameFact({ key, fact: 'price' })
-    .some(
-      (price) =>
-        !price.because && (!write.seen.has(price) || rivals.some(({ seen }) => !seen.has(price))),
-    );
-  if (/^(work|used|billedTax|taken)/.test(fact) && isRepriced) return null;
+  const isRepriced =
+    valueOf(write.shown.get(key), 'price') !== valueOf(record, 'price') ||
+    history
+      .ofSameFact({ key, fact: 'price' })
+      .some((price) => !price.because && !write.seen.has(price));
+  if (/^(work|rest|used|billedTax|taken)/.test(fact) && isRepriced) return null;
   if (isMember(fact)) return 'lists merge a member at a time';
 
   const isFirstInvoice =

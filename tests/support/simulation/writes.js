@@ -40,7 +40,7 @@ export const DOCUMENT = ['price', 'customerId', 'site', 'description', 'title', 
 
 const buildsOnDocument = (write) =>
   isStepOnDocument(write) ||
-  /^(estimate|progress|booking|calledOff|taken|billedTax|used|work)/.test(write.fact);
+  /^(estimate|progress|booking|calledOff|taken|billedTax|used|work|rest)/.test(write.fact);
 
 /** `before` and `after` are the phone's records by key. */
 export function writesBetween(before, after) {
