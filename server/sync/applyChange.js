@@ -64,14 +64,16 @@ function layOver(call, change, stored) {
     if (refused) return { refused };
     Object.assign(record, { changeId: randomUUID(), deleted, payload: parseRecord(mixed).fields });
   }
-  // No phone deleted a record that only went with its job.
-  const isWrite = (part) => part !== DELETED || !stored.deleted || !past.deletedWithJob;
-  for (const write of merged.writes)
-    call.contested.push({ ...write, parts: lostParts(write, merged.version).filter(isWrite) });
+  const byServer = past.byServer ?? [];
+  for (const write of merged.writes) {
+    const byPhone = (part) => write.record === change || !byServer.includes(part);
+    call.contested.push({ ...write, parts: lostParts(write, merged.version).filter(byPhone) });
+  }
 
   const baseSeq = change.baseChangeId ? findVersion(change.baseChangeId)?.seq : 0;
   const history = withWriter(call, past, change, baseSeq);
   history.writtenAt = { ...past.writtenAt, ...merged.writtenAt };
+  history.byServer = byServer.filter((part) => !(part in merged.writtenAt));
   const format = Math.max(stored.format, change.format);
   if (merged.isAsStored) call.save({ ...stored, history });
   else call.put({ ...record, baseChangeId: stored.changeId, format, history }, stored, change);

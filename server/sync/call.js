@@ -63,7 +63,13 @@ export function openCall({ records, files }, { owner, deviceId, now, changes }) 
     if (reason) contested.push({ ...sideOf(stored, past), parts, reason });
     // A part that follows from an earlier write is as old as the record, and beats no edit made since.
     const stamps = Object.fromEntries(parts.map((part) => [part, Date.parse(stored.updatedAt)]));
-    const history = { ...past, deletedWithJob, writtenAt: { ...past.writtenAt, ...stamps } };
+    const byServer = [...new Set([...(past.byServer ?? []), ...parts])];
+    const history = {
+      ...past,
+      deletedWithJob,
+      byServer,
+      writtenAt: { ...past.writtenAt, ...stamps },
+    };
     return put(
       { ...after, history, changeId: randomUUID(), baseChangeId: stored.changeId },
       stored,

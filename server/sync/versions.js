@@ -47,6 +47,7 @@ export function withNotes(outline, sides) {
  * What is known of a stored record's past.
  * - `writtenAt` holds the time of each part that has changed since `createdAt`.
  * - `writers` holds each device's latest change.
+ * - `byServer` lists the parts that the server wrote last, which no phone can lose.
  * - `deletedWithJob` says, of a deleted record, that only its job's deletion took it.
  * - `restored` is restore.js's. When the epoch changes, it starts as the version that was stored.
  */

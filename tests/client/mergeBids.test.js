@@ -165,6 +165,15 @@ describe.each(['a', 'b'])('when phone %s syncs first', (first) => {
       await bothShow(booked, { ...calledOff, timeEntries: [{}] }, [told]);
     });
 
+    test("B stops a timer that the server had stopped: B's time stands, with no further entry", async () => {
+      await pair.b.act(startTimer, booked.id, null);
+      await pair.b.sync();
+      await pair.a.sync();
+      const logged = await pair.a.log();
+      await pair.b.act(stopTimer, booked.id, null);
+      await bothShow(booked, { timeEntries: [{ end: new Date(pair.time).toISOString() }] }, logged);
+    });
+
     test('B completes and invoices it: it is on again, and that is logged', async () => {
       await pair.b.act(stepJob, booked.id, 'complete');
       await pair.b.act(createInvoice, booked.id);
