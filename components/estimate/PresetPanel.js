@@ -1,5 +1,6 @@
 import { dequal } from 'dequal';
 import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useForm, useFormErrors, useFormFields } from '../../hooks/useEstimateForm';
 import {
   applyPreset,
@@ -13,6 +14,7 @@ import { JOB_TYPES } from '../../rules/trade';
 import { changeForm, currentForm } from '../../store/estimate';
 import { usePresetUses, useSettings } from '../../store/settings';
 import { JOB_TYPE_ICONS } from '../../styles/stages';
+import { space } from '../../styles/theme';
 import { Button } from '../common/Button';
 import { FieldFrame } from '../common/fields/FieldFrame';
 import { OptionCards } from '../common/fields/OptionCards';
@@ -74,19 +76,22 @@ export function PresetPanel({ onPicked }) {
     onPicked();
   }
 
+  const cards = { value: presetId in settings.preset ? presetId : jobType, onChange: pickPreset };
+  const aside = (
+    <View style={styles.aside}>
+      <SaveFormAsPreset />
+    </View>
+  );
   return (
-    <Panel tight icon="hammer" title="Job type" aside={jobType && <SaveFormAsPreset />}>
-      <FieldFrame error={errors.jobType}>
+    <Panel tight icon="hammer" title="Job type" aside={aside}>
+      {shown.length > 0 && (
         <OptionCards
-          label="Presets"
-          options={[
-            ...shown.map(({ id, name }) => ({ key: id, title: name })),
-            ...JOB_TYPE_OPTIONS,
-          ]}
-          value={presetId in settings.preset ? presetId : jobType}
-          onChange={pickPreset}
+          pairs
+          label="Your presets"
+          options={shown.map(({ id, name }) => ({ key: id, title: name }))}
+          {...cards}
         />
-      </FieldFrame>
+      )}
       {shown.length < own.length && (
         <Button
           look="link"
@@ -94,7 +99,15 @@ export function PresetPanel({ onPicked }) {
           onPress={() => setShowsAll(true)}
         />
       )}
+      <FieldFrame error={errors.jobType}>
+        <OptionCards label="Presets" options={JOB_TYPE_OPTIONS} {...cards} />
+      </FieldFrame>
       {effects?.lines.length > 0 && <PresetEffects {...effects} />}
     </Panel>
   );
 }
+
+const styles = StyleSheet.create({
+  // The heading is short, and this lets the link stay beside it on a small phone.
+  aside: { marginLeft: -space.step },
+});

@@ -3,6 +3,7 @@ import { useFormSettings } from '../../hooks/useEstimateForm';
 import { usePresetForm } from '../../hooks/usePresetForm';
 import { formOfJob, presetNamed, ratesAsItWent } from '../../rules/form/presets';
 import { formatRate } from '../../rules/pricing/rateLabels';
+import { refuseUnless } from '../../rules/refusal';
 import { currentForm, setFields, useEstimate } from '../../store/estimate';
 import { refreshSettings, useSettings } from '../../store/settings';
 import { AppText } from '../common/AppText';
@@ -66,9 +67,18 @@ function PresetDialog({ jobId, formFor, settings, taught = {}, onSaved, onClose 
 export function SaveFormAsPreset() {
   const [isOpen, setIsOpen] = useState(false);
   const settings = useFormSettings();
+
+  function open() {
+    refuseUnless(
+      currentForm().jobType,
+      'Pick a job type first, and fill in what the preset should hold.',
+    );
+    setIsOpen(true);
+  }
+
   return (
     <>
-      <Button look="link" title="Save as preset" onPress={() => setIsOpen(true)} />
+      <Button look="link" title="Save as preset" onPress={open} />
       {isOpen && (
         <PresetDialog
           jobId={useEstimate.getState().draft.jobId}

@@ -7,6 +7,7 @@ import { AppText } from '../common/AppText';
 import { AskingButton } from '../common/Dialog';
 import { RateField } from '../common/fields/TextField';
 import { Panel } from '../common/Panel';
+import { FindableRows } from './FindableRows';
 
 const KeptRate = memo(function KeptRate({ kept, rate, label, field }) {
   const settings = useSettings();
@@ -42,6 +43,7 @@ const rowsIn = (settings) =>
 export function KeptRates({ field }) {
   const settings = useSettings();
   const rows = useMemo(() => rowsIn(settings), [settings]);
+  const fieldOf = ({ kept }) => field(`${kept.id}.value`);
   return (
     <Panel icon="bookmark" title="Your kept rates">
       <AppText quiet>
@@ -49,9 +51,14 @@ export function KeptRates({ field }) {
           ? 'Each takes the place of the tables, for its own kind of work. One that names no preset applies under all.'
           : 'None yet. Adjust consumption or production on an estimate, and tap Keep.'}
       </AppText>
-      {rows.map((row) => (
-        <KeptRate key={row.kept.id} {...row} field={field(`${row.kept.id}.value`)} />
-      ))}
+      <FindableRows
+        label="Find a kept rate"
+        rows={rows}
+        nameOf={({ label }) => label}
+        hasError={(row) => fieldOf(row).error}
+      >
+        {(row) => <KeptRate key={row.kept.id} {...row} field={fieldOf(row)} />}
+      </FindableRows>
     </Panel>
   );
 }

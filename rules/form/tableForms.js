@@ -21,6 +21,21 @@ const spread = (records, fieldsOf) =>
     ),
   );
 
+/** A keystroke reads the whole form, so each of its hundreds of fields remembers its last answer. */
+function remembering(read) {
+  let last;
+  return (text, unit) => {
+    if (!last || last.text !== text || last.unit !== unit)
+      last = { text, unit, answer: read(text, unit) };
+    return last.answer;
+  };
+}
+
+function priceReader(id) {
+  const read = remembering((text, boughtBy) => readTypedPrice({ text, boughtBy }));
+  return (text, typed) => read(text, typed[`${id}.boughtBy`]);
+}
+
 function gather(values) {
   const records = {};
   for (const [name, value] of Object.entries(values)) {
@@ -122,7 +137,7 @@ export function mediaPricesForm({ mediaType }) {
     name: 'mediaType',
     readers: spread(rows, (_, id) => ({
       ...(!(id in MEDIA) && { name: id === NEW_MEDIA ? readNewName : nameReader(id) }),
-      pricePerLb: (text, typed) => readTypedPrice({ text, boughtBy: typed[`${id}.boughtBy`] }),
+      pricePerLb: priceReader(id),
       boughtBy: asChosen,
       usePct: requiredNumber('usePct'),
     })),

@@ -5,6 +5,7 @@ import { MediaPriceField } from '../../components/common/fields/MediaPriceField'
 import { TextField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
+import { FindableRows } from '../../components/settings/FindableRows';
 import { useTableForm } from '../../hooks/useTableForm';
 import { priceInUnit } from '../../rules/form/mediaPrice';
 import { mediaPricesForm, NEW_MEDIA } from '../../rules/form/tableForms';
@@ -52,9 +53,17 @@ const Media = memo(function Media({ id, saved, name, price, unit, use }) {
   );
 });
 
+const fieldsOf = (field, id) => ({
+  name: field(`${id}.name`),
+  price: field(`${id}.pricePerLb`),
+  unit: field(`${id}.boughtBy`),
+  use: field(`${id}.usePct`),
+});
+
 export function MediaPricesScreen() {
   const media = useSettings(({ mediaType }) => mediaType);
   const form = useTableForm(mediaPricesForm);
+  const draw = (id) => <Media key={id} id={id} saved={media[id]} {...fieldsOf(form.field, id)} />;
   return (
     <FormPage title="Media prices" form={form} afterSave={BACK_TO_TODAY}>
       {(field) => (
@@ -64,17 +73,16 @@ export function MediaPricesScreen() {
             pounds it takes, beside your consumption table: less for garnet, and far less for grit
             that you use again.
           </AppText>
-          {[...Object.keys(media), NEW_MEDIA].map((id) => (
-            <Media
-              key={id}
-              id={id}
-              saved={media[id]}
-              name={field(`${id}.name`)}
-              price={field(`${id}.pricePerLb`)}
-              unit={field(`${id}.boughtBy`)}
-              use={field(`${id}.usePct`)}
-            />
-          ))}
+          {Object.keys(MEDIA).map(draw)}
+          <FindableRows
+            label="Find a media of your own"
+            rows={Object.keys(media).filter((id) => !(id in MEDIA))}
+            nameOf={(id) => media[id].name}
+            hasError={(id) => Object.values(fieldsOf(field, id)).some(({ error }) => error)}
+          >
+            {draw}
+          </FindableRows>
+          {draw(NEW_MEDIA)}
         </>
       )}
     </FormPage>

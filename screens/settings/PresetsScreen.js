@@ -5,6 +5,7 @@ import { SelectField } from '../../components/common/fields/SelectField';
 import { TextField } from '../../components/common/fields/TextField';
 import { BACK_TO_TODAY, FormPage } from '../../components/common/FormPage';
 import { Panel } from '../../components/common/Panel';
+import { FindableRows } from '../../components/settings/FindableRows';
 import { useTableForm } from '../../hooks/useTableForm';
 import { describePreset, presetsByUse } from '../../rules/form/presets';
 import { presetsForm } from '../../rules/form/tableForms';
@@ -44,9 +45,16 @@ export function PresetsScreen() {
             To add your own, tap Save as preset on an estimate or a finished job. To change one,
             save over it under the same name.
           </AppText>
-          {own.map((preset) => (
-            <OwnPreset key={preset.id} preset={preset} name={field(`${preset.id}.name`)} />
-          ))}
+          <FindableRows
+            label="Find a preset"
+            rows={own}
+            nameOf={({ name }) => name}
+            hasError={({ id }) => field(`${id}.name`).error}
+          >
+            {(preset) => (
+              <OwnPreset key={preset.id} preset={preset} name={field(`${preset.id}.name`)} />
+            )}
+          </FindableRows>
           {Object.entries(JOB_TYPES).map(([id, name]) => (
             <Panel key={id} icon={JOB_TYPE_ICONS[id]} title={name}>
               <SelectField label="Media" options={media} {...field(`${id}.mediaTypeId`)} />

@@ -1,6 +1,6 @@
 // The owner's own presets, and the Settings that make a price fit the work.
 import { PHONE, SMALL_PHONE } from '../support/browser.js';
-import { acceptedJob, customer, job, pricedBusiness } from '../support/records.js';
+import { acceptedJob, change, customer, job, pricedBusiness } from '../support/records.js';
 import { until } from '../support/waiting.js';
 import { sharedWorld } from '../support/world.js';
 
@@ -52,9 +52,9 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   await phone.tap('Back');
 
   await phone.tap('New estimate');
-  const cards = phone.role('radiogroup', 'Presets').getByRole('radio');
+  const cards = phone.role('radiogroup', 'Your presets').getByRole('radio');
   await cards.first().waitFor();
-  expect((await cards.allInnerTexts()).slice(0, 2)).toEqual(['Drop-off wheels', 'Log home']);
+  expect(await cards.allInnerTexts()).toEqual(['Drop-off wheels', 'Log home']);
   await phone.pick('Drop-off wheels');
   await phone.totalIs('$151.55');
   await phone.chooseCustomer('Harbor Boatyard');
@@ -147,6 +147,29 @@ test('a media is added by the ton, and a price by the ton is the same by the bag
       expect.objectContaining({ name: 'Copper slag', pricePerLb: 0.15, boughtBy: 'ton' }),
       expect.objectContaining({ name: 'Garnet', pricePerLb: 0.144975, boughtBy: 'bag' }),
     ]),
+  );
+});
+
+test('100 media of your own draw no more fields than ten, and any can be found and priced', async () => {
+  const own = Array.from({ length: 100 }, (_, n) =>
+    change('mediaType', { name: `Blend ${n}`, pricePerLb: 0.3 }),
+  );
+  const phone = await world.ownerWith(own);
+  await openSettings(phone, 'Media prices');
+  await phone.sees('Showing 10 of 100.');
+  expect(await phone.role('group', /^Blend/).count()).toBe(10);
+  await phone.type('Find a media of your own', 'blend 57');
+  const price = (text) => phone.type('Price', text, phone.role('group', 'Blend 57'));
+  await price('lots');
+  await phone.type('Find a media of your own', 'blend 99');
+  await phone.tap('Save');
+  await phone.sees('Enter one number');
+  await price('0.45');
+  await phone.tap('Save');
+  await until(async () =>
+    (await stored(phone, 'mediaType')).some(
+      (media) => media.name === 'Blend 57' && media.pricePerLb === 0.45,
+    ),
   );
 });
 
