@@ -183,6 +183,19 @@ describe('options', () => {
     expect(workOn(accepted)).toBe(workOn(bid));
   });
 
+  test('lead work that is on offer is Not included until it is taken', () => {
+    const extras = [
+      extra('Tenting', 1, 300, { id: 'tent', optional: true, leadItems: ['containment'] }),
+    ];
+    const [offered, taken] = [[], ['tent']].map((takenIds) =>
+      workOn(repriced(jobs.lead, { extras, takenIds })),
+    );
+    expect(offered).toMatch(
+      /Lead containment Not included .* Tenting Add \$300\.00 Lead containment/,
+    );
+    expect(taken).toMatch(/Tenting \$300\.00 Lead containment Subtotal/);
+  });
+
   test('show no markup, unit cost, hours or notes', () => {
     const noted = withFields(bid, { notes: 'Gate code' });
     expect(JSON.stringify(documentFor(noted))).not.toMatch(
