@@ -44,6 +44,16 @@ export function leadAnswer(form, item) {
   return form.notIncluded.includes(item) ? 'notIncluded' : null;
 }
 
+/** What the price leaves out. An optional extra covers the base's lead work only once it is taken. */
+export function leftOutItems(form) {
+  if (!hasLead(form.surfaces)) return [];
+  const isInPrice = hasLead(form.surfaces.filter(isInBase));
+  return ITEMS.filter((item) => {
+    const cover = coverOf(form, item);
+    return cover ? cover.optional && isInPrice : form.notIncluded.includes(item);
+  });
+}
+
 /** The form's extras, each with all the items that it covers. */
 export function extrasWithCovers(form) {
   const covers = ITEMS.map((item) => coverOf(form, item));

@@ -13,7 +13,13 @@ import { FINISHES, MEDIA } from '../trade.js';
 import { EXTRA_FORM, extraFrom, PLAIN_EXTRA } from './extraForm.js';
 import { asSwitched, asTyped, readFields } from './fieldReaders.js';
 import { formSettings } from './estimateForm.js';
-import { extrasWithCovers, hasLead, leadAnswer, namesLeadItem, tonsOfWaste } from './leadPaint.js';
+import {
+  extrasWithCovers,
+  hasLead,
+  leftOutItems,
+  namesLeadItem,
+  tonsOfWaste,
+} from './leadPaint.js';
 import { resolvedSurfaces } from './otherWays.js';
 import { asksMediaPrice, readTypedPrice } from './mediaPrice.js';
 import { isTaxExempt } from './customerAndSite.js';
@@ -180,9 +186,7 @@ export const quote = memoize((form, savedSettings) => {
     pricesEachSurface: form.pricesEachSurface && parts.surfaces.filter(isInBase).length > 1,
     surfaces: valuesOf(surfaces),
     extras: valuesOf(extras),
-    notIncluded: form.notIncluded.filter(
-      (item) => hasLead(form.surfaces) && leadAnswer(form, item) === 'notIncluded',
-    ),
+    notIncluded: leftOutItems(form),
     ...terms.values,
   };
   const { price, problem } = tryPrice(estimate);

@@ -77,6 +77,15 @@ test('"Containment and disposal" covers both, and neither can be disowned under 
   expect(() => leaveOutLeadItem(both, 'disposal')).toThrow('charges for disposal. Rename');
 });
 
+test('lead work that only an option covers is not included in the price', () => {
+  const saved = savedJob(withExtra(lead, 'Containment and disposal', '4000', { optional: true }));
+  expect(saved.notIncluded).toEqual(['containment', 'disposal']);
+  const made = changeItem(formEditing(saved, settings), 'extras', 'extra-0', withFields, {
+    optional: false,
+  });
+  expect(savedJob(made).notIncluded).toEqual([]);
+});
+
 test('the owner can say which extra covers each', () => {
   const form = withExtra(lead, 'Abatement package', '4000');
   const both = coverLeadItem(coverLeadItem(form, 'containment', 'extra-0'), 'disposal', 'extra-0');
