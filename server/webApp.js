@@ -3,8 +3,8 @@ import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 
-/** Expo puts a hash of its content in the name of each file but the page and those of public/. */
-export const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
+/** A file whose name holds a hash of its content. Not the icon font, which is trimmed after Expo names it. */
+export const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.(js|css|wasm|png)$/;
 
 // Not Helmet's defaults, which allow any https host for styles and would break a plain http://127.0.0.1.
 const POLICY = {
