@@ -49,9 +49,10 @@ function typedPreset(stored, firstId) {
   const typed = (surface) =>
     typedSurface({
       ...surface,
+      ...surface.rates,
       id: idOf(surface.id),
       insteadOf: idOf(surface.insteadOf),
-      adjustedRates: [],
+      adjustedRates: Object.keys(surface.rates),
     });
   const [first = newSurface(firstId, preset), ...others] = withoutCopiedNames(
     (preset.surfaces ?? []).map(typed),
@@ -101,14 +102,17 @@ export function applyPreset(form, preset, settings) {
   const byHand = withoutUntouched(others, last.others);
   const replaces = Boolean(form.jobType || preset.name) && byHand.length === 0;
 
-  function chosen(surface) {
+  function chosen(surface, index) {
     const open = NEEDED_CHOICES.filter((key) => replaces || surface[key] === null);
     const { adjusted, ...made } = choose(surface, pick(next.first, open));
     return {
       ...made,
       ...(open.includes('mediaTypeId') && { mediaName: next.first.mediaName }),
       // Rates that were taken for one preset's work do not follow to another's.
-      adjusted: form.jobType ? omit(adjusted, Object.keys(TABLE_OF_RATE)) : adjusted,
+      adjusted: {
+        ...(index === 0 && next.first.adjusted),
+        ...(form.jobType ? omit(adjusted, Object.keys(TABLE_OF_RATE)) : adjusted),
+      },
     };
   }
 

@@ -4,6 +4,7 @@ import { mapValues, omit, pick } from '../objects.js';
 import { teachingSurface } from '../pricing/actuals.js';
 import { formatCombination, formatRate, RATE_LABELS } from '../pricing/rateLabels.js';
 import {
+  keptRateId,
   keptRateOf,
   nameOfMedia,
   ownPresets,
@@ -98,18 +99,28 @@ export function savingPreset(form, settings, { id, name, withAreas }) {
   const idOf = (list, itemId) =>
     itemId && `${id}-${list}-${form[list].findIndex((item) => item.id === itemId)}`;
   const surfaces = itemsOf(form, settings, 'surfaces').map(({ value }) => value);
+  const likeWork = (key, surface) =>
+    keptRateId(TABLE_OF_RATE[key].kind, { ...surface, presetId: id });
+  const firstLike = (key, surface) =>
+    surfaces.find((other) => likeWork(key, other) === likeWork(key, surface));
   const keptRates = surfaces.flatMap((surface) => {
     const choices = { ...surface, presetId: id };
-    return WORKING_RATES.filter(
-      (key) => surface[key] > 0 && surface[key] !== usualRate(settings, key, choices).value,
-    ).map((key) => keptRateOf(key, choices, surface[key]));
+    return WORKING_RATES.filter((key) => firstLike(key, surface) === surface)
+      .filter((key) => surface[key] > 0 && surface[key] !== usualRate(settings, key, choices).value)
+      .map((key) => keptRateOf(key, choices, surface[key]));
   });
+  // Like work has one kept rate, and none of zero. Any other stays adjusted on its own surface.
+  const ownRates = (surface) =>
+    WORKING_RATES.filter(
+      (key) => surface[key] === 0 || surface[key] !== firstLike(key, surface)[key],
+    );
   const preset = {
     name,
     ...pick(form, ['jobType', 'notIncluded', 'pricesEachSurface', 'outdoor', 'terms']),
     ...pick(form.surfaces[0], Object.keys(RATE_OF_CHOICE)),
     surfaces: surfaces.map((surface) => ({
       ...omit(surface, [...SURFACE_RATES, 'adjustedRates']),
+      rates: pick(surface, ownRates(surface)),
       id: idOf('surfaces', surface.id),
       insteadOf: idOf('surfaces', surface.insteadOf),
       ...(!(withAreas && surface.areaSqft) && { areaSqft: null, shapes: [] }),

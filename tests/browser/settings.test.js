@@ -33,6 +33,12 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   const settings = pricedBusiness({ setupHours: 1.5, minimumCharge: 450 });
   const phone = await world.ownerWith([harbor, logHome], { settings });
   await phone.openJob('Harbor Boatyard');
+  await phone.tap('Add hours and media');
+  await phone.type('Blasting hours', '265');
+  await phone.tap('Save figures');
+  await phone.sees('That is 265 h, where the estimate had 26.5 h.');
+  await phone.answer('Change it');
+  await phone.tap('Cancel');
   await saveAsPreset(phone, 'Log home');
   await phone.tap('Back');
   await phone.tab('Today');
@@ -60,6 +66,9 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   await phone.chooseCustomer('Harbor Boatyard');
   await phone.tap('Save');
   await phone.sees(/^Estimate 3$/);
+  await phone.tap('Send PDF');
+  await phone.tap('Send');
+  await phone.sees(/^Emailed/);
   await phone.tap('Back');
 
   await phone.tap('New estimate');

@@ -90,6 +90,21 @@ test('a preset with its areas is a whole estimate', () => {
   expect(total(pickPreset(blankForm(), 'trailer'))).toBe(total(trailerForm, settings));
 });
 
+test.each([
+  [
+    'the second is adjusted',
+    onSurface(withSurface(boat, '90'), adjustRate, 'productionRate', '70'),
+  ],
+  [
+    'the first is adjusted',
+    withSurface(onSurface(boat, adjustRate, 'productionRate', '70'), '90', { adjusted: {} }),
+  ],
+  ['it takes no media', onSurface(boat, adjustRate, 'consumptionRate', '0')],
+])('each surface comes back at its own rates, where %s', (_, form) => {
+  const under = settingsWith([...pricedBusiness(), ...saved(form, 'hull', { withAreas: true })]);
+  expect(total(pickPreset(blankForm(), 'hull', under), under)).toBe(total(form, settings));
+});
+
 test('trying any presets in turn ends as if the last had been the only one', () => {
   const ids = ['wheels', 'logs', 'trailer', 'marine'];
   for (const first of ids) {

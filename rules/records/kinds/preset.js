@@ -23,10 +23,21 @@ import { formatArea, formatMoney, joinWithDots, yesOrNo } from '../../text/forma
 import { COMPLEXITIES, CONDITIONS, JOB_TYPES, LEAD_ITEMS, mediaName } from '../../trade.js';
 import { labelFrom } from '../fieldLabels.js';
 
-// Its consumption and production are kept rates, and its media's price is today's.
+const adjustedRates = (keys) =>
+  orElse(
+    v.looseObject(
+      mapValues(pick({}, keys), (_, key) =>
+        v.optional(key === 'chargesEachDay' ? v.boolean() : limited(key)),
+      ),
+    ),
+    () => ({}),
+  );
+
+// Its consumption and production are kept rates, unless it differs in them from a like surface.
 const surface = v.looseObject({
   ...schemasOf(omit(SURFACE_FIELDS, [...SURFACE_RATES, 'adjustedRates'])),
   areaSqft: orNull(limited('areaSqft')),
+  rates: adjustedRates(SURFACE_RATES),
 });
 
 // With no quantity, an extra follows the tons of media.
@@ -34,12 +45,6 @@ const extra = v.looseObject({
   ...schemasOf(EXTRA_FIELDS),
   quantity: orNull(limited('extraQuantity')),
 });
-
-const adjustedRates = v.looseObject(
-  mapValues(pick({}, JOB_RATES), (_, key) =>
-    v.optional(key === 'chargesEachDay' ? v.boolean() : limited(key)),
-  ),
-);
 
 const listed = (write) => (items, names) => items.map((item) => write(item, names)).join('; ');
 
@@ -54,7 +59,7 @@ export const preset = {
     surfaces: orNull(upTo(MAX_SURFACES, surface)),
     extras: listOf(extra, MAX_EXTRAS),
     notIncluded: leadItems,
-    rates: orElse(adjustedRates, () => ({})),
+    rates: adjustedRates(JOB_RATES),
     pricesEachSurface: flag(false),
     outdoor: orNull(v.boolean()),
     description: optionalText('paragraph'),
