@@ -41,7 +41,7 @@ export function InstallOffer() {
         {isAtRisk ? (
           <Tip
             icon="warning"
-            lines={['This browser may erase unsynced work', 'Sync soon, and tap to install.']}
+            lines={['This browser may erase unsynced work', 'Sync soon, then install the app.']}
           />
         ) : (
           <Tip tone="info" icon="download" lines={[TITLE, 'It keeps your work safe.']} />
