@@ -19,11 +19,7 @@ export function workOf(job) {
   const taken = bill.options.filter((option) => option.taken && option.surface);
   return {
     ...pick(job, ['jobType', 'title', 'reference', 'siteAddress', 'description']),
-    // An optional extra may cover what the base leaves out.
-    notIncluded: job.notIncluded.filter(
-      (item) => !bill.extras.some(({ leadItems }) => leadItems.includes(item)),
-    ),
-    ...pick(bill, ['topUp', 'taxPct', 'taxAmt', 'taxExempt']),
+    ...pick(bill, ['notIncluded', 'topUp', 'taxPct', 'taxAmt', 'taxExempt']),
     surfaces: bill.surfaces.map((surface) => ({
       ...printedSurface(surface),
       amount: surface.amount ?? null,

@@ -140,6 +140,7 @@ function baseSurfaces(job) {
 /**
  * - `surfaces` are those that the blasting line is for, even where another way was taken.
  * - `extras` are all that are charged, each with its `amount` and whether it was `added`.
+ * - `notIncluded` are the lead items that were left out, less any that one of those extras covers.
  * - `options` are all that are offered, as `{ id, name, amount, taken, insteadOf }` with the `surface` or
  *   the `extra`. An extra that was taken is among the `extras` too.
  */
@@ -147,6 +148,9 @@ export const billOf = (job) => ({
   surfaces: baseSurfaces(job),
   ...pick(job.lines, ['blasting', 'topUp']),
   extras: chargedExtras(job),
+  notIncluded: job.notIncluded.filter(
+    (item) => !chargedExtras(job).some(({ leadItems }) => leadItems.includes(item)),
+  ),
   options: [...surfaceOptions(job), ...extraOptions(job)],
   ...taxOf(job),
   ...totalsOf(job),

@@ -87,7 +87,7 @@ function chargedLines(job, bill, mostExtras) {
       line(name, amount, surface.insteadOf ? 'another way, taken' : 'option, taken'),
     ),
     ...extraLines(bill.extras, mostExtras),
-    ...job.notIncluded.map((item) => ({
+    ...bill.notIncluded.map((item) => ({
       label: LEAD_ITEMS[item],
       amount: 'Not included',
       working: '',

@@ -21,8 +21,8 @@ import {
 } from '../schemas.js';
 import { JOB_TYPES } from '../trade.js';
 
-const TERMS = {
-  jobType: oneOf(JOB_TYPES),
+/** The business holds these, and each job a copy. */
+export const JOB_RATE_SCHEMAS = {
   laborRate: limited('laborRate'),
   travelFee: limited('travelFee'),
   markupPct: limited('markupPct'),
@@ -31,6 +31,11 @@ const TERMS = {
   minimumCharge: orElse(limited('minimumCharge'), 0),
   hoursPerDay: orElse(limited('hoursPerDay'), STARTING_HOURS_PER_DAY),
   chargesEachDay: flag(false),
+};
+
+const TERMS = {
+  jobType: oneOf(JOB_TYPES),
+  ...JOB_RATE_SCHEMAS,
   adjustedRates: listOf(id, 20),
   setPrice: orNull(limited('setPrice')),
   taxExempt: flag(false),

@@ -1,20 +1,11 @@
 import * as v from 'valibot';
 import { NOZZLE_PRESSURES, NOZZLES, nameOfNozzle, STARTING_PSI } from '../../pricing/nozzle.js';
 import { JOB_RATES, STARTING_HOURS_PER_DAY } from '../../pricing/priceJob.js';
-import {
-  deposit,
-  flag,
-  id,
-  limited,
-  name,
-  oneOf,
-  optionalText,
-  orElse,
-  orNull,
-} from '../../schemas.js';
+import { deposit, id, limited, name, oneOf, optionalText, orElse, orNull } from '../../schemas.js';
 import { countOf, formatDeposit } from '../../text/format.js';
 import { LOCATION_MODES } from '../../trade.js';
 import { labelFrom, rateLabels } from '../fieldLabels.js';
+import { JOB_RATE_SCHEMAS } from '../priceSchema.js';
 
 /** What Setup starts from. Its other fields start blank. */
 export const BUSINESS_DEFAULTS = {
@@ -34,14 +25,7 @@ export const business = {
     address: optionalText('address'),
     terms: optionalText('page'),
     invoiceTerms: optionalText('page'),
-    laborRate: limited('laborRate'),
-    travelFee: limited('travelFee'),
-    markupPct: limited('markupPct'),
-    taxPct: limited('taxPct'),
-    setupHours: orElse(limited('setupHours'), 0),
-    minimumCharge: orElse(limited('minimumCharge'), 0),
-    hoursPerDay: orElse(limited('hoursPerDay'), BUSINESS_DEFAULTS.hoursPerDay),
-    chargesEachDay: flag(false),
+    ...JOB_RATE_SCHEMAS,
     nozzle: orNull(v.picklist(NOZZLES)),
     nozzlePsi: orElse(v.picklist(NOZZLE_PRESSURES), BUSINESS_DEFAULTS.nozzlePsi),
     validDays: orNull(limited('validDays')),
