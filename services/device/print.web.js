@@ -75,7 +75,7 @@ async function pagesOf(html) {
 /** The PDF in base64. expo-print can only open a browser's print dialog, so pages are drawn as images. */
 export async function renderPdf(document, logoUri) {
   // In the bundle so that it works offline, but too large to evaluate at start-up.
-  const html2pdf = require('html2pdf.js/dist/html2pdf.bundle.min.js');
+  const html2pdf = require('html2pdf.js/src').default;
   const maker = html2pdf().set({
     margin: [PAGE.margin, PAGE.margin, PAGE.margin - FOOTER_PT, PAGE.margin],
     image: { type: 'jpeg', quality: 0.85 },
