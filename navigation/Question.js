@@ -15,6 +15,8 @@ export function Question() {
     const timer = setTimeout(() => setShown(question), CLOSING_MS);
     return () => clearTimeout(timer);
   }, [question]);
+  // An account that closes takes its question with it.
+  useEffect(() => () => useQuestion.getState().question?.reply(false), []);
   if (!question || shown !== question) return null;
 
   const { message, answer, reply } = question;

@@ -84,7 +84,7 @@ async function photograph(page, name) {
   const below = await page.evaluate(() =>
     Math.max(
       ...[...document.querySelectorAll('[role=dialog] *, body:not(:has([role=dialog])) *')].map(
-        (view) => view.scrollHeight - view.clientHeight,
+        (view) => (view.closest('[aria-hidden=true]') ? 0 : view.scrollHeight - view.clientHeight),
       ),
     ),
   );
@@ -294,7 +294,7 @@ test.each([PHONE, SMALL_PHONE])(
     await phone.tap('Set to today');
     await check('Job', 'Clear date');
     await visit('All 10 photos', 'Photos', 'Before photos');
-    await visit('All 10 time entries', 'TimeEntries', 'Time tracked');
+    await visit('All 10 time entries', 'TimeEntries', '1 h 0 min');
     await pay('200');
     await phone.tap('Call it off');
     await phone.answer('Call the job off');

@@ -6,7 +6,9 @@ import { act, configure, fireEvent, render, screen, waitFor } from '@testing-lib
 import { CameraView } from 'expo-camera';
 import { impactAsync } from 'expo-haptics';
 import {
+  AccessibilityInfo,
   BackHandler,
+  DeviceEventEmitter,
   KeyboardAvoidingView,
   Linking,
   Modal,
@@ -15,6 +17,7 @@ import {
 } from 'react-native';
 import App from '../../App';
 import { http } from '../../api/http';
+import { addDays, dayOf, formatDay } from '../../rules/text/days';
 import { requestCode, resumeSession, signInWithCode, signOut } from '../../services/session';
 import { startMailServer } from '../support/mailServer';
 import { acceptedJob, customer, job, pricedBusiness, TINY_PNG } from '../support/records';
@@ -43,7 +46,7 @@ afterEach(() => act(signOut));
 const sees = async (words) => (await screen.findAllByText(words))[0];
 const type = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label), text);
 const tap = async (name, role = 'button') =>
-  fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
+  void fireEvent.press((await screen.findAllByRole(role, { name, disabled: false })).at(-1));
 const onServer = (entity, expected) =>
   waitFor(async () => expect(await account.records(entity)).toMatchObject(expected));
 
@@ -166,18 +169,22 @@ test('the PDF is printed on US Letter, then shared or mailed', async () => {
   expect(mail.to('yard@example.com')[0].attachments[0].content.toString()).toContain('$681.98');
 });
 
-test('a date is picked as a day, and a payment method from the picker', async () => {
+test('a date is picked as a day, a payment method from the picker, and an odd date is asked about', async () => {
+  const tomorrow = addDays(dayOf(Date.now()), 1);
   await openJob(acceptedJob(harbor, 'none'));
-  await pickDay('Job date', new Date(2027, 2, 1, 23, 30));
-  await sees('Mar 1, 2027');
+  await pickDay('Job date', new Date(`${tomorrow}T23:30`));
+  await sees(formatDay(tomorrow));
   await tap('Complete');
   await tap('Create invoice');
   await sees('Mark paid');
   await choose('Paid by', 'zelle');
-  await pickDay('Paid on', new Date(2025, 2, 2, 0, 10));
+  await pickDay('Paid on', new Date(2015, 2, 2, 0, 10));
   await tap('Mark paid');
-  await sees('Paid by Zelle on Mar 2, 2025');
-  await onServer('job', [{ payload: { scheduledDate: '2027-03-01' } }]);
+  await tap('Change it');
+  await tap('Mark paid');
+  await tap('Save anyway');
+  await sees('Paid by Zelle on Mar 2, 2015');
+  await onServer('job', [{ payload: { scheduledDate: tomorrow } }]);
 });
 
 test('a camera shot follows how the phone is held, and is scaled down, stored and uploaded', async () => {
@@ -242,4 +249,41 @@ test("a step's second tap is ignored for 1.2 s, unless it is elsewhere or the li
   await tapAt('Back to Sent', 2200, 545);
   await tapAt('Mark accepted', 3410, 545);
   await sees('Needs a date');
+});
+
+test('a screen reader hears the total once typing pauses, an error, and a refusal', async () => {
+  const said = () =>
+    AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
+  const hears = (words) =>
+    waitFor(() => expect(said()).toContainEqual(expect.stringMatching(words)));
+  device.deniesAll = true;
+  await openWith();
+  await tap('New estimate');
+  await tap(/^Marine/, 'radio');
+  const area = await screen.findByLabelText('Area in sq ft');
+  for (const text of ['2', '25', '255']) fireEvent.changeText(area, text);
+  await hears(/\$681\.98/);
+  expect(said().filter((words) => words.includes('$'))).toHaveLength(1);
+  await tap('Save');
+  await hears(/Choose a customer/);
+  await tap("I'm at the site: use GPS");
+  await hears(/Location is turned off/);
+});
+
+test('a field is brought into view again once the keyboard is up', async () => {
+  await openWith();
+  await tap('New estimate');
+  const field = await screen.findByLabelText('Site address');
+  const scroller = screen.UNSAFE_getAllByType(ScrollView).findLast(({ props }) => props.onLayout);
+  const { measureLayout, scrollTo } = scroller.instance;
+  measureLayout.mockImplementation((_within, done) => done(0, 1500, 390, 100));
+  fireEvent(field, 'focus');
+  scroller.props.onLayout({ nativeEvent: { layout: { height: 400 } } });
+  await waitFor(() => expect(scrollTo).toHaveBeenLastCalledWith({ y: 1212, animated: false }));
+  // iOS stopped that scroll short.
+  scroller.props.onScroll({ nativeEvent: { contentOffset: { y: 900 } } });
+  scrollTo.mockClear();
+  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 344 } });
+  await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 1212, animated: false }));
+  measureLayout.mockReset();
 });
