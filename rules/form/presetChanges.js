@@ -38,7 +38,7 @@ const FIRST_SURFACE_FIELDS = [
   ['name'],
   ['area', 'typedOver', 'shapes'],
   ['awaitsArea'],
-  ['finish'],
+  ...CHOICES.filter((key) => !NEEDED_CHOICES.includes(key)).map((key) => [key]),
   ['optional', 'insteadOf'],
 ];
 

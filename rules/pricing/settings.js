@@ -23,7 +23,7 @@ export const likeWorkIn = (rateKey, choices) => pick(choices, ['presetId', ...li
 export function keptRateId(kind, choices) {
   const parts = Object.values(likeWorkIn(RATE_LIMIT[kind], choices)).filter(Boolean);
   // An id has room for one whole UUID, or for the starts of two.
-  return [kind, ...parts.map((part) => (choices.presetId ? part.slice(0, 18) : part))].join('-');
+  return [kind, ...parts.map((part) => (choices.presetId ? part.slice(0, 14) : part))].join('-');
 }
 
 const rates = (kind, values) =>

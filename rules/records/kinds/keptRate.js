@@ -1,7 +1,9 @@
 import * as v from 'valibot';
+import { schemasOf } from '../../pricing/fieldTable.js';
 import { keptRateId } from '../../pricing/settings.js';
-import { COMPLEXITIES, CONDITIONS, FINISHES, mediaName } from '../../trade.js';
-import { exactly, id, orNull } from '../../schemas.js';
+import { CHOICES, SURFACE_FIELDS } from '../../pricing/surface.js';
+import { mediaName } from '../../trade.js';
+import { id, orNull } from '../../schemas.js';
 import { rateValueProblem } from './rateTable.js';
 
 export const keptRate = {
@@ -9,10 +11,9 @@ export const keptRate = {
     kind: v.picklist(['consumption', 'production']),
     // Null on a rate that applies under every preset.
     presetId: orNull(id),
-    mediaTypeId: id,
-    condition: exactly(CONDITIONS),
-    complexity: orNull(exactly(COMPLEXITIES)),
-    finish: orNull(exactly(FINISHES)),
+    ...schemasOf(SURFACE_FIELDS, CHOICES),
+    // Consumption does not depend on it.
+    complexity: orNull(SURFACE_FIELDS.complexity.schema),
     value: v.number(),
   }),
   problem: (rate, recordId) =>
