@@ -37,8 +37,9 @@ export const findSameCustomer = (sql, name, email, phone) =>
 
 /** The customer's latest job that has a site, or else their latest. */
 export async function lastJobOf(sql, customerId) {
+  // CROSS makes SQLite start from this customer's jobs. Left to itself, it reads every job.
   const row = await sql.first(
-    `SELECT jobList.id FROM jobList JOIN record ON entity = 'job' AND record.id = jobList.id
+    `SELECT jobList.id FROM jobList CROSS JOIN record ON entity = 'job' AND record.id = jobList.id
      WHERE jobList.customerId = ?
      ORDER BY coalesce(nullif(payload ->> 'siteAddress', ''), payload ->> 'lat') IS NULL, createdAt DESC
      LIMIT 1`,
