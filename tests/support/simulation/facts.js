@@ -44,7 +44,10 @@ const FACTS = {
     progress: ['none', 'scheduled'].includes(job.jobStatus) ? 'waiting' : job.jobStatus,
     ...members('notes', noteLines(job)),
     ...members('crew', job.crewIds),
-    ...members('work', addedWork(job)),
+    ...members(
+      'work',
+      addedWork(job).filter((id) => id !== 'rest'),
+    ),
     rest: [...job.addedWork, ...job.extras].find(({ id }) => id === 'rest')?.unitPrice,
   }),
   // Its total and whether it is paid are copies, which the checks of a job's money cover.

@@ -130,6 +130,14 @@ export const lossesAreLogged = (lost, { log }, history) =>
     )
     .map((write) => `rule 1, lost and not logged: ${describe(write)}`);
 
+/** A step taken after an undo carries that undo with it, so it can be lost and not just passed. */
+const wasOnlyPassed = (write, record, history) =>
+  isStep(write) &&
+  passes(valueOf(record, write.fact), write, history) &&
+  !history
+    .ofSameFact(write)
+    .some((other) => write.seen.has(other) && levelOf(other.before) > levelOf(other.value));
+
 /** Rule 1: nothing else is logged, nothing twice, and an entry's "kept" is what was kept. */
 export function onlyLossesAreLogged({ records, earlier, log, call }, history) {
   const entries = log.filter((entry) => entry.call === call && entry.reason !== 'renumbered');
@@ -138,7 +146,7 @@ export function onlyLossesAreLogged({ records, earlier, log, call }, history) {
     const facts = differingFacts(entry.kept, entry.lost);
     const isJustLost = (write) =>
       shows(entry, write) &&
-      !(isStep(write) && passes(valueOf(record, write.fact), write, history)) &&
+      !wasOnlyPassed(write, record, history) &&
       (history.arrivalOf(write) === call ||
         valueOf(earlier.get(write.key), write.fact) === write.value) &&
       (write.because || history.isLatest(write));
@@ -210,11 +218,10 @@ function whyItShouldStand(write, { records }, history) {
       'no phone put it back on'
     );
   // What comes on top shares the fate of the price that it was added to, or that an edit made it part of.
-  const isRepriced =
-    valueOf(write.shown.get(key), 'price') !== valueOf(record, 'price') ||
-    history
-      .ofSameFact({ key, fact: 'price' })
-      .some((price) => !price.because && !write.seen.has(price));
+  const shownPrice = valueOf(write.shown.get(key), 'price');
+  const isRepriced = history
+    .ofSameFact({ key, fact: 'price' })
+    .some((price) => !write.seen.has(price) && price.value !== shownPrice);
   if (/^(work|rest|used|billedTax|taken)/.test(fact) && isRepriced) return null;
   if (isMember(fact)) return 'lists merge a member at a time';
 

@@ -165,7 +165,7 @@ export async function openWorld({ isBackedUp }) {
         ...rules.lossesAreLogged(lost, { log }, history),
         ...stepsCouldHaveMadeIt(server),
         ...rules.documentsWereSeen(server, history),
-        ...markingPaidNeverOverpays(server, settled),
+        ...markingPaidNeverOverpays({ ...server, log: [] }, settled),
       );
       return {
         stored: (await account.since(0)).changes,
