@@ -1,5 +1,5 @@
 // Finishes what `expo export` made: a smaller icon font, the service worker, and compressed copies.
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readdirSync, readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import path from 'node:path';
 import { brotliCompressSync, gzipSync } from 'node:zlib';
@@ -20,9 +20,9 @@ const filesLike = (pattern) =>
 
 /** Keeps each icon that a string in the code names, and its outline, which the tab bar derives. */
 async function trimIconFont() {
-  const code = filesLike(/\.js$/)
-    .map((file) => readFileSync(file, 'utf8'))
-    .join('');
+  const page = readFileSync(path.join(folder, 'index.html'), 'utf8');
+  const bundle = path.join(folder, /<script src="([^"]+)"/.exec(page)[1]);
+  const code = readFileSync(bundle, 'utf8');
   // A string before a colon and a number is a key in the font's own table of every name.
   const icons = [...code.matchAll(/["']([a-z-]+)["'](?!:\d)/g)]
     .flatMap(([, name]) => [name, `${name}-outline`])
@@ -30,6 +30,10 @@ async function trimIconFont() {
   const characters = String.fromCodePoint(...new Set(icons.map((name) => GLYPHS[name])));
   const [font] = filesLike(/Ionicons.*\.ttf$/);
   writeFileSync(font, await subsetFont(readFileSync(font), characters));
+  // Browsers keep a file by its name, and the font now changes with the code, so it takes the code's hash.
+  const [was, now] = [font, bundle].map((file) => /[0-9a-f]{32}/.exec(path.basename(file))[0]);
+  renameSync(font, font.replace(was, now));
+  writeFileSync(bundle, code.replaceAll(was, now));
 }
 
 /** It holds the app's own files and has no other route, so no answer of the API is ever cached. */
@@ -38,8 +42,8 @@ async function writeServiceWorker() {
     swDest: path.join(folder, 'sw.js'),
     globDirectory: folder,
     globPatterns: ['**/*'],
-    // The phone keeps the home screen's icons. The default would leave out SQLite, as node_modules.
-    globIgnores: ['metadata.json', 'icon-*.png'],
+    // The phone keeps the home screen's icons, and the navigator's headers are never shown.
+    globIgnores: ['metadata.json', 'icon-*.png', '**/@react-navigation/**'],
     dontCacheBustURLsMatching: HASHED_FILE,
     maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
     // A link may come with a query added, and is still the app.

@@ -3,8 +3,8 @@ import path from 'node:path';
 import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 
-/** A file whose name holds a hash of its content. Not the icon font, which is trimmed after Expo names it. */
-export const HASHED_FILE = /[.-][0-9a-f]{32}(@\dx)?\.(js|css|wasm|png)$/;
+/** A file whose name holds a hash of its content. */
+export const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
 // Not Helmet's defaults, which allow any https host for styles and would break a plain http://127.0.0.1.
 const POLICY = {

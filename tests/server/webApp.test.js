@@ -9,7 +9,6 @@ const FILES = [...readFileSync('build/web/sw.js', 'utf8').matchAll(/\{url:"([^"]
   ([, name]) => `/${name}`,
 );
 const WASM = FILES.find((name) => name.endsWith('.wasm'));
-const FONT = FILES.find((name) => name.endsWith('.ttf'));
 
 let server;
 beforeAll(async () => (server = await startServer({ WEB_DIR: 'build/web' })));
@@ -43,9 +42,9 @@ test.each([
 
 test('only a file whose name holds its hash is kept without asking again', async () => {
   const caching = async (route) => (await load(route)).headers['cache-control'];
-  for (const route of FILES.filter((name) => /^\/_expo|\.wasm$/.test(name)))
+  for (const route of FILES.filter((name) => /^\/(_expo|assets)\//.test(name)))
     expect(await caching(route)).toBe('public, max-age=31536000, immutable');
-  for (const route of ['/', '/sw.js', '/manifest.json', FONT, `/gone${WASM}`])
+  for (const route of ['/', '/sw.js', '/manifest.json', `/gone${WASM}`])
     expect(await caching(route)).toMatch(/^no-(cache|store)$/);
 });
 
