@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 import { readCrew } from '../db/crew';
-import { CARD_TOPICS, countJobs, openJobCards } from '../db/jobCards';
+import { CARD_TOPICS, openJobCards } from '../db/jobCards';
 import { runningTimers } from '../db/timers';
 import { dayOf } from '../rules/text/days';
 import { emptyWords, owedOn, todaySections } from '../rules/job/today';
-import { useForecasts } from './queries';
+import { useForecasts, useJobCounts } from './queries';
 import { useLive } from './useLive';
 import { useNow } from './useNow';
 
@@ -14,12 +14,13 @@ const readWork = async (sql) => ({
   cards: await openJobCards(sql),
   crew: await readCrew(sql),
   timers: await runningTimers(sql),
-  counts: await countJobs(sql),
 });
 
 /** Today's sections for one worker, or for all. Undefined until they are read. */
 export function useToday(chosenId) {
   const work = useLive([...CARD_TOPICS, 'crew', 'timeEntry'], readWork);
+  // Counting grows with the years, so the rows do not wait for it.
+  const counts = useJobCounts();
   const forecasts = useForecasts() ?? NO_FORECASTS;
   const now = useNow();
 
@@ -36,10 +37,12 @@ export function useToday(chosenId) {
       now,
       crew: work.crew,
       timers: work.timers.filter(({ crewId }) => !workerId || crewId === workerId),
-      awaiting: workerId ? 0 : work.counts.awaiting,
+      awaiting: workerId ? 0 : counts?.awaiting,
       owed: workerId ? null : owedOn(work.cards),
       empty:
-        sections.length === 0 && emptyWords({ ...work, workerId, hasJobs: work.counts.all > 0 }),
+        sections.length === 0 &&
+        counts &&
+        emptyWords({ ...work, workerId, hasJobs: counts.all > 0 }),
     };
-  }, [work, forecasts, chosenId, now]);
+  }, [work, counts, forecasts, chosenId, now]);
 }
