@@ -204,13 +204,13 @@ test('a customer is reached from the job, lists their jobs, and is not added twi
   );
 });
 
-test('numbers start where the owner says, and only move up', async () => {
+test('numbers start where the owner says, and none is given twice', async () => {
   const phone = await world.ownerWith([harbor, job(harbor), job(harbor)]);
   await phone.tab('Settings');
   await phone.open('Numbering');
   await phone.type('Next estimate number', '2');
   await phone.tap('Save');
-  await phone.sees('Numbers only move up. Enter 3 or more.');
+  await phone.sees('Number 2 has been given. Enter 3 or more.');
   await phone.type('Next estimate number', '1,042');
   await phone.tap('Save');
   await phone.startEstimate('Marine', '255');
