@@ -45,6 +45,17 @@ export function installSpy() {
       return ask(...args).finally(() => (spy.waiting -= 1));
     };
   }
+  // An interval, so that a timer that is held comes due again. clearTimeout ends either kind.
+  const { setTimeout: soon } = window;
+  window.setTimeout = (run, ms, ...args) => {
+    if (!(ms >= 100)) return soon(run, ms, ...args);
+    const timer = setInterval(() => {
+      if (spy.holdsTimers) return;
+      clearInterval(timer);
+      run(...args);
+    }, ms);
+    return timer;
+  };
   window.open = (url) => void spy.effects.push(url);
   window.print = () => spy.effects.push('print');
   window.navigation.addEventListener('navigate', (event) => {
@@ -54,8 +65,11 @@ export function installSpy() {
   });
 }
 
-/** Waits until the app is still. Gives its route, its controls, and all that it shows and has done. */
-export async function lookAtScreen() {
+/**
+ * Waits until the app is still. Gives its route, its controls, and all that it shows and has done.
+ * With `holdsTimers`, nothing changes by itself until the next look.
+ */
+export async function lookAtScreen(holdsTimers = false) {
   const inSight = (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]');
   const all = (selector, within = document) =>
     [...within.querySelectorAll(selector)].filter(inSight);
@@ -73,6 +87,7 @@ export async function lookAtScreen() {
     await nextFrame();
   }
 
+  window.spy.holdsTimers = holdsTimers;
   const route = all('[data-testid^=screen]').at(-1)?.dataset.testid.split(':')[1];
   const dialog = document.querySelector('[aria-modal=true]');
   const elements = all(

@@ -32,8 +32,8 @@ export async function sweep(open, { repeats, swept, routes }) {
   let phone, screen, names, taps;
   const isNew = (name) => !swept.has(name);
 
-  async function look() {
-    screen = await phone.page.evaluate(lookAtScreen);
+  async function look(holdsTimers) {
+    screen = await phone.page.evaluate(lookAtScreen, holdsTimers);
     routes.add(screen.route);
     names = screen.controls.map((control) => nameOf(screen, control));
     const short = taps.length > 0 ? [...ways.get(taps.at(-1)).short, taps.at(-1)] : [];
@@ -42,14 +42,18 @@ export async function sweep(open, { repeats, swept, routes }) {
     if (unseen.length > 0) faults.push(...(await phone.page.evaluate(findFaults)));
   }
 
-  async function tap(name) {
+  async function tap(name, holdsTimers) {
     const place = await phone.page.evaluate(aimAtControl, names.indexOf(name));
     if (!place) throw new Error(`Something covers ${name}, after ${taps.join(', ')}`);
     const touch = { ...place, time: Date.now() };
     await phone.tapAt(touch);
     taps.push(name);
-    await look();
+    await look(holdsTimers);
     return touch;
+  }
+
+  async function follow(way) {
+    for (const step of way) if (names.includes(step)) await tap(step);
   }
 
   /** Starts again and makes these taps. Says whether the control is then on the screen. */
@@ -57,13 +61,13 @@ export async function sweep(open, { repeats, swept, routes }) {
     phone = await open();
     taps = [];
     await look();
-    for (const step of way) if (names.includes(step)) await tap(step);
+    await follow(way);
     return names.includes(name);
   }
 
   async function changedBySecondTaps(name, { patient } = {}) {
-    const touch = await tap(name);
-    if (patient) await pause(1500).then(look);
+    const touch = await tap(name, !patient);
+    if (patient) await pause(1500).then(() => look(true));
     if (repeats(name)) return [];
     const once = screen.state;
     for (const gap of GAPS_MS)
@@ -76,31 +80,39 @@ export async function sweep(open, { repeats, swept, routes }) {
     swept.add(name);
     const before = [...taps];
     if ((await changedBySecondTaps(name)).length === 0) return;
-    // A toast may have ended, or a picture come, between the two looks. A real fault comes again.
+    // A picture may have come between the two looks. A real fault comes again.
     const changed = (await reach(name, before))
       ? await changedBySecondTaps(name, { patient: true })
       : [];
     if (changed.length > 0) faults.push(`${name}: a second tap changed ${changed.join(', ')}`);
   }
 
-  /** Goes on for as long as a new control is on the screen, or one tap away. */
+  /** Goes back to the screen or dialog that a control left, if that has more to test. */
+  async function testAndReturn(name) {
+    const { route, dialog } = screen;
+    const hasMore = names.some((other) => other !== name && isNew(other) && !repeats(other));
+    await test(name);
+    if (hasMore && screen.route !== route) await follow([`${screen.route} > Back`]);
+    else if (hasMore && dialog && !screen.dialog) await follow(ways.get(name).short.slice(-1));
+  }
+
+  /** Goes on for as long as a new control is on the screen, or the way to one starts or ends here. */
   async function testAround() {
-    const reopened = new Set();
+    const sought = new Set();
     while (faults.length < 3) {
       const [name] = ORDER.flatMap((kind) => names.filter((one) => isNew(one) && kind.test(one)));
       if (name) {
-        const [from, others] = [screen.route, names];
-        await test(name);
-        const back = `${screen.route} > Back`;
-        if (screen.route !== from && others.some(isNew) && names.includes(back)) await tap(back);
+        await testAndReturn(name);
         continue;
       }
-      const opener = [...ways]
-        .filter(([other]) => isNew(other) && !reopened.has(other))
-        .find(([, { short }]) => names.includes(short.at(-1)));
-      if (!opener) return;
-      reopened.add(opener[0]);
-      await tap(opener[1].short.at(-1));
+      const left = [...ways].filter(
+        ([other]) => isNew(other) && !repeats(other) && !sought.has(other),
+      );
+      const near = left.find(([, { short }]) => names.includes(short.at(-1)));
+      const [other, way] = near ?? left.find(([, { short }]) => names.includes(short[0])) ?? [];
+      if (!other) return;
+      sought.add(other);
+      await follow(near ? way.short.slice(-1) : way.short);
     }
   }
 
