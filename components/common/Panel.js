@@ -20,7 +20,7 @@ export function Panel({ icon, title, aside, tight, children }) {
         <Row wrap spread style={tight && styles.tight}>
           <Row style={[styles.named, tight && styles.yielding]}>
             <IconTile name={icon} />
-            <AppText as="heading" role="heading">
+            <AppText as="heading" role="heading" style={styles.title}>
               {title}
             </AppText>
           </Row>
@@ -37,6 +37,8 @@ const styles = StyleSheet.create({
   tight: { marginVertical: -space.gap },
   yielding: { flexGrow: 1, flexBasis: 150 },
   named: { flexShrink: 1, maxWidth: '100%' },
+  // Or a browser would not break a long word.
+  title: { minWidth: 0 },
   tile: {
     width: 34,
     height: 34,

@@ -256,6 +256,7 @@ test('a screen reader hears the total once typing pauses, an error, and a refusa
     AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([words]) => words);
   const hears = (words) =>
     waitFor(() => expect(said()).toContainEqual(expect.stringMatching(words)));
+  AccessibilityInfo.announceForAccessibilityWithOptions.mockClear();
   device.deniesAll = true;
   await openWith();
   await tap('New estimate');

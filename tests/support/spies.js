@@ -2,8 +2,8 @@
 
 /**
  * Stands between the app and all that outlasts its screen. `window.spy.effects` lists each write to
- * the database, and each link or print that would have left the app. `waiting` counts the trips to
- * the database that are under way. A test may slow each by `delayMs`, or allow only `tripsLeft` more.
+ * the database, and each link or print that would have left the app. `waiting` counts the calls and the
+ * trips to the database that are under way. A test may slow each trip by `delayMs`, or allow only `tripsLeft` more.
  *
  * Once the session has `rehearsal` set, each load of the page is offline and commits nothing, so
  * that the next load starts from the same records.
@@ -45,6 +45,12 @@ export function installSpy() {
       return ask(...args).finally(() => (spy.waiting -= 1));
     };
   }
+  const { send } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.send = function counted(body) {
+    spy.waiting += 1;
+    this.addEventListener('loadend', () => (spy.waiting -= 1));
+    send.call(this, body);
+  };
   // An interval, so that a timer that is held comes due again. clearTimeout ends either kind.
   const { setTimeout: soon } = window;
   window.setTimeout = (run, ms, ...args) => {
