@@ -16,7 +16,8 @@ const world = sharedWorld();
 const harbor = customer();
 const GAPS_MS = [100, 400, 690];
 
-const look = ({ page }) => page.evaluate(lookAtScreen);
+// With its timers held, the app changes only by what is tapped.
+const look = ({ page }) => page.evaluate(lookAtScreen, true);
 
 /** Taps the first control whose name starts so, and gives a way to tap that place again `gap` ms after. */
 async function tapFirst(phone, words) {
@@ -34,6 +35,7 @@ async function expectOneTap(phone, words) {
   const tapAgain = await tapFirst(phone, words);
   const { state } = await look(phone);
   for (const gap of GAPS_MS) expect((await tapAgain(gap)).state).toEqual(state);
+  await phone.page.evaluate(lookAtScreen, false);
 }
 
 async function offlineWith(records) {
