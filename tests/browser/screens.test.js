@@ -158,16 +158,13 @@ test.each([PHONE, SMALL_PHONE])(
     await check('Waiting', 'another tab');
 
     phone = await world.ownerWith([], { viewport });
-    await phone.page.route(
-      '**/sync',
-      async (route) => {
-        const json = await (await route.fetch()).json();
-        await route.fulfill({ json: { ...json, changes: [business({ currency: 'CAD' })] } });
-      },
-      { times: 1 },
-    );
+    await phone.page.route('**/sync', async (route) => {
+      const json = await (await route.fetch()).json();
+      await route.fulfill({ json: { ...json, changes: [business({ currency: 'CAD' })] } });
+    });
     await phone.page.reload();
     await check('Outdated', 'Update the app to see this');
+    await phone.page.unrouteAll({ behavior: 'wait' });
 
     world.forecasts.periods = hourlyPeriods(time, () => ({ rh: 95 }));
     phone = await world.ownerWith([...RECORDS, editOf(lee, { phone: '555-0101' })], {
