@@ -288,3 +288,20 @@ test('a field is brought into view again once the keyboard is up', async () => {
   await waitFor(() => expect(scrollTo).toHaveBeenCalledWith({ y: 1212, animated: false }));
   measureLayout.mockReset();
 });
+
+test('a key redraws its own field, and no other', async () => {
+  await openWith();
+  await tap('Settings', 'tab');
+  await tap(/^Business/);
+  await type('Markup', '2');
+  // A field makes this handler anew each time that it is drawn.
+  const drawings = () =>
+    ['Markup', 'Labor rate', 'Business name'].map(
+      (label) => screen.getByLabelText(label).props.onChangeText,
+    );
+  await screen.findByDisplayValue('2');
+  const before = drawings();
+  await type('Markup', '25');
+  await screen.findByDisplayValue('25');
+  expect(drawings().map((now, index) => now !== before[index])).toEqual([true, false, false]);
+});
