@@ -3,7 +3,16 @@ import { execFileSync } from 'node:child_process';
 import { BUSINESS_DETAILS } from '../bench/history.js';
 import { startWorld } from '../tests/support/browser.js';
 import { hourlyPeriods } from '../tests/support/forecastSource.js';
-import { acceptedJob, crew, customer, invoice, pricedBusiness } from '../tests/support/records.js';
+import {
+  acceptedJob,
+  crew,
+  customer,
+  invoice,
+  job,
+  pricedBusiness,
+  repriced,
+} from '../tests/support/records.js';
+import { beamsBid } from '../tests/support/sampleJobs.js';
 import { ensureWebApp } from './setup.js';
 
 const FOLDER = 'docs/images';
@@ -24,7 +33,13 @@ const trailer = acceptedJob(ridge, 'completed', {
   productionRate: 60,
 });
 const site = { lat: 30.69, lon: -88.04 };
+const builders = customer('Mill Road Builders', { email: 'bids@example.com' });
+const bid = beamsBid(
+  job(builders, { title: 'Warehouse beams', siteAddress: '14 Mill Road', validDays: 30 }),
+);
 const records = [
+  builders,
+  repriced(bid, { surfaces: bid.payload.surfaces.filter(({ id }) => id !== 'rail') }),
   ...[
     sam,
     lee,
@@ -89,9 +104,9 @@ try {
   await phone.role('group', 'Price').evaluate((panel) => panel.scrollIntoView({ block: 'end' }));
   await shoot('price');
   await phone.tap('Save');
-  await phone.sees('Estimate 5');
-  await shoot('job');
+  await phone.tap('Back');
 
+  await phone.openJob('Warehouse beams');
   await phone.tap('Send PDF');
   const printer = await world.browser.newPage();
   await printer.setContent(
@@ -101,6 +116,17 @@ try {
   execFileSync('pdftoppm', ['-png', '-r', '90', '-singlefile', '-', `${FOLDER}/pdf`], {
     input: pdf,
   });
+
+  const touch = await world.openPhone(await world.server.signIn(phone.account.email), {
+    time,
+    deviceScaleFactor: 1.5,
+    hasTouch: true,
+    isMobile: true,
+  });
+  await touch.open(/^Install this app/);
+  await touch.page.getByRole('dialog').waitFor();
+  await touch.page.waitForTimeout(500);
+  await touch.page.screenshot({ path: `${FOLDER}/install.png` });
 } finally {
   await world.stop();
 }
