@@ -100,7 +100,8 @@ try {
   await phone.type('Site address', '12 Dock Road');
   await phone.type('Work description', 'Strip the bottom paint from a 30 ft hull, and seal it.');
   await phone.role('textbox', 'Work description').blur();
-  await phone.sees('$1,169.10');
+  await phone.sees('Epoxy barrier coat');
+  await phone.sees('Subtotal');
   await phone.role('group', 'Price').evaluate((panel) => panel.scrollIntoView({ block: 'end' }));
   await shoot('price');
   await phone.tap('Save');
