@@ -43,12 +43,13 @@ const headed = (title, body) => (body ? `<h2>${title}</h2>${body}` : '');
 const row = ({ label, amount }, style = '') =>
   `<p class="row ${style}"><span>${escapeHtml(label)}</span><span>${escapeHtml(amount)}</span></p>`;
 
-const charge = (line, style = '') =>
-  row(line, `charge ${style}`) + paragraphs('detail', ...line.details);
+const charge = (line) => row(line, 'charge') + paragraphs('detail', ...line.details);
 
 function offers(document) {
   const lines = optionLinesOf(document).map(
-    (line) => charge(line, 'option') + row(line.total, 'detail with-option'),
+    ({ details, total, ...line }) =>
+      row(line, 'charge option') +
+      row({ label: joinWithDots(...details), amount: total }, 'detail'),
   );
   return lines.length > 0 && paragraphs('note', optionsNoteOf(document)) + lines.join('');
 }
@@ -97,7 +98,7 @@ export function documentSheet(document, logoUri, { onPhone = false } = {}) {
   <div>${headed(kind === 'invoice' ? 'Bill to' : 'Prepared for', addressee)}</div>
   <div>${headed('Job site', paragraphs('', work.siteAddress))}</div>
 </div>
-${headed('Work', paragraphs('name', work.title) + paragraphs('prose', work.description) + charges.map((line) => charge(line)).join(''))}
+${headed('Work', paragraphs('name', work.title) + paragraphs('prose', work.description) + charges.map(charge).join(''))}
 ${sums(document, charges)}
 ${headed('Options', offers(document))}
 ${headed('Finish', finishesOf(document).map(finish).join(''))}

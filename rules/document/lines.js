@@ -106,7 +106,7 @@ function inPlaceOf(base, way, document) {
   return `In place of ${differences.join(', ') || `the ${areaOf(base, document)} above`}`;
 }
 
-/** What is on offer, each as a charge with the line of its `total`. */
+/** What is on offer, each as a charge with its `total` in words. */
 export const optionLinesOf = (document) =>
   document.options.map(({ surface, replaces, extra, amount, totalWithIt }) => ({
     ...(extra
@@ -118,14 +118,14 @@ export const optionLinesOf = (document) =>
           replaces && inPlaceOf(replaces, surface, document),
         )),
     amount: `${amount < 0 ? 'Deduct' : 'Add'} ${formatMoney(Math.abs(amount))}`,
-    total: line('Total with it', totalWithIt),
+    total: `Total with it ${formatMoney(totalWithIt)}`,
   }));
 
 export const optionsNoteOf = ({ options, work }) =>
   [
-    'These are not in the total above. Check the ones that you want.',
-    options.some(({ replaces }) => replaces) && 'A surface can be done one way only.',
-    work.taxPct > 0 && 'Each total includes tax.',
+    'Not in the total above. Check what you want.',
+    options.some(({ replaces }) => replaces) && 'One way only for each surface.',
+    work.taxPct > 0 && 'Totals include tax.',
   ]
     .filter(Boolean)
     .join(' ');

@@ -12,7 +12,7 @@ export const DOCUMENT_CSS = `
 .sheet p, .sheet h1, .sheet h2 { margin: 0; break-inside: avoid; }
 .sheet p.prose { unicode-bidi: plaintext; break-inside: auto; orphans: 2; widows: 2; }
 .sheet h1 { font-size: 1.45em; line-height: 1.25; color: #1E3A6E; margin-bottom: 0.15em; }
-.sheet h2 { font-size: 1em; color: #1E3A6E; text-transform: uppercase; padding: 1.4em 0 0.2em;
+.sheet h2 { font-size: 1em; color: #1E3A6E; text-transform: uppercase; padding: 1em 0 0.2em;
   margin-bottom: 0.45em; border-bottom: 1px solid #CBD5E1; break-after: avoid; }
 .sheet img { display: block; max-width: 240px; max-height: 96px; margin-bottom: 0.7em; }
 .sheet .columns { display: flex; flex-wrap: wrap; column-gap: 2.5em; }
@@ -33,11 +33,12 @@ export const DOCUMENT_CSS = `
 .sheet .option span:first-child { flex-basis: 11em; padding-left: 1.6em; }
 .sheet .option span:first-child::before { content: ''; display: inline-block; width: 0.9em; height: 0.9em;
   margin: 0 0.7em 0 -1.6em; box-sizing: border-box; border: 1px solid #0F172A; vertical-align: -0.15em; }
-.sheet .option + .detail, .sheet .with-option { padding-left: 1.6em; }
-.sheet .with-option span:last-child { font-weight: 400; }
+.sheet .option + .detail { padding-left: 1.6em; }
+.sheet .option + .detail span:first-child { flex-basis: 14em; }
+.sheet .option + .detail span:last-child { font-weight: 400; }
 .sheet .end { margin: 0.5em 0; border-top: 1px solid #CBD5E1; }
 .sheet p.sum { max-width: 350px; margin-left: auto; padding: 0.25em 14px; }
-.sheet .charge + .detail, .sheet .with-option, .sheet .end, .sheet .sum, .sheet .signature { break-before: avoid; }
+.sheet .charge + .detail, .sheet .end, .sheet .sum, .sheet .signature { break-before: avoid; }
 .sheet .payment + .payment { break-before: auto; }
 .sheet .total, .sheet .deposit { font-weight: 700; }
 .sheet p.bottom { margin-top: 0.3em; padding: 0.45em 14px; border-radius: 8px; font-size: 1.4em;
@@ -46,7 +47,7 @@ export const DOCUMENT_CSS = `
   background: #E3FCEC; color: #065F46; }
 .sheet p.deposit { margin-top: 0.3em; }
 .sheet .terms { color: #475569; }
-.sheet .signature { display: flex; column-gap: 2.5em; padding-top: 3.2em; break-inside: avoid; }
+.sheet .signature { display: flex; column-gap: 2.5em; padding-top: 3.5em; break-inside: avoid; }
 .sheet .signature p { flex: 1; border-top: 1px solid #0F172A; }
 .sheet .signature p:first-child { flex: 2; }
 `;

@@ -150,8 +150,8 @@ describe('options', () => {
       [
         'Abrasive blasting $2,811.00 Beams · 640 sq ft · Coal slag · SP 6 commercial',
         'Tax 8% $224.88 Total $3,035.88',
-        'Options These are not in the total above. Check the ones that you want.',
-        'A surface can be done one way only. Each total includes tax.',
+        'Options Not in the total above. Check what you want.',
+        'One way only for each surface. Totals include tax.',
         'Beams · SP 10 near-white Add $1,515.60 640 sq ft · Coal slag · In place of SP 6 commercial',
         'Total with it $4,672.73',
         'Beams · SP 7 brush-off Deduct $1,233.00 640 sq ft · Coal slag · In place of SP 6 commercial',
