@@ -48,7 +48,10 @@ export async function lastJobOf(sql, customerId) {
   return row && findRecord(sql, 'job', row.id);
 }
 
+export const hasJobs = async (sql, id) =>
+  Boolean(await sql.first('SELECT 1 FROM jobList WHERE customerId = ? LIMIT 1', id));
+
 export async function removeCustomer(sql, id) {
-  refuseUnless(!(await sql.first('SELECT 1 FROM jobList WHERE customerId = ?', id)), HAS_JOBS);
+  refuseUnless(!(await hasJobs(sql, id)), HAS_JOBS);
   await editRecord(sql, 'customer', id, { deleted: true });
 }

@@ -2,16 +2,16 @@ import { dequal } from 'dequal';
 import { editedFields, refuseIfTooLarge } from '../rules/form/readEstimate';
 import { can } from '../rules/job/steps';
 import { refuseUnless } from '../rules/refusal';
-import { lastJobOf } from './customers';
+import { hasJobs } from './customers';
 import { editRecord } from './records';
 import { findRecord } from './rows';
 
-/** A customer with their last job, or null for one who is deleted. A customer with jobs stays. */
+/** Null for a customer who is deleted. One with jobs stays. */
 export async function findCustomerToQuote(sql, id) {
+  if (!id) return null;
   const customer = await findRecord(sql, 'customer', id);
-  const lastJob = await lastJobOf(sql, id);
-  if (!lastJob && (!customer || customer.deleted)) return null;
-  return { id, name: customer?.name, taxExempt: Boolean(customer?.taxExempt), lastJob };
+  if ((!customer || customer.deleted) && !(await hasJobs(sql, id))) return null;
+  return { id, name: customer?.name, taxExempt: Boolean(customer?.taxExempt) };
 }
 
 /** The id comes from the form, so a second Save finds the first one's Draft. */

@@ -2,6 +2,7 @@
 import { dequal } from 'dequal';
 import { randomUUID } from 'expo-crypto';
 import { create } from 'zustand';
+import { lastJobOf } from '../db/customers';
 import { findCustomerToQuote, saveEstimate as saveJob } from '../db/estimates';
 import { editRecords } from '../db/records';
 import { findRecord } from '../db/rows';
@@ -15,7 +16,6 @@ import { rateInUse, resetRate } from '../rules/form/surfaceForm';
 import { readEstimate } from '../rules/form/readEstimate';
 import { rebaseForm } from '../rules/form/rebaseForm';
 import * as sites from '../rules/form/customerAndSite';
-import { memoize } from '../rules/memoize';
 import { isEmpty, omit } from '../rules/objects';
 import { keptRateOf } from '../rules/pricing/settings';
 import { refuseUnless } from '../rules/refusal';
@@ -25,10 +25,8 @@ import { confirmDoubts } from './question';
 import { currentAccount } from './session';
 import { editSettings, useSettings } from './settings';
 
-const uneditedForm = memoize(forms.formEditing);
-
 const isUneditedDraft = ({ before, form }) =>
-  Boolean(before) && forms.isSameTyping(form, uneditedForm(before, useSettings.getState()));
+  Boolean(before) && forms.isSameTyping(form, forms.formEditing(before, useSettings.getState()));
 
 /**
  * Its draft is `{ jobId, before, form, clashes }`. `before` is the saved job that the form is typed
@@ -66,7 +64,7 @@ async function freshDraft({ editId, copyId }, settings) {
 async function caughtUp(draft) {
   const { jobId, before, form, clashes = [] } = draft;
   const job = before && (await currentAccount().db.read(findRecord, 'job', jobId));
-  if (!job) return draft;
+  if (!job || dequal(job, before)) return draft;
   const rebased = rebaseForm(form, before, job, useSettings.getState());
   return { jobId, before: job, form: rebased.form, clashes: [...clashes, ...rebased.clashes] };
 }
@@ -181,8 +179,9 @@ export function priceLeadItem(item) {
 }
 
 export async function chooseCustomer(customerId) {
-  const customer = await currentAccount().db.read(findCustomerToQuote, customerId);
-  if (customer) changeForm(sites.chooseCustomer, customer, customer.lastJob);
+  const { db } = currentAccount();
+  const customer = await db.read(findCustomerToQuote, customerId);
+  if (customer) changeForm(sites.chooseCustomer, customer, await db.read(lastJobOf, customerId));
 }
 
 export const addCustomer = (search) => changeForm(sites.startCustomer, randomUUID(), search);

@@ -1,4 +1,4 @@
-import { Fragment } from 'react';
+import { Fragment, memo } from 'react';
 import { detailsInWords } from '../../rules/form/details';
 import { optionRole } from '../../rules/form/summaries';
 import { optionInWords } from '../../rules/job/offer';
@@ -57,7 +57,7 @@ function Options({ job, options }) {
 }
 
 /** A saved job's work and its stored lines. Once it is accepted, options that were not taken are left out. */
-export function SavedEstimate({ job }) {
+export const SavedEstimate = memo(function SavedEstimate({ job }) {
   const { surfaces } = workloadOf(job);
   const bill = billOf(job);
   const isAlone = surfaces.length === 1;
@@ -89,4 +89,4 @@ export function SavedEstimate({ job }) {
       {!isAccepted(job) && bill.options.length > 0 && <Options job={job} options={bill.options} />}
     </>
   );
-}
+});

@@ -54,7 +54,7 @@ export const blankForm = () => ({
   efforts: {},
 });
 
-export function formEditing(job, settings) {
+export const formEditing = memoize((job, settings) => {
   const { surfaces } = job;
   // What was let go of one invoice is no part of the work.
   const extras = estimateOf(job).extras.filter(({ id }) => id !== REST_ID);
@@ -87,7 +87,7 @@ export function formEditing(job, settings) {
     setPrice: job.setPrice === null ? null : asTyped(job.setPrice),
     adjusted: typedRates(job),
   };
-}
+});
 
 /** A job's work, ready to be priced again at today's rates, or at those that its preset sets. */
 export function formCopying(job, settings) {
