@@ -135,6 +135,9 @@ test('printed, a usual estimate is one page, and no page ends on a heading or pa
   const { car, largest } = sampleJobs(harbor);
   expect(await printedPages(car, 'Good for 30 days.\nHalf down to book.')).toHaveLength(1);
 
+  const bid = beamsBid(job(harbor, { deposit: { by: 'percent', value: 30 } }));
+  expect(await printedPages(repriced(bid, { extras: [] }), 'Half down to book.')).toHaveLength(1);
+
   // Each count moves the foot of the page to another place among the sums and the terms.
   for (let count = 5; count <= 14; count += 1) {
     const extras = largest.payload.extras.slice(0, count);
