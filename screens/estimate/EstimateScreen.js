@@ -1,4 +1,4 @@
-import { Fragment, useEffect, useRef, useState } from 'react';
+import { Fragment, useDeferredValue, useEffect, useRef, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { Button } from '../../components/common/Button';
 import { Row } from '../../components/common/layout';
@@ -70,6 +70,19 @@ function SaveBar({ isEdit }) {
   );
 }
 
+/** These start below the first screen, so the form shows without waiting for them. */
+function LowerPanels() {
+  const isDrawn = useDeferredValue(true, false);
+  return (
+    isDrawn && (
+      <>
+        <PricePanel />
+        <SitePanel />
+      </>
+    )
+  );
+}
+
 /** Params: none for a new estimate, `editId` to edit a Draft, or `copyId` to duplicate a job. */
 export function EstimateScreen({ route }) {
   const { editId, copyId } = route.params ?? {};
@@ -120,8 +133,7 @@ export function EstimateScreen({ route }) {
           <Button grow icon="add" title="Add surface" onPress={addSurface} />
           <Button grow icon="add" title="Add extra" onPress={addExtra} />
         </Row>
-        <PricePanel />
-        <SitePanel />
+        <LowerPanels />
       </Fragment>
     </Page>
   );
