@@ -71,6 +71,6 @@ export const MAX_PAYLOAD_DEPTH = 32;
 export function limitProblem(key, value) {
   const { min, max, decimals, range } = LIMITS[key];
   if (!Number.isFinite(value) || value < min || value > max) return `Enter ${range}.`;
-  if (Number(value.toFixed(decimals)) === value) return null;
+  if (Number.isInteger(value) || Number(value.toFixed(decimals)) === value) return null;
   return decimals === 0 ? 'Enter a whole number.' : `Use ${decimals} decimals at most.`;
 }

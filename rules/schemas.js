@@ -7,8 +7,9 @@ export const ID_PATTERN = /^[\w-]{1,80}$/;
 // "Lead paint" and "Venmo" name the same choices as lead_paint and venmo.
 const toKey = (choice) => choice.replace(/([a-z])[ -]?([A-Z])|[ -]/g, '$1_$2').toLowerCase();
 
-// The pattern alone would let February 31 through.
-const isRealDay = (iso) => new Date(iso.slice(0, 10)).toJSON()?.startsWith(iso.slice(0, 10));
+// The pattern alone would let February 31 through. Making a Date is slow, and every month has 28 days.
+const isRealDay = (iso) =>
+  iso.slice(8, 10) <= '28' || new Date(iso.slice(0, 10)).toJSON()?.startsWith(iso.slice(0, 10));
 
 /** A check whose message is whatever `problemWith` says is wrong. */
 const allowedBy = (problemWith) =>
