@@ -17,11 +17,13 @@ async function openSettings(phone, page) {
   await phone.open(new RegExp(`^${page}`));
 }
 
+const dialogCloses = ({ page }) => page.getByRole('dialog').waitFor({ state: 'detached' });
+
 async function saveAsPreset(phone, name) {
   await phone.tap('Save as preset');
   await phone.type('Preset name', name);
   await phone.answer('Save preset');
-  await phone.page.getByRole('dialog').waitFor({ state: 'detached' });
+  await dialogCloses(phone);
 }
 
 test('from a saved preset, wheels take two taps, and a log home two taps and the digits', async () => {
@@ -38,6 +40,7 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   await phone.tap('Save figures');
   await phone.sees('That is 265 h, where the estimate had 26.5 h.');
   await phone.answer('Change it');
+  await dialogCloses(phone);
   await phone.tap('Cancel');
   await saveAsPreset(phone, 'Log home');
   await phone.tap('Back');
@@ -69,10 +72,12 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   await phone.tap('Send PDF');
   await phone.tap('Send');
   await phone.sees(/^Emailed/);
+  await phone.role('button', 'Delete job').waitFor();
   await phone.tap('Back');
 
   await phone.tap('New estimate');
   await phone.pick('Log home');
+  await phone.role('textbox', 'Area in sq ft').and(phone.page.locator(':focus')).waitFor();
   await phone.page.keyboard.type('1800');
   await phone.totalIs('$5,312.91');
   await phone.tap('Save as preset');
@@ -81,12 +86,14 @@ test('from a saved preset, wheels take two taps, and a log home two taps and the
   expect(await phone.faults()).toEqual([]);
   await phone.page.setViewportSize(PHONE);
   await phone.answer('Cancel');
+  await dialogCloses(phone);
   await phone.tap('Back');
 
   await openSettings(phone, 'Presets');
   await phone.type('Name', 'Rims', phone.role('group', 'Drop-off wheels'));
   await phone.tap('Remove Log home');
   await phone.answer('Remove');
+  await phone.role('group', 'Log home').waitFor({ state: 'detached' });
   await phone.tap('Save');
   await until(async () => (await stored(phone, 'preset')).every(({ name }) => name === 'Rims'));
   expect(await stored(phone, 'keptRate')).toEqual([]);
@@ -145,7 +152,7 @@ test('a media is added by the ton, and a price by the ton is the same by the bag
     '60',
   ]);
   await phone.choose('Garnet, bought by', 'per bag');
-  expect(await phone.typed('Garnet')).toBe('7.24875');
+  await until(async () => (await phone.typed('Garnet')) === '7.24875');
   await phone.type('Plastic', '42');
   await phone.tap('Save');
   await phone.sees('Plastic comes to $42.00/lb');
