@@ -32,6 +32,13 @@ async function print(html) {
 
 const previewed = async (phone) => print(await phone.page.locator('iframe').getAttribute('srcdoc'));
 
+const onJob = (phone) => phone.role('button', 'Delete job').waitFor();
+
+async function sheetFaults({ page }) {
+  await page.frameLocator('iframe').locator('.sheet').waitFor();
+  return page.frames()[1].evaluate(findFaults);
+}
+
 async function sharedPdf(phone) {
   const [download] = await Promise.all([phone.page.waitForEvent('download'), phone.tap('Share')]);
   return { name: download.suggestedFilename(), pdf: readFileSync(await download.path()) };
@@ -182,7 +189,7 @@ test('an invoice with a deposit shows its balance without scrolling, on a small 
   const { y, height } = await phone.text('$1,075.76').boundingBox();
   expect(y + height).toBeLessThan(SMALL_PHONE.height);
   expect(await phone.faults()).toEqual([]);
-  expect(await phone.page.frames()[1].evaluate(findFaults)).toEqual([]);
+  expect(await sheetFaults(phone)).toEqual([]);
 });
 
 test('wide, tall, transparent and 12-megapixel logos keep their shape and fit the page', async () => {
@@ -205,6 +212,7 @@ test('wide, tall, transparent and 12-megapixel logos keep their shape and fit th
     expect(pdfInfo(pdf).pages).toBe(1);
     await phone.tap('Not yet');
     await phone.tap('Back');
+    await onJob(phone);
     await phone.tap('Back');
   }
 });
@@ -219,6 +227,7 @@ test('once sent, the document outlasts new prices, names and logo, until a revis
   await shows(phone, 'Mark as sent?');
   expect(await phone.page.getByRole('dialog').count()).toBe(0);
   await phone.tap('Mark as sent', phone.role('group', 'Mark as sent?'));
+  await onJob(phone);
   await phone.sees('Mark accepted');
   await phone.tap('Back');
 
@@ -237,6 +246,7 @@ test('once sent, the document outlasts new prices, names and logo, until a revis
   await phone.tap('Back');
   await phone.tap('Back to Draft');
   await phone.answer('Start revision');
+  await phone.sees('Mark as sent');
   await phone.tap('Send PDF');
   const revised = pdfText(await previewed(phone));
   for (const words of [/Renamed Blasting/, /Revision +2/, /Sold Marina/])
@@ -390,7 +400,7 @@ test('a bid goes with its edited message, and says Sending while the mail server
   await shows(phone, 'Use 2,000 characters at most');
   await phone.type('Message', usual.replace('If you have', 'I can start Monday. If you have'));
   await phone.answer('Done');
-  expect(await phone.page.frames()[1].evaluate(findFaults)).toEqual([]);
+  expect(await sheetFaults(phone)).toEqual([]);
 
   world.mail.hold('pat@example.com');
   await phone.tap('Send');
