@@ -66,7 +66,9 @@ test('a $640 deposit and $400 of added work bill $1,715.76 with $1,075.76 due, o
     /\$1,185\.00[^]*Epoxy primer[^]*\$400\.00[^]*\$1,715\.76[^]*\$640\.00[^]*\$1,075\.76/,
   );
   await phone.tap('Back');
+  await phone.role('button', 'Delete job').waitFor();
   await phone.tap('Back');
+  await phone.role('tab', 'Today').waitFor();
   await phone.page.clock.fastForward(15 * 86_400_000);
   await phone.sees('Overdue invoices');
   expect(await phone.role('button', /^=1\+1/).innerText()).toMatch(
@@ -197,8 +199,10 @@ test('a customer is reached from the job, lists their jobs, and is not added twi
 
   await phone.page.evaluate(() => void (window.open = (url) => (window.opened = url)));
   await phone.tap('Text Harbor Boatyard');
+  await until(() => phone.page.evaluate(() => Boolean(window.opened)));
   expect(await phone.page.evaluate(() => window.opened)).toBe('sms:2515550142');
   await phone.tap('Map of the site');
+  await until(() => phone.page.evaluate(() => !window.opened.startsWith('sms:')));
   expect(await phone.page.evaluate(() => window.opened)).toBe(
     'geo:0,0?q=12%20Dock%20Road%20%26%20Pier%20%234',
   );

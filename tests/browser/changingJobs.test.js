@@ -71,6 +71,7 @@ test('a job is called off, part of its deposit refunded, and Today has nothing o
   await phone.tap('Save');
   await shows(phone, 'Deposit kept', '$50.00');
   await phone.tap('Back');
+  await phone.role('tab', 'Today').waitFor();
   await phone.seesNo('Harbor Boatyard');
   await phone.openJob('Harbor Boatyard');
   await phone.tap('Put it back on');
@@ -84,6 +85,7 @@ test('an invoice bills what was used, follows its customer, questions odd paymen
   const phone = await world.ownerWith([harbor, done], { time });
   await phone.open('Harbor Boatyard');
   await phone.tap('Create invoice');
+  await shows(phone, 'Amount', '$2,240.78');
   await phone.tap('Bill what was used');
   await phone.type('Hand work', '21.5');
   await phone.sees('It was $2,240.78.');
@@ -113,7 +115,7 @@ test('an invoice bills what was used, follows its customer, questions odd paymen
   await phone.tap('Let the rest go');
   await phone.answer('Let it go');
   await phone.sees('Paid by Check');
-  await until(async () => (await phone.account.records('invoice'))[0].payload.status === 'paid');
+  await until(async () => (await phone.account.records('invoice'))[0]?.payload.status === 'paid');
   expect((await phone.account.records('invoice'))[0].payload).toMatchObject({
     total: 2560,
     issuedAs: { customer: { name: 'Harbor Trust' } },
