@@ -10,6 +10,7 @@ import {
   surface,
 } from '../support/records.js';
 import { aimAtControl, lookAtScreen } from '../support/spies.js';
+import { until } from '../support/waiting.js';
 import { sharedWorld } from '../support/world.js';
 
 const world = sharedWorld();
@@ -129,9 +130,15 @@ test('the wait is short, and ends with typing or scrolling; a stepper and a keyb
     await tapAgain(gap);
     return before !== (await isOutdoor());
   };
+  // The browser delivers a wheel event some time after the call that asks for it has returned.
+  async function scroll() {
+    await page.evaluate(() => window.addEventListener('wheel', () => (window.hasScrolled = true)));
+    await page.mouse.wheel(0, 1);
+    await until(() => page.evaluate(() => window.hasScrolled));
+  }
   expect(await flipsAfter(690)).toBe(false);
   expect(await flipsAfter(710)).toBe(true);
-  expect(await flipsAfter(150, () => page.mouse.wheel(0, 1).then(() => look(phone)))).toBe(true);
+  expect(await flipsAfter(150, scroll)).toBe(true);
   expect(await flipsAfter(150, () => phone.type('Site address', '12 Dock Road'))).toBe(true);
 
   await phone.doubleTap(phone.role('button', 'More markup'), 100);

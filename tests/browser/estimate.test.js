@@ -227,6 +227,7 @@ test('an edit or a Duplicate that was killed is pointed out on the job, and befo
   await phone.tap('Open the edit');
   await phone.totalIs('$766.41');
   await phone.tap('Save');
+  await phone.role('button', 'Share').waitFor();
   await phone.seesNo('An edit of this estimate');
   await phone.tap('Back');
 

@@ -25,7 +25,8 @@ const API_ROUTES = /\/(sync|health|weather|account|auth\/|photos\/|jobs\/)/;
 
 export const launchOptions = () => ({
   executablePath: findChromium(),
-  args: ['--disable-quic', '--use-fake-device-for-media-stream'],
+  // With no graphics card, Chromium would imitate one, which is slower than drawing without it.
+  args: ['--disable-gpu', '--disable-quic', '--use-fake-device-for-media-stream'],
 });
 
 /**
