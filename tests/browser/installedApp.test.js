@@ -33,7 +33,10 @@ test('an update leaves the typing alone, runs from the next start, and keeps a h
   rewrite('index.html', '<html', '<html data-version="next"');
   rewrite('sw.js', /(?<="index.html",revision:")\w+/, 'next');
   await phone.setOffline(true);
+  await until(() => page.evaluate(() => !navigator.onLine));
   await phone.setOffline(false);
+  // The page can hear of the signal before its service worker has it, so it is told once more.
+  await page.evaluate(() => window.dispatchEvent(new Event('online')));
   await until(() =>
     page.evaluate(async () => Boolean((await navigator.serviceWorker.getRegistration()).waiting)),
   );

@@ -42,6 +42,7 @@ test('on iOS a declined offer returns as a warning while work cannot sync, and s
   await phone.open(OFFER);
   await phone.sees('Add to Home Screen');
   await phone.answer('Stop offering');
+  await phone.seesNo(OFFER);
   await phone.page.reload();
   await phone.role('tab', 'Today').waitFor();
   expect(await phone.text(OFFER).count()).toBe(0);
@@ -80,6 +81,7 @@ test('Share opens the sheet, and downloads only if the browser refuses to open i
   expect(downloads).toEqual([]);
 
   await phone.tap('Not yet');
+  await phone.seesNo('Mark as sent?');
   await phone.tap('Share');
   await until(() => downloads.length > 0);
   expect(downloads).toEqual([name]);
