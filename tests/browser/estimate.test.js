@@ -39,6 +39,7 @@ test("a price takes two taps, a returning customer's Draft five, and a double ta
   const phone = await world.ownerWith([harbor, job(harbor, { lat: 33.2, lon: -87.5 })]);
   await phone.tap('New estimate');
   await phone.pick('Auto');
+  await phone.page.locator('input[aria-label="Area in sq ft"]:focus').waitFor();
   await phone.page.keyboard.type('1,200');
   await phone.totalIs('$3,702.15');
   await phone.open(/^Customer:/);
@@ -107,6 +108,7 @@ test('a half-typed estimate survives the app being closed, and opens again with 
     await after.totalIs('$710.39');
     expect(await after.typed('Work description')).toBe('Hull to ba');
     await after.pick('Auto');
+    await after.page.locator('input[aria-label="Area in sq ft"]:focus').waitFor();
     await after.page.keyboard.type('60');
     expect(await after.typed('Area in sq ft')).toBe('60');
     await after.tap('Start over');
@@ -230,6 +232,7 @@ test('an edit or a Duplicate that was killed is pointed out on the job, and befo
   await phone.role('button', 'Share').waitFor();
   await phone.seesNo('An edit of this estimate');
   await phone.tap('Back');
+  await phone.role('button', 'Delete job').waitFor();
 
   await phone.tap('Open the duplicate');
   await phone.tap('Save');

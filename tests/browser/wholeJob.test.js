@@ -50,6 +50,7 @@ async function saveAndPrint(phone, name, lines) {
   const pdf = await printer.pdf({ preferCSSPageSize: true });
   if (process.env.SHOTS) writeFileSync(`${process.env.SHOTS}/${name}.pdf`, pdf);
   await phone.tap('Back');
+  await phone.role('button', 'Delete job').waitFor();
   return pdfText(pdf).normalize('NFKC');
 }
 
@@ -81,6 +82,7 @@ test('a car with four wheels and primer, then wheels alone at their last price',
   await phone.startEstimate('Auto', '');
   await addExtra(phone, { Description: 'whe', Quantity: '4' });
   await phone.sees('No surface');
+  await phone.role('button', 'Use Wheels, $50.00').waitFor();
   await phone.seesNo('Primer');
   await fits(phone);
   await phone.tap('Use Wheels, $50.00');
