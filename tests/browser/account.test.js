@@ -61,9 +61,9 @@ test('a revoked sign-in keeps working, and syncs after "Sign in to sync"', async
   await phone.tap('Sign in');
   await phone.sees('Nothing due');
   await phone.seesNo('waiting');
-  expect(await phone.account.records('job')).toMatchObject([
-    { payload: { estimateStatus: 'sent' } },
-  ]);
+  await until(
+    async () => (await phone.account.records('job'))[0].payload.estimateStatus === 'sent',
+  );
 });
 
 test('signing out erases nothing, and deleting the account erases everything', async () => {
@@ -97,6 +97,7 @@ test('a Wi-Fi sign-in page that answers every call is taken for no signal', asyn
     phone.page.waitForResponse('**/photos/*'),
     phone.upload('Choose from library', picture),
   ]);
+  await phone.role('button', 'Before photo 1').waitFor();
   await phone.tap('Back');
   await phone.tab('Today');
   await phone.sees('Offline · 1 change, 1 upload waiting');

@@ -217,6 +217,11 @@ test.each([PHONE, SMALL_PHONE])(
     await check('Job', 'Mark as sent');
     await phone.tap('Send PDF');
     await check('Preview', 'Share');
+    await phone.page
+      .frameLocator('iframe')
+      .locator('.sheet')
+      .first()
+      .waitFor({ state: 'attached' });
     expect(await phone.page.frames()[1].evaluate(findFaults)).toEqual([]);
     await phone.tap('Send');
     await check('Job', 'Will send when online');
@@ -307,6 +312,7 @@ test.each([PHONE, SMALL_PHONE])(
     await phone.answer('Change it');
     await phone.tap('Back');
     await phone.answer('Discard changes');
+    await phone.sees('Let the rest go');
     await phone.tap('Back');
     await phone.tap('New estimate');
     await phone.pick('Marine');
