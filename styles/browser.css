@@ -12,3 +12,12 @@
   height: 100%;
   contain: strict;
 }
+
+/* react-native-web drops a press that selects text, as a quick second click on a label does. */
+button,
+[role='switch'],
+[role='radio'],
+[role='tab'] {
+  -webkit-user-select: none;
+  user-select: none;
+}
