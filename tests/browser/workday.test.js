@@ -81,6 +81,8 @@ test('notes typed fast and offline are all there after a restart', async () => {
   await phone.openJob('Harbor Boatyard');
   await phone.page.reload();
   await phone.openJob('Harbor Boatyard');
+  // Notes that were still a draft are read just after the job.
+  await until(() => phone.typed('Notes'));
   expect(await phone.typed('Notes')).toBe(notes);
 });
 
