@@ -97,6 +97,8 @@ test('the estimate clears the notch and the home bar, and its field and total cl
     });
   const devtools = await page.context().newCDPSession(page);
   await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets: { top: 59, bottom: 34 } });
+  // The insets move New estimate a moment later, and a tap before then would miss it.
+  await isBetween(59, 810, phone.role('tab', 'Today'));
   await phone.startEstimate('Marine', '255');
   await isBetween(59, 810, phone.role('button', 'Back'));
   await isBetween(59, 810, phone.role('button', 'Save'));
